@@ -1,0 +1,48 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { ComponentType } from "react";
+
+export type TabRoutes = {
+  Book: undefined;
+  Scan: undefined;
+  MyCard: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  PersonDetail: { personId: string };
+  /** Without `personId` it adds someone. */
+  PersonEdit:
+    | {
+        personId?: string;
+        /** A second entry to fold into this one. */
+        combineWithId?: string;
+        /** A failed scan that gives the how-met line and date, and is dismissed on save. */
+        failedScanId?: string;
+      }
+    | undefined;
+  CardSettings: undefined;
+  FullScreenCode: undefined;
+  ScanResult: { token: string };
+  SwapInbox: undefined;
+  SwapAccept: { swapId: string };
+  Import: undefined;
+  Reminders: undefined;
+  Export: undefined;
+  Account: undefined;
+};
+
+export type ScreenProps<Route extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Route
+>;
+
+/** The stack screens that one flow's folder brings. */
+export type FlowScreens = { [Route in keyof StackRoutes]?: ComponentType<ScreenProps<Route>> };
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types `useNavigation`
+    interface RootParamList extends StackRoutes {}
+  }
+}

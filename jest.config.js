@@ -1,0 +1,32 @@
+const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
+
+const phoneProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["<rootDir>/device/**/*.test.{ts,tsx}"],
+  moduleNameMapper,
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: "node",
+      testEnvironment: "node",
+      testMatch: ["<rootDir>/**/*.test.ts"],
+      testPathIgnorePatterns: ["/node_modules/", "<rootDir>/device/", "<rootDir>/test/phone/"],
+      transform: {
+        "\\.ts$": [
+          "babel-jest",
+          {
+            presets: ["@babel/preset-typescript"],
+            plugins: ["@babel/plugin-transform-modules-commonjs"],
+          },
+        ],
+      },
+      moduleNameMapper,
+    },
+    phoneProject("ios"),
+    phoneProject("android"),
+  ],
+};

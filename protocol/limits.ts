@@ -1,0 +1,26 @@
+/** Longest text of each kind, in characters. */
+export const TEXT_LIMITS = {
+  name: 200,
+  howMet: 140,
+  place: 200,
+  notes: 2000,
+  label: 100,
+  phone: 100,
+  email: 254,
+  tag: 100,
+  username: 200,
+  url: 2000,
+} as const;
+
+export const LIMITS = {
+  /** Each of a person's phones, emails, handles and tags. */
+  listItems: 200,
+  personBytes: 64_000,
+  people: 100_000,
+  pushChanges: 500,
+  pushBytes: 2_000_000,
+  pullChanges: 1000,
+  pullBytes: 1_000_000,
+} as const;
+
+export const BOOK_FULL_MESSAGE = "Your book is full. It holds up to 100,000 people.";

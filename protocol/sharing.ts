@@ -1,0 +1,49 @@
+import { handleField, type Card, type CardValues, type SharedCard, type ShareField } from "./card";
+import { HANDLE_PLATFORMS } from "./handle";
+
+/** Gathers stored `card` and `share` records into a card. Others are passed over. */
+export function assembleCard(
+  records: Iterable<{ type: string; id: string; payload: unknown }>,
+): Card {
+  const values: Record<string, unknown> = {};
+  const switches: Record<string, boolean> = {};
+  for (const { type, id, payload } of records) {
+    if (!payload) continue;
+    if (type === "card") values[id] = (payload as { value: unknown }).value;
+    if (type === "share") switches[id] = (payload as { on: boolean }).on;
+  }
+  return { values, switches };
+}
+
+/**
+ * The one rule for what a card gives away: the preview, a scan and a swap all come from it.
+ * A card with no name gives nothing.
+ */
+export function shareCard(ownerId: string, { values, switches }: Card): SharedCard | null {
+  if (!values.displayName) return null;
+  const ifOn = <F extends ShareField>(field: F): CardValues[F] | undefined =>
+    switches[field] ? values[field] : undefined;
+  const phone = ifOn("phone");
+  const email = ifOn("email");
+  const city = ifOn("city");
+  const birthday = ifOn("birthday");
+  return {
+    ownerId,
+    displayName: values.displayName,
+    ...(phone && { phone }),
+    ...(email && { email }),
+    ...(city && { city }),
+    ...(birthday && { birthday }),
+    handles: HANDLE_PLATFORMS.flatMap((platform) => {
+      const handle = ifOn(handleField(platform));
+      return handle ? [{ platform, ...handle }] : [];
+    }),
+  };
+}
+
+/** The values that a shared card holds, so that `shareCard` can filter it again. */
+export function sharedValues({ ownerId: _ownerId, handles, ...plain }: SharedCard): CardValues {
+  const values: CardValues = plain;
+  for (const { platform, ...handle } of handles) values[handleField(platform)] = handle;
+  return values;
+}

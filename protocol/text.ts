@@ -1,0 +1,57 @@
+import { z } from "zod";
+
+import { TEXT_LIMITS } from "./limits";
+
+// PostgreSQL stores neither NUL nor half of a surrogate pair.
+const UNSTORABLE = /[\0\p{Cs}]/gu;
+const EMAIL = /^[^\s\p{Cc}@,;:<>()[\]"\\]+@[\p{L}\p{M}\p{N}_-]+(\.[\p{L}\p{M}\p{N}_-]+)+$/u;
+
+/** Makes typed, pasted or imported text storable. */
+export function cleanText(value: string): string {
+  return value.replace(UNSTORABLE, "").trim();
+}
+
+/** Counts code points, so that a plain emoji is one character. */
+export function countCharacters(value: string): number {
+  return Array.from(value).length;
+}
+
+function fitsIn(value: string, limit: number): boolean {
+  return value.length <= limit || (value.length <= 2 * limit && countCharacters(value) <= limit);
+}
+
+export function text(limit: number): z.ZodString {
+  return z.string().refine((value) => fitsIn(value, limit) && value.search(UNSTORABLE) < 0, {
+    abort: true,
+    error: ({ input }) =>
+      fitsIn(String(input), limit)
+        ? "This text has a character that can't be saved."
+        : `Use ${limit.toLocaleString("en")} characters or fewer.`,
+  });
+}
+
+/** A field that may be left out. Null means the same. */
+export function optional<T>(schema: z.ZodType<T>): z.ZodOptional<z.ZodType<T | undefined>> {
+  return schema
+    .nullable()
+    .transform((value) => value ?? undefined)
+    .optional();
+}
+
+/** Refuses an overlong list before looking at its items. */
+export function list<T>(item: z.ZodType<T>, limit: number, noun: string): z.ZodType<T[]> {
+  return z
+    .custom((value) => !Array.isArray(value) || value.length <= limit, {
+      error: `Use ${limit} ${noun} or fewer.`,
+    })
+    .pipe(z.array(item));
+}
+
+export const emailSchema = text(TEXT_LIMITS.email).regex(
+  EMAIL,
+  "Enter an email address like name@example.com.",
+);
+
+export const phoneNumberSchema = text(TEXT_LIMITS.phone).min(1, "Enter a phone number.");
+
+export const timeSchema = z.iso.datetime({ precision: 3, error: "The time is not valid." });

@@ -1,0 +1,44 @@
+import type { AddressBook } from "./addressBook";
+import type { Camera } from "./camera";
+import type { Notifier } from "./notifier";
+import type { Passkeys } from "./passkeys";
+import type { ShareSheet } from "./sharing";
+import type { DatabaseFiles, KeyValueStore, ListableStore } from "./storage";
+import type {
+  Clipboard,
+  Clock,
+  Display,
+  Haptics,
+  Links,
+  Locale,
+  Signal,
+  Transport,
+} from "./system";
+
+/** What the services need of a phone. */
+export interface ServiceDevice {
+  transport: Transport;
+  clock: Clock;
+  /** A random UUID. */
+  newId: () => string;
+  databases: DatabaseFiles;
+  storage: ListableStore;
+  secrets: KeyValueStore;
+  /** A hint only: requests decide whether the server can be reached. */
+  connected: Signal<boolean>;
+  foreground: Signal<boolean>;
+  locale: Locale;
+  addressBook: AddressBook;
+  notifier: Notifier;
+  passkeys: Passkeys;
+  shareSheet: ShareSheet;
+}
+
+/** All that an entry point hands to the app. */
+export interface Device extends ServiceDevice {
+  camera: Camera;
+  clipboard: Clipboard;
+  display: Display;
+  haptics: Haptics;
+  links: Links;
+}

@@ -1,0 +1,18 @@
+import type { Permission, Unsubscribe } from "./system";
+
+export interface Reminder {
+  personId: string;
+  /** Its local date and time are what count. */
+  at: Date;
+  title: string;
+  body: string;
+}
+
+export interface Notifier {
+  permission(): Promise<Permission>;
+  requestPermission(): Promise<Permission>;
+  schedule(reminder: Reminder): Promise<void>;
+  cancelAll(): Promise<void>;
+  /** Tells of each tapped reminder, the one that launched the app included. */
+  onOpened(listener: (personId: string) => void): Unsubscribe;
+}

@@ -1,0 +1,62 @@
+import { fold } from "./fold";
+
+// Sorts after every letter, for names that begin with a digit or hold no letter.
+const NOT_A_LETTER = "\u{10ffff}";
+const FIRST_LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+const STARTS_WITH_LETTER = /^\p{L}/u;
+
+// Unicode lists these apart from their alphabets. Each key is the letter that it follows, a mark
+// that sorts after all letters, and then the letter itself.
+const FOLLOWS: Record<string, string> = {
+  ґ: "г",
+  ђ: "д",
+  ѓ: "д",
+  є: "е",
+  ѕ: "з",
+  і: "и",
+  ї: "и",
+  ј: "й",
+  љ: "л",
+  њ: "н",
+  ћ: "т",
+  ќ: "т",
+  ў: "у",
+  џ: "ч",
+  پ: "ب",
+  چ: "ج",
+  ژ: "ز",
+  ک: "ك",
+  گ: "ك",
+};
+const AFTER = "\uffff";
+const DISPLACED = new RegExp(`[${Object.keys(FOLLOWS).join("")}]`, "g");
+
+const HAN = /^[\u3400-\u9fff\u{20000}-\u{3ffff}]/u;
+const HIRAGANA = /^[\u3041-\u3096]/;
+const KANA_ROWS = Array.from("あかさたなはまやらわ");
+const HANGUL_INITIALS = "ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎ";
+const FIRST_HANGUL_INITIAL = 0x1100;
+
+/** A key whose plain order is alphabetical. Collators are too slow on phones for a whole book. */
+export function sortKeyOf(name: string): string {
+  const folded = fold(name);
+  const key = folded
+    .slice(Math.max(0, folded.search(FIRST_LETTER_OR_DIGIT)))
+    .replace(DISPLACED, (letter) => FOLLOWS[letter] + AFTER + letter);
+  return STARTS_WITH_LETTER.test(key) ? key : NOT_A_LETTER + key;
+}
+
+export function compareKeys(left: string, right: string): number {
+  return left < right ? -1 : left > right ? 1 : 0;
+}
+
+/** The heading that a sort key is listed under. */
+export function headingOf(sortKey: string): string {
+  if (sortKey.startsWith(NOT_A_LETTER)) return "#";
+  const code = sortKey.codePointAt(sortKey[1] === AFTER ? 2 : 0) ?? 0;
+  const letter = String.fromCodePoint(code);
+  if (code < FIRST_HANGUL_INITIAL) return letter.toUpperCase();
+  if (HAN.test(letter)) return "字";
+  if (HIRAGANA.test(letter)) return KANA_ROWS.findLast((row) => row <= letter) ?? "あ";
+  return HANGUL_INITIALS[code - FIRST_HANGUL_INITIAL] ?? letter.toUpperCase();
+}

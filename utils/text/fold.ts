@@ -1,0 +1,57 @@
+// Letters that Unicode does not split into a base and an accent, and look-alike punctuation.
+const PLAIN_FORMS: Record<string, string> = {
+  ß: "ss",
+  æ: "ae",
+  œ: "oe",
+  ø: "o",
+  ł: "l",
+  đ: "d",
+  ð: "d",
+  þ: "th",
+  ħ: "h",
+  ı: "i",
+  ŋ: "n",
+  ə: "e",
+  ς: "σ",
+  ё: "е",
+  "’": "'",
+  "‘": "'",
+  ʼ: "'",
+  "“": '"',
+  "”": '"',
+  "‐": "-",
+  "–": "-",
+  "—": "-",
+};
+
+// Marks that people leave out when they type: accents, Hebrew and Arabic vowel signs, invisibles.
+const OPTIONAL_MARKS = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]|\ufe0f|\p{Cf}/gu;
+// These look accented, but are letters of their own in their alphabets.
+const WHOLE_LETTERS = /[йїўѓќ]/;
+const KATAKANA = /[\u30a1-\u30f6]/g;
+const KATAKANA_TO_HIRAGANA = -0x60;
+const BEYOND_ASCII = /[^\0-\x7f]/gu;
+
+// Normalising crosses into Java on Android, so each character is worked out once.
+const foldedCharacters = new Map<string, string>();
+
+function plainForm(character: string): string {
+  if (WHOLE_LETTERS.test(character)) return character;
+  return character
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(OPTIONAL_MARKS, "")
+    .replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA))
+    .replace(BEYOND_ASCII, (letter) => PLAIN_FORMS[letter] ?? letter);
+}
+
+function foldCharacter(character: string): string {
+  let folded = foldedCharacters.get(character);
+  if (folded === undefined) foldedCharacters.set(character, (folded = plainForm(character)));
+  return folded;
+}
+
+/** Text as it is compared: without case, accents or width. */
+export function fold(text: string): string {
+  return text.toLowerCase().replace(BEYOND_ASCII, foldCharacter);
+}
