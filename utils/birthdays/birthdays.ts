@@ -1,0 +1,36 @@
+import { daysInMonth, type Birthday } from "@/protocol/birthday";
+import {
+  daysBetween,
+  formatDate,
+  formatDayAndMonth,
+  localDate,
+  type CalendarDate,
+} from "@/utils/dates/dates";
+
+/** The day that a birthday is kept in that year: 29 February is the 28th in a common year. */
+export function birthdayIn(year: number, { day, month }: Birthday): CalendarDate {
+  return { year, month, day: Math.min(day, daysInMonth(month, year)) };
+}
+
+/** Zero on the day itself. */
+export function daysUntilBirthday(birthday: Birthday, nowMs: number): number {
+  const today = localDate(nowMs);
+  const thisYear = daysBetween(today, birthdayIn(today.year, birthday));
+  return thisYear >= 0 ? thisYear : daysBetween(today, birthdayIn(today.year + 1, birthday));
+}
+
+/** Undefined without a year, and before the day of birth. */
+export function ageOf(birthday: Birthday, nowMs: number): number | undefined {
+  if (birthday.year === undefined) return undefined;
+  const today = localDate(nowMs);
+  const isStillToCome = daysBetween(today, birthdayIn(today.year, birthday)) > 0;
+  const age = today.year - birthday.year - (isStillToCome ? 1 : 0);
+  return age >= 0 ? age : undefined;
+}
+
+/** Such as "9 May 1990", or "9 May" without a year. */
+export function formatBirthday({ day, month, year }: Birthday, languageTag: string): string {
+  return year === undefined
+    ? formatDayAndMonth(day, month, languageTag)
+    : formatDate({ year, month, day }, languageTag);
+}
