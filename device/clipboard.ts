@@ -1,0 +1,10 @@
+import { getStringAsync, setStringAsync } from "expo-clipboard";
+
+import type { Clipboard } from "@/types/system";
+
+export const clipboard: Clipboard = {
+  async copy(text) {
+    if (!(await setStringAsync(text))) throw new Error("The clipboard refused the text.");
+  },
+  paste: () => getStringAsync(),
+};

@@ -1,0 +1,9 @@
+import type { Clock } from "@/types/system";
+
+export const clock: Clock = {
+  now: () => Date.now(),
+  after(delayMs, task) {
+    const timer = setTimeout(task, delayMs);
+    return () => clearTimeout(timer);
+  },
+};
