@@ -1,0 +1,75 @@
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+
+import type { Notifier, Reminder } from "@/types/notifier";
+import type { Permission, Unsubscribe } from "@/types/system";
+import { localDate } from "@/utils/dates/dates";
+
+const CHANNEL_ID = "birthdays";
+
+// Without a handler, a reminder that falls due while the app is open is dropped.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+/** Android keeps the user's own choices for a channel that already exists. */
+async function ensureChannel(): Promise<void> {
+  if (Platform.OS !== "android") return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: "Birthday reminders",
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+}
+
+/** iOS can wait for a local time in whatever zone the phone is in. Android needs an instant. */
+function triggerAt(at: Date): Notifications.NotificationTriggerInput {
+  const { CALENDAR, DATE } = Notifications.SchedulableTriggerInputTypes;
+  return Platform.OS === "ios"
+    ? { type: CALENDAR, ...localDate(at.getTime()), hour: at.getHours(), minute: at.getMinutes() }
+    : { type: DATE, date: at, channelId: CHANNEL_ID };
+}
+
+export const notifier: Notifier = {
+  async permission(): Promise<Permission> {
+    // Not `status`: Android calls it "denied" before it has ever asked.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted) return "granted";
+    return canAskAgain ? "undetermined" : "denied";
+  },
+
+  async requestPermission(): Promise<Permission> {
+    await ensureChannel();
+    const { granted } = await Notifications.requestPermissionsAsync();
+    return granted ? "granted" : "denied";
+  },
+
+  async schedule({ personId, at, title, body }: Reminder): Promise<void> {
+    await ensureChannel();
+    await Notifications.scheduleNotificationAsync({
+      content: { title, body, sound: true, data: { personId } },
+      trigger: triggerAt(at),
+    });
+  },
+
+  cancelAll: Notifications.cancelAllScheduledNotificationsAsync,
+
+  dismissShown: Notifications.dismissAllNotificationsAsync,
+
+  onOpened(listener: (personId: string) => void): Unsubscribe {
+    const open = (response: Notifications.NotificationResponse | null): void => {
+      const personId = response?.notification.request.content.data?.personId;
+      if (typeof personId !== "string") return;
+      // The library would otherwise hand the same tap to the next listener.
+      Notifications.clearLastNotificationResponse();
+      listener(personId);
+    };
+    const subscription = Notifications.addNotificationResponseReceivedListener(open);
+    open(Notifications.getLastNotificationResponse());
+    return () => subscription.remove();
+  },
+};
