@@ -1,0 +1,97 @@
+import type { Birthday } from "@/protocol/birthday";
+import type { Person } from "@/protocol/person";
+import type { Reminder } from "@/types/notifier";
+import { birthdayIn } from "@/utils/birthdays/birthdays";
+import { formatWithWeekday, localDate, type CalendarDate } from "@/utils/dates/dates";
+import { fullName } from "@/utils/people/fields";
+
+import { LEADS, splitTime, type Lead, type ReminderSettings } from "./settings";
+
+/** iOS keeps no more than this for one app. */
+export const MAX_REMINDERS = 64;
+
+const OPEN_APP_MESSAGE = "Open Evermet to keep your reminders coming.";
+
+const HOW_SOON: Record<Lead, string> = {
+  0: "today",
+  1: "tomorrow",
+  3: "in 3 days",
+  7: "in a week",
+};
+
+/** The people born on one day of the year. */
+interface Group {
+  birthday: Birthday;
+  people: Person[];
+}
+
+/** A group's next reminder for one lead. */
+interface Slot {
+  people: Person[];
+  lead: Lead;
+  celebrated: CalendarDate;
+  at: Date;
+}
+
+/** The only pass over the book. All else works on its 366 groups at most. */
+function groupByBirthday(people: Iterable<Person>): Group[] {
+  const groups = new Map<number, Group>();
+  for (const person of people) {
+    const { birthdayDay: day, birthdayMonth: month } = person;
+    if (!day || !month || !person.remindersOn) continue;
+    const key = month * 100 + day;
+    const group = groups.get(key);
+    if (!group) groups.set(key, { birthday: { day, month }, people: [person] });
+    // One more than can fit is enough to tell that some are left out.
+    else if (group.people.length <= MAX_REMINDERS) group.people.push(person);
+  }
+  return [...groups.values()];
+}
+
+function nextSlots(groups: Group[], settings: ReminderSettings, nowMs: number): Slot[] {
+  const { hour, minute } = splitTime(settings.time);
+  const thisYear = localDate(nowMs).year;
+  const nextSlot = ({ birthday, people }: Group, lead: Lead, year: number): Slot => {
+    const celebrated = birthdayIn(year, birthday);
+    const at = new Date(year, celebrated.month - 1, celebrated.day - lead, hour, minute);
+    return at.getTime() > nowMs
+      ? { people, lead, celebrated, at }
+      : nextSlot({ birthday, people }, lead, year + 1);
+  };
+  return LEADS.filter((lead) => settings.leadDays.includes(lead))
+    .flatMap((lead) => groups.map((group) => nextSlot(group, lead, thisYear)))
+    .sort((left, right) => left.at.getTime() - right.at.getTime() || left.lead - right.lead);
+}
+
+function toReminder(person: Person, { lead, celebrated, at }: Slot, languageTag: string): Reminder {
+  const age = celebrated.year - (person.birthdayYear ?? celebrated.year);
+  const day = formatWithWeekday(celebrated, languageTag);
+  return {
+    personId: person.id,
+    at,
+    title: `${fullName(person)}'s birthday is ${HOW_SOON[lead]}`,
+    body: age > 0 ? `Turns ${age} on ${day}.` : `It's on ${day}.`,
+  };
+}
+
+/** Each person's next reminder for each lead, soonest first, as many as a phone will hold. */
+export function planReminders(
+  people: Iterable<Person>,
+  settings: ReminderSettings,
+  nowMs: number,
+  languageTag: string,
+): Reminder[] {
+  if (!settings.enabled) return [];
+  const plan: Reminder[] = [];
+  for (const slot of nextSlots(groupByBirthday(people), settings, nowMs)) {
+    for (const person of slot.people) {
+      const lastThatFits = plan[MAX_REMINDERS - 1];
+      if (lastThatFits) {
+        lastThatFits.body += ` ${OPEN_APP_MESSAGE}`;
+        return plan;
+      }
+      plan.push(toReminder(person, slot, languageTag));
+    }
+  }
+  return plan;
+}
