@@ -1,5 +1,8 @@
 const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
 
+// Jest loads only CommonJS, so these packages of the server's are compiled to it.
+const ESM_ONLY = ["cookie", "node-pg-migrate"];
+
 const phoneProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -23,7 +26,9 @@ module.exports = {
             plugins: ["@babel/plugin-transform-modules-commonjs"],
           },
         ],
+        "\\.js$": ["babel-jest", { presets: ["babel-preset-expo"] }],
       },
+      transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY.join("|")})/)`],
       moduleNameMapper,
     },
     phoneProject("ios"),

@@ -1,0 +1,68 @@
+import { maxHeaderSize } from "node:http";
+
+import cors from "@fastify/cors";
+import { fastify, LogController, type FastifyInstance } from "fastify";
+
+import type { Context } from "./context";
+import { ApiError } from "./errors";
+import { refuseBrokenPath, sendFailure } from "./http/failures";
+import { guardRequests } from "./http/guard";
+import { acceptJsonBodies } from "./http/jsonBodies";
+import { loggerOptions } from "./log";
+import { accountRoutes } from "./routes/account";
+import { cardRoutes } from "./routes/cards";
+import { healthRoutes } from "./routes/health";
+import { otpRoutes } from "./routes/otp";
+import { passkeyRoutes } from "./routes/passkeys";
+import { syncRoutes } from "./routes/sync";
+import { wellKnownRoutes } from "./routes/wellKnown";
+
+const ROUTES = [
+  otpRoutes,
+  passkeyRoutes,
+  accountRoutes,
+  syncRoutes,
+  cardRoutes,
+  healthRoutes,
+  wellKnownRoutes,
+];
+
+/** For every body but a push. */
+const BODY_LIMIT_BYTES = 64_000;
+const REQUEST_TIMEOUT_MS = 60_000;
+const PREFLIGHT_CACHE_SECONDS = 86_400;
+
+export async function buildApp(context: Context): Promise<FastifyInstance> {
+  const app = fastify({
+    logger: loggerOptions(context.log),
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: context.settings.trustProxy,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    return503OnClosing: false,
+    // An overlong card token must get the same answer as any other dead one.
+    routerOptions: { maxParamLength: maxHeaderSize },
+    frameworkErrors: refuseBrokenPath,
+  });
+  acceptJsonBodies(app);
+  app.setErrorHandler(sendFailure);
+  app.setNotFoundHandler(() => {
+    throw new ApiError("route_not_found");
+  });
+  app.addHook("onRequest", (_request, reply, done) => {
+    reply.header("cache-control", "no-store");
+    done();
+  });
+  if (context.allowedOrigins.length > 0) {
+    await app.register(cors, {
+      origin: context.allowedOrigins,
+      methods: ["GET", "POST", "DELETE"],
+      exposedHeaders: ["Retry-After"],
+      maxAge: PREFLIGHT_CACHE_SECONDS,
+      strictPreflight: false,
+    });
+  }
+  await guardRequests(app, context);
+  for (const routes of ROUTES) app.register(routes, context);
+  return app;
+}

@@ -1,0 +1,55 @@
+import { signInEmailSchema } from "@/protocol/auth";
+import { buildApp } from "@/server/app";
+import { readSettings, type Environment } from "@/server/settings";
+import type { ServerOptions } from "@/server/start";
+import type { Transport } from "@/types/system";
+
+import { testEnvironment } from "./environment";
+import { createMemoryStore, type MemoryStore } from "./memoryStore";
+
+export interface MemoryServerOptions extends ServerOptions {
+  /** Server settings. The rate limit is out of reach unless it is set here. */
+  environment?: Environment;
+}
+
+export interface MemoryServer {
+  transport: Transport;
+  /** The sign-in code last mailed to this address. */
+  lastCodeFor(email: string): string;
+  store: MemoryStore;
+  close(): Promise<void>;
+}
+
+/** The real routes over a memory store, with no socket. */
+export async function startMemoryServer(options: MemoryServerOptions = {}): Promise<MemoryServer> {
+  const store = createMemoryStore();
+  const codes = new Map<string, string>();
+  const app = await buildApp({
+    store,
+    mailer: options.mailer ?? { sendSignInCode: async (to, code) => void codes.set(to, code) },
+    now: options.now ?? Date.now,
+    settings: readSettings(testEnvironment(options.environment)),
+    allowedOrigins: options.allowedOrigins ?? [],
+    log: options.log,
+  });
+  await app.ready();
+
+  return {
+    store,
+    async transport(url, { method, headers, body, signal }) {
+      signal.throwIfAborted();
+      const reply = await app.inject({ url, method, headers, body });
+      return {
+        status: reply.statusCode,
+        headers: { get: (name) => reply.headers[name.toLowerCase()]?.toString() ?? null },
+        text: async () => reply.body,
+      };
+    },
+    lastCodeFor(email) {
+      const code = codes.get(signInEmailSchema.parse(email));
+      if (!code) throw new Error(`No code was mailed to ${email}.`);
+      return code;
+    },
+    close: () => app.close(),
+  };
+}
