@@ -13,6 +13,8 @@ export interface Notifier {
   requestPermission(): Promise<Permission>;
   schedule(reminder: Reminder): Promise<void>;
   cancelAll(): Promise<void>;
+  /** Takes the reminders that have already appeared off the phone's list. */
+  dismissShown(): Promise<void>;
   /** Tells of each tapped reminder, the one that launched the app included. */
   onOpened(listener: (personId: string) => void): Unsubscribe;
 }

@@ -1,0 +1,198 @@
+import { createStore } from "zustand/vanilla";
+
+import { BOOK_FULL_MESSAGE, LIMITS } from "@/protocol/limits";
+import { personSchema, type Person, type PersonFields } from "@/protocol/person";
+import type { SqlValue } from "@/types/storage";
+import { parseInput, UserError } from "@/utils/errors";
+import { applyEdits } from "@/utils/people/edits";
+import { isSame } from "@/utils/same";
+import { inSlices, yieldToScreen } from "@/utils/slices";
+import { fold } from "@/utils/text/fold";
+import { search } from "@/utils/text/search";
+
+import type { LocalRecord, Records } from "../storage/records";
+import { BookIndex, type BookEntry, type DuplicatePair } from "./bookIndex";
+
+const FIRST_SCREENFUL = 30;
+const PAGE_SIZE = 500;
+const PEOPLE = "SELECT rowid AS position, id, payload FROM records";
+const FIRST_PEOPLE = `${PEOPLE} WHERE sort_key IS NOT NULL ORDER BY sort_key LIMIT ${FIRST_SCREENFUL}`;
+const PEOPLE_AFTER = `${PEOPLE} NOT INDEXED
+  WHERE rowid > ? AND sort_key IS NOT NULL ORDER BY rowid LIMIT ${PAGE_SIZE}`;
+
+interface PersonRow {
+  position: number;
+  id: string;
+  payload: string;
+}
+
+export interface BookState {
+  /** Alphabetical. Until `loaded`, only the first screenful. */
+  entries: readonly BookEntry[];
+  loaded: boolean;
+  tags: readonly string[];
+  duplicates: readonly DuplicatePair[];
+}
+
+export interface BookFilter {
+  query?: string;
+  tag?: string;
+  birthdayMonth?: number;
+}
+
+export interface PersonWrite {
+  id: string;
+  /** Null deletes the person. */
+  fields: PersonFields | null;
+}
+
+export class Book {
+  readonly store = createStore<BookState>(() => ({
+    entries: [],
+    loaded: false,
+    tags: [],
+    duplicates: [],
+  }));
+  private readonly index = new BookIndex();
+  private loading: Promise<void> = Promise.resolve();
+
+  private constructor(
+    private readonly records: Records,
+    private readonly newId: () => string,
+  ) {}
+
+  /** Returns with the first screenful, however large the book. The rest follows. */
+  static async open(records: Records, newId: () => string): Promise<Book> {
+    const book = new Book(records, newId);
+    records.observe((event) =>
+      event.cause === "acknowledged" ? undefined : book.take(event.records),
+    );
+    const loaded = (await book.read(FIRST_PEOPLE)).length < FIRST_SCREENFUL;
+    book.publish(loaded);
+    if (!loaded) book.loading = book.readAll();
+    // Whoever waits for the rest hears of a failure. A book that was closed has no one waiting.
+    book.loading.catch(() => undefined);
+    return book;
+  }
+
+  /** Look-ups see the whole book only after this. Writes wait for it by themselves. */
+  whenLoaded(): Promise<void> {
+    return this.loading;
+  }
+
+  get(id: string): Person | undefined {
+    return this.index.get(id);
+  }
+
+  withCardOwner(ownerId: string): Person | undefined {
+    return this.index.withCardOwner(ownerId)[0];
+  }
+
+  /** Everyone who has a key from `contactKeysOf`. */
+  withContactKey(key: string): ReadonlySet<Person> {
+    return this.index.byContactKey.get(key);
+  }
+
+  search({ query = "", tag, birthdayMonth }: BookFilter): readonly BookEntry[] {
+    let { entries } = this.store.getState();
+    if (tag) {
+      const tagged = this.index.byTag.get(fold(tag));
+      entries = entries.filter(({ person }) => tagged.has(person));
+    }
+    if (birthdayMonth) {
+      entries = entries.filter(({ person }) => person.birthdayMonth === birthdayMonth);
+    }
+    return search(entries, query);
+  }
+
+  async add(fields: PersonFields): Promise<string> {
+    const id = this.newId();
+    await this.write(() => [{ id, fields }]);
+    return id;
+  }
+
+  /**
+   * Saves what changed from `base` to `edited`, and brings back a person who was deleted meanwhile.
+   * `absorbedId` is an entry that was combined into this one: it goes in the same write.
+   */
+  edit(base: Person, edited: PersonFields, absorbedId?: string): Promise<void> {
+    return this.write(() => [
+      { id: base.id, fields: applyEdits(base, edited, this.get(base.id) ?? base) },
+      ...(absorbedId ? [{ id: absorbedId, fields: null }] : []),
+    ]);
+  }
+
+  remove(ids: readonly string[]): Promise<void> {
+    return this.write(() => ids.map((id) => ({ id, fields: null })));
+  }
+
+  /**
+   * Saves all of the planned people or none. Nothing else changes the book between `plan` and the
+   * write. People who would not change are left alone, so they can't beat another phone's edit.
+   */
+  async write(
+    plan: () => PersonWrite[] | Promise<PersonWrite[]>,
+    onProgress?: (done: number, total: number) => void,
+  ): Promise<void> {
+    await this.loading;
+    await this.records.write(async () => this.checkWrites(await plan()), onProgress);
+  }
+
+  private async checkWrites(writes: PersonWrite[]): Promise<LocalRecord[]> {
+    const changed: LocalRecord[] = [];
+    let growth = 0;
+    await inSlices(writes, (slice) => {
+      for (const { id, fields } of slice) {
+        const held = this.get(id);
+        const payload = fields && parseInput(personSchema, fields);
+        if (held ? isSame(held, { ...payload, id }) : !payload) continue;
+        growth += (payload ? 1 : 0) - (held ? 1 : 0);
+        changed.push({ type: "person", id, payload });
+      }
+    });
+    if (growth > 0 && this.index.size + growth > LIMITS.people) {
+      throw new UserError(BOOK_FULL_MESSAGE);
+    }
+    return changed;
+  }
+
+  private async take(records: LocalRecord[]): Promise<void> {
+    const people = records.filter(({ type }) => type === "person");
+    await inSlices(people, (slice) => {
+      for (const { id, payload } of slice) this.index.put(id, payload as PersonFields | null);
+    });
+    if (people.length > 0 && this.store.getState().loaded) this.publish(true);
+  }
+
+  private read(statement: string, parameters?: SqlValue[]): Promise<PersonRow[]> {
+    return this.records.file.use(async (sql) => {
+      const rows = await sql.query<PersonRow>(statement, parameters);
+      for (const { id, payload } of rows) {
+        if (!this.get(id)) this.index.put(id, JSON.parse(payload) as PersonFields);
+      }
+      return rows;
+    });
+  }
+
+  private async readAll(): Promise<void> {
+    let rows: PersonRow[] = [];
+    do {
+      await yieldToScreen();
+      rows = await this.read(PEOPLE_AFTER, [rows.at(-1)?.position ?? 0]);
+    } while (rows.length === PAGE_SIZE);
+    this.publish(true);
+  }
+
+  private publish(loaded: boolean): void {
+    const { index, store } = this;
+    const { tags, duplicates } = store.getState();
+    // Keeping an unchanged list's identity spares its readers a redraw.
+    const settled = <T>(held: T, fresh: T): T => (isSame(held, fresh) ? held : fresh);
+    store.setState({
+      loaded,
+      entries: index.inOrder(),
+      tags: settled(tags, index.tags()),
+      duplicates: settled(duplicates, index.duplicates()),
+    });
+  }
+}

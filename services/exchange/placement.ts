@@ -1,0 +1,62 @@
+import type { SharedCard } from "@/protocol/card";
+import { howMetSchema, type Person } from "@/protocol/person";
+import { cleanText } from "@/protocol/text";
+import { detailsOf, receiveCard, type CardReceipt } from "@/utils/card/receive";
+import { parseInput } from "@/utils/errors";
+import { blankPerson } from "@/utils/people/fields";
+import { contactKeysOf } from "@/utils/people/match";
+import { withMeeting, type Meeting } from "@/utils/people/meeting";
+
+import type { Book } from "../book/book";
+
+const requiredHowMetSchema = howMetSchema.min(1, "Write a few words on how you met.");
+
+/** What the user answers when they keep a card. */
+export interface KeepChoices extends Pick<Meeting, "howMet" | "replaces"> {
+  /** A look-alike that the user said is this person. */
+  intoId?: string;
+}
+
+interface Placement extends KeepChoices, Meeting {
+  /** The id to use if the card's owner is new to the book. */
+  newId: string;
+  /** Nobody was there to ask about look-alikes, so Book asks later. */
+  unattended?: boolean;
+}
+
+export function checkHowMet(howMet: string): string {
+  return parseInput(requiredHowMetSchema, cleanText(howMet));
+}
+
+/**
+ * Entries with the card's phone or email and no card of their own. Anyone can type any number on
+ * a card, so these are offered and never merged unasked.
+ */
+export function lookAlikesOf(book: Book, card: SharedCard): Person[] {
+  const people = contactKeysOf(detailsOf(card)).flatMap((key) => [...book.withContactKey(key)]);
+  return [...new Set(people)].filter((person) => !person.linkedCardOwnerId);
+}
+
+/** Saves a card into its owner's entry, making one only if there is none. Gives the entry's id. */
+export async function placeCard(
+  book: Book,
+  receipt: CardReceipt,
+  { newId, intoId, unattended, ...meeting }: Placement,
+): Promise<string> {
+  const howMet = checkHowMet(meeting.howMet);
+  let id = newId;
+  await book.write(() => {
+    const chosen = book.get(intoId ?? "");
+    const held =
+      book.withCardOwner(receipt.card.ownerId) ?? (chosen?.linkedCardOwnerId ? undefined : chosen);
+    const person = held ?? {
+      ...blankPerson(receipt.token ? "scan" : "swap"),
+      resemblesId: unattended ? lookAlikesOf(book, receipt.card)[0]?.id : undefined,
+    };
+    id = held?.id ?? newId;
+    return [
+      { id, fields: withMeeting(receiveCard(person, receipt).fields, { ...meeting, howMet }) },
+    ];
+  });
+  return id;
+}

@@ -1,0 +1,79 @@
+import type { User } from "@/protocol/auth";
+import type { ServiceDevice } from "@/types/device";
+
+import type { Api } from "../api/api";
+import { Book } from "../book/book";
+import { CardCode } from "../card/cardCode";
+import { OwnCard } from "../card/ownCard";
+import { Exchange } from "../exchange/exchange";
+import { SwapInbox } from "../exchange/swapInbox";
+import { Records } from "../storage/records";
+import { Outbox } from "../sync/outbox";
+import { Sync } from "../sync/sync";
+import { SyncLog } from "../sync/syncLog";
+import { LocalAccounts } from "./localAccounts";
+import { installationIdOf, type SavedSession } from "./savedSession";
+
+/** One signed-in user's services. Nothing in it is shared with another account. */
+export interface Account {
+  user: User;
+  installationId: string;
+  api: Api;
+  book: Book;
+  card: OwnCard;
+  code: CardCode;
+  exchange: Exchange;
+  inbox: SwapInbox;
+  sync: Sync;
+  /** How many changes, scans and cards exist only on this phone, failed ones included. */
+  countUnsent(): Promise<number>;
+  close(): Promise<void>;
+}
+
+/** Needs no connection. */
+export async function openAccount(
+  device: ServiceDevice,
+  { user, signInId }: SavedSession,
+  api: Api,
+): Promise<Account> {
+  const accounts = new LocalAccounts(device);
+  const storage = accounts.storageOf(user.id);
+  const installationId = await installationIdOf(device);
+  const file = await accounts.openFile(user.id);
+  try {
+    const records = new Records(file, device.clock);
+    const outbox = await Outbox.open(records, signInId);
+    const log = await SyncLog.open(storage);
+    const card = await OwnCard.open(records);
+    const code = await CardCode.open(file, api, outbox);
+    const book = await Book.open(records, device.newId);
+    const inbox = await SwapInbox.open({ api, book, records, newId: device.newId });
+    const exchange = await Exchange.open(
+      { device, userId: user.id, api, book, card, code },
+      storage,
+    );
+    const sync = new Sync({ device, api, records, outbox, log, card, code, exchange, inbox });
+    return {
+      user,
+      installationId,
+      api,
+      book,
+      card,
+      code,
+      exchange,
+      inbox,
+      sync,
+      async countUnsent() {
+        const { scans, cardsBack } = exchange.store.getState();
+        return scans.length + cardsBack.length + (await outbox.count());
+      },
+      async close() {
+        await sync.stop();
+        await file.close();
+      },
+    };
+  } catch (error) {
+    await file.close();
+    throw error;
+  }
+}

@@ -1,0 +1,38 @@
+import type { SignedIn } from "@/protocol/auth";
+import type { ServiceDevice } from "@/types/device";
+
+import { StorageFailure } from "../errors";
+
+const SESSION_KEY = "session";
+const INSTALLATION_KEY = "installation";
+
+export interface SavedSession extends SignedIn {
+  /** New at each sign-in, so that a file can tell that it is being taken up again. */
+  signInId: string;
+  /** Set before asking the server to delete the account, in case the reply is lost. */
+  deletionAskedAt?: number;
+}
+
+type SessionDevice = Pick<ServiceDevice, "secrets" | "storage" | "newId">;
+
+/** This copy of the app's id. A new copy drops the session, which on iOS outlives the app. */
+export async function installationIdOf(device: SessionDevice): Promise<string> {
+  const known = await device.storage.get(INSTALLATION_KEY);
+  if (known) return known;
+  await forgetSession(device);
+  const id = device.newId();
+  await device.storage.set(INSTALLATION_KEY, id);
+  return id;
+}
+
+export async function loadSession({ secrets }: SessionDevice): Promise<SavedSession | null> {
+  return JSON.parse((await secrets.get(SESSION_KEY)) ?? "null") as SavedSession | null;
+}
+
+export function saveSession({ secrets }: SessionDevice, session: SavedSession): Promise<void> {
+  return secrets.set(SESSION_KEY, JSON.stringify(session)).catch(StorageFailure.raise);
+}
+
+export function forgetSession({ secrets }: SessionDevice): Promise<void> {
+  return secrets.remove(SESSION_KEY);
+}

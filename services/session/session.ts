@@ -1,0 +1,189 @@
+import { createStore } from "zustand/vanilla";
+
+import { signInEmailSchema, type SignedIn } from "@/protocol/auth";
+import type { ServiceDevice } from "@/types/device";
+import { parseInput, UserError } from "@/utils/errors";
+
+import { Api } from "../api/api";
+import { isFinal } from "../errors";
+import { TaskQueue } from "../storage/taskQueue";
+import { openAccount, type Account } from "./account";
+import { LocalAccounts } from "./localAccounts";
+import {
+  forgetSession,
+  installationIdOf,
+  loadSession,
+  saveSession,
+  type SavedSession,
+} from "./savedSession";
+
+export type SessionState =
+  | { status: "starting" }
+  /** `endedFor` is the address whose session the server ended. Its book is still on the phone. */
+  | { status: "signedOut"; endedFor?: string }
+  | { status: "signedIn"; account: Account }
+  /** The book would not open. Nothing has been removed. */
+  | { status: "broken"; message: string };
+
+/** Who is signed in, and the ways in and out. */
+export class Session {
+  readonly store = createStore<SessionState>(() => ({ status: "starting" }));
+  private readonly transitions = new TaskQueue();
+  private readonly accounts: LocalAccounts;
+  private readonly visitor: Api;
+  private saved: SavedSession | null = null;
+  private account: Account | undefined;
+
+  constructor(private readonly device: ServiceDevice) {
+    this.accounts = new LocalAccounts(device);
+    this.visitor = new Api(device);
+  }
+
+  /** Takes up the saved session, if there is one. Call it again to retry a broken start. */
+  start(): Promise<void> {
+    return this.transitions.run(() => this.resume());
+  }
+
+  /** Mails a code, and gives the address as the server knows it. */
+  async requestCode(typedEmail: string): Promise<string> {
+    const email = parseInput(signInEmailSchema, typedEmail);
+    await this.visitor.requestCode(email);
+    return email;
+  }
+
+  async signInWithCode(email: string, code: string): Promise<void> {
+    await this.begin(await this.visitor.verifyCode(email, code));
+  }
+
+  /** Does nothing if the user cancels. */
+  async signInWithPasskey(): Promise<void> {
+    const credential = await this.device.passkeys.get(await this.visitor.passkeyOptions("login"));
+    if (credential) await this.begin(await this.visitor.signInWithPasskey(credential));
+  }
+
+  /** False if the user cancels. */
+  async addPasskey(): Promise<boolean> {
+    const { api } = this.signedIn().account;
+    const credential = await this.device.passkeys.create(await api.passkeyOptions("register"));
+    if (credential) await api.registerPasskey(credential);
+    return credential !== null;
+  }
+
+  async signOutOthers(): Promise<void> {
+    await this.signedIn().account.api.signOut({ others: true });
+  }
+
+  /** Removes the local book, unless it holds something unsent or could not be read. */
+  async signOut(): Promise<void> {
+    const token = this.saved?.token;
+    await this.transitions.run(async () => {
+      const unsent = await this.account?.countUnsent().catch(() => undefined);
+      await this.leave({ removeBook: unsent === 0 });
+    });
+    // Without a connection the server's half lives on, but its token is gone from this phone.
+    if (token) await new Api(this.device, { token }).signOut().catch(() => undefined);
+  }
+
+  async deleteAccount(): Promise<void> {
+    const { account, saved } = this.signedIn();
+    await account.api.checkHealth();
+    this.saved = { ...saved, deletionAskedAt: this.device.clock.now() };
+    await saveSession(this.device, this.saved);
+    await account.api.deleteAccount().catch((error: unknown) => {
+      // If only the reply was lost, this round finds the session ended and finishes the job.
+      void account.sync.now();
+      throw error;
+    });
+    await this.whileOpen(account.api, () => this.leave({ removeBook: true }));
+  }
+
+  private signedIn(): { account: Account; saved: SavedSession } {
+    if (!this.account || !this.saved) throw new UserError("Sign in first.");
+    return { account: this.account, saved: this.saved };
+  }
+
+  private begin(signedIn: SignedIn): Promise<void> {
+    return this.transitions.run(async () => {
+      await this.accounts.admit(signedIn.user);
+      await saveSession(this.device, { ...signedIn, signInId: this.device.newId() });
+      await this.resume();
+    });
+  }
+
+  private async resume(): Promise<void> {
+    try {
+      await this.closeAccount();
+      await installationIdOf(this.device);
+      this.saved = await loadSession(this.device);
+      if (!this.saved) return this.show({ status: "signedOut" });
+      const api: Api = new Api(this.device, {
+        token: this.saved.token,
+        onEnded: () => this.handle(api, () => this.leaveEnded()),
+      });
+      this.account = await openAccount(this.device, this.saved, api);
+      this.account.book
+        .whenLoaded()
+        .catch((error) => this.handle(api, () => Promise.reject(error)));
+      this.show({ status: "signedIn", account: this.account });
+    } catch (error) {
+      this.showBroken(error);
+    }
+  }
+
+  /** Runs a transition, unless the account that asked for it has closed by then. */
+  private whileOpen(api: Api, transition: () => Promise<void>): Promise<void> {
+    return this.transitions.run(async () => {
+      if (this.account?.api === api) await transition();
+    });
+  }
+
+  /** For a transition that no screen is waiting on. */
+  private handle(api: Api, transition: () => Promise<void>): void {
+    void this.whileOpen(api, () => transition().catch((error) => this.showBroken(error)));
+  }
+
+  private leaveEnded(): Promise<void> {
+    const { account, saved } = this.signedIn();
+    const lastSyncedAt = account.sync.store.getState().lastSyncedAt ?? 0;
+    const wasDeleted = saved.deletionAskedAt !== undefined && saved.deletionAskedAt >= lastSyncedAt;
+    return this.leave(
+      wasDeleted ? { removeBook: true } : { removeBook: false, endedFor: saved.user.email },
+    );
+  }
+
+  private async leave({
+    removeBook,
+    endedFor,
+  }: {
+    removeBook: boolean;
+    endedFor?: string;
+  }): Promise<void> {
+    try {
+      await this.closeAccount();
+      if (removeBook && this.saved) await this.accounts.remove(this.saved.user.id);
+      await this.device.shareSheet.clearFiles();
+      await forgetSession(this.device);
+      this.saved = null;
+      this.show({ status: "signedOut", endedFor });
+    } catch (error) {
+      this.showBroken(error);
+    }
+  }
+
+  private async closeAccount(): Promise<void> {
+    const { account } = this;
+    this.account = undefined;
+    await account?.close();
+  }
+
+  private showBroken(error: unknown): void {
+    const message = isFinal(error)
+      ? error.message
+      : "Evermet couldn't use this phone's storage. Check that there is free space, then try again.";
+    this.show({ status: "broken", message });
+  }
+
+  private show(state: SessionState): void {
+    this.store.setState(state, true);
+  }
+}

@@ -1,0 +1,73 @@
+import type { Database, DatabaseFiles } from "@/types/storage";
+import { UserError } from "@/utils/errors";
+
+import { StorageFailure } from "../errors";
+import { MIGRATIONS } from "./migrations";
+import { TaskQueue } from "./taskQueue";
+
+export async function inTransaction<T>(sql: Database, work: () => Promise<T>): Promise<T> {
+  await sql.exec("BEGIN IMMEDIATE");
+  try {
+    const result = await work();
+    await sql.exec("COMMIT");
+    return result;
+  } catch (error) {
+    // On a full disk SQLite has rolled back already, and refuses to do it again.
+    await sql.exec("ROLLBACK").catch(() => undefined);
+    throw error;
+  }
+}
+
+export async function writeMeta(sql: Database, key: string, value: string): Promise<void> {
+  await sql.query("INSERT OR REPLACE INTO meta (key, value) VALUES (?, ?)", [key, value]);
+}
+
+async function migrate(sql: Database): Promise<void> {
+  const [row] = await sql.query<{ user_version: number }>("PRAGMA user_version");
+  const version = row?.user_version ?? 0;
+  if (version > MIGRATIONS.length) {
+    throw new UserError("A newer version of Evermet saved your book. Update the app to open it.");
+  }
+  await sql.exec("PRAGMA journal_mode = WAL; PRAGMA busy_timeout = 5000");
+  if (version === MIGRATIONS.length) return;
+  const scripts = [...MIGRATIONS.slice(version), `PRAGMA user_version = ${MIGRATIONS.length};`];
+  await inTransaction(sql, () => sql.exec(scripts.join("\n")));
+}
+
+/** One account's SQLite file: one connection, used by one task at a time. */
+export class BookFile {
+  private readonly queue = new TaskQueue();
+
+  private constructor(private readonly sql: Database) {}
+
+  /** A file that can't be opened is left exactly as it is. */
+  static async open(files: DatabaseFiles, name: string): Promise<BookFile> {
+    const sql = await files.open(name);
+    try {
+      await migrate(sql);
+      return new BookFile(sql);
+    } catch (error) {
+      await sql.close();
+      throw error;
+    }
+  }
+
+  use<T>(task: (sql: Database) => Promise<T>): Promise<T> {
+    return this.queue.run(() => task(this.sql)).catch(StorageFailure.raise);
+  }
+
+  async get(key: string): Promise<string | null> {
+    const [row] = await this.use((sql) =>
+      sql.query<{ value: string }>("SELECT value FROM meta WHERE key = ?", [key]),
+    );
+    return row?.value ?? null;
+  }
+
+  set(key: string, value: string): Promise<void> {
+    return this.use((sql) => writeMeta(sql, key, value));
+  }
+
+  close(): Promise<void> {
+    return this.use((sql) => sql.close());
+  }
+}

@@ -1,0 +1,49 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { KeyValueStore } from "@/types/storage";
+
+import { StorageFailure } from "../errors";
+import { TaskQueue } from "./taskQueue";
+
+type ValueStore = Pick<KeyValueStore, "get" | "set">;
+
+/** A small object kept under one key. Its store shows a change only once that is saved. */
+export class StoredValue<T extends object> {
+  private readonly queue = new TaskQueue();
+
+  private constructor(
+    private readonly storage: ValueStore,
+    private readonly key: string,
+    readonly store: StoreApi<T>,
+  ) {}
+
+  static async load<T extends object>(
+    storage: ValueStore,
+    key: string,
+    defaults: T,
+  ): Promise<StoredValue<T>> {
+    const saved = JSON.parse((await storage.get(key)) ?? "{}") as Partial<T>;
+    return new StoredValue(
+      storage,
+      key,
+      createStore<T>(() => ({ ...defaults, ...saved })),
+    );
+  }
+
+  get value(): T {
+    return this.store.getState();
+  }
+
+  update(change: Partial<T> | ((current: T) => Partial<T>)): Promise<void> {
+    return this.queue.run(async () => {
+      const next = {
+        ...this.value,
+        ...(typeof change === "function" ? change(this.value) : change),
+      };
+      const json = JSON.stringify(next);
+      if (json === JSON.stringify(this.value)) return;
+      await this.storage.set(this.key, json).catch(StorageFailure.raise);
+      this.store.setState(next);
+    });
+  }
+}

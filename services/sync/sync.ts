@@ -1,0 +1,164 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { ServiceDevice } from "@/types/device";
+import type { Unsubscribe } from "@/types/system";
+import { messageOf } from "@/utils/errors";
+import { isSame } from "@/utils/same";
+
+import type { Api } from "../api/api";
+import type { CardCode } from "../card/cardCode";
+import type { OwnCard } from "../card/ownCard";
+import { Unreachable } from "../errors";
+import type { Exchange } from "../exchange/exchange";
+import type { SwapInbox } from "../exchange/swapInbox";
+import type { Records } from "../storage/records";
+import type { Outbox } from "./outbox";
+import { Scheduler } from "./scheduler";
+import type { FailedChange, SyncLog } from "./syncLog";
+import { Uploader } from "./uploader";
+
+export interface SyncState {
+  offline: boolean;
+  /** Changes, scans and cards that are waiting to be sent. Failed ones are not counted. */
+  pending: number;
+  failed: readonly FailedChange[];
+  /** When the last whole round began. */
+  lastSyncedAt: number | null;
+  /** This phone has not fetched the book yet, or is in the middle of a long download. */
+  downloading: boolean;
+  /** Why the last round stopped short, if it did. */
+  problem: string | null;
+}
+
+interface SyncParts {
+  device: Pick<ServiceDevice, "clock" | "connected" | "foreground">;
+  api: Api;
+  records: Records;
+  outbox: Outbox;
+  log: SyncLog;
+  card: OwnCard;
+  code: CardCode;
+  exchange: Exchange;
+  inbox: SwapInbox;
+}
+
+/** Keeps one account's file and the server alike, a round at a time. */
+export class Sync {
+  readonly store: StoreApi<SyncState>;
+  private readonly scheduler: Scheduler;
+  private readonly uploader: Uploader;
+  private readonly subscriptions: Unsubscribe[];
+
+  constructor(private readonly parts: SyncParts) {
+    const { device, api, records, outbox, log, code, exchange } = parts;
+    this.store = createStore<SyncState>(() => ({
+      offline: !device.connected.current(),
+      pending: 0,
+      failed: log.failed,
+      lastSyncedAt: log.lastSyncedAt,
+      downloading: code.store.getState().live === null,
+      problem: null,
+    }));
+    this.scheduler = new Scheduler(device, () => this.round());
+    this.uploader = new Uploader(outbox, api, log);
+
+    records.observe(({ cause }) => {
+      if (cause === "written") this.noticeWork();
+    });
+    this.subscriptions = [
+      exchange.store.subscribe(() => this.noticeWork()),
+      device.foreground.subscribe((isInFront) => isInFront && this.scheduler.soon()),
+      device.connected.subscribe((isConnected) =>
+        isConnected ? this.scheduler.soon() : this.store.setState({ offline: true }),
+      ),
+    ];
+    this.noticeWork();
+  }
+
+  /** Runs a round. It never rejects: `problem` says what went wrong. */
+  now(): Promise<void> {
+    return this.scheduler.now();
+  }
+
+  /** Syncs every few seconds until the returned function is called. */
+  watch(): Unsubscribe {
+    return this.scheduler.watch();
+  }
+
+  async retryFailed(): Promise<void> {
+    this.parts.log.keepFailures([]);
+    await this.recount();
+    await this.now();
+  }
+
+  stop(): Promise<void> {
+    for (const unsubscribe of this.subscriptions) unsubscribe();
+    this.parts.api.close();
+    return this.scheduler.stop();
+  }
+
+  private noticeWork(): void {
+    // The round counts again, and reports a file that can't be read.
+    this.recount().catch(() => undefined);
+    this.scheduler.soon();
+  }
+
+  private async recount(): Promise<void> {
+    const { outbox, log, exchange } = this.parts;
+    log.keepFailures(await outbox.stillUnsent(log.failed));
+    const unsent = await outbox.count();
+    const { failed } = log;
+    this.store.setState((state) => ({
+      pending: Math.max(0, unsent - failed.length) + exchange.waitingCount,
+      failed: isSame(state.failed, failed) ? state.failed : failed,
+    }));
+  }
+
+  private async round(): Promise<void> {
+    const { device, log, exchange, inbox } = this.parts;
+    const startedAt = device.clock.now();
+    try {
+      await this.sendCard();
+      await this.pull();
+      await exchange.deliver();
+      await this.sendTheRest();
+      await inbox.refresh();
+      await log.saveRound(startedAt);
+      this.store.setState({ lastSyncedAt: startedAt, problem: null });
+    } catch (error) {
+      this.store.setState({ offline: error instanceof Unreachable, problem: messageOf(error) });
+      throw error;
+    } finally {
+      await this.recount();
+    }
+  }
+
+  private async sendCard(): Promise<{ anyLost: boolean }> {
+    if (this.parts.card.store.getState().unsent.length === 0) return { anyLost: false };
+    return this.uploader.send(await this.uploader.cardBatch());
+  }
+
+  private async pull(): Promise<void> {
+    const { api, outbox, code } = this.parts;
+    for (let more = true; more;) {
+      const takeToken = code.expectToken();
+      const page = await api.pull(outbox.cursor);
+      ({ more } = page);
+      await outbox.takePulled(page.changes, page.cursor);
+      // A switch may be on any page, and the code must not show before what it shares is known.
+      if (!more) await takeToken(page.cardToken);
+      this.store.setState({ offline: false, downloading: more });
+      if ((await this.sendCard()).anyLost) more = true;
+    }
+  }
+
+  private sendTheRest(): Promise<void> {
+    return this.uploader.forEachOtherBatch(async (batch) => {
+      const sent = await this.uploader.send(batch);
+      this.store.setState(({ pending }) => ({ pending: Math.max(0, pending - batch.length) }));
+      // A card change never waits behind a large upload.
+      const card = await this.sendCard();
+      if (sent.anyLost || card.anyLost) await this.pull();
+    });
+  }
+}

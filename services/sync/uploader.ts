@@ -1,0 +1,100 @@
+import { LIMITS } from "@/protocol/limits";
+import type { PushReply } from "@/protocol/replies";
+
+import type { Api } from "../api/api";
+import { isFinal } from "../errors";
+import type { Outbox, UnsentRow } from "./outbox";
+import type { SyncLog } from "./syncLog";
+
+const MAX_UTF8_BYTES_PER_UNIT = 3;
+const ENVELOPE_LENGTH = 150;
+const LARGEST_BATCH = Math.floor(LIMITS.pushBytes / MAX_UTF8_BYTES_PER_UNIT);
+const SMALLEST_BATCH = 2000;
+
+function changeJson({ type, id, stamp, payload }: UnsentRow): string {
+  const updatedAt = new Date(stamp).toISOString();
+  const envelope = JSON.stringify({ type, id, updatedAt, deleted: payload === null });
+  return `${envelope.slice(0, -1)},"payload":${payload}}`;
+}
+
+function isSwitchOff({ type, payload }: UnsentRow): boolean {
+  return type === "share" && payload !== null && !(JSON.parse(payload) as { on: boolean }).on;
+}
+
+function lengthOf(row: UnsentRow): number {
+  return ENVELOPE_LENGTH + (row.payload?.length ?? 0);
+}
+
+/** Sends unsent rows, in batches that shrink on a slow link. */
+export class Uploader {
+  /** In characters of JSON. */
+  private batchLength = LARGEST_BATCH;
+
+  constructor(
+    private readonly outbox: Outbox,
+    private readonly api: Api,
+    private readonly log: SyncLog,
+  ) {}
+
+  /** Values and switches go in one push, so that no scan sees one without the other. */
+  async cardBatch(): Promise<UnsentRow[]> {
+    const switches = await this.outbox.unsent("share", 0, LIMITS.pushChanges);
+    const values = await this.outbox.unsent("card", 0, LIMITS.pushChanges);
+    return this.withoutFailed([...switches, ...values]);
+  }
+
+  /** People go before swap answers, so that an accepted card is saved before its snapshot goes. */
+  async forEachOtherBatch(work: (batch: UnsentRow[]) => Promise<void>): Promise<void> {
+    for (const type of ["person", "swap"] as const) {
+      let position = 0;
+      for (;;) {
+        const batch = this.fitted(await this.outbox.unsent(type, position, LIMITS.pushChanges));
+        const last = batch.at(-1);
+        if (!last) break;
+        position = last.position;
+        await work(this.withoutFailed(batch));
+      }
+    }
+  }
+
+  /** Tells whether any row lost to a copy on the server, which then has to be pulled. */
+  async send(batch: UnsentRow[]): Promise<{ anyLost: boolean }> {
+    if (batch.length === 0) return { anyLost: false };
+    const { results, cursor } = await this.push(batch);
+    const settled = batch.filter((row, index) => {
+      const { status, message = "The server refused this change." } = results[index] ?? {};
+      if (status === "rejected") this.log.addFailure(row, message);
+      return status === "applied" || (status === "stale" && !isSwitchOff(row));
+    });
+    await this.outbox.acknowledge(settled, cursor);
+    return { anyLost: cursor === undefined && results.some(({ status }) => status === "stale") };
+  }
+
+  private async push(batch: UnsentRow[]): Promise<PushReply> {
+    try {
+      const reply = await this.api.push(batch.map(changeJson), this.outbox.cursor);
+      this.batchLength = Math.min(LARGEST_BATCH, this.batchLength * 1.25);
+      return reply;
+    } catch (error) {
+      if (isFinal(error)) {
+        const { message } = error;
+        return {
+          results: batch.map(({ type, id }) => ({ type, id, status: "rejected", message })),
+        };
+      }
+      this.batchLength = Math.max(SMALLEST_BATCH, this.batchLength / 4);
+      throw error;
+    }
+  }
+
+  /** As many of the first rows as fit in a batch, and at least one. */
+  private fitted(rows: UnsentRow[]): UnsentRow[] {
+    let length = 0;
+    const firstOver = rows.findIndex((row) => (length += lengthOf(row)) > this.batchLength);
+    return firstOver < 0 ? rows : rows.slice(0, Math.max(1, firstOver));
+  }
+
+  private withoutFailed(rows: UnsentRow[]): UnsentRow[] {
+    return rows.filter((row) => !this.log.hasFailed(row));
+  }
+}

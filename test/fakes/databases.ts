@@ -1,0 +1,54 @@
+import { rmSync } from "node:fs";
+import { join } from "node:path";
+
+import { Database as Sqlite } from "node-sqlite3-wasm";
+
+import type { Database, DatabaseFiles } from "@/types/storage";
+
+function connectionTo(sqlite: Sqlite, close: () => void): Database {
+  let isOpen = true;
+  const live = () => {
+    if (!isOpen) throw new Error("The database is closed.");
+    return sqlite;
+  };
+  return {
+    exec: async (script) => live().exec(script),
+    query: async (statement, parameters) => live().all(statement, parameters) as never,
+    async close() {
+      live();
+      isOpen = false;
+      close();
+    },
+  };
+}
+
+/** Real SQLite in memory. As on a disk, what was committed outlives a connection. */
+export function createMemoryDatabases() {
+  const files = new Map<string, Sqlite>();
+  return {
+    files,
+    async open(name: string) {
+      const sqlite = files.get(name) ?? new Sqlite();
+      files.set(name, sqlite);
+      if (sqlite.inTransaction) sqlite.exec("ROLLBACK");
+      return connectionTo(sqlite, () => undefined);
+    },
+    async remove(name: string) {
+      files.get(name)?.close();
+      files.delete(name);
+    },
+  };
+}
+
+/** Real SQLite files in a folder. */
+export function createDiskDatabases(folder: string): DatabaseFiles {
+  return {
+    async open(name) {
+      const sqlite = new Sqlite(join(folder, name));
+      return connectionTo(sqlite, () => sqlite.close());
+    },
+    async remove(name) {
+      rmSync(join(folder, name), { force: true });
+    },
+  };
+}

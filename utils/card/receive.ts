@@ -1,0 +1,55 @@
+import type { SharedCard } from "@/protocol/card";
+import { HANDLE_PLATFORMS } from "@/protocol/handle";
+import type { PersonFields } from "@/protocol/person";
+
+import { mergeDetails, type Details, type Merged } from "../people/merge";
+import { isSame } from "../same";
+
+export interface CardReceipt {
+  card: SharedCard;
+  /** When the card was as it is here. */
+  takenAt: string;
+  /** The code that gave it. A card sent back has none: it is a snapshot, and may be old. */
+  token?: string;
+}
+
+export function detailsOf(card: SharedCard): Details {
+  return {
+    name: card.displayName.trim(),
+    phones: card.phone ? [{ label: "Mobile", number: card.phone }] : [],
+    emails: card.email ? [{ label: "", address: card.email }] : [],
+    handles: card.handles,
+    city: card.city,
+    birthday: card.birthday,
+  };
+}
+
+/** The newer card, with the older one's values where it has none. */
+function overlay(older: SharedCard, newer: SharedCard): SharedCard {
+  const handles = [...newer.handles, ...older.handles];
+  return {
+    ...older,
+    ...newer,
+    handles: HANDLE_PLATFORMS.flatMap(
+      (platform) => handles.find((handle) => handle.platform === platform) ?? [],
+    ),
+  };
+}
+
+/** Merges a card into an entry, links the two, and remembers the card for the next merge. */
+export function receiveCard(person: PersonFields, { card, takenAt, token }: CardReceipt): Merged {
+  const last = person.lastCard;
+  const isOutdated = !token && takenAt < (person.lastCardAt ?? "");
+  const known = last && isOutdated ? overlay(card, last) : overlay(last ?? card, card);
+  const { fields, changes } = mergeDetails(person, detailsOf(known), last && detailsOf(last));
+  return {
+    changes,
+    fields: {
+      ...fields,
+      linkedCardOwnerId: card.ownerId,
+      cardToken: token ?? person.cardToken,
+      lastCard: known,
+      lastCardAt: isOutdated || isSame(known, last) ? person.lastCardAt : takenAt,
+    },
+  };
+}

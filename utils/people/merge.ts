@@ -1,0 +1,133 @@
+import type { Birthday } from "@/protocol/birthday";
+import type { Handle } from "@/protocol/handle";
+import type { EmailEntry, PersonFields, PhoneEntry } from "@/protocol/person";
+
+import { handleKey } from "../handles/handles";
+import { phoneKey } from "../phones/phones";
+import { isSame } from "../same";
+import { birthdayFields, birthdayOf, fullName, splitName } from "./fields";
+import { emailKey } from "./match";
+
+/** What a card or an address-book contact says about someone. */
+export interface Details {
+  name?: string;
+  phones: PhoneEntry[];
+  emails: EmailEntry[];
+  handles: Handle[];
+  city?: string;
+  birthday?: Birthday;
+}
+
+interface Replacement<T> {
+  /** Absent when the value is new. */
+  from?: T;
+  to: T;
+}
+
+export type DetailChange =
+  | ({ field: "name" | "city" } & Replacement<string>)
+  | ({ field: "phone" } & Replacement<PhoneEntry>)
+  | ({ field: "email" } & Replacement<EmailEntry>)
+  | ({ field: "handle" } & Replacement<Handle>)
+  | ({ field: "birthday" } & Replacement<Birthday>);
+
+export interface Merged {
+  fields: PersonFields;
+  changes: DetailChange[];
+}
+
+interface ListRule<T> {
+  key: (item: T) => string;
+  /** Whether two items stand in the same place on a card. */
+  sameSlot: (left: T, right: T) => boolean;
+  replace: (held: T, incoming: T) => T;
+}
+
+function labelledRule<T extends { label: string }>(key: (item: T) => string): ListRule<T> {
+  return { key, sameSlot: () => true, replace: ({ label }, incoming) => ({ ...incoming, label }) };
+}
+
+const PHONES = labelledRule<PhoneEntry>(({ number }) => phoneKey(number));
+const EMAILS = labelledRule<EmailEntry>(({ address }) => emailKey(address));
+const HANDLES: ListRule<Handle> = {
+  key: handleKey,
+  sameSlot: (left, right) => left.platform === right.platform,
+  replace: (_held, incoming) => incoming,
+};
+
+function mergeList<T>(
+  { key, sameSlot, replace }: ListRule<T>,
+  held: T[],
+  incoming: T[],
+  previous: T[] = [],
+): { list: T[]; changes: Replacement<T>[] } {
+  const list = [...held];
+  const changes: Replacement<T>[] = [];
+  const find = (item: T): T | undefined => list.find((other) => key(other) === key(item));
+  for (const item of incoming) {
+    const before = previous.find((other) => sameSlot(other, item));
+    // Unchanged on the card: if the entry lacks it, the user took it out.
+    if (before && key(before) === key(item)) continue;
+    const outdated = before && find(before);
+    const isHeld = find(item) !== undefined;
+    if (outdated) {
+      list.splice(list.indexOf(outdated), 1, ...(isHeld ? [] : [replace(outdated, item)]));
+    } else if (isHeld) {
+      continue;
+    } else {
+      list.push(item);
+    }
+    changes.push({ from: outdated, to: item });
+  }
+  return { list, changes };
+}
+
+/** A single value gives way only if it is blank, or still what the card last said. */
+function mergeValue<T>(held?: T, incoming?: T, previous?: T): Replacement<T> | undefined {
+  if (!incoming || isSame(incoming, previous)) return undefined;
+  if (!held) return { to: incoming };
+  return isSame(held, previous) ? { from: held, to: incoming } : undefined;
+}
+
+/**
+ * The one merge rule, for rescans, refreshes, swaps, queued scans and imports. A value that changed
+ * since `previous` replaces its old self; what the user typed or edited stays; so does what is no
+ * longer given. Without `previous` it only adds values and fills blanks.
+ */
+export function mergeDetails(person: PersonFields, incoming: Details, previous?: Details): Merged {
+  const name = mergeValue(fullName(person), incoming.name, previous?.name);
+  const city = mergeValue(person.city, incoming.city, previous?.city);
+  // A missing year is a blank too, which the same day and month may fill.
+  const withoutYear = incoming.birthday?.year
+    ? { ...incoming.birthday, year: undefined }
+    : undefined;
+  const birthday = mergeValue(
+    birthdayOf(person),
+    incoming.birthday,
+    previous?.birthday ?? withoutYear,
+  );
+  const phones = mergeList(PHONES, person.phones, incoming.phones, previous?.phones);
+  const emails = mergeList(EMAILS, person.emails, incoming.emails, previous?.emails);
+  const handles = mergeList(HANDLES, person.handles, incoming.handles, previous?.handles);
+
+  const changes: (DetailChange | undefined)[] = [
+    name && { field: "name", ...name },
+    ...phones.changes.map((change) => ({ field: "phone" as const, ...change })),
+    ...emails.changes.map((change) => ({ field: "email" as const, ...change })),
+    city && { field: "city", ...city },
+    birthday && { field: "birthday", ...birthday },
+    ...handles.changes.map((change) => ({ field: "handle" as const, ...change })),
+  ];
+  return {
+    fields: {
+      ...person,
+      ...(name && splitName(name.to)),
+      ...(city && { city: city.to }),
+      ...(birthday && birthdayFields(birthday.to)),
+      phones: phones.list,
+      emails: emails.list,
+      handles: handles.list,
+    },
+    changes: changes.filter((change) => change !== undefined),
+  };
+}

@@ -1,0 +1,20 @@
+import type { PersonFields } from "@/protocol/person";
+
+import { searchTextOf, type Searchable } from "../text/search";
+import { fullName } from "./fields";
+
+export function searchableOf(person: PersonFields): Searchable {
+  return searchTextOf(
+    fullName(person),
+    [
+      person.howMet,
+      person.metPlace,
+      person.city,
+      ...person.tags,
+      ...person.handles.map(({ username }) => `@${username}`),
+      ...person.emails.map(({ address }) => address),
+      person.notes,
+    ],
+    person.phones.map(({ number }) => number),
+  );
+}
