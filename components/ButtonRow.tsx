@@ -1,0 +1,18 @@
+import { Children, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SPACE } from "@/constants/theme";
+
+/** Two buttons side by side, or one above the other where their labels would not fit. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (button) => button && <View style={styles.cell}>{button}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
+  cell: { flexGrow: 1, minWidth: "46%", maxWidth: "100%" },
+});

@@ -1,0 +1,111 @@
+import { useRef, type ReactElement } from "react";
+import { Platform, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { RADIUS, SPACE } from "@/constants/theme";
+import { usePalette } from "@/hooks/usePalette";
+
+import { Badge } from "./Badge";
+import { Icon, type IconName } from "./Icon";
+import { IconButton } from "./IconButton";
+import { Overlay } from "./Overlay";
+import { Row } from "./Row";
+import { Text } from "./Text";
+
+export interface MenuItem {
+  label: string;
+  description?: string;
+  icon?: IconName;
+  badge?: string;
+  /** Set it on every item of a menu that picks one value. */
+  checked?: boolean;
+  onPress: () => void;
+}
+
+interface Props {
+  visible: boolean;
+  title: string;
+  items: readonly MenuItem[];
+  onClose: () => void;
+}
+
+/** A sheet of choices. Keep it mounted, since an item acts after the sheet has closed. */
+export function Menu({ visible, title, items, onClose }: Props): ReactElement {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const waiting = useRef<MenuItem>(undefined);
+
+  function choose(item: MenuItem): void {
+    onClose();
+    // iOS drops a share sheet or a dialog that is opened while another is still closing.
+    if (Platform.OS === "ios" && item.checked === undefined) waiting.current = item;
+    else item.onPress();
+  }
+
+  function runWaiting(): void {
+    waiting.current?.onPress();
+    waiting.current = undefined;
+  }
+
+  return (
+    <Overlay
+      visible={visible}
+      label={title}
+      onClose={onClose}
+      onPressOutside={onClose}
+      onGone={runWaiting}
+    >
+      <View style={[styles.sheet, { backgroundColor: palette.card }]}>
+        <View style={styles.header}>
+          <Text role="heading" variant="heading" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="close" label="Close" color="muted" onPress={onClose} />
+        </View>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom: insets.bottom + SPACE.md }}
+        >
+          {items.map((item) => (
+            <Row
+              key={item.label}
+              role={item.checked === undefined ? "button" : "radio"}
+              aria-checked={item.checked}
+              icon={item.icon}
+              title={item.label}
+              subtitle={item.description}
+              accessory={accessoryOf(item)}
+              onPress={() => choose(item)}
+            />
+          ))}
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+function accessoryOf({ checked, badge }: MenuItem): ReactElement | undefined {
+  if (checked) return <Icon name="checkmark" size={22} color="primary" />;
+  return badge ? <Badge label={badge} /> : undefined;
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: 440,
+    maxHeight: "85%",
+    marginTop: "auto",
+    borderTopLeftRadius: RADIUS.dialog,
+    borderTopRightRadius: RADIUS.dialog,
+  },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingTop: SPACE.md,
+    paddingStart: SPACE.lg,
+    paddingEnd: SPACE.xs,
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,55 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SPACE } from "@/constants/theme";
+
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+// The header does not scroll, so at the largest text sizes it would leave no room for the screen.
+const MAX_TEXT_SCALE = 1.5;
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Shows the button that goes back a screen. */
+  back?: boolean;
+  /** Controls at the end of the header. */
+  actions?: ReactNode;
+}
+
+function BackButton(): ReactElement {
+  const navigation = useNavigation();
+  function goBack(): void {
+    // A second tap would close the screen underneath too.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+  return <IconButton icon="chevron-back" label="Back" onPress={goBack} style={styles.back} />;
+}
+
+export function ScreenHeader({ title, subtitle, back, actions }: ScreenHeaderProps): ReactElement {
+  const fit = { numberOfLines: 2, maxFontSizeMultiplier: MAX_TEXT_SCALE };
+  return (
+    <View style={styles.header}>
+      {back && <BackButton />}
+      <View style={styles.titles}>
+        <Text role="heading" variant="title" {...fit}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="secondary" color="muted" {...fit}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, padding: SPACE.lg },
+  back: { marginStart: -SPACE.md, marginEnd: -SPACE.sm },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,66 @@
+import type { ReactElement } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast, { type ToastConfig } from "react-native-toast-message";
+
+import { RADIUS, SHADOWS, SPACE } from "@/constants/theme";
+import { usePalette } from "@/hooks/usePalette";
+
+import { Icon, TONE_ICONS } from "./Icon";
+import { Text } from "./Text";
+
+type ToastTone = "success" | "info" | "danger";
+
+const SHOWN_MS: Record<ToastTone, number> = { success: 3000, info: 4000, danger: 6000 };
+// Clears the tab bar and a pinned button above it.
+const HEIGHT_ABOVE_HOME_BAR = 140;
+
+/** Tells of a result that needs no answer. */
+export function showToast(message: string, tone: ToastTone = "success"): void {
+  Toast.show({ type: "note", text1: message, props: { tone }, visibilityTime: SHOWN_MS[tone] });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function Note({ message, tone }: { message?: string; tone: ToastTone }): ReactElement {
+  const palette = usePalette();
+  const backgroundColor = tone === "danger" ? palette.danger : palette.text;
+  return (
+    <View role={tone === "danger" ? "alert" : "status"} style={[styles.note, { backgroundColor }]}>
+      <Icon name={TONE_ICONS[tone]} color="card" />
+      <Text variant="secondaryStrong" color="card" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const CONFIG: ToastConfig = {
+  // A hidden toast stays mounted, where a screen reader would still find its words.
+  note: ({ isVisible, text1, props }) => isVisible && <Note message={text1} tone={props.tone} />,
+};
+
+/** Draws what `showToast` is given. Taps go through it to the screen. */
+export function ToastHost(): ReactElement {
+  const bottomOffset = useSafeAreaInsets().bottom + HEIGHT_ABOVE_HOME_BAR;
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.host]}>
+      <Toast config={CONFIG} type="note" position="bottom" bottomOffset={bottomOffset} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { overflow: "hidden", pointerEvents: "none" },
+  note: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.sm,
+    maxWidth: "90%",
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderRadius: RADIUS.control,
+    boxShadow: SHADOWS.floating,
+    pointerEvents: "none",
+  },
+  message: { flexShrink: 1 },
+});

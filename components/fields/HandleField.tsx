@@ -1,0 +1,79 @@
+import type { ReactElement, Ref } from "react";
+import { StyleSheet, View, type TextInput } from "react-native";
+
+import { SOCIAL_PLATFORMS } from "@/constants/socialPlatforms";
+import { SPACE } from "@/constants/theme";
+import { HANDLE_PLATFORMS, type HandlePlatform } from "@/protocol/handle";
+import type { HandleText } from "@/utils/forms/contactText";
+import { handleFromLink } from "@/utils/handles/handles";
+
+import { FieldError } from "./FieldError";
+import { Input, KEYPADS } from "./Input";
+import { Select } from "./Select";
+
+interface Props {
+  /** What a screen reader calls it. */
+  label: string;
+  value: HandleText;
+  onChange: (value: HandleText) => void;
+  /** The platforms that can be picked. */
+  platforms?: readonly HandlePlatform[];
+  error?: string;
+  autoFocus?: boolean;
+  onSubmitEditing?: () => void;
+  ref?: Ref<TextInput>;
+}
+
+export function HandleField({
+  label,
+  value,
+  onChange,
+  platforms = HANDLE_PLATFORMS,
+  error,
+  ...input
+}: Props): ReactElement {
+  const options = platforms.map((platform) => {
+    const { name, icon } = SOCIAL_PLATFORMS[platform];
+    return { value: platform, label: name, icon };
+  });
+
+  function changeText(text: string): void {
+    // A pasted profile link picks its own platform.
+    const linked = handleFromLink(text)?.platform;
+    const follows = linked && linked !== "other" && platforms.includes(linked);
+    onChange({ platform: follows ? linked : value.platform, text });
+  }
+
+  return (
+    <View>
+      <View style={styles.parts}>
+        <Select
+          label={`${label}, platform`}
+          options={options}
+          value={value.platform}
+          onChange={(platform) => onChange({ ...value, platform })}
+        />
+        <Input
+          aria-label={label}
+          placeholder={
+            value.platform === "other"
+              ? "Link or name"
+              : `${SOCIAL_PLATFORMS[value.platform].name} name or link`
+          }
+          invalid={!!error}
+          value={value.text}
+          onChangeText={changeText}
+          style={styles.text}
+          {...KEYPADS.link}
+          {...input}
+        />
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  parts: { flexDirection: "row", gap: SPACE.sm },
+  text: { flex: 1 },
+});

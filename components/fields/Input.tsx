@@ -1,0 +1,74 @@
+import { useContext, useState, type ReactElement, type Ref } from "react";
+import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+
+import { RADIUS, SPACE, TYPE_SCALE } from "@/constants/theme";
+import { SchemeContext } from "@/context/SchemeContext";
+import { usePalette } from "@/hooks/usePalette";
+
+/** The keypad and the typing aids for each kind of value. Spread one on a field. */
+export const KEYPADS = {
+  name: { autoCapitalize: "words", autoCorrect: false },
+  email: { inputMode: "email", autoCapitalize: "none", autoCorrect: false },
+  phone: { inputMode: "tel" },
+  number: { inputMode: "numeric" },
+  link: { inputMode: "url", autoCapitalize: "none", autoCorrect: false },
+} as const satisfies Record<string, TextInputProps>;
+
+export const INPUT_BOX = {
+  minHeight: 48,
+  padding: SPACE.md,
+  borderWidth: 1,
+  borderRadius: RADIUS.control,
+} as const;
+
+/** It takes no `maxLength`, which would cut pasted text short without a word. */
+export interface InputProps extends Omit<TextInputProps, "maxLength"> {
+  "aria-label": string;
+  invalid?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+/** The bare box of a field. */
+export function Input({ invalid, style, onFocus, onBlur, ...rest }: InputProps): ReactElement {
+  const palette = usePalette();
+  const scheme = useContext(SchemeContext);
+  const [focused, setFocused] = useState(false);
+  const restingEdge = focused ? palette.primary : palette.border;
+  const edge = invalid ? palette.danger : restingEdge;
+  return (
+    <TextInput
+      aria-invalid={invalid}
+      keyboardAppearance={scheme}
+      placeholderTextColor={palette.muted}
+      cursorColor={palette.primary}
+      onFocus={(event) => {
+        setFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setFocused(false);
+        onBlur?.(event);
+      }}
+      style={[
+        styles.input,
+        { color: palette.text, backgroundColor: palette.card },
+        { borderColor: edge, outlineColor: edge, outlineWidth: focused ? 1 : 0 },
+        rest.multiline && styles.multiline,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // A line height would push the text off centre on iOS.
+  input: {
+    ...INPUT_BOX,
+    minWidth: 0,
+    fontFamily: TYPE_SCALE.body.fontFamily,
+    fontSize: TYPE_SCALE.body.fontSize,
+    outlineStyle: "solid",
+  },
+  multiline: { minHeight: 120, textAlignVertical: "top" },
+});

@@ -1,0 +1,48 @@
+import type { z } from "zod";
+
+import type { Handle, HandlePlatform } from "@/protocol/handle";
+import type { PhoneEntry } from "@/protocol/person";
+import { cleanText, emailSchema, phoneNumberSchema } from "@/protocol/text";
+
+import { parseInput, UserError } from "../errors";
+import { parseHandle } from "../handles/handles";
+import { parsePhone } from "../phones/phones";
+
+// Text copied from other apps often carries direction marks and zero-width spaces.
+const INVISIBLE = /\p{Cf}/gu;
+const ADDRESS_AFTER_NAME = /^[^<>]*<([^<>]+)>$/;
+
+/** A handle as its field holds it. The text is a name, an @name or a link. */
+export interface HandleText {
+  platform: HandlePlatform;
+  text: string;
+}
+
+/** Trims typed text and checks it against one of the protocol's rules. */
+export function readText(schema: z.ZodType<string>, text: string): string {
+  return parseInput(schema, cleanText(text));
+}
+
+export function readPhone(text: string, region: string | undefined): Omit<PhoneEntry, "label"> {
+  const written = readText(phoneNumberSchema, text);
+  if (!/\p{Nd}/u.test(written)) throw new UserError("A phone number needs digits.");
+  return parsePhone(written, region);
+}
+
+/** Also takes an address as mail apps copy it: "Ana <ana@example.com>", or a mailto: link. */
+export function readEmail(text: string): string {
+  const address = text
+    .replace(INVISIBLE, "")
+    .trim()
+    .replace(ADDRESS_AFTER_NAME, "$1")
+    .replace(/^mailto:/i, "");
+  return readText(emailSchema, address);
+}
+
+export function handleText({ platform, username, url }: Handle): HandleText {
+  return { platform, text: (platform === "other" && url) || username };
+}
+
+export function readHandle({ platform, text }: HandleText): Handle {
+  return parseHandle(platform, cleanText(text));
+}

@@ -1,0 +1,58 @@
+import { parseDigits } from "libphonenumber-js";
+
+import { birthdaySchema, FUTURE_YEAR_MESSAGE, type Birthday } from "@/protocol/birthday";
+
+import { localIsoDate } from "../dates/dates";
+import { parseInput, UserError } from "../errors";
+
+/** A date as its three boxes hold it. The month is "1" to "12", or empty. */
+export interface DateText {
+  day: string;
+  month: string;
+  year: string;
+}
+
+export function birthdayText(birthday: Partial<Birthday> | undefined): DateText {
+  const { day = "", month = "", year = "" } = birthday ?? {};
+  return { day: String(day), month: String(month), year: String(year) };
+}
+
+export function dateText(isoDate: string | undefined): DateText {
+  const [year, month, day] = isoDate?.split("-").map(Number) ?? [];
+  return birthdayText({ day, month, year });
+}
+
+/** Some keypads type Arabic or full-width digits. */
+function numberIn(text: string): number | undefined {
+  const digits = text.trim();
+  if (!digits) return undefined;
+  return /^\p{Nd}+$/u.test(digits) ? Number(parseDigits(digits)) : NaN;
+}
+
+function readParts(text: DateText, nowMs: number, incomplete: string): Birthday | undefined {
+  const [day, month, year] = [text.day, text.month, text.year].map(numberIn);
+  if ((day ?? month ?? year) === undefined) return undefined;
+  if (day === undefined || month === undefined) throw new UserError(incomplete);
+  if (year === undefined) return parseInput(birthdaySchema, { day, month });
+  if (year < 1000) throw new UserError("Enter all four digits of the year.");
+  if (year > new Date(nowMs).getFullYear()) throw new UserError(FUTURE_YEAR_MESSAGE);
+  return parseInput(birthdaySchema, { day, month, year });
+}
+
+/** Gives nothing for three empty boxes. */
+export function readBirthday(text: DateText, nowMs: number): Birthday | undefined {
+  return readParts(text, nowMs, "A birthday needs a day and a month.");
+}
+
+/** Gives a day up to today as "YYYY-MM-DD", or nothing for three empty boxes. */
+export function readPastDate(text: DateText, nowMs: number): string | undefined {
+  const incomplete = "A date needs a day, a month and a year.";
+  const parts = readParts(text, nowMs, incomplete);
+  if (!parts) return undefined;
+  if (!parts.year) throw new UserError(incomplete);
+  const isoDate = [parts.year, parts.month, parts.day]
+    .map((part) => String(part).padStart(2, "0"))
+    .join("-");
+  if (isoDate > localIsoDate(nowMs)) throw new UserError("The date can't be in the future.");
+  return isoDate;
+}
