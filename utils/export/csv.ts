@@ -1,0 +1,50 @@
+import Papa from "papaparse";
+
+import type { Handle } from "@/protocol/handle";
+import type { PersonFields } from "@/protocol/person";
+import { padNumber } from "@/utils/dates/dates";
+import { birthdayOf } from "@/utils/people/fields";
+
+const LIST_SEPARATOR = ";";
+const ROW_END = "\r\n";
+
+// Papa's own pattern lets through a formula that has a second line, or a space before it.
+const FORMULA_START = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
+
+/** "1990-05-09", or "--05-09" without a year, which no spreadsheet takes for a day of this year. */
+function birthdayCell(person: PersonFields): string | undefined {
+  const birthday = birthdayOf(person);
+  if (!birthday) return undefined;
+  const { day, month, year } = birthday;
+  return `${year ? padNumber(year, 4) : "-"}-${padNumber(month)}-${padNumber(day)}`;
+}
+
+function handleText({ platform, username, url }: Handle): string {
+  return platform === "other" && url ? `other:${username} (${url})` : `${platform}:${username}`;
+}
+
+const COLUMNS: Record<string, (person: PersonFields) => string | undefined> = {
+  firstName: ({ firstName }) => firstName,
+  lastName: ({ lastName }) => lastName,
+  howMet: ({ howMet }) => howMet,
+  metDate: ({ metDate }) => metDate,
+  metPlace: ({ metPlace }) => metPlace,
+  phones: ({ phones }) => phones.map(({ number }) => number).join(LIST_SEPARATOR),
+  emails: ({ emails }) => emails.map(({ address }) => address).join(LIST_SEPARATOR),
+  city: ({ city }) => city,
+  birthday: birthdayCell,
+  handles: ({ handles }) => handles.map(handleText).join(LIST_SEPARATOR),
+  tags: ({ tags }) => tags.join(LIST_SEPARATOR),
+  notes: ({ notes }) => notes,
+};
+
+/** Without the byte-order mark, Excel does not read the file as UTF-8. */
+export const CSV_HEADER = Papa.BYTE_ORDER_MARK + Object.keys(COLUMNS).join(",") + ROW_END;
+
+/** One row a person, to follow `CSV_HEADER` or other rows. */
+export function csvRows(people: readonly PersonFields[]): string {
+  if (people.length === 0) return "";
+  const cells = Object.values(COLUMNS);
+  const rows = people.map((person) => cells.map((cell) => cell(person)));
+  return Papa.unparse(rows, { escapeFormulae: FORMULA_START, newline: ROW_END }) + ROW_END;
+}

@@ -1,0 +1,39 @@
+const MAX_LINE_BYTES = 75;
+const LINE_END = "\r\n";
+
+// Some readers also end a line at Unicode's own breaks.
+const LINE_BREAKS = /\r\n|[\n\v\f\r\x85\u2028\u2029]/g;
+// A vCard can't hold these, escaped or not.
+const CONTROLS = /[\0-\x08\x0e-\x1f\x7f]/g;
+const DELIMITERS = /[\\,;]/g;
+
+export function escapeText(text: string): string {
+  return text.replace(DELIMITERS, "\\$&").replace(LINE_BREAKS, "\\n").replace(CONTROLS, "");
+}
+
+/** For a value whose type has no escapes, such as a phone number. */
+export function onOneLine(text: string): string {
+  return text.replace(LINE_BREAKS, " ").replace(CONTROLS, "");
+}
+
+function utf8Length(codePoint: number): number {
+  return codePoint < 0x80 ? 1 : codePoint < 0x800 ? 2 : codePoint < 0x10000 ? 3 : 4;
+}
+
+/** Ends a content line, and folds it at 75 bytes without cutting a character in two. */
+export function foldLine(line: string): string {
+  let folded = "";
+  let start = 0;
+  let bytes = 0;
+  for (let index = 0; index < line.length;) {
+    const size = utf8Length(line.codePointAt(index) ?? 0);
+    if (bytes + size > MAX_LINE_BYTES) {
+      folded += `${line.slice(start, index)}${LINE_END} `;
+      start = index;
+      bytes = 1;
+    }
+    bytes += size;
+    index += size === 4 ? 2 : 1;
+  }
+  return folded + line.slice(start) + LINE_END;
+}
