@@ -3,7 +3,7 @@ import { HANDLE_PLATFORMS } from "./handle";
 
 /** Gathers stored `card` and `share` records into a card. Others are passed over. */
 export function assembleCard(
-  records: Iterable<{ type: string; id: string; payload: unknown }>,
+  records: Iterable<{ type: string; id: string; payload?: unknown }>,
 ): Card {
   const values: Record<string, unknown> = {};
   const switches: Record<string, boolean> = {};

@@ -30,13 +30,15 @@ const OPTIONAL_MARKS = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]|\ufe0f|\
 const WHOLE_LETTERS = /[йїўѓќ]/;
 const KATAKANA = /[\u30a1-\u30f6]/g;
 const KATAKANA_TO_HIRAGANA = -0x60;
-const BEYOND_ASCII = /[^\0-\x7f]/gu;
+// A Cyrillic letter is taken with its mark, since the two may spell a whole letter.
+const BEYOND_ASCII = /[иіугк][\u0301\u0306\u0308]|[^\0-\x7f]/gu;
 
 // Normalising crosses into Java on Android, so each character is worked out once.
 const foldedCharacters = new Map<string, string>();
 
 function plainForm(character: string): string {
-  if (WHOLE_LETTERS.test(character)) return character;
+  const composed = character.normalize("NFC");
+  if (WHOLE_LETTERS.test(composed)) return composed;
   return character
     .normalize("NFKD")
     .toLowerCase()

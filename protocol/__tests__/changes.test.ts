@@ -1,0 +1,49 @@
+import { checkChange } from "../changes";
+
+const NOW = new Date("2027-01-07T12:00:00.000Z");
+const ANA = {
+  firstName: "Ana",
+  lastName: "",
+  howMet: "",
+  notes: "",
+  tags: [],
+  phones: [],
+  emails: [],
+  handles: [],
+  remindersOn: true,
+  source: "manual",
+};
+
+function check(fields) {
+  const id = "0b8f6c1e-5d3a-4c2b-9e7f-1a2b3c4d5e6f";
+  const payload = { ...ANA, ...fields };
+  return checkChange(
+    { type: "person", id, updatedAt: NOW.toISOString(), deleted: false, payload },
+    NOW,
+  );
+}
+
+test.each([
+  [{ firstName: " " }, "first or last name"],
+  [{ howMet: "x".repeat(141) }, "140 characters"],
+  [{ notes: "a\0b" }, "can't be saved"],
+  [{ notes: "\ud83d" }, "can't be saved"],
+  [{ metDate: "2027-02-30" }, "real date"],
+  [{ birthdayDay: 29, birthdayMonth: 2, birthdayYear: 1900 }, "this day"],
+  [{ birthdayYear: 1990 }, "a day and a month"],
+  [{ birthdayDay: 1, birthdayMonth: 1, birthdayYear: 2031 }, "future"],
+  [{ emails: [{ label: "", address: "a@b.c,d@e.f" }] }, "name@example.com"],
+  [{ handles: [{ platform: "other", username: "a", url: "javascript:alert(1)" }] }, "https://"],
+  [{ tags: Array(201).fill("a") }, "200 tags"],
+  [{ tags: Array(200).fill("🎉".repeat(100)) }, "64 kB"],
+])("refuses a person (%#) and says why", (fields, reason) => {
+  expect(check(fields)).toEqual({ ok: false, message: expect.stringContaining(reason) });
+});
+
+test("counts an emoji as one character, and drops nulls and unknown keys", () => {
+  const fields = { howMet: "🎉".repeat(140), birthdayDay: 29, birthdayMonth: 2 };
+  expect(check({ ...fields, city: null, ownerId: "someone" }).change.payload).toEqual({
+    ...ANA,
+    ...fields,
+  });
+});

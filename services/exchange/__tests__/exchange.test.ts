@@ -1,0 +1,278 @@
+import { loseReplies, MAYAS_PHONE, twoFriends } from "@/test/support/friends";
+import { combinePeople } from "@/utils/people/combine";
+import { blankPerson, fullName } from "@/utils/people/fields";
+
+let server, maya, ben, phoneOf;
+beforeEach(async () => ({ server, maya, ben, phoneOf } = await twoFriends()));
+afterEach(() => server.close());
+
+async function scan(phone, token, choices = {}) {
+  const { exchange } = phone.account;
+  const scanned = await exchange.lookUp(token);
+  return exchange.keep(scanned, { howMet: "Climbing gym", sendBack: false, ...choices });
+}
+
+function queue(phone, token, choices = {}) {
+  return phone.account.exchange.queue(token, {
+    howMet: "Night train",
+    sendBack: false,
+    ...choices,
+  });
+}
+
+const queued = (phone) => phone.account.exchange.store.getState();
+const inbox = (phone) => phone.account.inbox.store.getState().swaps;
+const duplicates = (phone) => phone.account.book.store.getState().duplicates;
+
+function addImportedMaya() {
+  const phones = [{ label: "Work", number: MAYAS_PHONE }];
+  return ben.account.book.add({ ...blankPerson("import"), firstName: "Maya (gym)", phones });
+}
+
+describe("scanning", () => {
+  test("saves each person scanned, once", async () => {
+    const cher = await phoneOf("cher");
+    await cher.account.card.setValue("displayName", "Cher");
+    await cher.sync();
+    await Promise.all([scan(ben, maya.token), scan(ben, maya.token)]);
+    await scan(ben, cher.token);
+    expect(ben.people.map(fullName)).toEqual(["Cher", "Maya Okafor"]);
+    expect(ben.people[1]).toMatchObject({ source: "scan", remindersOn: true, notes: "" });
+  });
+
+  test.each(["María José de la Cruz", "Cher", "李娜"])("shows %s exactly so", async (name) => {
+    await maya.account.card.setValue("displayName", name);
+    await maya.sync();
+    await scan(ben, maya.token);
+    expect(ben.people.map(fullName)).toEqual([name]);
+  });
+
+  test("needs a how-met line", async () => {
+    await expect(scan(ben, maya.token, { howMet: "  " })).rejects.toThrow("how you met");
+    await expect(queue(ben, maya.token, { howMet: "x".repeat(141) })).rejects.toThrow("140");
+    expect(ben.people).toEqual([]);
+  });
+
+  test("knows one's own code, also one that another phone has just made", async () => {
+    const other = await phoneOf("maya");
+    await other.account.code.regenerate();
+    await expect(scan(maya, other.token)).rejects.toThrow("This is your own code.");
+    other.setOnline(false);
+    await expect(scan(other, other.token)).rejects.toThrow("This is your own code.");
+  });
+
+  test("a rescan replaces the card's old number and keeps what the user wrote", async () => {
+    await scan(ben, maya.token);
+    const [before] = ben.people;
+    const second = { label: "Home", number: "+13055550148" };
+    const phones = [...before.phones, second];
+    await ben.account.book.edit(before, {
+      ...before,
+      firstName: "May",
+      notes: "Chalk bag",
+      phones,
+    });
+    await maya.account.card.setValue("phone", "+14155550199");
+    await maya.account.card.setShared("email", false);
+    await maya.sync();
+
+    await scan(ben, maya.token, { replaces: "Climbing gym" });
+    expect(ben.people).toMatchObject([
+      {
+        firstName: "May",
+        notes: "Chalk bag",
+        howMet: "Climbing gym",
+        phones: [{ number: "+14155550199" }, second],
+        emails: [{ address: "maya@example.com" }],
+      },
+    ]);
+  });
+
+  test("an entry with the same number is updated only when the user says so", async () => {
+    const importedId = await addImportedMaya();
+    const addedId = await scan(ben, maya.token);
+    expect(ben.people).toHaveLength(2);
+
+    await ben.account.book.remove([addedId]);
+    await scan(ben, maya.token, { intoId: importedId });
+    expect(ben.people).toMatchObject([
+      { id: importedId, firstName: "Maya (gym)", city: "Leeds", phones: [{ label: "Work" }] },
+    ]);
+  });
+});
+
+describe("Refresh from card", () => {
+  test("brings what changed", async () => {
+    const id = await scan(ben, maya.token);
+    await maya.account.card.setValue("city", "Lisbon");
+    await maya.sync();
+    expect(await ben.account.exchange.refresh(id)).toEqual([
+      { field: "city", from: "Leeds", to: "Lisbon" },
+    ]);
+    await ben.sync();
+    expect(await ben.account.exchange.refresh(id)).toEqual([]);
+    expect(await ben.account.countUnsent()).toBe(0);
+  });
+
+  test("is cut off by a regenerate", async () => {
+    const id = await scan(ben, maya.token);
+    const before = ben.people;
+    await maya.account.code.regenerate();
+    await maya.account.card.setValue("phone", "+14155550199");
+    await maya.sync();
+    await expect(ben.account.exchange.refresh(id)).rejects.toThrow("This code is no longer valid.");
+    expect(ben.people).toEqual(before);
+  });
+});
+
+describe("a queued scan", () => {
+  test("is kept once, survives a restart, and is dated the day of the scan", async () => {
+    ben.setOnline(false);
+    ben.device.clock.set(new Date(2027, 2, 3, 23, 30).getTime());
+    await Promise.all(Array.from({ length: 30 }, () => queue(ben, maya.token, { sendBack: true })));
+    await ben.restart();
+    await ben.sync();
+    expect(queued(ben).scans).toHaveLength(1);
+
+    ben.device.clock.set(new Date(2027, 2, 5, 9).getTime());
+    ben.setOnline(true);
+    await ben.sync();
+    await maya.sync();
+    expect(ben.people).toMatchObject([{ howMet: "Night train", metDate: "2027-03-03" }]);
+    expect(await ben.account.countUnsent()).toBe(0);
+    expect(inbox(maya)).toHaveLength(1);
+  });
+
+  test.each([
+    [200, "<html>Log in to the hotel's Wi-Fi</html>"],
+    [404, "<html>Not found</html>"],
+    [404, '{"message":"no route"}'],
+  ])("stays queued after a foreign %s reply", async (status, body) => {
+    await queue(ben, maya.token);
+    ben.intercept = async (path, forward) =>
+      path.startsWith("/cards/") ? new Response(body, { status }) : forward();
+    await ben.sync();
+    expect(ben.account.exchange.waitingScanOf(maya.token)).toBeDefined();
+  });
+
+  test("that was revoked stays as a notice with its line", async () => {
+    await queue(ben, maya.token, { sendBack: true });
+    await maya.account.code.regenerate();
+    await ben.sync();
+    await ben.restart();
+    expect(queued(ben)).toMatchObject({
+      scans: [{ howMet: "Night train", failure: "This code is no longer valid." }],
+      cardsBack: [],
+    });
+    expect(ben.people).toEqual([]);
+  });
+
+  test("adds nobody if it is cancelled while its request is out", async () => {
+    await queue(ben, maya.token, { sendBack: true });
+    ben.intercept = async (path, forward) => {
+      if (path.startsWith("/cards/")) await ben.account.exchange.dismiss(queued(ben).scans[0].id);
+      return forward();
+    };
+    await ben.sync();
+    await maya.sync();
+    expect([ben.people, inbox(maya)]).toEqual([[], []]);
+  });
+
+  test("on two phones gives one entry, with the other line in its notes", async () => {
+    const tablet = await phoneOf("ben");
+    await queue(ben, maya.token);
+    await queue(tablet, maya.token, { howMet: "Rooftop jazz" });
+    await ben.sync();
+    await tablet.sync();
+    await ben.sync();
+    expect(ben.people).toMatchObject([{ howMet: "Night train", notes: "Also met: Rooftop jazz" }]);
+  });
+
+  test("that adds a look-alike leaves an offer to combine", async () => {
+    const importedId = await addImportedMaya();
+    await queue(ben, maya.token);
+    await ben.sync();
+    expect(ben.people).toHaveLength(2);
+    expect(duplicates(ben)).toMatchObject([{ kept: { id: importedId }, sameCard: false }]);
+  });
+});
+
+test("two phones that race leave two entries, which combine into one with both lines", async () => {
+  const tablet = await phoneOf("ben");
+  await scan(ben, maya.token);
+  await scan(tablet, maya.token, { howMet: "Rooftop jazz" });
+  await tablet.sync();
+  await ben.sync();
+  const [{ kept, other, sameCard }] = duplicates(ben);
+  expect(sameCard).toBe(true);
+
+  await ben.account.book.edit(kept, combinePeople(kept, other, "en-US"), other.id);
+  expect(ben.people).toMatchObject([{ howMet: kept.howMet, notes: `Also met: ${other.howMet}` }]);
+  expect(duplicates(ben)).toEqual([]);
+});
+
+describe("a card sent back", () => {
+  test("can be accepted offline, after a restart", async () => {
+    await scan(ben, maya.token, { sendBack: true });
+    await ben.sync();
+    await maya.sync();
+    maya.setOnline(false);
+    await maya.restart();
+    await maya.account.inbox.accept(inbox(maya)[0], { howMet: "He scanned me" });
+    await maya.restart();
+    expect(inbox(maya)).toEqual([]);
+
+    maya.setOnline(true);
+    await maya.sync();
+    const tablet = await phoneOf("maya");
+    expect(inbox(tablet)).toEqual([]);
+    expect(tablet.people).toMatchObject([{ lastName: "Adeyemi", source: "swap" }]);
+    expect(tablet.people[0].cardToken).toBeUndefined();
+  });
+
+  test("loses a field that is switched off before it is read", async () => {
+    await scan(ben, maya.token, { sendBack: true });
+    await ben.sync();
+    await ben.account.card.setShared("phone", false);
+    await ben.sync();
+    await maya.sync();
+    expect(inbox(maya)[0].cardSnapshot).not.toHaveProperty("phone");
+  });
+
+  test("waits for a switch that changed in the middle of the round", async () => {
+    await queue(ben, maya.token, { sendBack: true });
+    ben.intercept = async (path, forward) => {
+      if (path === `/cards/${maya.token}`) await ben.account.card.setShared("phone", false);
+      return forward();
+    };
+    ben.requests.length = 0;
+    await ben.sync();
+    await ben.sync();
+    const switchOff = ben.requests.findIndex(({ body }) => body?.includes('"on":false'));
+    expect(switchOff).toBeGreaterThan(0);
+    expect(ben.requests.findIndex(({ path }) => path.endsWith("/swap"))).toBeGreaterThan(switchOff);
+  });
+
+  test("stays dismissed when the sender retries after a lost reply", async () => {
+    await scan(ben, maya.token, { sendBack: true });
+    ben.intercept = loseReplies(/\/swap$/);
+    await ben.sync();
+    await maya.sync();
+    await maya.account.inbox.dismiss(inbox(maya)[0].id);
+    await maya.sync();
+
+    ben.intercept = undefined;
+    await ben.sync();
+    expect(queued(ben).cardsBack).toEqual([]);
+    expect(inbox(await phoneOf("maya"))).toEqual([]);
+  });
+
+  test("says so when it can't be delivered", async () => {
+    await scan(ben, maya.token, { sendBack: true });
+    await maya.account.code.regenerate();
+    await ben.sync();
+    expect(queued(ben).cardsBack).toMatchObject([
+      { recipientName: "Maya Okafor", failure: "This code is no longer valid." },
+    ]);
+  });
+});
