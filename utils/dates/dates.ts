@@ -8,6 +8,7 @@ export interface CalendarDate {
 const DAY_MS = 86_400_000;
 const MINUTE_MS = 60_000;
 const ANY_LEAP_YEAR = 2000;
+const CLOCK_DIGITS = /\p{Nd}.*\p{Nd}/u;
 
 const STYLES = {
   date: { day: "numeric", month: "long", year: "numeric" },
@@ -15,7 +16,6 @@ const STYLES = {
   weekday: { weekday: "long", day: "numeric", month: "long" },
   month: { month: "long" },
   time: { hour: "numeric", minute: "2-digit" },
-  hour: { hour: "numeric" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 // Building a formatter is slow on phones. Each works in UTC, so none goes stale on a journey.
@@ -99,9 +99,12 @@ export function formatTime(hour: number, minute: number, languageTag: string): s
   return format("time", (hour * 60 + minute) * MINUTE_MS, languageTag);
 }
 
-/** "9 PM" or "21", as the locale has it. */
-export function formatHour(hour: number, languageTag: string): string {
-  return format("hour", hour * 60 * MINUTE_MS, languageTag);
+/** The locale's "AM" and "PM", or none where it counts to 24 hours. */
+export function dayPeriods(languageTag: string): string[] {
+  const periods = [1, 13].map((hour) =>
+    formatTime(hour, 0, languageTag).replace(CLOCK_DIGITS, "").trim(),
+  );
+  return periods[0] === periods[1] ? [] : periods;
 }
 
 const NEAR_DAYS: Record<number, string> = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" };

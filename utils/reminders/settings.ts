@@ -1,5 +1,3 @@
-import { z } from "zod";
-
 import { padNumber } from "@/utils/dates/dates";
 
 /** How many days before a birthday a reminder can come. */
@@ -7,14 +5,12 @@ export const LEADS = [0, 1, 3, 7] as const;
 
 export type Lead = (typeof LEADS)[number];
 
-export const reminderSettingsSchema = z.object({
-  enabled: z.boolean(),
-  leadDays: z.array(z.literal(LEADS)),
+export interface ReminderSettings {
+  enabled: boolean;
+  leadDays: Lead[];
   /** "HH:mm" on the phone's clock, wherever it is. */
-  time: z.iso.time({ precision: z.TimePrecision.Minute }),
-});
-
-export type ReminderSettings = z.infer<typeof reminderSettingsSchema>;
+  time: string;
+}
 
 export const DEFAULT_REMINDER_SETTINGS: ReminderSettings = {
   enabled: false,

@@ -1,0 +1,139 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { ServiceDevice } from "@/types/device";
+import type { Reminder } from "@/types/notifier";
+import type { KeyValueStore } from "@/types/storage";
+import type { Unsubscribe } from "@/types/system";
+import { planReminders } from "@/utils/reminders/plan";
+import {
+  DEFAULT_REMINDER_SETTINGS,
+  LEADS,
+  type Lead,
+  type ReminderSettings,
+} from "@/utils/reminders/settings";
+
+import type { Book } from "../book/book";
+import { StoredValue } from "../storage/storedValue";
+import { TaskQueue } from "../storage/taskQueue";
+
+// Lets a save draw its result first, and a run of changes count as one.
+const QUIET_MS = 500;
+
+export interface RemindersState {
+  /** "blocked": the phone does not allow notifications. "incomplete": it failed to take some. */
+  status: "off" | "blocked" | "set" | "incomplete";
+  next: Reminder | undefined;
+}
+
+type RemindersDevice = Pick<ServiceDevice, "clock" | "foreground" | "locale" | "notifier">;
+
+interface RemindersParts {
+  book: Book;
+  storage: KeyValueStore;
+  device: RemindersDevice;
+}
+
+/** Keeps the phone's waiting notifications in step with one account's birthdays. */
+export class Reminders {
+  readonly store = createStore<RemindersState>(() => ({ status: "off", next: undefined }));
+  readonly settings: StoreApi<ReminderSettings>;
+  private readonly queue = new TaskQueue();
+  private readonly subscriptions: Unsubscribe[];
+  private cancelTimer: Unsubscribe | undefined;
+  private waiting: Promise<void> | undefined;
+  /** The plan that the phone holds in full, as JSON. Unknown at launch and after a failure. */
+  private heldPlan: string | undefined;
+  private isClosed = false;
+
+  private constructor(
+    private readonly book: Book,
+    private readonly device: RemindersDevice,
+    private readonly saved: StoredValue<ReminderSettings>,
+  ) {
+    this.settings = saved.store;
+    this.subscriptions = [
+      book.store.subscribe(() => this.replanSoon()),
+      // On leaving too, since a timer does not run in the background.
+      device.foreground.subscribe(() => void this.replan()),
+    ];
+    this.replanSoon();
+  }
+
+  static async open({ book, storage, device }: RemindersParts): Promise<Reminders> {
+    const saved = await StoredValue.load(storage, "reminders", DEFAULT_REMINDER_SETTINGS);
+    return new Reminders(book, device, saved);
+  }
+
+  /** It stays on after a refusal, so that allowing notifications later is all that it takes. */
+  async setEnabled(enabled: boolean): Promise<void> {
+    if (enabled) await this.device.notifier.requestPermission();
+    await this.saved.update({ enabled });
+    void this.replan();
+  }
+
+  async setLead(lead: Lead, isOn: boolean): Promise<void> {
+    await this.saved.update(({ leadDays }) => ({
+      leadDays: LEADS.filter((other) => (other === lead ? isOn : leadDays.includes(other))),
+    }));
+    void this.replan();
+  }
+
+  async setTime(time: string): Promise<void> {
+    await this.saved.update({ time });
+    void this.replan();
+  }
+
+  /** Runs a replan that starts after this call. It never rejects: `status` says how it went. */
+  replan(): Promise<void> {
+    this.cancelTimer?.();
+    this.waiting ??= this.queue.run(() => {
+      this.waiting = undefined;
+      return this.plan().catch(() =>
+        this.store.setState({ status: "incomplete", next: undefined }),
+      );
+    });
+    return this.waiting;
+  }
+
+  /** Leaves none of this account's names in the phone's notifications. It never rejects. */
+  async close(): Promise<void> {
+    const { notifier } = this.device;
+    this.isClosed = true;
+    this.cancelTimer?.();
+    for (const unsubscribe of this.subscriptions) unsubscribe();
+    await this.queue.run(() => Promise.allSettled([notifier.cancelAll(), notifier.dismissShown()]));
+  }
+
+  private replanSoon(): void {
+    this.cancelTimer?.();
+    this.cancelTimer = this.device.clock.after(QUIET_MS, () => void this.replan());
+  }
+
+  private async plan(): Promise<void> {
+    if (this.isClosed) return;
+    const { clock, locale, notifier } = this.device;
+    const settings = this.saved.value;
+    if (!settings.enabled) return this.apply([], "off");
+    if ((await notifier.permission()) !== "granted") return this.apply([], "blocked");
+
+    const { entries, loaded } = this.book.store.getState();
+    // A plan from part of the book would cancel the reminders of the rest.
+    if (!loaded) return;
+    const people = entries.map(({ person }) => person);
+    await this.apply(planReminders(people, settings, clock.now(), locale.languageTag), "set");
+  }
+
+  private async apply(plan: Reminder[], status: RemindersState["status"]): Promise<void> {
+    const { notifier } = this.device;
+    const json = JSON.stringify(plan);
+    if (json !== this.heldPlan) {
+      this.heldPlan = undefined;
+      await notifier.cancelAll();
+      const results = await Promise.allSettled(plan.map((reminder) => notifier.schedule(reminder)));
+      const failure = results.find((result) => result.status === "rejected");
+      if (failure) throw failure.reason;
+      this.heldPlan = json;
+    }
+    this.store.setState({ status, next: plan[0] });
+  }
+}
