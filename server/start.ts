@@ -44,6 +44,10 @@ export async function startServer(
     });
   const clearing = setInterval(clear, CLEARING_INTERVAL_MS);
   app.addHook("onReady", clear);
+  app.addHook("preClose", async () => {
+    // Otherwise a connection that is busy now stays open for over a minute after its reply.
+    app.server.keepAliveTimeout = 1;
+  });
   app.addHook("onClose", async () => {
     clearInterval(clearing);
     await database.close();

@@ -28,6 +28,20 @@ export async function readCard(query: Query, ownerId: string): Promise<Card> {
   return toCard(await query<CardRow>(CARD_BY_OWNER, [ownerId]));
 }
 
+export function replaceTokens(
+  query: Query,
+  owners: { id: string; token: string }[],
+  now: Date,
+): Promise<TokenRow[]> {
+  return query<TokenRow>(
+    `UPDATE users SET card_token = fresh.token,
+       card_token_created_at = greatest($3, card_token_created_at + interval '1 millisecond')
+     FROM unnest($1::uuid[], $2::text[]) AS fresh (id, token) WHERE users.id = fresh.id
+     RETURNING card_token, card_token_created_at`,
+    [owners.map(({ id }) => id), owners.map(({ token }) => token), now],
+  );
+}
+
 export function cardStore(database: Database): CardStore {
   return {
     async findByToken(token: string): Promise<{ ownerId: string; card: Card } | undefined> {
@@ -36,12 +50,7 @@ export function cardStore(database: Database): CardStore {
     },
 
     async replaceToken(userId: string, token: string, now: Date): Promise<LiveToken> {
-      const rows = await database.query<TokenRow>(
-        `UPDATE users SET card_token = $2,
-           card_token_created_at = greatest($3, card_token_created_at + interval '1 millisecond')
-         WHERE id = $1 RETURNING card_token, card_token_created_at`,
-        [userId, token, now],
-      );
+      const rows = await replaceTokens(database.query, [{ id: userId, token }], now);
       return toLiveToken(ownRow(rows));
     },
   };

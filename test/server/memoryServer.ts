@@ -1,10 +1,10 @@
-import { signInEmailSchema } from "@/protocol/auth";
 import { buildApp } from "@/server/app";
 import { readSettings, type Environment } from "@/server/settings";
 import type { ServerOptions } from "@/server/start";
 import type { Transport } from "@/types/system";
 
 import { testEnvironment } from "./environment";
+import { createMemoryMailer } from "./memoryMailer";
 import { createMemoryStore, type MemoryStore } from "./memoryStore";
 
 export interface MemoryServerOptions extends ServerOptions {
@@ -23,10 +23,10 @@ export interface MemoryServer {
 /** The real routes over a memory store, with no socket. */
 export async function startMemoryServer(options: MemoryServerOptions = {}): Promise<MemoryServer> {
   const store = createMemoryStore();
-  const codes = new Map<string, string>();
+  const { mailer, lastCodeFor } = createMemoryMailer();
   const app = await buildApp({
     store,
-    mailer: options.mailer ?? { sendSignInCode: async (to, code) => void codes.set(to, code) },
+    mailer: options.mailer ?? mailer,
     now: options.now ?? Date.now,
     settings: readSettings(testEnvironment(options.environment)),
     allowedOrigins: options.allowedOrigins ?? [],
@@ -45,11 +45,7 @@ export async function startMemoryServer(options: MemoryServerOptions = {}): Prom
         text: async () => reply.body,
       };
     },
-    lastCodeFor(email) {
-      const code = codes.get(signInEmailSchema.parse(email));
-      if (!code) throw new Error(`No code was mailed to ${email}.`);
-      return code;
-    },
+    lastCodeFor,
     close: () => app.close(),
   };
 }

@@ -1,10 +1,6 @@
 import { databaseUrl, onPostgres } from "@/dev/launcher/database";
+import { runCommand } from "@/server/command";
 
-async function requireDatabase(): Promise<void> {
+runCommand(async () => {
   await onPostgres(databaseUrl(), (client) => client.query("SELECT 1"));
-}
-
-requireDatabase().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
 });

@@ -1,0 +1,53 @@
+import { BAD_CHANGES, BAD_REQUESTS, nested } from "../badInput";
+import { signIn, type Member } from "../caller";
+import { people, person, times } from "../changes";
+import { onBothStores } from "../servers";
+
+onBothStores((server) => {
+  let ana: Member;
+  beforeAll(async () => {
+    ana = await signIn(server);
+  });
+
+  test.each(BAD_REQUESTS)("refuses %s at %s", async (_name, route, body, code) => {
+    const before = await ana.pull();
+    expect(await ana.outcome(route, body)).toBe(code);
+    expect(await ana.pull()).toEqual(before);
+  });
+
+  test.each(BAD_CHANGES)("rejects %s alone", async (_name, change) => {
+    const { cursor } = await ana.pull();
+    const good = person();
+    expect(await ana.push(change, good)).toEqual(["rejected", "applied"]);
+    expect((await ana.pull(cursor)).changes).toEqual([good]);
+  });
+
+  test("refuses a body that is not JSON, and takes an empty one as none", async () => {
+    const plain = { "content-type": "text/plain" };
+    expect(await ana.outcome("POST /auth/sign-out", "others", plain)).toBe("bad_request");
+    expect(await ana.outcome("POST /cards/regenerate", "")).toBe(200);
+  });
+
+  test("stores none of the keys that it doesn't know", async () => {
+    const ben = await signIn(server);
+    const change = person();
+    const extras = `"extra":${nested(100_000)},"__proto__":{"city":"Oslo"},"notes"`;
+    await ben.call(
+      "POST /sync/push",
+      JSON.stringify({ changes: [change] }).replace('"notes"', extras),
+    );
+    expect(await ben.records("person")).toEqual([change]);
+  });
+
+  test("accepts what is exactly at the limits", async () => {
+    const fullest = person({
+      howMet: "🧗".repeat(140),
+      notes: "🧗".repeat(2000),
+      tags: times(200, String),
+      phones: times(200, (index) => ({ label: "", number: `${index}` })),
+      emails: times(200, (index) => ({ label: "", address: `${index}@example.com` })),
+      handles: times(200, (index) => ({ platform: "x", username: `${index}` })),
+    });
+    expect(await ana.push(fullest, ...people(499))).toEqual(times(500, () => "applied"));
+  });
+});

@@ -1,0 +1,96 @@
+import { randomUUID } from "node:crypto";
+
+import { signIn, signUp, type Member } from "../caller";
+import { answer, cardValue, person, share, times } from "../changes";
+import { MINUTE, onBothStores } from "../servers";
+
+onBothStores((server) => {
+  let ana: Member;
+  let ben: Member;
+  beforeEach(async () => {
+    ana = await signUp(server, "Ana");
+    ben = await signUp(server, "Ben", cardValue("phone", "+14155550132"), share("phone", true));
+  });
+  const waitingIds = async () => (await ana.swaps()).map(({ id }) => id);
+
+  test("a card sent back waits for its recipient as it was then, without a token", async () => {
+    expect(await ben.sendCardTo(ana)).toBe(204);
+    await ben.push(cardValue("phone", "+14155550199"), share("email", true));
+    expect((await ana.call("GET /swaps")).body.swaps).toEqual([
+      {
+        id: expect.any(String),
+        createdAt: new Date(server.clock.now).toISOString(),
+        cardSnapshot: {
+          ownerId: ben.user.id,
+          displayName: "Ben",
+          phone: "+14155550132",
+          handles: [],
+        },
+      },
+    ]);
+    expect(await ben.swaps()).toEqual([]);
+  });
+
+  test("a field switched off since is gone, also once it is on again", async () => {
+    await ben.sendCardTo(ana);
+    await ben.push(share("phone", false), share("phone", true));
+    const [swap] = await ana.swaps();
+    expect(swap?.cardSnapshot).toEqual({ ownerId: ben.user.id, displayName: "Ben", handles: [] });
+  });
+
+  test("one's own card and a card with no name are refused", async () => {
+    expect(await ana.sendCardTo(ana)).toBe("own_card");
+    expect(await (await signIn(server)).sendCardTo(ana)).toBe("name_needed");
+    expect(await ana.swaps()).toEqual([]);
+  });
+
+  test("a new swap replaces its sender's last, and a retry of the old one does nothing", async () => {
+    const [first, other, second] = times(3, () => randomUUID());
+    await ben.sendCardTo(ana, first);
+    await (await signUp(server, "Cy")).sendCardTo(ana, other);
+    server.clock.now += MINUTE;
+    await ben.sendCardTo(ana, second);
+    expect(await ben.sendCardTo(ana, first)).toBe(204);
+    expect(await waitingIds()).toEqual([other, second]);
+  });
+
+  test("ten swaps at once leave one", async () => {
+    expect(await Promise.all(times(10, () => ben.sendCardTo(ana)))).toEqual(times(10, () => 204));
+    expect(await ana.swaps()).toHaveLength(1);
+  });
+
+  test.each(["accepted", "dismissed"] as const)(
+    "a swap stays %s when it is retried",
+    async (state) => {
+      const id = randomUUID().toUpperCase();
+      await ben.sendCardTo(ana, id);
+      const before = await ana.pull();
+      expect(await ana.push(answer(id, state), answer(id, state))).toEqual(["applied", "stale"]);
+      expect(await ben.sendCardTo(ana, id)).toBe(204);
+      expect(await ana.swaps()).toEqual([]);
+      expect(await ana.pull()).toEqual(before);
+    },
+  );
+
+  test("an answer is stale for a swap that is unknown or someone else's", async () => {
+    const id = randomUUID();
+    await ben.sendCardTo(ana, id);
+    expect(await ana.push(answer(randomUUID(), "accepted"))).toEqual(["stale"]);
+    expect(await ben.push(answer(id, "dismissed"))).toEqual(["stale"]);
+    expect(await waitingIds()).toEqual([id]);
+  });
+
+  test("a deleted account takes its swaps and code along, and its address starts afresh", async () => {
+    const token = await ben.cardToken();
+    await ben.push(person());
+    await ben.sendCardTo(ana);
+    await ana.sendCardTo(ben);
+    expect(await ben.outcome("DELETE /account")).toBe(204);
+    expect(await ana.swaps()).toEqual([]);
+    expect(await ana.outcome(`GET /cards/${token}`)).toBe("card_not_found");
+
+    const again = await signIn(server, ben.user.email);
+    expect(again.user.id).not.toBe(ben.user.id);
+    expect([await again.records("person"), await again.swaps()]).toEqual([[], []]);
+  });
+});

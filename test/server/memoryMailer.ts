@@ -1,0 +1,14 @@
+import { signInEmailSchema } from "@/protocol/auth";
+import type { Mailer } from "@/server/mailer";
+
+export function createMemoryMailer(): { mailer: Mailer; lastCodeFor(email: string): string } {
+  const codes = new Map<string, string>();
+  return {
+    mailer: { sendSignInCode: async (address, code) => void codes.set(address, code) },
+    lastCodeFor(email) {
+      const code = codes.get(signInEmailSchema.parse(email));
+      if (!code) throw new Error(`No code was mailed to ${email}.`);
+      return code;
+    },
+  };
+}
