@@ -1,0 +1,29 @@
+import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
+import { createElement } from "react";
+
+import { App } from "@/app/App";
+import { addressBook } from "@/device/addressBook";
+import { createDisplay } from "@/device/display";
+import { haptics } from "@/device/haptics";
+import { links } from "@/device/links";
+import { notifier } from "@/device/notifier";
+import { createPortableAdapters } from "@/device/portable";
+import { secrets } from "@/device/secrets";
+import { shareSheet } from "@/device/shareSheet";
+import type { Device } from "@/types/device";
+
+const portable = createPortableAdapters(Constants.expoConfig?.extra?.serverUrl);
+
+const device: Device = {
+  ...portable,
+  addressBook,
+  display: createDisplay(portable.foreground),
+  haptics,
+  links,
+  notifier,
+  secrets,
+  shareSheet,
+};
+
+registerRootComponent(() => createElement(App, { device }));
