@@ -73,6 +73,11 @@ module.exports = defineConfig([
     languageOptions: { sourceType: "commonjs", globals: { __dirname: "readonly" } },
   },
   {
+    // Playwright reads a fixture's needs from its first parameter, even when there are none.
+    files: ["test/browser/**"],
+    rules: { "no-empty-pattern": ["warn", { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ["**/*.{ts,tsx}"],
     ignores: TESTS,
     rules: {
