@@ -8,7 +8,6 @@ import {
   type SharedCard,
 } from "@/protocol/card";
 import {
-  healthReplySchema,
   pullReplySchema,
   pushReplySchema,
   swapsReplySchema,
@@ -34,6 +33,12 @@ type PasskeyStep = "register" | "login";
 interface ApiSession {
   token: string;
   onEnded?: () => void;
+}
+
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal.addEventListener("abort", () => reject(new Unreachable()));
+  });
 }
 
 /** The server's routes. One instance speaks for one session, or for nobody. */
@@ -74,8 +79,9 @@ export class Api {
     return this.send("DELETE", "/account", noContent);
   }
 
-  async checkHealth(): Promise<void> {
-    await this.send("GET", "/health", healthReplySchema);
+  /** Throws unless the server can be reached and still knows this session. */
+  async checkSession(): Promise<void> {
+    await this.listSwaps();
   }
 
   /** Each change is JSON already, as it is stored. */
@@ -131,8 +137,11 @@ export class Api {
     this.inFlight.add(giveUp);
     try {
       const { signal } = request;
-      const reply = await this.device.transport(path, { method, headers, body, signal });
-      return await readReply(reply, schema);
+      const answer = this.device
+        .transport(path, { method, headers, body, signal })
+        .then((reply) => readReply(reply, schema));
+      // A body that stalls halfway must not outlast the timeout, whatever the transport does.
+      return await Promise.race([answer, rejectOnAbort(signal)]);
     } catch (error) {
       if (error instanceof SessionEnded) this.session?.onEnded?.();
       throw error instanceof UserError ? error : new Unreachable();

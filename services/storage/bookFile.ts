@@ -5,6 +5,12 @@ import { StorageFailure } from "../errors";
 import { MIGRATIONS } from "./migrations";
 import { TaskQueue } from "./taskQueue";
 
+// Without secure_delete, a deleted person's details would linger in the file's free pages.
+const CONNECTION_SETTINGS = `
+  PRAGMA busy_timeout = 5000;
+  PRAGMA journal_mode = WAL;
+  PRAGMA secure_delete = ON`;
+
 export async function inTransaction<T>(sql: Database, work: () => Promise<T>): Promise<T> {
   await sql.exec("BEGIN IMMEDIATE");
   try {
@@ -28,7 +34,7 @@ async function migrate(sql: Database): Promise<void> {
   if (version > MIGRATIONS.length) {
     throw new UserError("A newer version of Evermet saved your book. Update the app to open it.");
   }
-  await sql.exec("PRAGMA journal_mode = WAL; PRAGMA busy_timeout = 5000");
+  await sql.exec(CONNECTION_SETTINGS);
   if (version === MIGRATIONS.length) return;
   const scripts = [...MIGRATIONS.slice(version), `PRAGMA user_version = ${MIGRATIONS.length};`];
   await inTransaction(sql, () => sql.exec(scripts.join("\n")));

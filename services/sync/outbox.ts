@@ -30,20 +30,21 @@ const START_OVER = `
 
 const UNSENT = `
   SELECT rowid AS position, type, id, updated_at AS stamp, payload
-  FROM records INDEXED BY records_unsent
-  WHERE unsent AND type = ? AND rowid > ? ORDER BY rowid LIMIT ?`;
+  FROM records INDEXED BY records_unsent WHERE unsent`;
+const UNSENT_CARD = `${UNSENT} AND type IN ('card', 'share')`;
+const UNSENT_PAGE = `${UNSENT} AND type = ? AND rowid > ? ORDER BY rowid LIMIT ?`;
 
 /** Joins the listed versions to their rows, leaving out any row that has changed since. */
 const UNCHANGED = `
   FROM json_each(?) AS listed CROSS JOIN records
   ON records.type = value ->> 0 AND records.id = value ->> 1 AND updated_at = value ->> 2 AND unsent`;
 
-// An unsent switch-off is stamped past any "on" that it meets, so that it always gets through.
+// An unsent switch-off is stamped past whatever it meets, so that it always gets through. Even a
+// pulled "off" can't stand in for it: the switch may have gone on again while that page travelled.
 const MEET_PULLED_CARD = `
   UPDATE records SET
     server_payload = value ->> 2,
-    updated_at = iif(payload ->> 'on' = 0 AND value ->> '$[2].on' = 1,
-      max(updated_at, (value ->> 4) + 1), updated_at)
+    updated_at = iif(payload ->> 'on' = 0, max(updated_at, (value ->> 4) + 1), updated_at)
   FROM json_each(?) WHERE unsent AND records.type = value ->> 0 AND records.id = value ->> 1`;
 
 const TAKE_PULLED = `
@@ -97,8 +98,13 @@ export class Outbox {
     return row?.count ?? 0;
   }
 
+  /** In one read, so that a value is never parted from the switch that was written with it. */
+  unsentCard(): Promise<UnsentRow[]> {
+    return this.records.file.use((sql) => sql.query(UNSENT_CARD));
+  }
+
   unsent(type: RecordType, afterPosition: number, limit: number): Promise<UnsentRow[]> {
-    return this.records.file.use((sql) => sql.query(UNSENT, [type, afterPosition, limit]));
+    return this.records.file.use((sql) => sql.query(UNSENT_PAGE, [type, afterPosition, limit]));
   }
 
   async stillUnsent<T extends RecordVersion>(versions: readonly T[]): Promise<T[]> {

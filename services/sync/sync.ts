@@ -8,7 +8,7 @@ import { isSame } from "@/utils/same";
 import type { Api } from "../api/api";
 import type { CardCode } from "../card/cardCode";
 import type { OwnCard } from "../card/ownCard";
-import { Unreachable } from "../errors";
+import { TryLater, Unreachable } from "../errors";
 import type { Exchange } from "../exchange/exchange";
 import type { SwapInbox } from "../exchange/swapInbox";
 import type { Records } from "../storage/records";
@@ -80,13 +80,19 @@ export class Sync {
     return this.scheduler.now();
   }
 
+  /** Resolves once a round that starts after this call has gone through, which may be never. */
+  untilSuccess(): Promise<void> {
+    return this.scheduler.untilSuccess();
+  }
+
   /** Syncs every few seconds until the returned function is called. */
   watch(): Unsubscribe {
     return this.scheduler.watch();
   }
 
   async retryFailed(): Promise<void> {
-    this.parts.log.keepFailures([]);
+    const { log } = this.parts;
+    log.forgetFailures(log.failed);
     await this.recount();
     await this.now();
   }
@@ -105,7 +111,9 @@ export class Sync {
 
   private async recount(): Promise<void> {
     const { outbox, log, exchange } = this.parts;
-    log.keepFailures(await outbox.stillUnsent(log.failed));
+    const known = log.failed;
+    const standing = new Set(await outbox.stillUnsent(known));
+    log.forgetFailures(known.filter((failure) => !standing.has(failure)));
     const unsent = await outbox.count();
     const { failed } = log;
     this.store.setState((state) => ({
@@ -115,18 +123,21 @@ export class Sync {
   }
 
   private async round(): Promise<void> {
-    const { device, log, exchange, inbox } = this.parts;
+    const { device, log, inbox } = this.parts;
     const startedAt = device.clock.now();
+    let undelivered: unknown;
     try {
       await this.sendCard();
       await this.pull();
-      await exchange.deliver();
+      undelivered = await this.deliver();
       await this.sendTheRest();
       await inbox.refresh();
+      if (undelivered) throw undelivered;
       await log.saveRound(startedAt);
       this.store.setState({ lastSyncedAt: startedAt, problem: null });
     } catch (error) {
-      this.store.setState({ offline: error instanceof Unreachable, problem: messageOf(error) });
+      const offline = error instanceof Unreachable && error !== undelivered;
+      this.store.setState({ offline, problem: messageOf(error) });
       throw error;
     } finally {
       await this.recount();
@@ -150,6 +161,14 @@ export class Sync {
       this.store.setState({ offline: false, downloading: more });
       if ((await this.sendCard()).anyLost) more = true;
     }
+  }
+
+  /** Gives back its failure, so that one stuck scan can't keep the whole book from going up. */
+  private deliver(): Promise<unknown> {
+    return this.parts.exchange.deliver().catch((error: unknown) => {
+      if (error instanceof TryLater && error.retryAfterMs > 0) throw error;
+      return error;
+    });
   }
 
   private sendTheRest(): Promise<void> {

@@ -22,10 +22,10 @@ function keyOf({ type, id, stamp }: RecordVersion): string {
 
 /** What sync remembers between launches, beside the marks in the file. */
 export class SyncLog {
-  private failures = new Map<string, FailedChange>();
+  private readonly failures = new Map<string, FailedChange>();
 
   private constructor(private readonly saved: StoredValue<SavedLog>) {
-    this.keepFailures(saved.value.failed);
+    for (const failure of saved.value.failed) this.addFailure(failure, failure.message);
   }
 
   static async open(storage: KeyValueStore): Promise<SyncLog> {
@@ -51,8 +51,8 @@ export class SyncLog {
     this.failures.set(keyOf(failure), failure);
   }
 
-  keepFailures(failed: FailedChange[]): void {
-    this.failures = new Map(failed.map((failure) => [keyOf(failure), failure]));
+  forgetFailures(versions: readonly RecordVersion[]): void {
+    for (const version of versions) this.failures.delete(keyOf(version));
   }
 
   saveRound(startedAt: number): Promise<void> {

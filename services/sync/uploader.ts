@@ -2,7 +2,7 @@ import { LIMITS } from "@/protocol/limits";
 import type { PushReply } from "@/protocol/replies";
 
 import type { Api } from "../api/api";
-import { isFinal } from "../errors";
+import { isFinal, Unreachable } from "../errors";
 import type { Outbox, UnsentRow } from "./outbox";
 import type { SyncLog } from "./syncLog";
 
@@ -38,9 +38,7 @@ export class Uploader {
 
   /** Values and switches go in one push, so that no scan sees one without the other. */
   async cardBatch(): Promise<UnsentRow[]> {
-    const switches = await this.outbox.unsent("share", 0, LIMITS.pushChanges);
-    const values = await this.outbox.unsent("card", 0, LIMITS.pushChanges);
-    return this.withoutFailed([...switches, ...values]);
+    return this.withoutFailed(await this.outbox.unsentCard());
   }
 
   /** People go before swap answers, so that an accepted card is saved before its snapshot goes. */
@@ -48,7 +46,8 @@ export class Uploader {
     for (const type of ["person", "swap"] as const) {
       let position = 0;
       for (;;) {
-        const batch = this.fitted(await this.outbox.unsent(type, position, LIMITS.pushChanges));
+        const most = Math.min(LIMITS.pushChanges, Math.ceil(this.batchLength / ENVELOPE_LENGTH));
+        const batch = this.fitted(await this.outbox.unsent(type, position, most));
         const last = batch.at(-1);
         if (!last) break;
         position = last.position;
@@ -82,7 +81,11 @@ export class Uploader {
           results: batch.map(({ type, id }) => ({ type, id, status: "rejected", message })),
         };
       }
-      this.batchLength = Math.max(SMALLEST_BATCH, this.batchLength / 4);
+      const length = batch.reduce((sum, row) => sum + lengthOf(row), 0);
+      // A small push that fails says nothing about the link's speed.
+      if (error instanceof Unreachable && length > SMALLEST_BATCH) {
+        this.batchLength = Math.max(SMALLEST_BATCH, length / 4);
+      }
       throw error;
     }
   }
@@ -94,7 +97,8 @@ export class Uploader {
     return firstOver < 0 ? rows : rows.slice(0, Math.max(1, firstOver));
   }
 
+  /** A refused switch-off does not wait for Retry. */
   private withoutFailed(rows: UnsentRow[]): UnsentRow[] {
-    return rows.filter((row) => !this.log.hasFailed(row));
+    return rows.filter((row) => !this.log.hasFailed(row) || isSwitchOff(row));
   }
 }
