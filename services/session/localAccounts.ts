@@ -35,11 +35,13 @@ export class LocalAccounts {
   /** The same address under another id is an account that was deleted, so its book goes too. */
   async admit(user: User): Promise<void> {
     const { storage } = this.device;
+    const own = this.storageOf(user.id);
+    if (await own.get("email")) return;
     for (const key of await storage.keys()) {
       const id = EMAIL_KEY.exec(key)?.[1];
       if (id && id !== user.id && (await storage.get(key)) === user.email) await this.remove(id);
     }
-    await this.storageOf(user.id).set("email", user.email);
+    await own.set("email", user.email);
   }
 
   async remove(userId: string): Promise<void> {

@@ -5,7 +5,7 @@ import type { ServiceDevice } from "@/types/device";
 import { parseInput, UserError } from "@/utils/errors";
 
 import { Api } from "../api/api";
-import { isFinal } from "../errors";
+import { isFinal, TryLater, Unreachable } from "../errors";
 import { TaskQueue } from "../storage/taskQueue";
 import { openAccount, type Account } from "./account";
 import { LocalAccounts } from "./localAccounts";
@@ -24,6 +24,9 @@ export type SessionState =
   | { status: "signedIn"; account: Account }
   /** The book would not open. Nothing has been removed. */
   | { status: "broken"; message: string };
+
+const DELETION_UNANSWERED_MESSAGE =
+  "The connection dropped. If your account was deleted, this phone signs out once it is back online. If not, try again.";
 
 /** Who is signed in, and the ways in and out. */
 export class Session {
@@ -85,16 +88,32 @@ export class Session {
   }
 
   async deleteAccount(): Promise<void> {
-    const { account, saved } = this.signedIn();
-    await account.api.checkHealth();
-    this.saved = { ...saved, deletionAskedAt: this.device.clock.now() };
-    await saveSession(this.device, this.saved);
-    await account.api.deleteAccount().catch((error: unknown) => {
-      // If only the reply was lost, this round finds the session ended and finishes the job.
-      void account.sync.now();
-      throw error;
+    const { account } = this.signedIn();
+    const { api } = account;
+    // A session that had ended already would otherwise pass for a deletion that worked.
+    await api.checkSession();
+    await this.whileOpen(api, () => this.noteDeletion({ mayBeDeleted: true }));
+    await api.deleteAccount().catch((error: unknown) => {
+      this.settleDeletion(account);
+      throw error instanceof Unreachable ? new TryLater(DELETION_UNANSWERED_MESSAGE) : error;
     });
-    await this.whileOpen(account.api, () => this.leave({ removeBook: true }));
+    await this.whileOpen(api, () => this.leave({ removeBook: true }));
+  }
+
+  private async noteDeletion(note: Pick<SavedSession, "mayBeDeleted">): Promise<void> {
+    const saved = { ...this.signedIn().saved, ...note };
+    await saveSession(this.device, saved);
+    this.saved = saved;
+  }
+
+  /** A round either finds the session ended, which finishes the job, or shows that it lives on. */
+  private settleDeletion({ api, sync }: Account): void {
+    const attempt = this.saved;
+    void sync.untilSuccess().then(() =>
+      this.handle(api, async () => {
+        if (this.saved === attempt) await this.noteDeletion({ mayBeDeleted: false });
+      }),
+    );
   }
 
   private signedIn(): { account: Account; saved: SavedSession } {
@@ -104,7 +123,6 @@ export class Session {
 
   private begin(signedIn: SignedIn): Promise<void> {
     return this.transitions.run(async () => {
-      await this.accounts.admit(signedIn.user);
       await saveSession(this.device, { ...signedIn, signInId: this.device.newId() });
       await this.resume();
     });
@@ -116,6 +134,7 @@ export class Session {
       await installationIdOf(this.device);
       this.saved = await loadSession(this.device);
       if (!this.saved) return this.show({ status: "signedOut" });
+      await this.accounts.admit(this.saved.user);
       const api: Api = new Api(this.device, {
         token: this.saved.token,
         onEnded: () => this.handle(api, () => this.leaveEnded()),
@@ -124,9 +143,10 @@ export class Session {
       this.account.book
         .whenLoaded()
         .catch((error) => this.handle(api, () => Promise.reject(error)));
+      if (this.saved.mayBeDeleted) this.settleDeletion(this.account);
       this.show({ status: "signedIn", account: this.account });
     } catch (error) {
-      this.showBroken(error);
+      await this.showBroken(error);
     }
   }
 
@@ -143,11 +163,9 @@ export class Session {
   }
 
   private leaveEnded(): Promise<void> {
-    const { account, saved } = this.signedIn();
-    const lastSyncedAt = account.sync.store.getState().lastSyncedAt ?? 0;
-    const wasDeleted = saved.deletionAskedAt !== undefined && saved.deletionAskedAt >= lastSyncedAt;
+    const { mayBeDeleted, user } = this.signedIn().saved;
     return this.leave(
-      wasDeleted ? { removeBook: true } : { removeBook: false, endedFor: saved.user.email },
+      mayBeDeleted ? { removeBook: true } : { removeBook: false, endedFor: user.email },
     );
   }
 
@@ -161,12 +179,13 @@ export class Session {
     try {
       await this.closeAccount();
       if (removeBook && this.saved) await this.accounts.remove(this.saved.user.id);
-      await this.device.shareSheet.clearFiles();
+      // The next launch clears them again.
+      await this.device.shareSheet.clearFiles().catch(() => undefined);
       await forgetSession(this.device);
       this.saved = null;
       this.show({ status: "signedOut", endedFor });
     } catch (error) {
-      this.showBroken(error);
+      await this.showBroken(error);
     }
   }
 
@@ -176,7 +195,9 @@ export class Session {
     await account?.close();
   }
 
-  private showBroken(error: unknown): void {
+  /** Closes the account, so that a book that can't be read is neither synced nor removed. */
+  private async showBroken(error: unknown): Promise<void> {
+    await this.closeAccount().catch(() => undefined);
     const message = isFinal(error)
       ? error.message
       : "Evermet couldn't use this phone's storage. Check that there is free space, then try again.";
