@@ -25,10 +25,14 @@ export function createDisplay(foreground: Signal<boolean>): Display {
     const wanted = holds.size > 0 && foreground.current();
     if (wanted && !restoreBrightness) {
       restoreBrightness = await rememberBrightness();
-      await Promise.all([Brightness.setBrightnessAsync(1), activateKeepAwakeAsync(KEEP_AWAKE_TAG)]);
+      await Promise.allSettled([
+        Brightness.setBrightnessAsync(1),
+        activateKeepAwakeAsync(KEEP_AWAKE_TAG),
+      ]);
     } else if (!wanted && restoreBrightness) {
-      await Promise.all([restoreBrightness(), deactivateKeepAwake(KEEP_AWAKE_TAG)]);
+      const restored = restoreBrightness();
       restoreBrightness = undefined;
+      await Promise.allSettled([restored, deactivateKeepAwake(KEEP_AWAKE_TAG)]);
     }
   }
 

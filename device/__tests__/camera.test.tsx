@@ -1,0 +1,70 @@
+import { render, screen } from "@testing-library/react-native";
+import { CameraView, scanFromURLAsync } from "expo-camera";
+import { launchImageLibraryAsync } from "expo-image-picker";
+import { Platform } from "react-native";
+
+import { camera } from "../camera";
+
+jest.mock("expo-camera", () => ({ CameraView: () => null, scanFromURLAsync: jest.fn() }));
+jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
+
+const LINK = "evermet://card/q7Zp0v_Xk3-LmN8sTu2WcA";
+
+/** A bookmark code, which Android's reader displays as the bare link inside it. */
+const BOOKMARK = `MEBKM:URL:${LINK};;`;
+const scannedBookmark = Platform.select({
+  android: { data: LINK, raw: BOOKMARK },
+  ios: { data: BOOKMARK },
+});
+
+const feed = (props) => (
+  <camera.Feed torchOn={false} onCode={() => {}} onFailure={() => {}} {...props} />
+);
+const nativeView = () => screen.UNSAFE_getByType(CameraView).props;
+
+describe("the feed", () => {
+  test("reports what the code holds, not what the reader would display", () => {
+    const onCode = jest.fn();
+    render(feed({ onCode }));
+    nativeView().onBarcodeScanned(scannedBookmark);
+    nativeView().onBarcodeScanned({ data: LINK, raw: "null" });
+    expect(onCode.mock.calls).toEqual([[BOOKMARK], [LINK]]);
+  });
+
+  test("reaches the newest handler through the first callback, and none after it has closed", () => {
+    const [first, second] = [jest.fn(), jest.fn()];
+    render(feed({ onCode: first }));
+    const { onBarcodeScanned } = nativeView();
+    screen.rerender(feed({ onCode: second }));
+    onBarcodeScanned({ data: LINK });
+    screen.unmount();
+    onBarcodeScanned({ data: LINK });
+    expect(first).not.toHaveBeenCalled();
+    expect(second).toHaveBeenCalledTimes(1);
+  });
+
+  test("lights the torch, and reports a camera that won't start", () => {
+    const onFailure = jest.fn();
+    render(feed({ torchOn: true, onFailure }));
+    nativeView().onMountError({ message: "Camera is in use" });
+    expect(nativeView().enableTorch).toBe(true);
+    expect(onFailure).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe("reading a photo", () => {
+  test("gives null when none is picked", async () => {
+    launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+    expect(await camera.readPhoto()).toBeNull();
+  });
+
+  test("gives each code in it", async () => {
+    launchImageLibraryAsync.mockResolvedValue({
+      canceled: false,
+      assets: [{ uri: "file:///a.png" }],
+    });
+    scanFromURLAsync.mockResolvedValue([scannedBookmark, { data: LINK, raw: null }]);
+    expect(await camera.readPhoto()).toEqual([BOOKMARK, LINK]);
+    expect(scanFromURLAsync).toHaveBeenLastCalledWith("file:///a.png", ["qr"]);
+  });
+});

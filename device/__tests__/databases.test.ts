@@ -1,0 +1,46 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
+import { Platform } from "react-native";
+
+import { databases } from "../databases";
+
+jest.mock("expo-sqlite", () => ({ deleteDatabaseAsync: jest.fn(), openDatabaseAsync: jest.fn() }));
+
+const quoted = (name) => Platform.select({ ios: name, android: `'${name}'` });
+
+function onDisk(names, open?) {
+  const files = new Set(names);
+  deleteDatabaseAsync.mockImplementation(async (name) => {
+    if (name === open)
+      throw new Error(`Unable to delete database ${quoted(name)} that is currently open.`);
+    if (!files.delete(name)) throw new Error(`Database ${quoted(name)} not found`);
+  });
+  return files;
+}
+
+test("removing a database takes its journals, and can be done twice", async () => {
+  const files = onDisk(["a.db", "a.db-wal", "a.db-shm", "b.db"]);
+  await databases.remove("a.db");
+  await databases.remove("a.db");
+  expect([...files]).toEqual(["b.db"]);
+});
+
+test("a journal left by a removal that was cut short is removed too", async () => {
+  const files = onDisk(["a.db-wal"]);
+  await databases.remove("a.db");
+  expect(files.size).toBe(0);
+});
+
+test("an open database is refused, and keeps its journal", async () => {
+  const files = onDisk(["a.db", "a.db-wal"], "a.db");
+  await expect(databases.remove("a.db")).rejects.toThrow("currently open");
+  expect(files.size).toBe(2);
+});
+
+test("a database gets a connection of its own, which takes values as parameters", async () => {
+  const getAllAsync = jest.fn(async () => [{ name: "O'Brien" }]);
+  openDatabaseAsync.mockResolvedValue({ getAllAsync });
+  const database = await databases.open("a.db");
+  expect(await database.query("SELECT ? AS name", ["O'Brien"])).toEqual([{ name: "O'Brien" }]);
+  expect(openDatabaseAsync).toHaveBeenCalledWith("a.db", { useNewConnection: true });
+  expect(getAllAsync).toHaveBeenCalledWith("SELECT ? AS name", ["O'Brien"]);
+});
