@@ -1,0 +1,51 @@
+import type { PersonFields, PhoneEntry } from "@/protocol/person";
+import { blankPerson } from "@/utils/people/fields";
+import { withMeeting } from "@/utils/people/meeting";
+import { mergeDetails } from "@/utils/people/merge";
+import { addToNotes } from "@/utils/people/notes";
+import { phoneKey } from "@/utils/phones/phones";
+import { fold } from "@/utils/text/fold";
+
+import { fitToLimits, type Fitted } from "./fit";
+import { withImportId } from "./importIds";
+import type { ReadContact } from "./read";
+
+/** What the user says of everyone in one import. Either may be empty. */
+export interface Batch {
+  howMet: string;
+  tag: string;
+}
+
+function wasWritten({ number, original = number }: PhoneEntry, text: string): boolean {
+  return phoneKey(original) === phoneKey(text);
+}
+
+function withTag(tags: string[], tag: string): string[] {
+  return !tag || tags.some((held) => fold(held) === fold(tag)) ? tags : [...tags, tag];
+}
+
+/**
+ * A new person made of a contact, or `person` with what the contact adds to them. The result is
+ * always fit to save, and applying the same contact again changes nothing.
+ */
+export function applyContact(
+  person: PersonFields | undefined,
+  { name, details, lines, note }: ReadContact,
+  importId: string,
+  { howMet, tag }: Batch,
+): Fitted {
+  const held = person ?? { ...blankPerson("import"), ...name };
+  // The same text, read in another region than last time, is not a new number.
+  const phones = details.phones.filter(
+    ({ original }) => !original || !held.phones.some((phone) => wasWritten(phone, original)),
+  );
+  const merged = withMeeting(mergeDetails(held, { ...details, phones }).fields, { howMet });
+  // Line by line, so that a note which has grown on the phone adds only what is new.
+  const noteParts = held.notes ? note.split("\n") : [note];
+  return fitToLimits(held, {
+    ...merged,
+    notes: addToNotes(merged.notes, [...lines, ...noteParts]),
+    tags: withTag(held.tags, tag),
+    importedContactId: withImportId(held, importId),
+  });
+}

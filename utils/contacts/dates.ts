@@ -1,0 +1,56 @@
+import { birthdaySchema, type Birthday } from "@/protocol/birthday";
+import type { Contact, ContactDate } from "@/types/addressBook";
+import { formatBirthday } from "@/utils/birthdays/birthdays";
+
+import type { Leftovers } from "./leftovers";
+import { readableLabel } from "./text";
+
+// Apple writes 1604 for "no year", and other systems 0, 1, 4 or a huge number.
+const APPLE_NO_YEAR = 1604;
+const FIRST_YEAR = 1000;
+const LAST_YEAR = 9998;
+// The same on every phone, so that importing on the next one finds the line already there.
+const NOTES_LANGUAGE = "en-GB";
+
+function realYear({ year }: ContactDate, latest: number): number | undefined {
+  return year && year >= FIRST_YEAR && year <= latest && year !== APPLE_NO_YEAR ? year : undefined;
+}
+
+function describe(date: ContactDate): string {
+  const { day, month } = date;
+  const year = realYear(date, LAST_YEAR);
+  return birthdaySchema.safeParse({ day, month, year }).success
+    ? formatBirthday({ day, month, year }, NOTES_LANGUAGE)
+    : `day ${day} of month ${month}${year ? `, ${year}` : ""}`;
+}
+
+/** The first birthday that can be true. Android holds birthdays among the other dates. */
+export function readBirthday(
+  { birthday: date, dates }: Contact,
+  thisYear: number,
+  leftovers: Leftovers,
+): Birthday | undefined {
+  let found: Birthday | undefined;
+  for (const event of [{ label: "birthday", date }, ...(dates ?? [])]) {
+    if (!event.date) continue;
+    const label = readableLabel(event.label);
+    if (label.toLowerCase() !== "birthday") {
+      leftovers.keep("dates", label && label !== "Other" ? label : "Date", describe(event.date));
+      continue;
+    }
+    const { data } = birthdaySchema.safeParse({
+      ...event.date,
+      year: realYear(event.date, thisYear),
+    });
+    if (!data) leftovers.keep("badBirthday", "Birthday", describe(event.date));
+    else if (!found || agree(found, data)) found = { ...data, year: found?.year ?? data.year };
+    else leftovers.keep("dates", "Other birthday", describe(event.date));
+  }
+  return found;
+}
+
+/** Linked accounts repeat a birthday, and not always with its year. */
+function agree(left: Birthday, right: Birthday): boolean {
+  const yearsAgree = !left.year || !right.year || left.year === right.year;
+  return left.day === right.day && left.month === right.month && yearsAgree;
+}

@@ -1,0 +1,56 @@
+import { LIMITS, TEXT_LIMITS } from "@/protocol/limits";
+import type { PersonFields } from "@/protocol/person";
+import { countCharacters } from "@/protocol/text";
+
+import type { Remark } from "./leftovers";
+import { cutTo } from "./text";
+
+export interface Fitted {
+  fields: PersonFields;
+  remarks: Remark[];
+}
+
+const LISTS = ["tags", "phones", "emails", "handles"] as const;
+// A character takes at most three bytes for each unit of its length.
+const SURELY_FITS = LIMITS.personBytes / 3;
+/** With less room than this, a cut line would say nothing. */
+const SHORTEST_CUT = 20;
+
+function bytesOf(value: unknown): number {
+  return new TextEncoder().encode(JSON.stringify(value)).length;
+}
+
+function fitNotes(held: string, grown: string): string {
+  const notes = cutTo(grown, TEXT_LIMITS.notes);
+  if (notes === grown) return grown;
+  return countCharacters(held) + SHORTEST_CUT <= TEXT_LIMITS.notes ? notes : held;
+}
+
+function fitLists(held: PersonFields, grown: PersonFields): PersonFields {
+  const areShort = LISTS.every((list) => grown[list].length <= LIMITS.listItems);
+  if (areShort && JSON.stringify(grown).length <= SURELY_FITS) return grown;
+
+  const fields = { ...grown, ...Object.fromEntries(LISTS.map((list) => [list, [...held[list]]])) };
+  let room = LIMITS.personBytes - bytesOf(fields);
+  if (room < 0) return held;
+  for (const list of LISTS) {
+    const kept: unknown[] = fields[list];
+    for (const item of grown[list].slice(kept.length)) {
+      const bytes = bytesOf(item) + (kept.length > 0 ? ",".length : 0);
+      if (bytes > room || kept.length === LIMITS.listItems) continue;
+      kept.push(item);
+      room -= bytes;
+    }
+  }
+  return LISTS.every((list) => fields[list].length === grown[list].length) ? grown : fields;
+}
+
+/** Takes back as little of what was added to `held` as brings it within a person's limits. */
+export function fitToLimits(held: PersonFields, grown: PersonFields): Fitted {
+  const noted = { ...grown, notes: fitNotes(held.notes, grown.notes) };
+  const fields = fitLists(held, noted);
+  const remarks: Remark[] = [];
+  if (noted.notes !== grown.notes) remarks.push("notesCut");
+  if (fields !== noted) remarks.push("noRoom");
+  return { fields, remarks };
+}

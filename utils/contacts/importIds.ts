@@ -1,0 +1,22 @@
+import { TEXT_LIMITS } from "@/protocol/limits";
+import type { PersonFields } from "@/protocol/person";
+
+// `importedContactId` lists every contact that a person came from: there can be several, on one
+// phone or on many.
+const SEPARATOR = " ";
+
+/** A contact's id means something only on its own phone. */
+export function importIdOf(installationId: string, contactId: string): string {
+  return `${installationId}:${encodeURIComponent(contactId)}`;
+}
+
+export function importIdsOf({ importedContactId }: PersonFields): string[] {
+  return importedContactId?.split(SEPARATOR) ?? [];
+}
+
+/** The person's `importedContactId` with one more id. The oldest give way when it is full. */
+export function withImportId(person: PersonFields, importId: string): string {
+  const ids = [...new Set([...importIdsOf(person), importId])];
+  while (ids.join(SEPARATOR).length > TEXT_LIMITS.url) ids.shift();
+  return ids.join(SEPARATOR);
+}

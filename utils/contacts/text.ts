@@ -1,0 +1,43 @@
+import { cleanText } from "@/protocol/text";
+
+export type RawText = string | null | undefined;
+
+const BREAKS_AND_BLANKS = /[\s\p{Cc}]+/gu;
+const VISIBLE = /[^\s\p{Cf}]/u;
+const APPLE_WRAPPER = /^_\$!<(.*)>!\$_$/;
+const CAMEL_CASE = /^[a-z]{2,}(?:[A-Z][a-z]+)*$/;
+
+const SPECIAL_LABELS = new Map([
+  ["default", ""],
+  ["faxHome", "Home fax"],
+  ["faxWork", "Work fax"],
+  ["isdn", "ISDN"],
+  ["mms", "MMS"],
+  ["ttyTdd", "TTY"],
+]);
+
+/** Storable text on one line, or nothing if none of it would show. */
+export function oneLine(text: RawText): string {
+  if (!text) return "";
+  const line = cleanText(text.replace(BREAKS_AND_BLANKS, " "));
+  return VISIBLE.test(line) ? line : "";
+}
+
+export function joinParts(parts: RawText[], separator: string): string {
+  return parts.map(oneLine).filter(Boolean).join(separator);
+}
+
+/** Ends with an ellipsis where something was left out. */
+export function cutTo(text: string, limit: number): string {
+  if (text.length <= limit) return text;
+  const characters = Array.from(text.slice(0, 2 * limit + 1));
+  return characters.length <= limit ? text : `${characters.slice(0, limit - 1).join("")}…`;
+}
+
+/** Turns the system's keys, such as "workMobile", into words. The user's own labels stay. */
+export function readableLabel(raw: RawText): string {
+  const label = oneLine(raw).replace(APPLE_WRAPPER, "$1");
+  if (!CAMEL_CASE.test(label)) return label;
+  const words = label.replace(/[A-Z]/g, " $&").toLowerCase();
+  return SPECIAL_LABELS.get(label) ?? words.charAt(0).toUpperCase() + words.slice(1);
+}
