@@ -1,0 +1,71 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useRef, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+
+import { EmptyState, SearchField } from "@/components";
+import { RADIUS, SPACE } from "@/constants/theme";
+import { useDevice } from "@/hooks/useServices";
+import type { ContactImport } from "@/services/import/contactImport";
+import type { ContactRow } from "@/utils/contacts/rows";
+
+import { ContactChoice } from "./ContactChoice";
+import { ListNotices } from "./ListNotices";
+import { SelectionBar } from "./SelectionBar";
+
+export function ContactPicker({ visit }: { visit: ContactImport }): ReactElement {
+  const { list, selection } = visit;
+  const { languageTag } = useDevice().locale;
+  const total = useStore(list.store, ({ rows }) => rows.length);
+  const query = useStore(selection.store, (state) => state.query);
+  const shown = useStore(selection.store, (state) => state.shown);
+  const isReviewing = useStore(selection.store, ({ reviewed }) => !!reviewed);
+
+  const rows = useRef<FlashListRef<ContactRow>>(null);
+  useEffect(() => {
+    rows.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, isReviewing]);
+
+  const all = `${total.toLocaleString(languageTag)} ${total === 1 ? "contact" : "contacts"}`;
+  return (
+    <>
+      <SearchField
+        label="Search contacts"
+        placeholder={`Search ${isReviewing ? "those selected" : all}`}
+        value={query}
+        onChangeText={(text) => selection.search(text)}
+      />
+      <SelectionBar visit={visit} />
+      <View style={styles.list}>
+        <FlashList
+          ref={rows}
+          data={shown}
+          keyExtractor={({ contact }) => contact.id}
+          renderItem={({ item, index }) => (
+            <ContactChoice
+              row={item}
+              selection={selection}
+              first={index === 0}
+              last={index === shown.length - 1}
+            />
+          )}
+          ListHeaderComponent={<ListNotices list={list} />}
+          ListEmptyComponent={
+            <EmptyState
+              icon="search"
+              title="No contacts found"
+              message="Try part of a name, company, number or email."
+            />
+          }
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1, marginBottom: SPACE.xs, borderRadius: RADIUS.control, overflow: "hidden" },
+});

@@ -1,0 +1,94 @@
+import { useState, type ReactElement } from "react";
+import { useController, type Control } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useStore } from "zustand";
+
+import { Button, ErrorNotice, FieldError, IconButton, Input } from "@/components";
+import { SPACE, TYPE_SCALE } from "@/constants/theme";
+import type { Action } from "@/hooks/useAction";
+import { useDevice } from "@/hooks/useServices";
+import type { Selection } from "@/services/import/selection";
+import type { Batch } from "@/utils/contacts/apply";
+
+const LABELS = { howMet: "How did you meet them? (optional)", tag: "Tag them all (optional)" };
+
+interface BatchFieldProps {
+  name: keyof Batch;
+  control: Control<Batch>;
+  autoFocus?: boolean;
+  onFocus: () => void;
+}
+
+function BatchField({ name, control, ...input }: BatchFieldProps): ReactElement {
+  const { field, fieldState } = useController({ name, control });
+  const { ref, value, onChange } = field;
+  return (
+    <View style={styles.field}>
+      <Input
+        ref={ref}
+        aria-label={LABELS[name]}
+        placeholder={LABELS[name]}
+        enterKeyHint="done"
+        value={value}
+        onChangeText={onChange}
+        invalid={fieldState.invalid}
+        style={styles.input}
+        {...input}
+      />
+      <FieldError message={fieldState.error?.message} />
+    </View>
+  );
+}
+
+interface Props {
+  selection: Selection;
+  control: Control<Batch>;
+  start: Action<[]>;
+}
+
+export function ImportFooter({ selection, control, start }: Props): ReactElement {
+  const { languageTag } = useDevice().locale;
+  const count = useStore(selection.store, ({ ticks }) => ticks.size);
+  const { field: tag } = useController({ name: "tag", control });
+  const [showsTag, setShowsTag] = useState(tag.value !== "");
+
+  // While the keyboard is up for the search, the fields give their room to its results.
+  const query = useStore(selection.store, (state) => state.query);
+  const [queryAtFocus, setQueryAtFocus] = useState<string>();
+  const isSearching = useKeyboardState(({ isVisible }) => isVisible) && query !== queryAtFocus;
+  const shared = { control, onFocus: () => setQueryAtFocus(query) };
+
+  return (
+    <>
+      <View style={[styles.fields, isSearching && styles.hidden]}>
+        <View style={styles.line}>
+          <BatchField name="howMet" {...shared} />
+          {!showsTag && (
+            <IconButton
+              icon="pricetag-outline"
+              label="Add a tag"
+              color="primary"
+              onPress={() => setShowsTag(true)}
+            />
+          )}
+        </View>
+        {showsTag && <BatchField name="tag" autoFocus={tag.value === ""} {...shared} />}
+      </View>
+      <ErrorNotice message={start.error} />
+      <Button
+        label={`Import ${count.toLocaleString(languageTag)}`}
+        disabled={count === 0}
+        onPress={start.run}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACE.sm },
+  hidden: { display: "none" },
+  line: { flexDirection: "row", alignItems: "flex-start", gap: SPACE.xs },
+  field: { flexGrow: 1, flexShrink: 1 },
+  input: { fontSize: TYPE_SCALE.secondary.fontSize },
+});

@@ -1,0 +1,68 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+
+import { Chip, Tappable, Text } from "@/components";
+import { SPACE, TOUCH_SIZE } from "@/constants/theme";
+import { useDevice } from "@/hooks/useServices";
+import type { ContactImport } from "@/services/import/contactImport";
+import { bulkActionOf } from "@/services/import/selection";
+
+const BULK_LABELS = { selectAll: "Select all", clear: "Clear" };
+
+export function SelectionBar({
+  visit: { list, selection },
+}: {
+  visit: ContactImport;
+}): ReactElement {
+  const { languageTag } = useDevice().locale;
+  const isReading = useStore(list.store, ({ reading }) => reading === "underWay");
+  const state = useStore(selection.store);
+  const { ticks, reviewed } = state;
+  const action = bulkActionOf(state);
+
+  return (
+    <View style={styles.bar}>
+      {ticks.size > 0 || reviewed ? (
+        <Chip
+          role="checkbox"
+          icon={reviewed ? "close" : "filter"}
+          label={`Selected (${ticks.size.toLocaleString(languageTag)})`}
+          selected={!!reviewed}
+          onPress={() => selection.review(!reviewed)}
+        />
+      ) : (
+        <Text variant="secondary" color="muted" style={styles.text}>
+          None selected
+        </Text>
+      )}
+      {/* Until the list is whole, "all" would quietly mean only some. */}
+      {isReading ? (
+        <Text variant="secondary" color="muted" style={styles.text}>
+          Loading more…
+        </Text>
+      ) : (
+        action && (
+          <Tappable onPress={() => selection[action]()} style={styles.text}>
+            <Text variant="secondaryStrong" color="primary">
+              {BULK_LABELS[action]}
+            </Text>
+          </Tappable>
+        )
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    justifyContent: "space-between",
+    minHeight: TOUCH_SIZE,
+    marginVertical: -SPACE.sm,
+  },
+  text: { paddingHorizontal: SPACE.xs },
+});

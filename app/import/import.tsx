@@ -1,0 +1,56 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect, useState, type ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { useStore } from "zustand";
+
+import type { ScreenProps } from "@/app/navigation/routes";
+import { useAction } from "@/hooks/useAction";
+import { useAccount, useDevice } from "@/hooks/useServices";
+import { batchSchema, ContactImport } from "@/services/import/contactImport";
+
+import { ContactPicker } from "./components/ContactPicker";
+import { ImportFooter } from "./components/ImportFooter";
+import { ImportFrame } from "./components/ImportFrame";
+import { ImportProgress } from "./components/ImportProgress";
+import { ImportResult } from "./components/ImportResult";
+import { NothingToPick } from "./components/NothingToPick";
+
+export function ImportScreen({ navigation }: ScreenProps<"Import">): ReactElement {
+  const device = useDevice();
+  const account = useAccount();
+  const [visit] = useState(() => new ContactImport(device, account));
+  useEffect(() => visit.open(), [visit]);
+
+  const hasRows = useStore(visit.list.store, ({ rows }) => rows.length > 0);
+  const isRunning = useStore(visit.store, ({ progress }) => progress !== undefined);
+  const summary = useStore(visit.store, (state) => state.summary);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(batchSchema),
+    defaultValues: { howMet: "", tag: "" },
+    mode: "onChange",
+  });
+  const start = useAction(() => handleSubmit((batch) => visit.run(batch))());
+
+  function stage(): ReactElement {
+    if (summary) {
+      const done = (): void => navigation.popTo("Tabs", { screen: "Book" });
+      return <ImportResult summary={summary} onDone={done} onUndo={() => visit.undo()} />;
+    }
+    if (isRunning) return <ImportProgress visit={visit} />;
+    if (!hasRows) {
+      return (
+        <ImportFrame>
+          <NothingToPick list={visit.list} />
+        </ImportFrame>
+      );
+    }
+    const footer = <ImportFooter selection={visit.selection} control={control} start={start} />;
+    return (
+      <ImportFrame scroll={false} footer={footer}>
+        <ContactPicker visit={visit} />
+      </ImportFrame>
+    );
+  }
+
+  return stage();
+}
