@@ -2,7 +2,7 @@ import { parseDigits } from "libphonenumber-js";
 
 import { birthdaySchema, FUTURE_YEAR_MESSAGE, type Birthday } from "@/protocol/birthday";
 
-import { localIsoDate } from "../dates/dates";
+import { fromIsoDate, localDate, localIsoDate, toIsoDate } from "../dates/dates";
 import { parseInput, UserError } from "../errors";
 
 /** A date as its three boxes hold it. The month is "1" to "12", or empty. */
@@ -18,8 +18,7 @@ export function birthdayText(birthday: Partial<Birthday> | undefined): DateText 
 }
 
 export function dateText(isoDate: string | undefined): DateText {
-  const [year, month, day] = isoDate?.split("-").map(Number) ?? [];
-  return birthdayText({ day, month, year });
+  return birthdayText(isoDate ? fromIsoDate(isoDate) : undefined);
 }
 
 /** Some keypads type Arabic or full-width digits. */
@@ -35,7 +34,7 @@ function readParts(text: DateText, nowMs: number, incomplete: string): Birthday 
   if (day === undefined || month === undefined) throw new UserError(incomplete);
   if (year === undefined) return parseInput(birthdaySchema, { day, month });
   if (year < 1000) throw new UserError("Enter all four digits of the year.");
-  if (year > new Date(nowMs).getFullYear()) throw new UserError(FUTURE_YEAR_MESSAGE);
+  if (year > localDate(nowMs).year) throw new UserError(FUTURE_YEAR_MESSAGE);
   return parseInput(birthdaySchema, { day, month, year });
 }
 
@@ -50,9 +49,7 @@ export function readPastDate(text: DateText, nowMs: number): string | undefined 
   const parts = readParts(text, nowMs, incomplete);
   if (!parts) return undefined;
   if (!parts.year) throw new UserError(incomplete);
-  const isoDate = [parts.year, parts.month, parts.day]
-    .map((part) => String(part).padStart(2, "0"))
-    .join("-");
+  const isoDate = toIsoDate({ ...parts, year: parts.year });
   if (isoDate > localIsoDate(nowMs)) throw new UserError("The date can't be in the future.");
   return isoDate;
 }

@@ -1,0 +1,105 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+
+import { Button, Notice, Screen, SearchField } from "@/components";
+import { SPACE } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useNow } from "@/hooks/useNow";
+import { useAccount, useDevice } from "@/hooks/useServices";
+
+import { BookActions } from "./components/BookActions";
+import { FilterChips } from "./components/FilterChips";
+import { BookOnItsWay, EmptyBook, NoMatches } from "./components/NobodyListed";
+import { PeopleList } from "./components/PeopleList";
+import { isNarrowed, NO_FILTER, useBookFilter } from "./useBookFilter";
+
+function useSubtitle(matchCount: number | undefined): string {
+  const { book, sync } = useAccount();
+  const { languageTag } = useDevice().locale;
+  const { entries, loaded } = useStore(book.store);
+  const downloading = useStore(sync.store, (state) => state.downloading);
+  const total = entries.length.toLocaleString(languageTag);
+  const people = `${total} ${entries.length === 1 ? "person" : "people"}`;
+
+  if (!loaded || entries.length === 0) return "Everyone you have met";
+  if (downloading) return `Fetching… ${people} so far`;
+  if (matchCount === undefined) return `${people} you have met`;
+  return `${matchCount.toLocaleString(languageTag)} of ${people}`;
+}
+
+export function BookScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { book, sync } = useAccount();
+  const { entries, loaded, tags } = useStore(book.store);
+  const offline = useStore(sync.store, (state) => state.offline);
+  const downloading = useStore(sync.store, (state) => state.downloading);
+  const now = useNow();
+  const { filter, change, applied, matches } = useBookFilter(now);
+  const subtitle = useSubtitle(isNarrowed(applied) ? matches.length : undefined);
+  useAnnouncement(isNarrowed(applied) ? subtitle : undefined);
+
+  const hasPeople = entries.length > 0;
+  const withoutPeople = downloading ? <BookOnItsWay /> : <EmptyBook />;
+  const addPerson = (
+    <Button
+      icon="add-circle-outline"
+      label="Add person"
+      onPress={() => navigation.navigate("PersonEdit")}
+    />
+  );
+
+  return (
+    <Screen
+      title="Book"
+      subtitle={subtitle}
+      actions={<BookActions />}
+      scroll={false}
+      // Above the keyboard, the button would take the room of a search's results.
+      footer={(hasPeople || downloading) && !filter.query && addPerson}
+      contentStyle={styles.content}
+    >
+      <View style={styles.pinned}>
+        {offline && (
+          <Notice
+            tone="warning"
+            icon="cloud-offline-outline"
+            message="Offline – changes saved on this phone"
+          />
+        )}
+        {hasPeople && (
+          <SearchField
+            label="Search your book"
+            placeholder="Search names, how you met, notes"
+            value={filter.query}
+            onChangeText={(query) => change({ query })}
+          />
+        )}
+      </View>
+      <PeopleList
+        entries={matches}
+        filter={applied}
+        now={now}
+        header={
+          <>
+            {hasPeople && <FilterChips tags={tags} filter={filter} onChange={change} />}
+            {/*NOTICES*/}
+          </>
+        }
+        whenEmpty={
+          hasPeople ? (
+            <NoMatches loaded={loaded} onClear={() => change(NO_FILTER)} />
+          ) : (
+            withoutPeople
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACE.xs, paddingHorizontal: 0, paddingBottom: 0 },
+  pinned: { gap: SPACE.md, paddingHorizontal: SPACE.lg },
+});

@@ -1,0 +1,71 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useStore } from "zustand";
+
+import { Button, ButtonRow, EmptyState, LoadingState } from "@/components";
+import { useAction } from "@/hooks/useAction";
+import { useAccount } from "@/hooks/useServices";
+
+export function EmptyBook(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="person-outline"
+      title="Your book is empty"
+      message="Start with someone you met lately. Only you can see who is in here."
+    >
+      <Button
+        icon="add-circle-outline"
+        label="Add person"
+        onPress={() => navigation.navigate("PersonEdit")}
+      />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon="scan-outline"
+          label="Scan"
+          onPress={() => navigation.navigate("Tabs", { screen: "Scan" })}
+        />
+        <Button
+          variant="secondary"
+          icon="download-outline"
+          label="Import"
+          onPress={() => navigation.navigate("Import")}
+        />
+      </ButtonRow>
+    </EmptyState>
+  );
+}
+
+/** Until the first sync, a book with no one in it may only be one that has not arrived. */
+export function BookOnItsWay(): ReactElement {
+  const { sync } = useAccount();
+  const problem = useStore(sync.store, (state) => state.problem);
+  const retry = useAction(() => sync.now());
+
+  if (!problem) return <LoadingState message="Fetching your book…" />;
+  return (
+    <EmptyState icon="cloud-download-outline" title="Your book isn't here yet" message={problem}>
+      <Button variant="secondary" label="Try again" busy={retry.busy} onPress={retry.run} />
+    </EmptyState>
+  );
+}
+
+interface NoMatchesProps {
+  /** Whether the search has seen the whole book. */
+  loaded: boolean;
+  onClear: () => void;
+}
+
+export function NoMatches({ loaded, onClear }: NoMatchesProps): ReactElement {
+  if (!loaded) return <LoadingState message="Searching…" />;
+  return (
+    <EmptyState
+      icon="search-outline"
+      title="No one matches"
+      message="Try part of a name, a place or how you met, or turn a filter off."
+    >
+      <Button variant="plain" label="Show everyone" onPress={onClear} />
+    </EmptyState>
+  );
+}

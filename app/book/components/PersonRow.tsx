@@ -1,0 +1,57 @@
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Avatar, Badge, PanelSlice, Row, SectionLabel } from "@/components";
+import { SPACE } from "@/constants/theme";
+import type { Person } from "@/protocol/person";
+import { birthdayCountdown } from "@/utils/birthdays/countdown";
+import { birthdayOf, fullName } from "@/utils/people/fields";
+
+interface Props {
+  person: Person;
+  /** The letter that begins with this row. */
+  heading: string | undefined;
+  first: boolean;
+  last: boolean;
+  now: number;
+  onOpen: (personId: string) => void;
+}
+
+export const PersonRow = memo(function PersonRow({
+  person,
+  heading,
+  first,
+  last,
+  now,
+  onOpen,
+}: Props): ReactElement {
+  const name = fullName(person);
+  const birthday = birthdayOf(person);
+  const countdown = birthday && birthdayCountdown(birthday, now);
+  const spoken = [name, person.howMet, countdown && `birthday ${countdown.toLowerCase()}`];
+
+  return (
+    <>
+      {!!heading && (
+        <View style={styles.heading}>
+          <SectionLabel role="heading">{heading}</SectionLabel>
+        </View>
+      )}
+      <PanelSlice first={first} last={last}>
+        <Row
+          aria-label={spoken.filter(Boolean).join(", ")}
+          leading={<Avatar name={name} />}
+          title={name}
+          subtitle={person.howMet}
+          lines={1}
+          accessory={countdown && <Badge tone="warning" icon="gift-outline" label={countdown} />}
+          onPress={() => onOpen(person.id)}
+        />
+      </PanelSlice>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: SPACE.sm },
+});

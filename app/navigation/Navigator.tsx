@@ -1,0 +1,52 @@
+import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useContext, useMemo, useState, type ComponentType, type ReactElement } from "react";
+
+import { PALETTES, type ColorScheme } from "@/constants/theme";
+import { SchemeContext } from "@/context/SchemeContext";
+
+import { personScreens } from "../person";
+import type { FlowScreens, StackRoutes } from "./routes";
+import { Tabs } from "./Tabs";
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const SCREENS: FlowScreens = {
+  Tabs,
+  ...personScreens,
+};
+
+function navigationTheme(scheme: ColorScheme): Theme {
+  const { primary, sheet, card, text, border, danger } = PALETTES[scheme];
+  return {
+    ...DefaultTheme,
+    dark: scheme === "dark",
+    colors: { primary, background: sheet, card, text, border, notification: danger },
+  };
+}
+
+/** The signed-in app: the three tabs, and a stack of every other screen above them. */
+export function Navigator(): ReactElement {
+  const scheme = useContext(SchemeContext);
+  const theme = useMemo(() => navigationTheme(scheme), [scheme]);
+  const [ready, setReady] = useState(false);
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator initialRouteName="Tabs" screenOptions={{ headerShown: false }}>
+        {Object.entries(SCREENS).map(([name, screen]) => (
+          <Stack.Screen
+            key={name}
+            name={name as keyof StackRoutes}
+            component={screen as ComponentType}
+          />
+        ))}
+      </Stack.Navigator>
+      {ready && null}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Badge, Button, Panel, Text } from "@/components";
+import { SPACE } from "@/constants/theme";
+import { useDevice } from "@/hooks/useServices";
+import type { Person } from "@/protocol/person";
+import { formatIsoDate } from "@/utils/dates/dates";
+
+// A longer line in the largest type would push the person's details off the screen.
+const LONGEST_HEADLINE = 60;
+
+interface Props {
+  person: Person;
+  onEdit: () => void;
+}
+
+export function MeetingPanel({ person, onEdit }: Props): ReactElement {
+  const { languageTag } = useDevice().locale;
+  const { howMet, metDate, metPlace, tags } = person;
+  const whenAndWhere = [metDate && formatIsoDate(metDate, languageTag), metPlace]
+    .filter(Boolean)
+    .join(" · ");
+
+  return (
+    <Panel padded style={styles.panel}>
+      <Text variant="caption" color="muted">
+        How you met
+      </Text>
+      {howMet ? (
+        <Text selectable variant={howMet.length > LONGEST_HEADLINE ? "heading" : "headline"}>
+          {howMet}
+        </Text>
+      ) : (
+        <Button
+          variant="plain"
+          icon="add"
+          label="Add how you met"
+          onPress={onEdit}
+          style={styles.add}
+        />
+      )}
+      {!!whenAndWhere && (
+        <Text variant="secondary" color="muted">
+          {whenAndWhere}
+        </Text>
+      )}
+      {tags.length > 0 && (
+        <View style={styles.tags}>
+          {tags.map((tag) => (
+            <Badge key={tag} label={tag} />
+          ))}
+        </View>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: SPACE.xs },
+  add: { alignSelf: "flex-start" },
+  tags: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: SPACE.xs },
+});

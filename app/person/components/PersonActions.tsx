@@ -1,0 +1,75 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+
+import { Button, Dialog, ErrorNotice, showToast } from "@/components";
+import { useAction } from "@/hooks/useAction";
+import { useAccount } from "@/hooks/useServices";
+import type { Person } from "@/protocol/person";
+import { fullName } from "@/utils/people/fields";
+
+export function RefreshFromCard({ personId }: { personId: string }): ReactElement {
+  const { exchange } = useAccount();
+  const refresh = useAction(async () => {
+    const { length } = await exchange.refresh(personId);
+    const details = length === 1 ? "1 detail" : `${length} details`;
+    showToast(length === 0 ? "Already up to date" : `Updated ${details} from their card`);
+  });
+
+  return (
+    <>
+      <ErrorNotice message={refresh.error} />
+      <Button
+        variant="secondary"
+        icon="refresh-outline"
+        label="Refresh from card"
+        busy={refresh.busy}
+        onPress={refresh.run}
+      />
+    </>
+  );
+}
+
+interface DeletePersonProps {
+  person: Person;
+  onDeleting: (person: Person) => void;
+}
+
+export function DeletePerson({ person, onDeleting }: DeletePersonProps): ReactElement {
+  const navigation = useNavigation();
+  const { book } = useAccount();
+  const [asking, setAsking] = useState(false);
+  const name = fullName(person);
+
+  const remove = useAction(
+    async () => {
+      onDeleting(person);
+      await book.remove([person.id]);
+      setAsking(false);
+      navigation.goBack();
+      showToast(`Deleted ${name}`);
+    },
+    { leavesScreen: true },
+  );
+
+  function ask(): void {
+    remove.clearError();
+    setAsking(true);
+  }
+
+  return (
+    <>
+      <Button variant="dangerSecondary" icon="trash-outline" label="Delete" onPress={ask} />
+      <Dialog
+        destructive
+        visible={asking}
+        title={`Delete ${name}?`}
+        message="They will be removed from your book on all your phones, along with your notes. This can't be undone."
+        confirmLabel="Delete"
+        busy={remove.busy}
+        error={remove.error}
+        onConfirm={remove.run}
+        onCancel={() => setAsking(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from "react";
+import { useStore } from "zustand";
+
+import { Button, Panel, Screen, Text } from "@/components";
+import { useAccount } from "@/hooks/useServices";
+import type { Person, PersonSource } from "@/protocol/person";
+import { fullName } from "@/utils/people/fields";
+
+import type { ScreenProps } from "../navigation/routes";
+import { ContactPanel } from "./components/ContactPanel";
+import { MeetingPanel } from "./components/MeetingPanel";
+import { DeletePerson, RefreshFromCard } from "./components/PersonActions";
+import { PersonMissing } from "./components/PersonMissing";
+
+const SOURCES: Record<PersonSource, string> = {
+  manual: "Added by hand",
+  import: "Imported from contacts",
+  scan: "Added from a scan",
+  swap: "Added from a card sent back",
+};
+
+export function PersonDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<"PersonDetail">): ReactElement {
+  const { personId } = route.params;
+  const { book } = useAccount();
+  // Someone who is deleted from here stays drawn while the screen slides away.
+  const [departing, setDeparting] = useState<Person>();
+  const person = useStore(book.store, () => book.get(personId)) ?? departing;
+  if (!person) return <PersonMissing />;
+
+  const edit = (): void => navigation.navigate("PersonEdit", { personId });
+  return (
+    <Screen
+      key={personId}
+      back
+      title={fullName(person)}
+      subtitle={SOURCES[person.source]}
+      actions={<Button variant="plain" label="Edit" onPress={edit} />}
+    >
+      <MeetingPanel person={person} onEdit={edit} />
+      <ContactPanel person={person} />
+      {!!person.notes && (
+        <Panel padded>
+          <Text variant="caption" color="muted">
+            Notes
+          </Text>
+          <Text selectable>{person.notes}</Text>
+        </Panel>
+      )}
+      {!!person.cardToken && <RefreshFromCard personId={personId} />}
+      <DeletePerson person={person} onDeleting={setDeparting} />
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { SignInScreen } from "./sign-in";
+export { UnopenedBookScreen } from "./unopened-book";

@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Mark, Notice, Text } from "@/components";
+import { RADIUS, SPACE } from "@/constants/theme";
+import { usePalette } from "@/hooks/usePalette";
+
+import { CodeStep } from "./components/CodeStep";
+import { EmailStep } from "./components/EmailStep";
+
+// Keeps the field's error and the button under it above the keyboard.
+const ROOM_UNDER_CARET = 140;
+const WELCOME_SHARE_OF_HEIGHT = 0.38;
+
+interface Props {
+  /** The address whose session has just been ended, if one has. */
+  endedFor: string | undefined;
+}
+
+export function SignInScreen({ endedFor }: Props): ReactElement {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const minHeight = useWindowDimensions().height * WELCOME_SHARE_OF_HEIGHT;
+  const [email, setEmail] = useState(endedFor ?? "");
+  const [sentTo, setSentTo] = useState<string>();
+  const sheet = { backgroundColor: palette.sheet, paddingBottom: insets.bottom + SPACE.lg };
+
+  return (
+    <View style={[styles.screen, { backgroundColor: palette.band, paddingTop: insets.top }]}>
+      <KeyboardAwareScrollView
+        bounces={false}
+        bottomOffset={ROOM_UNDER_CARET}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <View style={[styles.welcome, { minHeight }]}>
+          <Mark />
+          <Text role="heading" variant="display" style={styles.name}>
+            Evermet
+          </Text>
+          <Text color="muted">
+            Everyone you have ever met, and how you met them. For your eyes only.
+          </Text>
+        </View>
+        <View style={[styles.sheet, sheet]}>
+          {!!endedFor && !sentTo && (
+            <Notice
+              tone="warning"
+              message="You were signed out. Sign in again to get back to your book."
+            />
+          )}
+          {sentTo ? (
+            <CodeStep email={sentTo} onChangeAddress={() => setSentTo(undefined)} />
+          ) : (
+            <EmailStep email={email} onChangeEmail={setEmail} onSent={setSentTo} />
+          )}
+          <Text variant="caption" color="muted" centered style={styles.promise}>
+            No feed, no followers, no public profile.
+          </Text>
+        </View>
+      </KeyboardAwareScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1 },
+  welcome: {
+    justifyContent: "flex-end",
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.xl,
+    paddingVertical: SPACE.xxl,
+  },
+  name: { marginTop: SPACE.md },
+  sheet: {
+    flexGrow: 1,
+    gap: SPACE.md,
+    padding: SPACE.xl,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  promise: { marginTop: "auto", paddingTop: SPACE.md },
+});

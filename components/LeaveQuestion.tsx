@@ -1,0 +1,39 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+import { Keyboard } from "react-native";
+
+import { Dialog } from "./Dialog";
+
+interface Props {
+  /** Whether the screen holds anything that leaving would lose. */
+  unsaved: boolean;
+}
+
+/** Asks before its screen is closed by any means, the system's back gesture included. */
+export function LeaveQuestion({ unsaved }: Props): ReactElement {
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction>();
+
+  usePreventRemove(unsaved, ({ data }) => {
+    Keyboard.dismiss();
+    setLeaving(data.action);
+  });
+
+  function discard(): void {
+    setLeaving(undefined);
+    if (leaving) navigation.dispatch(leaving);
+  }
+
+  return (
+    <Dialog
+      destructive
+      visible={leaving !== undefined}
+      title="Discard your changes?"
+      message="What you entered here has not been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      onConfirm={discard}
+      onCancel={() => setLeaving(undefined)}
+    />
+  );
+}

@@ -1,0 +1,149 @@
+import { z } from "zod";
+
+import type { Handle } from "@/protocol/handle";
+import {
+  personSchema,
+  type EmailEntry,
+  type PersonFields,
+  type PhoneEntry,
+} from "@/protocol/person";
+import { cleanText } from "@/protocol/text";
+
+import { messageOf, parseInput } from "../errors";
+import { birthdayFields, birthdayOf } from "../people/fields";
+import { isSame } from "../same";
+import { handleText, readEmail, readHandle, readPhone, type HandleText } from "./contactText";
+import { birthdayText, dateText, readBirthday, readPastDate, type DateText } from "./dateText";
+import { withTypedTags } from "./tagText";
+
+export type PlainTextField = "firstName" | "lastName" | "howMet" | "metPlace" | "city" | "notes";
+
+export interface LabelledText {
+  label: string;
+  text: string;
+}
+
+/** One line of a list: what its boxes hold, and the entry that they were filled from. */
+interface Line<Typed, Stored> {
+  typed: Typed;
+  stored?: Stored;
+}
+
+/** A person as the form holds them. */
+export interface PersonText extends Record<PlainTextField, string> {
+  metDate: DateText;
+  birthday: DateText;
+  phones: Line<LabelledText, PhoneEntry>[];
+  emails: Line<LabelledText, EmailEntry>[];
+  handles: Line<HandleText, Handle>[];
+  /** `typing` is in the box and not yet a chip. It is saved all the same. */
+  tags: { added: string[]; typing: string };
+  remindersOn: boolean;
+}
+
+function phoneText({ label, number, original }: PhoneEntry): LabelledText {
+  return { label, text: original ?? number };
+}
+
+function emailText({ label, address }: EmailEntry): LabelledText {
+  return { label, text: address };
+}
+
+export function personText(person: PersonFields): PersonText {
+  const { firstName, lastName, howMet, metPlace = "", city = "", notes, remindersOn } = person;
+  return {
+    firstName,
+    lastName,
+    howMet,
+    metPlace,
+    city,
+    notes,
+    remindersOn,
+    metDate: dateText(person.metDate),
+    birthday: birthdayText(birthdayOf(person)),
+    phones: person.phones.map((stored) => ({ typed: phoneText(stored), stored })),
+    emails: person.emails.map((stored) => ({ typed: emailText(stored), stored })),
+    handles: person.handles.map((stored) => ({ typed: handleText(stored), stored })),
+    tags: { added: person.tags, typing: "" },
+  };
+}
+
+/** Makes a schema of a function that throws what is wrong. The error is filed under `path`. */
+function readBy<Typed, Value>(
+  read: (typed: Typed) => Value,
+  ...path: string[]
+): z.ZodType<Value, Typed> {
+  return z.custom<Typed>().transform((typed, context) => {
+    try {
+      return read(typed);
+    } catch (error) {
+      context.addIssue({ code: "custom", message: messageOf(error), path: [...path] });
+      return z.NEVER;
+    }
+  });
+}
+
+/** Lines that were left blank are dropped. */
+function linesReadBy<Typed extends { text: string }, Stored>(
+  read: (typed: Typed, stored: Stored | undefined) => Stored,
+): z.ZodType<Stored[], Line<Typed, Stored>[]> {
+  const line = readBy(
+    ({ typed, stored }: Line<Typed, Stored>) =>
+      cleanText(typed.text) ? [read(typed, stored)] : [],
+    "typed",
+  );
+  return z.array(line).transform((lines) => lines.flat());
+}
+
+/**
+ * Turns the form back into a person, or reports each field that is wrong. A value that the user
+ * did not touch is not read anew, so it comes back exactly as it is in `start`.
+ */
+export function personTextSchema(
+  start: PersonFields,
+  region: string | undefined,
+  nowMs: number,
+): z.ZodType<PersonFields, PersonText> {
+  const shown = personText(start);
+  const plain = <F extends PlainTextField>(field: F): z.ZodType<PersonFields[F], string> =>
+    readBy((typed: string) => {
+      const text = typed === shown[field] ? start[field] : cleanText(typed);
+      return parseInput<unknown>(personSchema.shape[field], text) as PersonFields[F];
+    });
+
+  return z
+    .object({
+      firstName: plain("firstName"),
+      lastName: plain("lastName"),
+      howMet: plain("howMet"),
+      metPlace: plain("metPlace"),
+      city: plain("city"),
+      notes: plain("notes"),
+      remindersOn: z.boolean(),
+      metDate: readBy((typed: DateText) =>
+        isSame(typed, shown.metDate) ? start.metDate : readPastDate(typed, nowMs),
+      ),
+      birthday: readBy((typed: DateText) =>
+        isSame(typed, shown.birthday) ? birthdayOf(start) : readBirthday(typed, nowMs),
+      ),
+      phones: linesReadBy<LabelledText, PhoneEntry>(({ label, text }, stored) => ({
+        ...(stored && text === phoneText(stored).text ? stored : readPhone(text, region)),
+        label,
+      })),
+      emails: linesReadBy<LabelledText, EmailEntry>(({ label, text }, stored) => ({
+        label,
+        address: text === stored?.address ? text : readEmail(text),
+      })),
+      handles: linesReadBy<HandleText, Handle>((typed, stored) =>
+        stored && isSame(typed, handleText(stored)) ? stored : readHandle(typed),
+      ),
+      tags: readBy(({ added, typing }: PersonText["tags"]) => withTypedTags(added, typing)),
+    })
+    .refine(({ firstName, lastName }) => firstName !== "" || lastName !== "", {
+      error: "Enter a first or last name.",
+      path: ["firstName"],
+      // Also when another field is wrong, so that every error shows at once.
+      when: () => true,
+    })
+    .transform(({ birthday, ...fields }) => ({ ...start, ...fields, ...birthdayFields(birthday) }));
+}
