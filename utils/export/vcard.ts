@@ -3,6 +3,7 @@ import type { SharedCard } from "@/protocol/card";
 import type { Handle } from "@/protocol/handle";
 import type { PersonFields } from "@/protocol/person";
 import type { TextFile } from "@/types/sharing";
+import { detailsOf } from "@/utils/card/receive";
 import { toIsoDate } from "@/utils/dates/dates";
 import { profileLink } from "@/utils/handles/handles";
 import {
@@ -97,8 +98,8 @@ export function vcards(people: readonly PersonFields[]): string {
 
 /** A card for someone without the app: what a scan would give them, and nothing more. */
 export function contactFileOf(card: SharedCard): TextFile {
-  const { displayName, phone, email, city, birthday, handles } = card;
-  const plainName = Array.from(displayName.replace(NOT_FOR_FILE_NAMES, " "))
+  const { name = "", birthday, ...details } = detailsOf(card);
+  const plainName = Array.from(name.replace(NOT_FOR_FILE_NAMES, " "))
     .slice(0, MAX_FILE_NAME_CHARACTERS)
     .join("")
     .trim();
@@ -107,12 +108,9 @@ export function contactFileOf(card: SharedCard): TextFile {
     mimeType: VCARD_MIME_TYPE,
     text: vcard({
       ...blankPerson("manual"),
-      ...splitName(displayName),
+      ...splitName(name),
       ...birthdayFields(birthday),
-      phones: phone ? [{ label: "", number: phone }] : [],
-      emails: email ? [{ label: "", address: email }] : [],
-      city,
-      handles,
+      ...details,
     }),
   };
 }

@@ -1,0 +1,39 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useStore } from "zustand";
+
+import { Icon, Notice, Panel, Row } from "@/components";
+import { useNow } from "@/hooks/useNow";
+import { useAccount, useDevice } from "@/hooks/useServices";
+import { formatMoment } from "@/utils/dates/dates";
+
+/** The soonest reminder that the phone holds, or why there is none. */
+export function NextReminder(): ReactElement {
+  const { reminders } = useAccount();
+  const { languageTag } = useDevice().locale;
+  const navigation = useNavigation();
+  const now = useNow();
+  const next = useStore(reminders.store, (state) => state.next);
+  const hasLeads = useStore(reminders.settings, ({ leadDays }) => leadDays.length > 0);
+
+  if (!hasLeads) return <Notice tone="warning" message="None. Tick at least one day above." />;
+  if (!next) {
+    return (
+      <Notice
+        icon="gift-outline"
+        message="None yet. Add a birthday to someone in your book, and leave their reminder on."
+      />
+    );
+  }
+  return (
+    <Panel>
+      <Row
+        icon="gift-outline"
+        title={formatMoment(next.at.getTime(), now, languageTag)}
+        subtitle={`“${next.title}”`}
+        accessory={<Icon name="chevron-forward" color="muted" />}
+        onPress={() => navigation.navigate("PersonDetail", { personId: next.personId })}
+      />
+    </Panel>
+  );
+}

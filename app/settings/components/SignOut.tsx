@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from "react";
+
+import { Button, Dialog } from "@/components";
+import { useAction } from "@/hooks/useAction";
+import { useAccount, useDevice, useServices } from "@/hooks/useServices";
+
+const ALL_SENT_MESSAGE =
+  "Your book and its reminders are removed from this phone. The book stays in your account, and comes back when you sign in.";
+
+export function SignOut(): ReactElement {
+  const { session } = useServices();
+  const account = useAccount();
+  const { languageTag } = useDevice().locale;
+  const [isAsking, setAsking] = useState(false);
+  /** Undefined if the book could not be read, in which case it is kept too. */
+  const [unsent, setUnsent] = useState<number>();
+  const leaving = useAction(() => session.signOut(), { leavesScreen: true });
+
+  async function ask(): Promise<void> {
+    setUnsent(await account.countUnsent().catch(() => undefined));
+    setAsking(true);
+  }
+
+  const changes =
+    unsent === 1
+      ? "1 change hasn't"
+      : `${unsent?.toLocaleString(languageTag) ?? "Some"} changes haven't`;
+  const unsentMessage = `${changes} been sent yet, so your book stays on this phone, out of sight. Sign in here as ${account.user.email} to finish syncing. Your reminders stop until then.`;
+
+  return (
+    <>
+      <Button variant="secondary" icon="log-out-outline" label="Sign out" onPress={ask} />
+      <Dialog
+        visible={isAsking}
+        icon="log-out-outline"
+        title="Sign out?"
+        message={unsent === 0 ? ALL_SENT_MESSAGE : unsentMessage}
+        confirmLabel="Sign out"
+        busy={leaving.busy}
+        error={leaving.error}
+        onConfirm={leaving.run}
+        onCancel={() => setAsking(false)}
+      />
+    </>
+  );
+}
