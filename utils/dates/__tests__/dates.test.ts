@@ -1,0 +1,49 @@
+import { inTimeZone, localMs } from "@/test/support/timeZone";
+
+import { dayPeriods, formatIsoDate, formatMoment, localIsoDate, monthNames } from "../dates";
+
+test("the local date is the phone's, not Greenwich's", () => {
+  const moment = Date.parse("2027-01-01T03:00Z");
+  expect(inTimeZone("America/Los_Angeles", () => localIsoDate(moment))).toBe("2026-12-31");
+  expect(inTimeZone("Europe/Berlin", () => localIsoDate(moment))).toBe("2027-01-01");
+});
+
+test.each(["Pacific/Pago_Pago", "Pacific/Kiritimati"])(
+  "a stored date is the same day in %s",
+  (zone) => {
+    inTimeZone(zone, () => {
+      expect(formatIsoDate("2027-03-03", "en-US")).toBe("March 3, 2027");
+      expect(formatIsoDate("2027-03-03", "de-DE")).toBe("3. März 2027");
+    });
+  },
+);
+
+test("a year below 100 is not moved to the 1900s", () => {
+  expect(formatIsoDate("0090-05-09", "en-GB")).toBe("9 May 90");
+});
+
+test("months are Gregorian also where the locale prefers another calendar", () => {
+  expect(monthNames("en-US")).toHaveLength(12);
+  expect(monthNames("en-US-u-ca-persian")[0]).toBe("January");
+  expect(monthNames("fr-FR")[11]).toBe("décembre");
+});
+
+test.each([
+  ["en-US", ["AM", "PM"]],
+  ["ar-EG", ["ص", "م"]],
+  ["en-GB", []],
+  ["de-DE", []],
+  ["fr-CA", []],
+])("%s has the day periods %j", (languageTag, periods) => {
+  expect(dayPeriods(languageTag)).toEqual(periods);
+});
+
+test.each([
+  ["2027-01-07T21:05", "Today at 21:05"],
+  ["2027-01-06T23:59", "Yesterday at 23:59"],
+  ["2027-01-08T10:00", "Tomorrow at 10:00"],
+  ["2027-03-14T10:00", "14 March at 10:00"],
+  ["2026-12-30T10:00", "30 December 2026 at 10:00"],
+])("on 7 January 2027, %s reads as %s", (reading, text) => {
+  expect(formatMoment(localMs(reading), localMs("2027-01-07T00:01"), "en-GB")).toBe(text);
+});
