@@ -80,6 +80,8 @@ export class Session {
   async signOut(): Promise<void> {
     const token = this.saved?.token;
     await this.transitions.run(async () => {
+      // The screens go first, so that nothing is saved between the count and the removal.
+      this.show({ status: "starting" });
       const unsent = await this.account?.countUnsent().catch(() => undefined);
       await this.leave({ removeBook: unsent === 0 });
     });
