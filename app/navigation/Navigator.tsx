@@ -5,6 +5,7 @@ import { useContext, useMemo, useState, type ComponentType, type ReactElement } 
 import { PALETTES, type ColorScheme } from "@/constants/theme";
 import { SchemeContext } from "@/context/SchemeContext";
 
+import { importScreens } from "../import";
 import { personScreens } from "../person";
 import type { FlowScreens, StackRoutes } from "./routes";
 import { Tabs } from "./Tabs";
@@ -14,6 +15,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 const SCREENS: FlowScreens = {
   Tabs,
   ...personScreens,
+  ...importScreens,
 };
 
 function navigationTheme(scheme: ColorScheme): Theme {
