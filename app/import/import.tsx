@@ -4,6 +4,7 @@ import { useForm } from "react-hook-form";
 import { useStore } from "zustand";
 
 import type { ScreenProps } from "@/app/navigation/routes";
+import { LeaveQuestion } from "@/components";
 import { useAction } from "@/hooks/useAction";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import { batchSchema, ContactImport } from "@/services/import/contactImport";
@@ -22,11 +23,12 @@ export function ImportScreen({ navigation }: ScreenProps<"Import">): ReactElemen
   useEffect(() => visit.open(), [visit]);
 
   const hasRows = useStore(visit.list.store, ({ rows }) => rows.length > 0);
+  const hasTicks = useStore(visit.selection.store, ({ ticks }) => ticks.size > 0);
   const isRunning = useStore(visit.store, ({ progress }) => progress !== undefined);
   const summary = useStore(visit.store, (state) => state.summary);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(batchSchema),
-    defaultValues: { howMet: "", tag: "" },
+    defaultValues: { howMet: "", tags: "" },
     mode: "onChange",
   });
   const start = useAction(() => handleSubmit((batch) => visit.run(batch))());
@@ -52,5 +54,11 @@ export function ImportScreen({ navigation }: ScreenProps<"Import">): ReactElemen
     );
   }
 
-  return stage();
+  const hasChoices = formState.isDirty || hasTicks;
+  return (
+    <>
+      {stage()}
+      <LeaveQuestion unsaved={hasChoices && !isRunning && !summary} />
+    </>
+  );
 }

@@ -3,10 +3,6 @@ import type { Remark } from "@/utils/contacts/leftovers";
 import type { ContactRow } from "@/utils/contacts/rows";
 import { fullName } from "@/utils/people/fields";
 
-export function countOfPeople(count: number, languageTag: string): string {
-  return `${count.toLocaleString(languageTag)} ${count === 1 ? "person" : "people"}`;
-}
-
 /** The line under a contact's name. For a possible match it says what the likeness is. */
 export function subtitleOf({ detail, match }: ContactRow): string {
   if (!match || match.likeness === "sure") return detail;

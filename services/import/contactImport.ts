@@ -31,7 +31,7 @@ const typedText = z.string().transform(cleanText);
 
 export const batchSchema: z.ZodType<Batch, Batch> = z.object({
   howMet: typedText.pipe(howMetSchema),
-  tag: typedText.pipe(text(TEXT_LIMITS.tag)),
+  tags: typedText.pipe(text(TEXT_LIMITS.tag)),
 });
 
 /** The part of the progress bar that each stage fills. */

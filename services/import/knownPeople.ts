@@ -1,6 +1,6 @@
 import type { Person } from "@/protocol/person";
 import { importIdOf, importIdsOf } from "@/utils/contacts/importIds";
-import { readEmail, type PhoneReader } from "@/utils/contacts/read";
+import { addressIn, type PhoneReader } from "@/utils/contacts/read";
 import { nameKeyOf, recognise, type Match, type PeopleLookup } from "@/utils/contacts/recognise";
 import type { ContactRow } from "@/utils/contacts/rows";
 import { oneLine } from "@/utils/contacts/text";
@@ -59,7 +59,7 @@ export class KnownPeople implements PeopleLookup {
   match({ contact, foldedName }: ContactRow): Match | undefined {
     if (this.entries.length === 0) return undefined;
     const numbers = (contact.phones ?? []).map(({ number }) => oneLine(number)).filter(Boolean);
-    const emails = (contact.emails ?? []).flatMap(({ address }) => readEmail(address) ?? []);
+    const emails = (contact.emails ?? []).flatMap(({ address }) => addressIn(address) ?? []);
     const identity = {
       importId: importIdOf(this.target.installationId, contact.id),
       nameKey: nameKeyOf(foldedName),

@@ -1,10 +1,10 @@
 import type { PersonFields, PhoneEntry } from "@/protocol/person";
+import { withTypedTags } from "@/utils/forms/tagText";
 import { blankPerson } from "@/utils/people/fields";
 import { withMeeting } from "@/utils/people/meeting";
 import { mergeDetails } from "@/utils/people/merge";
 import { addToNotes } from "@/utils/people/notes";
 import { phoneKey } from "@/utils/phones/phones";
-import { fold } from "@/utils/text/fold";
 
 import { fitToLimits, type Fitted } from "./fit";
 import { withImportId } from "./importIds";
@@ -13,15 +13,12 @@ import type { ReadContact } from "./read";
 /** What the user says of everyone in one import. Either may be empty. */
 export interface Batch {
   howMet: string;
-  tag: string;
+  /** As typed, with commas between them. */
+  tags: string;
 }
 
 function wasWritten({ number, original = number }: PhoneEntry, text: string): boolean {
   return phoneKey(original) === phoneKey(text);
-}
-
-function withTag(tags: string[], tag: string): string[] {
-  return !tag || tags.some((held) => fold(held) === fold(tag)) ? tags : [...tags, tag];
 }
 
 /**
@@ -32,7 +29,7 @@ export function applyContact(
   person: PersonFields | undefined,
   { name, details, lines, note }: ReadContact,
   importId: string,
-  { howMet, tag }: Batch,
+  { howMet, tags }: Batch,
 ): Fitted {
   const held = person ?? { ...blankPerson("import"), ...name };
   // The same text, read in another region than last time, is not a new number.
@@ -45,7 +42,7 @@ export function applyContact(
   return fitToLimits(held, {
     ...merged,
     notes: addToNotes(merged.notes, [...lines, ...noteParts]),
-    tags: withTag(held.tags, tag),
+    tags: withTypedTags(held.tags, tags),
     importedContactId: withImportId(held, importId),
   });
 }

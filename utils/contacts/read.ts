@@ -1,7 +1,8 @@
 import { LIMITS } from "@/protocol/limits";
 import type { EmailEntry, PhoneEntry } from "@/protocol/person";
-import { cleanText, emailSchema, phoneNumberSchema } from "@/protocol/text";
+import { cleanText, phoneNumberSchema } from "@/protocol/text";
 import type { Contact } from "@/types/addressBook";
+import { readEmail } from "@/utils/forms/contactText";
 import { fullName } from "@/utils/people/fields";
 import type { Details } from "@/utils/people/merge";
 
@@ -25,14 +26,16 @@ export interface ReadContact {
 }
 
 const HAS_DIGIT = /\p{Nd}/u;
-// As pasted from a mail app: "mailto:ana@example.com" or "Ana <ana@example.com>".
-const EMAIL_WRAPPING = /\p{Cf}|^mailto:|^[^<@]*<|>$/giu;
 // Twice what a person holds, since linked accounts repeat each other.
 const MOST_LIST_ITEMS = 2 * LIMITS.listItems;
 
 /** The address in an email field, if it holds one. */
-export function readEmail(text: RawText): string | undefined {
-  return emailSchema.safeParse(oneLine(text).replace(EMAIL_WRAPPING, "")).data;
+export function addressIn(text: RawText): string | undefined {
+  try {
+    return readEmail(oneLine(text));
+  } catch {
+    return undefined;
+  }
 }
 
 function readLabel(label: RawText, leftovers: Leftovers): string {
@@ -53,7 +56,7 @@ function readPhones(contact: Contact, readPhone: PhoneReader, leftovers: Leftove
 function readEmails(contact: Contact, leftovers: Leftovers): EmailEntry[] {
   const emails: EmailEntry[] = [];
   for (const { label, address: text } of contact.emails ?? []) {
-    const address = readEmail(text);
+    const address = addressIn(text);
     if (address) emails.push({ label: readLabel(label, leftovers), address });
     else leftovers.keep("badEmail", "Email", text);
   }

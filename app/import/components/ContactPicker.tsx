@@ -8,6 +8,7 @@ import { RADIUS, SPACE } from "@/constants/theme";
 import { useDevice } from "@/hooks/useServices";
 import type { ContactImport } from "@/services/import/contactImport";
 import type { ContactRow } from "@/utils/contacts/rows";
+import { formatCount } from "@/utils/text/count";
 
 import { ContactChoice } from "./ContactChoice";
 import { ListNotices } from "./ListNotices";
@@ -26,7 +27,7 @@ export function ContactPicker({ visit }: { visit: ContactImport }): ReactElement
     rows.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query, isReviewing]);
 
-  const all = `${total.toLocaleString(languageTag)} ${total === 1 ? "contact" : "contacts"}`;
+  const all = formatCount(total, "contact", languageTag);
   return (
     <>
       <SearchField

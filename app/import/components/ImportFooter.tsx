@@ -11,7 +11,7 @@ import { useDevice } from "@/hooks/useServices";
 import type { Selection } from "@/services/import/selection";
 import type { Batch } from "@/utils/contacts/apply";
 
-const LABELS = { howMet: "How did you meet them? (optional)", tag: "Tag them all (optional)" };
+const LABELS = { howMet: "How did you meet them? (optional)", tags: "Tag them all (optional)" };
 
 interface BatchFieldProps {
   name: keyof Batch;
@@ -50,8 +50,8 @@ interface Props {
 export function ImportFooter({ selection, control, start }: Props): ReactElement {
   const { languageTag } = useDevice().locale;
   const count = useStore(selection.store, ({ ticks }) => ticks.size);
-  const { field: tag } = useController({ name: "tag", control });
-  const [showsTag, setShowsTag] = useState(tag.value !== "");
+  const { field: tags } = useController({ name: "tags", control });
+  const [showsTag, setShowsTag] = useState(tags.value !== "");
 
   // While the keyboard is up for the search, the fields give their room to its results.
   const query = useStore(selection.store, (state) => state.query);
@@ -73,7 +73,7 @@ export function ImportFooter({ selection, control, start }: Props): ReactElement
             />
           )}
         </View>
-        {showsTag && <BatchField name="tag" autoFocus={tag.value === ""} {...shared} />}
+        {showsTag && <BatchField name="tags" autoFocus={tags.value === ""} {...shared} />}
       </View>
       <ErrorNotice message={start.error} />
       <Button

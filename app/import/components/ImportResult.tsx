@@ -5,8 +5,8 @@ import { Button, ButtonRow, EmptyState, ErrorNotice, Notice, showToast } from "@
 import { useAction } from "@/hooks/useAction";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import type { ImportSummary } from "@/services/import/importPlan";
+import { formatCount } from "@/utils/text/count";
 
-import { countOfPeople } from "../wording";
 import { ImportFrame } from "./ImportFrame";
 import { RemarkList } from "./RemarkList";
 
@@ -24,7 +24,7 @@ export function ImportResult({ summary, onDone, onUndo }: Props): ReactElement {
   const done = useAction(onDone, { leavesScreen: true });
   const undo = useAction(async () => {
     await onUndo();
-    const removed = `Removed ${countOfPeople(added, languageTag)}.`;
+    const removed = `Removed ${formatCount(added, "person", languageTag)}.`;
     showToast(updated > 0 ? `${removed} Updates were kept.` : removed, "info");
   });
 
@@ -34,7 +34,7 @@ export function ImportResult({ summary, onDone, onUndo }: Props): ReactElement {
     "already up to date": unchanged,
   })
     .filter(([, count]) => count > 0)
-    .map(([outcome, count]) => `${countOfPeople(count, languageTag)} ${outcome}`);
+    .map(([outcome, count]) => `${formatCount(count, "person", languageTag)} ${outcome}`);
   const hasFailed = added + updated + unchanged === 0;
 
   const footer = (

@@ -11,7 +11,7 @@ const KOFI = contact(3, "Kofi Mensah", "(917) 555-0123");
 test("an import made offline carries its how-met line and tag, and syncs afterwards", async () => {
   const phone = await newPhone([ANA, KOFI, ...crowd(48)]);
   phone.setOnline(false);
-  await runImport(phone, [2, 3], { howMet: " Choir ", tag: "Singers " });
+  await runImport(phone, [2, 3], { howMet: " Choir ", tags: "Singers " });
   phone.setOnline(true);
   await phone.sync();
   const second = await newPhone([], phone.account.user.email);
@@ -24,7 +24,7 @@ test("an import made offline carries its how-met line and tag, and syncs afterwa
 
 test("a how-met line that is too long is refused before anything is saved", async () => {
   const phone = await newPhone([ANA]);
-  await expect(runImport(phone, [2], { howMet: "x".repeat(141), tag: "" })).rejects.toThrow(
+  await expect(runImport(phone, [2], { howMet: "x".repeat(141), tags: "" })).rejects.toThrow(
     "Use 140 characters or fewer.",
   );
   expect(phone.people).toEqual([]);
@@ -100,7 +100,7 @@ test("importing an untidy address book twice changes nothing, and sends nothing"
     SAMPLE_CONTACTS.map((sample, id) => ({ ...sample, id: String(id) })),
   );
   const everyone = [...SAMPLE_CONTACTS.keys()];
-  const batch = { howMet: "Old phone", tag: "Imported" };
+  const batch = { howMet: "Old phone", tags: "Imported" };
   await runImport(phone, everyone, batch);
   await phone.sync();
   const { people } = phone;
@@ -144,7 +144,7 @@ test("Undo removes the people just added, and no one who was there before", asyn
   const visit = await openImport(phone);
   visit.selection.toggle("2");
   visit.selection.toggle("3");
-  await visit.run({ howMet: "", tag: "Choir" });
+  await visit.run({ howMet: "", tags: "Choir" });
   await visit.undo();
   expect(phone.people).toMatchObject([{ firstName: "Ana" }]);
   expect(marks(visit)).toEqual([

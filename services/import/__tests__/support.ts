@@ -6,7 +6,7 @@ import type { Contact } from "@/types/addressBook";
 
 import { ContactImport } from "../contactImport";
 
-export const NO_BATCH = { howMet: "", tag: "" };
+export const NO_BATCH = { howMet: "", tags: "" };
 
 /** Each way to reach them is a number or an email address. */
 export function contact(id: number, name: string, ...ways: string[]): Contact {

@@ -69,7 +69,7 @@ test("whatever contacts are mapped and merged, the server accepts the person, no
   const remarked = new Set<string>();
   const batch = fc.record({
     howMet: fc.constantFrom("", "Choir", "h".repeat(140)),
-    tag: fc.constantFrom("", "Work", "work"),
+    tags: fc.constantFrom("", "Work", "work"),
   });
   fc.assert(
     fc.property(

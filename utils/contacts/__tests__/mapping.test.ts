@@ -9,7 +9,7 @@ import { readContact } from "../read";
 
 function imported(contact: Partial<Contact>, region = "US", into?: PersonFields) {
   const read = readContact({ id: "1", ...contact }, (text) => parsePhone(text, region), 2027);
-  const { fields, remarks } = applyContact(into, read, "phone:1", { howMet: "", tag: "" });
+  const { fields, remarks } = applyContact(into, read, "phone:1", { howMet: "", tags: "" });
   return { ...fields, remarks: [...read.remarks, ...remarks] };
 }
 
