@@ -11,6 +11,7 @@ import { FONTS } from "@/constants/theme";
 import { SchemeProvider } from "@/context/SchemeProvider";
 import { AccountContext, ServicesProvider } from "@/context/ServicesContext";
 import { useServices } from "@/hooks/useServices";
+import type { SessionState } from "@/services/session/session";
 import type { Device } from "@/types/device";
 
 import { Navigator } from "./navigation/Navigator";
@@ -25,32 +26,40 @@ const FONT_FILES = {
 
 void SplashScreen.preventAutoHideAsync();
 
-/** Whatever the session calls for. The splash screen stays up until that is known. */
-function SessionScreens(): ReactElement | null {
+function SessionScreens(state: SessionState): ReactElement | null {
+  switch (state.status) {
+    case "starting":
+      return null;
+    case "signedOut":
+      return <SignInScreen endedFor={state.endedFor} />;
+    case "broken":
+      return <UnopenedBookScreen reason={state.message} />;
+    case "signedIn":
+      return (
+        <AccountContext key={state.account.user.id} value={state.account}>
+          <Navigator />
+        </AccountContext>
+      );
+  }
+}
+
+/** The splash screen stays up until there is a screen to show and fonts to show it in. */
+function Root(): ReactElement {
   const { session, appearance } = useServices();
   const state = useStore(session.store);
   const { choice } = useStore(appearance.store);
-  // If a font fails to load, the system's own takes its place.
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  // If a font fails to load, the system's own takes its place.
   const ready = (fontsLoaded || fontError !== null) && state.status !== "starting";
 
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);
 
-  if (!ready) return null;
   return (
     <SchemeProvider choice={choice}>
-      <ErrorBoundary>
-        {state.status === "signedOut" && <SignInScreen endedFor={state.endedFor} />}
-        {state.status === "broken" && <UnopenedBookScreen reason={state.message} />}
-        {state.status === "signedIn" && (
-          <AccountContext key={state.account.user.id} value={state.account}>
-            <Navigator />
-          </AccountContext>
-        )}
-        <ToastHost />
-      </ErrorBoundary>
+      <ErrorBoundary>{ready && <SessionScreens {...state} />}</ErrorBoundary>
+      <ToastHost />
     </SchemeProvider>
   );
 }
@@ -60,7 +69,7 @@ export function App({ device }: { device: Device }): ReactElement {
     <ServicesProvider device={device}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <SessionScreens />
+          <Root />
         </KeyboardProvider>
       </SafeAreaProvider>
     </ServicesProvider>

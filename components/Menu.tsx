@@ -12,6 +12,8 @@ import { Overlay } from "./Overlay";
 import { Row } from "./Row";
 import { Text } from "./Text";
 
+const ROWS_ABOVE_CHECKED = 3;
+
 export interface MenuItem {
   label: string;
   description?: string;
@@ -33,6 +35,7 @@ interface Props {
 export function Menu({ visible, title, items, onClose }: Props): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const list = useRef<ScrollView>(null);
   const waiting = useRef<MenuItem>(undefined);
 
   function choose(item: MenuItem): void {
@@ -40,6 +43,12 @@ export function Menu({ visible, title, items, onClose }: Props): ReactElement {
     // iOS drops a share sheet or a dialog that is opened while another is still closing.
     if (Platform.OS === "ios" && item.checked === undefined) waiting.current = item;
     else item.onPress();
+  }
+
+  function showChecked(_width: number, contentHeight: number): void {
+    const rowsAbove = items.findIndex(({ checked }) => checked) - ROWS_ABOVE_CHECKED;
+    if (rowsAbove <= 0) return;
+    list.current?.scrollTo({ y: (contentHeight / items.length) * rowsAbove, animated: false });
   }
 
   function runWaiting(): void {
@@ -63,6 +72,8 @@ export function Menu({ visible, title, items, onClose }: Props): ReactElement {
           <IconButton icon="close" label="Close" color="muted" onPress={onClose} />
         </View>
         <ScrollView
+          ref={list}
+          onContentSizeChange={showChecked}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingBottom: insets.bottom + SPACE.md }}

@@ -43,6 +43,7 @@ export function Row({
 }: RowProps): ReactElement {
   const palette = usePalette();
   const bodyStyle = [styles.body, !!control && styles.beforeControl, disabled && styles.disabled];
+  const fit = { numberOfLines: lines, style: styles.text };
   const body = (
     <>
       {icon ? <IconDisc name={icon} /> : leading}
@@ -52,11 +53,11 @@ export function Row({
             {overline}
           </Text>
         )}
-        <Text variant={overline ? "body" : "bodyStrong"} color={titleColor} numberOfLines={lines}>
+        <Text variant={overline ? "body" : "bodyStrong"} color={titleColor} {...fit}>
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="secondary" color="muted" numberOfLines={lines}>
+          <Text variant="secondary" color="muted" {...fit}>
             {subtitle}
           </Text>
         )}
@@ -101,6 +102,8 @@ const styles = StyleSheet.create({
   beforeControl: { paddingEnd: SPACE.xs },
   disabled: { opacity: OPACITY.disabled },
   texts: { flex: 1 },
+  // Keeps a right-to-left name beside its avatar.
+  text: { textAlign: "left" },
   accessory: { maxWidth: "45%" },
   control: { flexDirection: "row", alignItems: "center", paddingEnd: SPACE.xs },
 });

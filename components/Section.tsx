@@ -20,6 +20,6 @@ export function Section({ label, children }: { label: string; children: ReactNod
 }
 
 const styles = StyleSheet.create({
-  label: { paddingHorizontal: SPACE.xs, paddingBottom: SPACE.xs },
+  label: { paddingHorizontal: SPACE.xs, paddingBottom: SPACE.xs, textAlign: "left" },
   content: { gap: SPACE.sm },
 });

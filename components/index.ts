@@ -19,6 +19,7 @@ export { Icon, IconDisc, type IconName } from "./Icon";
 export { IconButton } from "./IconButton";
 export { LeaveQuestion } from "./LeaveQuestion";
 export { LoadingState } from "./LoadingState";
+export { LongList } from "./LongList";
 export { Mark } from "./Mark";
 export { Menu, type MenuItem } from "./Menu";
 export { Notice } from "./Notice";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 
 import { Button, Notice, Screen, SearchField } from "@/components";
@@ -15,17 +15,21 @@ import { BookOnItsWay, EmptyBook, NoMatches } from "./components/NobodyListed";
 import { PeopleList } from "./components/PeopleList";
 import { isNarrowed, NO_FILTER, useBookFilter } from "./useBookFilter";
 
+// Below this, the longer subtitle would wrap beside the count of cards.
+const ROOMY_WIDTH = 375;
+
 function useSubtitle(matchCount: number | undefined): string {
   const { book, sync } = useAccount();
   const { languageTag } = useDevice().locale;
   const { entries, loaded } = useStore(book.store);
   const downloading = useStore(sync.store, (state) => state.downloading);
+  const narrow = useWindowDimensions().width < ROOMY_WIDTH;
   const total = entries.length.toLocaleString(languageTag);
   const people = `${total} ${entries.length === 1 ? "person" : "people"}`;
 
   if (!loaded || entries.length === 0) return "Everyone you have met";
   if (downloading) return `Fetching… ${people} so far`;
-  if (matchCount === undefined) return `${people} you have met`;
+  if (matchCount === undefined) return narrow ? people : `${people} you have met`;
   return `${matchCount.toLocaleString(languageTag)} of ${people}`;
 }
 

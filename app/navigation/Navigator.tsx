@@ -7,6 +7,7 @@ import { SchemeContext } from "@/context/SchemeContext";
 
 import { importScreens } from "../import";
 import { personScreens } from "../person";
+import { ReminderOpener, settingsScreens } from "../settings";
 import type { FlowScreens, StackRoutes } from "./routes";
 import { Tabs } from "./Tabs";
 
@@ -16,6 +17,7 @@ const SCREENS: FlowScreens = {
   Tabs,
   ...personScreens,
   ...importScreens,
+  ...settingsScreens,
 };
 
 function navigationTheme(scheme: ColorScheme): Theme {
@@ -48,7 +50,7 @@ export function Navigator(): ReactElement {
           />
         ))}
       </Stack.Navigator>
-      {ready && null}
+      {ready && <ReminderOpener />}
     </NavigationContainer>
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useStore } from "zustand";
 
-import { Button, Panel, Screen, Text } from "@/components";
+import { Button, Panel, Row, Screen, Text } from "@/components";
 import { useAccount } from "@/hooks/useServices";
 import type { Person, PersonSource } from "@/protocol/person";
 import { fullName } from "@/utils/people/fields";
@@ -11,6 +11,8 @@ import { ContactPanel } from "./components/ContactPanel";
 import { MeetingPanel } from "./components/MeetingPanel";
 import { DeletePerson, RefreshFromCard } from "./components/PersonActions";
 import { PersonMissing } from "./components/PersonMissing";
+
+const NAME_THAT_FITS_HEADER = 26;
 
 const SOURCES: Record<PersonSource, string> = {
   manual: "Added by hand",
@@ -30,15 +32,21 @@ export function PersonDetailScreen({
   const person = useStore(book.store, () => book.get(personId)) ?? departing;
   if (!person) return <PersonMissing />;
 
+  const name = fullName(person);
   const edit = (): void => navigation.navigate("PersonEdit", { personId });
   return (
     <Screen
       key={personId}
       back
-      title={fullName(person)}
+      title={name}
       subtitle={SOURCES[person.source]}
       actions={<Button variant="plain" label="Edit" onPress={edit} />}
     >
+      {name.length > NAME_THAT_FITS_HEADER && (
+        <Panel>
+          <Row icon="person-outline" overline="Full name" title={name} />
+        </Panel>
+      )}
       <MeetingPanel person={person} onEdit={edit} />
       <ContactPanel person={person} />
       {!!person.notes && (

@@ -11,6 +11,7 @@ import { cleanText } from "@/protocol/text";
 
 import { messageOf, parseInput } from "../errors";
 import { birthdayFields, birthdayOf } from "../people/fields";
+import { formatPhone } from "../phones/phones";
 import { isSame } from "../same";
 import { handleText, readEmail, readHandle, readPhone, type HandleText } from "./contactText";
 import { birthdayText, dateText, readBirthday, readPastDate, type DateText } from "./dateText";
@@ -42,7 +43,7 @@ export interface PersonText extends Record<PlainTextField, string> {
 }
 
 function phoneText({ label, number, original }: PhoneEntry): LabelledText {
-  return { label, text: original ?? number };
+  return { label, text: original ?? formatPhone(number) };
 }
 
 function emailText({ label, address }: EmailEntry): LabelledText {

@@ -1,9 +1,9 @@
 import { useNavigation, useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
+import { type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
 import { useCallback, useEffect, useRef, type ReactElement } from "react";
 import { RefreshControl, StyleSheet } from "react-native";
 
-import { showToast } from "@/components";
+import { LongList, showToast } from "@/components";
 import { SPACE } from "@/constants/theme";
 import { useAction } from "@/hooks/useAction";
 import { usePalette } from "@/hooks/usePalette";
@@ -13,9 +13,6 @@ import { headingOf } from "@/utils/text/alphabet";
 
 import type { Filter } from "../useBookFilter";
 import { PersonRow } from "./PersonRow";
-
-// Holding the top row still would hide someone who has just been added above it.
-const FREE_POSITION = { disabled: true };
 
 function idOf({ person }: BookEntry): string {
   return person.id;
@@ -74,14 +71,11 @@ export function PeopleList({ entries, filter, now, header, whenEmpty }: Props): 
   );
 
   return (
-    <FlashList
+    <LongList
       ref={list}
       data={entries}
       keyExtractor={idOf}
       renderItem={renderRow}
-      maintainVisibleContentPosition={FREE_POSITION}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={whenEmpty}

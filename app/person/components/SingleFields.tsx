@@ -1,9 +1,11 @@
 import type { ReactElement } from "react";
 import { useFormContext } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 
 import { Chip, DateField, Field, Panel, Row, Switch, type FieldProps } from "@/components";
 import { SPACE } from "@/constants/theme";
+import { useAccount } from "@/hooks/useServices";
 import { localIsoDate } from "@/utils/dates/dates";
 import { dateText } from "@/utils/forms/dateText";
 import type { PersonText, PlainTextField } from "@/utils/forms/personText";
@@ -50,6 +52,7 @@ export function MetDateField({ now }: { now: number }): ReactElement {
 }
 
 export function BirthdayFields(): ReactElement {
+  const remindersEnabled = useStore(useAccount().reminders.settings, (state) => state.enabled);
   const birthday = usePersonField("birthday");
   const { value, onChange } = usePersonField("remindersOn");
   return (
@@ -59,6 +62,9 @@ export function BirthdayFields(): ReactElement {
         <Row
           icon="notifications-outline"
           title="Birthday reminders"
+          subtitle={
+            value && !remindersEnabled ? "Once you switch on Reminders in the menu" : undefined
+          }
           control={<Switch label="Birthday reminders" value={value} onChange={onChange} />}
         />
       </Panel>
