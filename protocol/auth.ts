@@ -8,7 +8,15 @@ export const signInEmailSchema = z.string().trim().toLowerCase().pipe(emailSchem
 
 export const userSchema = z.object({ id: z.guid(), email: z.string(), createdAt: timeSchema });
 
-export const signedInSchema = z.object({ token: z.string(), user: userSchema });
+export const signedInSchema = z.object({
+  token: z.string(),
+  user: userSchema,
+  /**
+   * Given only by a server that was restored from a backup: the times that its backups missed. An
+   * account that was made in one of them was lost, not deleted.
+   */
+  restoreGaps: z.array(z.object({ from: timeSchema, to: timeSchema })).optional(),
+});
 
 export type User = z.infer<typeof userSchema>;
 export type SignedIn = z.infer<typeof signedInSchema>;

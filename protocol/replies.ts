@@ -60,8 +60,6 @@ const swapSchema = z.object({
 
 export const swapsReplySchema = z.object({ swaps: z.array(swapSchema) });
 
-export const healthReplySchema = z.object({ status: z.literal("ok") });
-
 export type ErrorReply = z.infer<typeof errorReplySchema>;
 export type PushResult = z.infer<typeof pushResultSchema>;
 export type PushReply = z.infer<typeof pushReplySchema>;

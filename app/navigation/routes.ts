@@ -2,6 +2,8 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { ComponentType } from "react";
 
+import type { Swap } from "@/protocol/replies";
+
 export type TabRoutes = {
   Book: undefined;
   Scan: undefined;
@@ -19,13 +21,15 @@ export type StackRoutes = {
         combineWithId?: string;
         /** A failed scan that gives the how-met line and date, and is dismissed on save. */
         failedScanId?: string;
+        /** A line that was written for a code that turned out to be dead. */
+        howMet?: string;
       }
     | undefined;
   CardSettings: undefined;
   FullScreenCode: undefined;
   ScanResult: { token: string };
   SwapInbox: undefined;
-  SwapAccept: { swapId: string };
+  SwapAccept: { swap: Swap };
   Import: undefined;
   Reminders: undefined;
   Export: undefined;

@@ -69,6 +69,10 @@ export class OwnCard {
     return new OwnCard(records, store);
   }
 
+  get values(): CardValues {
+    return this.store.getState().card.values;
+  }
+
   setValue<F extends CardField>(field: F, input: NonNullable<CardValues[F]>): Promise<void> {
     return this.records.write(() => {
       const value = parseInput(cardValueSchema(field), input);

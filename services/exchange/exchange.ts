@@ -58,11 +58,7 @@ interface ExchangeParts {
   code: CardCode;
 }
 
-export class OwnCodeError extends UserError {
-  constructor() {
-    super("This is your own code.");
-  }
-}
+export const OWN_CODE_MESSAGE = "This is your own code.";
 
 function isWaiting({ failure }: Queued): boolean {
   return failure === undefined;
@@ -93,8 +89,9 @@ export class Exchange {
     return [...scans, ...cardsBack].filter(isWaiting).length;
   }
 
-  isOwnCode(token: string): boolean {
-    return token === this.parts.code.store.getState().live?.token;
+  refuseOwnCode(token: string): void {
+    if (token === this.parts.code.store.getState().live?.token)
+      throw new UserError(OWN_CODE_MESSAGE);
   }
 
   waitingScanOf(token: string): PendingScan | undefined {
@@ -104,9 +101,9 @@ export class Exchange {
   /** Fetches a code's card and saves nothing. If the error is not final, the scan can be queued. */
   async lookUp(token: string): Promise<ScannedCard> {
     const { api, userId, device } = this.parts;
-    if (this.isOwnCode(token)) throw new OwnCodeError();
+    this.refuseOwnCode(token);
     const card = await api.resolveCard(token);
-    if (card.ownerId === userId) throw new OwnCodeError();
+    if (card.ownerId === userId) throw new UserError(OWN_CODE_MESSAGE);
     return { card, token, takenAt: new Date(device.clock.now()).toISOString() };
   }
 

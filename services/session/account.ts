@@ -7,6 +7,7 @@ import { CardCode } from "../card/cardCode";
 import { OwnCard } from "../card/ownCard";
 import { Exchange } from "../exchange/exchange";
 import { SwapInbox } from "../exchange/swapInbox";
+import { Reminders } from "../reminders/reminders";
 import { Records } from "../storage/records";
 import { Outbox } from "../sync/outbox";
 import { Sync } from "../sync/sync";
@@ -24,6 +25,7 @@ export interface Account {
   code: CardCode;
   exchange: Exchange;
   inbox: SwapInbox;
+  reminders: Reminders;
   sync: Sync;
   /** How many changes, scans and cards exist only on this phone, failed ones included. */
   countUnsent(): Promise<number>;
@@ -52,6 +54,7 @@ export async function openAccount(
       { device, userId: user.id, api, book, card, code },
       storage,
     );
+    const reminders = await Reminders.open({ book, storage, device });
     const sync = new Sync({ device, api, records, outbox, log, card, code, exchange, inbox });
     return {
       user,
@@ -62,6 +65,7 @@ export async function openAccount(
       code,
       exchange,
       inbox,
+      reminders,
       sync,
       async countUnsent() {
         const { scans, cardsBack } = exchange.store.getState();
@@ -69,6 +73,7 @@ export async function openAccount(
       },
       async close() {
         await sync.stop();
+        await reminders.close();
         await file.close();
       },
     };

@@ -18,7 +18,7 @@ export interface Details {
   birthday?: Birthday;
 }
 
-interface Replacement<T> {
+export interface Replacement<T> {
   /** Absent when the value is new. */
   from?: T;
   to: T;

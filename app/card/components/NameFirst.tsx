@@ -1,0 +1,31 @@
+import { useState, type ReactElement } from "react";
+
+import { Button, EmptyState, Field, KEYPADS } from "@/components";
+import { useAction } from "@/hooks/useAction";
+import { useAccount } from "@/hooks/useServices";
+import { cleanText } from "@/protocol/text";
+
+export function NameFirst(): ReactElement {
+  const { card } = useAccount();
+  const [name, setName] = useState("");
+  const save = useAction(() => card.setValue("displayName", cleanText(name)));
+  return (
+    <EmptyState
+      icon="person"
+      title="Start with your name"
+      message="It's all that a scan hands over until you switch more on."
+    >
+      <Field
+        label="Your name"
+        autoComplete="name"
+        returnKeyType="done"
+        value={name}
+        error={save.error}
+        onChangeText={setName}
+        onSubmitEditing={() => save.run()}
+        {...KEYPADS.name}
+      />
+      <Button label="Make my card" busy={save.busy} onPress={save.run} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,81 @@
+import { useRef, useState, type ReactElement } from "react";
+import type { View } from "react-native";
+import { captureRef } from "react-native-view-shot";
+
+import { Menu, showToast, type MenuItem } from "@/components";
+import { useToastedAction } from "@/components/useToastedAction";
+import { useDevice } from "@/hooks/useServices";
+import type { SharedCard } from "@/protocol/card";
+import { cardLink } from "@/utils/card/link";
+import { contactFileOf } from "@/utils/export/vcard";
+
+import { CodePoster } from "./CodePoster";
+import { Tile } from "./Tile";
+
+interface Props {
+  card: SharedCard;
+  /** Absent while the code may not be shown, and so may not be shared either. */
+  token: string | undefined;
+}
+
+export function ShareTile({ card, token }: Props): ReactElement {
+  const { shareSheet, clipboard } = useDevice();
+  const poster = useRef<View>(null);
+  const [menu, setMenu] = useState<"unopened" | "open" | "closed">("unopened");
+  const link = cardLink(token ?? "");
+
+  const sharePicture = useToastedAction(async () => {
+    const png = await captureRef(poster, { format: "png", result: "base64" });
+    await shareSheet.sharePicture("evermet-card.png", png);
+  });
+  const shareLink = useToastedAction(() =>
+    shareSheet.shareText(`Open this in Evermet to save my card: ${link}`),
+  );
+  const copyLink = useToastedAction(async () => {
+    await clipboard.copy(link);
+    showToast("Link copied.");
+  });
+  const shareContactFile = useToastedAction(() => shareSheet.shareFile(contactFileOf(card)));
+
+  const codeItems: MenuItem[] = [
+    {
+      icon: "image-outline",
+      label: "As a picture",
+      description: "Your name and your code",
+      onPress: sharePicture,
+    },
+    {
+      icon: "link-outline",
+      label: "As a link",
+      description: "Opens your card in Evermet",
+      onPress: shareLink,
+    },
+    {
+      icon: "copy-outline",
+      label: "Copy link",
+      description: "To paste into a message",
+      onPress: copyLink,
+    },
+  ];
+  const contactFileItem: MenuItem = {
+    icon: "document-text-outline",
+    label: "As a contact file",
+    description: "For someone without Evermet",
+    onPress: shareContactFile,
+  };
+
+  return (
+    <>
+      <Tile icon="share-outline" label="Share" onPress={() => setMenu("open")} />
+      <Menu
+        visible={menu === "open"}
+        title="Share your card"
+        items={token ? [...codeItems, contactFileItem] : [contactFileItem]}
+        onClose={() => setMenu("closed")}
+      />
+      {!!token && menu !== "unopened" && (
+        <CodePoster ref={poster} name={card.displayName} token={token} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { useStore } from "zustand";
+
+import { Row, Switch } from "@/components";
+import { useToastedAction } from "@/components/useToastedAction";
+import { useAccount, useDevice } from "@/hooks/useServices";
+import type { CardField, ShareField } from "@/protocol/card";
+import { fieldsInWords, lookOf, valueText } from "@/utils/card/describe";
+
+function ShareSwitch({ field, isSet }: { field: ShareField; isSet: boolean }): ReactElement {
+  const { card } = useAccount();
+  const isOn = useStore(card.store, (state) => state.card.switches[field] ?? false);
+  const setShared = useToastedAction((on: boolean) => card.setShared(field, on));
+  const label = `Share ${fieldsInWords([field])}`;
+  return <Switch label={label} value={isSet && isOn} disabled={!isSet} onChange={setShared} />;
+}
+
+interface Props {
+  field: CardField;
+  onEdit: (field: CardField) => void;
+}
+
+export function ValueRow({ field, onEdit }: Props): ReactElement {
+  const { languageTag } = useDevice().locale;
+  const text = useStore(useAccount().card.store, ({ card }) =>
+    valueText(card.values, field, languageTag),
+  );
+  const { name, icon } = lookOf(field);
+  const isName = field === "displayName";
+  return (
+    <Row
+      icon={icon}
+      overline={isName ? "Name, always shared" : name}
+      title={text ?? `Add your ${fieldsInWords([field])}`}
+      titleColor={text ? "text" : "primary"}
+      control={!isName && <ShareSwitch field={field} isSet={text !== undefined} />}
+      onPress={() => onEdit(field)}
+    />
+  );
+}

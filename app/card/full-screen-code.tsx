@@ -1,0 +1,47 @@
+import { StatusBar } from "expo-status-bar";
+import type { ReactElement } from "react";
+import { Pressable, StyleSheet } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
+import { useStore } from "zustand";
+
+import { Text } from "@/components";
+import { FIXED_COLORS } from "@/constants/theme";
+import { SchemeContext } from "@/context/SchemeContext";
+import { useAccount } from "@/hooks/useServices";
+
+import type { ScreenProps } from "../navigation/routes";
+import { CodePlate } from "./components/CodePlate";
+import { useBrightScreen, useWatchForCards } from "./useShowingCode";
+
+export function FullScreenCodeScreen({ navigation }: ScreenProps<"FullScreenCode">): ReactElement {
+  const token = useStore(useAccount().code.store, ({ live }) => live?.token);
+  const { width, height } = useSafeAreaFrame();
+  useBrightScreen();
+  useWatchForCards();
+
+  return (
+    <Pressable
+      role="button"
+      aria-label="Your code. Tap to close"
+      onPress={() => navigation.isFocused() && navigation.goBack()}
+      style={styles.screen}
+    >
+      <StatusBar style="dark" />
+      {!!token && <CodePlate token={token} width={Math.min(width, height)} />}
+      <SchemeContext value="light">
+        <Text variant="secondary" color="muted">
+          Tap to close
+        </Text>
+      </SchemeContext>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: FIXED_COLORS.white,
+  },
+});

@@ -1,0 +1,96 @@
+import { useEffect, useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Icon, Tappable, Text } from "@/components";
+import { FIXED_COLORS, RADIUS, SPACE } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useDevice } from "@/hooks/useServices";
+import { messageOf } from "@/utils/errors";
+
+const REFUSAL_SHOWN_MS = 2500;
+
+interface Props {
+  /** Throws to refuse a code. Its message is shown, and scanning goes on. */
+  onCode: (content: string) => void;
+  onFailure: () => void;
+}
+
+export function Viewfinder({ onCode, onFailure }: Props): ReactElement {
+  const { camera, clock } = useDevice();
+  const [torchOn, setTorchOn] = useState(false);
+  const [refusal, setRefusal] = useState<{ message: string }>();
+  useEffect(
+    () => refusal && clock.after(REFUSAL_SHOWN_MS, () => setRefusal(undefined)),
+    [clock, refusal],
+  );
+  useAnnouncement(refusal?.message);
+
+  function read(content: string): void {
+    try {
+      onCode(content);
+    } catch (error) {
+      setRefusal({ message: messageOf(error) });
+    }
+  }
+
+  return (
+    <View role="group" aria-label="Camera" style={styles.viewfinder}>
+      <camera.Feed torchOn={torchOn} onCode={read} onFailure={onFailure} />
+      <View style={styles.frame} />
+      <Tappable
+        role="switch"
+        aria-label="Torch"
+        aria-checked={torchOn}
+        onPress={() => setTorchOn(!torchOn)}
+        style={[styles.torch, torchOn && styles.torchOn]}
+      >
+        <Icon name={torchOn ? "flashlight" : "flashlight-outline"} size={22} color="onBrand" />
+      </Tappable>
+      {refusal && (
+        <View role="alert" style={styles.refusal}>
+          <Text variant="secondaryStrong" color="onBrand" centered>
+            {refusal.message}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewfinder: {
+    flex: 1,
+    minHeight: 260,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.card,
+    overflow: "hidden",
+    backgroundColor: FIXED_COLORS.viewfinder,
+  },
+  frame: {
+    width: "64%",
+    maxWidth: 280,
+    aspectRatio: 1,
+    borderWidth: 3,
+    borderRadius: RADIUS.dialog,
+    borderColor: FIXED_COLORS.white,
+  },
+  torch: {
+    position: "absolute",
+    top: SPACE.md,
+    end: SPACE.md,
+    alignItems: "center",
+    borderRadius: RADIUS.round,
+    backgroundColor: FIXED_COLORS.cameraScrim,
+  },
+  torchOn: { backgroundColor: FIXED_COLORS.brand },
+  refusal: {
+    position: "absolute",
+    bottom: SPACE.lg,
+    maxWidth: "90%",
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.control,
+    backgroundColor: FIXED_COLORS.cameraScrim,
+  },
+});

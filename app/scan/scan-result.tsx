@@ -1,0 +1,93 @@
+import { useState, type ReactElement } from "react";
+
+import { Button, EmptyState, Screen, showToast } from "@/components";
+import { CardFace } from "@/components/CardFace";
+import { useAction } from "@/hooks/useAction";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useNow } from "@/hooks/useNow";
+import { useAccount } from "@/hooks/useServices";
+import { OWN_CODE_MESSAGE } from "@/services/exchange/exchange";
+
+import type { ScreenProps } from "../navigation/routes";
+import { AwaitedCard } from "./components/AwaitedCard";
+import { KeepButton } from "./components/KeepButton";
+import { KeepFields } from "./components/KeepFields";
+import { SendBackRow } from "./components/SendBackRow";
+import { keepPrompt, keptMessage } from "./keepWords";
+import { useCardLookup } from "./useCardLookup";
+import { useKeepDraft } from "./useKeepDraft";
+
+export function ScanResultScreen({ navigation, route }: ScreenProps<"ScanResult">): ReactElement {
+  const { token } = route.params;
+  const { exchange } = useAccount();
+  const lookup = useCardLookup(token);
+  const scanned = lookup.status === "found" ? lookup.scanned : undefined;
+  const [earlier] = useState(() => exchange.waitingScanOf(token));
+  const [sendBack, setSendBack] = useState(earlier?.sendBack ?? false);
+  const draft = useKeepDraft(scanned?.card, useNow(), earlier?.howMet);
+  const prompt = scanned && keepPrompt(scanned.card, draft);
+  useAnnouncement(prompt);
+
+  const save = useAction(
+    async () => {
+      const choices = { ...draft.choices, sendBack };
+      if (!scanned) {
+        await exchange.queue(token, choices);
+        return navigation.popTo("Tabs", { screen: "Book" });
+      }
+      const personId = await exchange.keep(scanned, choices);
+      showToast(keptMessage(draft) + (sendBack ? " Your card is on its way." : ""));
+      navigation.replace("PersonDetail", { personId });
+    },
+    { leavesScreen: true },
+  );
+
+  if (lookup.status === "refused") {
+    const isOwn = lookup.message === OWN_CODE_MESSAGE;
+    const howMet = draft.isEdited ? draft.choices.howMet : undefined;
+    return (
+      <Screen back title="Scan result" subtitle="Nothing was added">
+        <EmptyState
+          icon={isOwn ? "person" : "close"}
+          tone={isOwn ? "info" : "warning"}
+          title={lookup.message}
+          message={
+            isOwn
+              ? "Show it to someone else, and they can save your card."
+              : "Ask them to open My card, and scan the code that it shows now."
+          }
+        >
+          <Button
+            icon="scan-outline"
+            label="Scan another code"
+            onPress={() => navigation.popTo("Tabs", { screen: "Scan" })}
+          />
+          {!isOwn && (
+            <Button
+              variant="secondary"
+              label="Add by hand"
+              onPress={() => navigation.replace("PersonEdit", { howMet })}
+            />
+          )}
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      back
+      title="Scan result"
+      subtitle={prompt ?? "Add them to your book"}
+      footer={<KeepButton draft={draft} save={save} />}
+    >
+      {scanned ? (
+        <CardFace card={scanned.card} />
+      ) : (
+        <AwaitedCard isFetching={lookup.status === "fetching"} />
+      )}
+      <KeepFields receipt={scanned} draft={draft} />
+      <SendBackRow value={sendBack} onChange={setSendBack} />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from "react";
+
+import { Screen, showToast } from "@/components";
+import { CardFace } from "@/components/CardFace";
+import { useAction } from "@/hooks/useAction";
+import { useAccount } from "@/hooks/useServices";
+import { receiptOf } from "@/services/exchange/swapInbox";
+
+import type { ScreenProps } from "../navigation/routes";
+import { KeepButton } from "./components/KeepButton";
+import { KeepFields } from "./components/KeepFields";
+import { keepPrompt, keptMessage } from "./keepWords";
+import { useKeepDraft } from "./useKeepDraft";
+
+export function SwapAcceptScreen({ navigation, route }: ScreenProps<"SwapAccept">): ReactElement {
+  const { swap } = route.params;
+  const { inbox } = useAccount();
+  const draft = useKeepDraft(swap.cardSnapshot, Date.parse(swap.createdAt));
+  const save = useAction(
+    async () => {
+      const personId = await inbox.accept(swap, draft.choices);
+      showToast(keptMessage(draft));
+      navigation.replace("PersonDetail", { personId });
+    },
+    { leavesScreen: true },
+  );
+
+  return (
+    <Screen
+      back
+      title="Accept card"
+      subtitle={keepPrompt(swap.cardSnapshot, draft)}
+      footer={<KeepButton draft={draft} save={save} />}
+    >
+      <CardFace card={swap.cardSnapshot} />
+      <KeepFields receipt={receiptOf(swap)} draft={draft} />
+    </Screen>
+  );
+}

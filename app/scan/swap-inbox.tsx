@@ -1,0 +1,73 @@
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useCallback, type ReactElement } from "react";
+import { useStore } from "zustand";
+
+import { Button, ButtonRow, EmptyState, Notice, Screen, Section, showToast } from "@/components";
+import { CardFace } from "@/components/CardFace";
+import { useToastedAction } from "@/components/useToastedAction";
+import { useNow } from "@/hooks/useNow";
+import { useAccount, useDevice } from "@/hooks/useServices";
+import type { Swap } from "@/protocol/replies";
+import { formatMoment } from "@/utils/dates/dates";
+
+// The next card slides under the finger, where the second half of a double tap would dismiss it.
+const DOUBLE_TAP_MS = 400;
+
+function SwapRow({ swap, onDismiss }: { swap: Swap; onDismiss: () => void }): ReactElement {
+  const navigation = useNavigation();
+  const { languageTag } = useDevice().locale;
+  const name = swap.cardSnapshot.displayName;
+  return (
+    <Section label={formatMoment(Date.parse(swap.createdAt), useNow(), languageTag)}>
+      <CardFace card={swap.cardSnapshot} />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label="Dismiss"
+          aria-label={`Dismiss ${name}`}
+          onPress={onDismiss}
+        />
+        <Button
+          label="Accept"
+          aria-label={`Accept ${name}`}
+          onPress={() => navigation.navigate("SwapAccept", { swap })}
+        />
+      </ButtonRow>
+    </Section>
+  );
+}
+
+export function SwapInboxScreen(): ReactElement {
+  const { clock } = useDevice();
+  const { inbox, sync } = useAccount();
+  const swaps = useStore(inbox.store, (state) => state.swaps);
+  const offline = useStore(sync.store, (state) => state.offline);
+  useFocusEffect(useCallback(() => sync.watch(), [sync]));
+  const dismiss = useToastedAction(async (swap: Swap) => {
+    await inbox.dismiss(swap.id);
+    showToast("Card dismissed.");
+    await new Promise<void>((resolve) => clock.after(DOUBLE_TAP_MS, resolve));
+  });
+
+  return (
+    <Screen back title="Swap inbox" subtitle="Cards sent back to you">
+      {offline && (
+        <Notice
+          tone="warning"
+          icon="cloud-offline-outline"
+          message="You're offline. New cards arrive once you're back."
+        />
+      )}
+      {swaps.map((swap) => (
+        <SwapRow key={swap.id} swap={swap} onDismiss={() => dismiss(swap)} />
+      ))}
+      {swaps.length === 0 && (
+        <EmptyState
+          icon="swap-horizontal"
+          title="No cards are waiting"
+          message="When someone scans your code and sends their card back, it shows up here."
+        />
+      )}
+    </Screen>
+  );
+}

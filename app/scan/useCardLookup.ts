@@ -1,0 +1,42 @@
+import { useEffect, useState } from "react";
+
+import { useAccount, useDevice } from "@/hooks/useServices";
+import { isFinal, TryLater } from "@/services/errors";
+import type { ScannedCard } from "@/services/exchange/exchange";
+
+const RETRY_MS = 4000;
+
+export type Lookup =
+  | { status: "fetching" | "unreachable" }
+  | { status: "found"; scanned: ScannedCard }
+  | { status: "refused"; message: string };
+
+/** Fetches a code's card, and keeps trying while the server can't be reached. */
+export function useCardLookup(token: string): Lookup {
+  const { exchange } = useAccount();
+  const { clock } = useDevice();
+  const [lookup, setLookup] = useState<Lookup>({ status: "fetching" });
+
+  useEffect(() => {
+    let isWanted = true;
+    async function fetchCard(): Promise<void> {
+      if (!isWanted) return;
+      try {
+        setLookup({ status: "found", scanned: await exchange.lookUp(token) });
+      } catch (error) {
+        if (isFinal(error)) return setLookup({ status: "refused", message: error.message });
+        setLookup({ status: "unreachable" });
+        clock.after(
+          Math.max(RETRY_MS, error instanceof TryLater ? error.retryAfterMs : 0),
+          fetchCard,
+        );
+      }
+    }
+    void fetchCard();
+    return () => {
+      isWanted = false;
+    };
+  }, [clock, exchange, token]);
+
+  return lookup;
+}

@@ -1,0 +1,63 @@
+import { useState } from "react";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+
+import { useAccount, useDevice } from "@/hooks/useServices";
+import type { SharedCard } from "@/protocol/card";
+import type { Person } from "@/protocol/person";
+import { checkHowMet, lookAlikesOf, type KeepChoices } from "@/services/exchange/placement";
+import { formatIsoDate, localIsoDate } from "@/utils/dates/dates";
+import { messageOf } from "@/utils/errors";
+
+export interface KeepDraft {
+  lookAlikes: Person[];
+  /** The entry that saving would update. */
+  target: Person | undefined;
+  choices: KeepChoices;
+  isEdited: boolean;
+  howMetError: string | undefined;
+  chooseTarget: (id: string | undefined) => void;
+  setHowMet: (howMet: string) => void;
+}
+
+function errorIn(howMet: string): string | undefined {
+  try {
+    checkHowMet(howMet);
+    return undefined;
+  } catch (error) {
+    return messageOf(error);
+  }
+}
+
+/** What the user has answered so far about a card that they are about to keep. */
+export function useKeepDraft(
+  card: SharedCard | undefined,
+  metAt: number,
+  earlierLine?: string,
+): KeepDraft {
+  const { book } = useAccount();
+  const { languageTag } = useDevice().locale;
+  const known = useStore(book.store, () => card && book.withCardOwner(card.ownerId));
+  const lookAlikes = useStore(
+    book.store,
+    useShallow(() => (card && !known ? lookAlikesOf(book, card) : [])),
+  );
+  const [intoId, chooseTarget] = useState<string>();
+  const [typed, setTyped] = useState<KeepChoices>();
+
+  const target = known ?? lookAlikes.find(({ id }) => id === intoId);
+  const suggestion = `Met on ${formatIsoDate(localIsoDate(metAt), languageTag)}`;
+  const offered: KeepChoices = earlierLine
+    ? { howMet: earlierLine }
+    : { howMet: target?.howMet || suggestion, replaces: target?.howMet };
+  const line = typed ?? offered;
+  return {
+    lookAlikes,
+    target,
+    choices: { ...line, intoId },
+    isEdited: line.howMet !== offered.howMet,
+    howMetError: errorIn(line.howMet),
+    chooseTarget,
+    setHowMet: (howMet) => setTyped({ ...line, howMet }),
+  };
+}

@@ -1,0 +1,51 @@
+import { LinearGradient } from "expo-linear-gradient";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { CARD_GRADIENT, RADIUS, SPACE } from "@/constants/theme";
+import { useDevice } from "@/hooks/useServices";
+import type { SharedCard } from "@/protocol/card";
+import { sharedValues } from "@/protocol/sharing";
+import { fieldsOf, lookOf, valueText } from "@/utils/card/describe";
+
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+/** A card as its receiver sees it: in the owner's preview, after a scan, and in the swap inbox. */
+export function CardFace({ card }: { card: SharedCard }): ReactElement {
+  const { languageTag } = useDevice().locale;
+  const values = sharedValues(card);
+  return (
+    <LinearGradient
+      role="group"
+      aria-label={`Card of ${card.displayName}`}
+      colors={CARD_GRADIENT}
+      start={[0, 0]}
+      end={[1, 1]}
+      style={styles.card}
+    >
+      <Text variant="heading" color="onBrand">
+        {card.displayName}
+      </Text>
+      {fieldsOf(card).map((field) => {
+        const { name, icon } = lookOf(field);
+        return (
+          <View key={field} accessible style={styles.line}>
+            <View role="img" aria-label={name}>
+              <Icon name={icon} size={16} color="onBrand" />
+            </View>
+            <Text variant="secondary" color="onBrand" style={styles.value}>
+              {valueText(values, field, languageTag)}
+            </Text>
+          </View>
+        );
+      })}
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.xs, padding: SPACE.lg, borderRadius: RADIUS.card },
+  line: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
+  value: { flexShrink: 1, minWidth: 0 },
+});
