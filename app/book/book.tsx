@@ -9,6 +9,7 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useNow } from "@/hooks/useNow";
 import { useAccount, useDevice } from "@/hooks/useServices";
 
+import { ExchangeNotices } from "../scan";
 import { BookActions } from "./components/BookActions";
 import { FilterChips } from "./components/FilterChips";
 import { BookOnItsWay, EmptyBook, NoMatches } from "./components/NobodyListed";
@@ -88,7 +89,7 @@ export function BookScreen(): ReactElement {
         header={
           <>
             {hasPeople && <FilterChips tags={tags} filter={filter} onChange={change} />}
-            {/*NOTICES*/}
+            <ExchangeNotices />
           </>
         }
         whenEmpty={

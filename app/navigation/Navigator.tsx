@@ -5,8 +5,10 @@ import { useContext, useMemo, useState, type ComponentType, type ReactElement } 
 import { PALETTES, type ColorScheme } from "@/constants/theme";
 import { SchemeContext } from "@/context/SchemeContext";
 
+import { cardScreens } from "../card";
 import { importScreens } from "../import";
 import { personScreens } from "../person";
+import { CardLinkOpener, scanScreens } from "../scan";
 import { ReminderOpener, settingsScreens } from "../settings";
 import type { FlowScreens, StackRoutes } from "./routes";
 import { Tabs } from "./Tabs";
@@ -16,6 +18,8 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 const SCREENS: FlowScreens = {
   Tabs,
   ...personScreens,
+  ...cardScreens,
+  ...scanScreens,
   ...importScreens,
   ...settingsScreens,
 };
@@ -51,6 +55,7 @@ export function Navigator(): ReactElement {
         ))}
       </Stack.Navigator>
       {ready && <ReminderOpener />}
+      {ready && <CardLinkOpener />}
     </NavigationContainer>
   );
 }

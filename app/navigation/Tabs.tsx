@@ -9,6 +9,8 @@ import { Icon, Text, type IconName } from "@/components";
 import { SPACE } from "@/constants/theme";
 
 import { BookScreen } from "../book";
+import { MyCardScreen } from "../card";
+import { ScanScreen } from "../scan";
 import type { TabRoutes } from "./routes";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -51,6 +53,16 @@ export function Tabs(): ReactElement {
         name="Book"
         component={BookScreen}
         options={tabOptions("Book", "people-outline", "people")}
+      />
+      <Tab.Screen
+        name="Scan"
+        component={ScanScreen}
+        options={tabOptions("Scan", "scan-outline", "scan")}
+      />
+      <Tab.Screen
+        name="MyCard"
+        component={MyCardScreen}
+        options={tabOptions("My card", "qr-code-outline", "qr-code")}
       />
     </Tab.Navigator>
   );
