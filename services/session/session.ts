@@ -181,8 +181,13 @@ export class Session {
     try {
       await this.closeAccount();
       if (removeBook && this.saved) await this.accounts.remove(this.saved.user.id);
-      // The next launch clears them again.
-      await this.device.shareSheet.clearFiles().catch(() => undefined);
+      // Even a book that would not open has reminders. None of this may block the way out.
+      const { notifier, shareSheet } = this.device;
+      await Promise.allSettled([
+        notifier.cancelAll(),
+        notifier.dismissShown(),
+        shareSheet.clearFiles(),
+      ]);
       await forgetSession(this.device);
       this.saved = null;
       this.show({ status: "signedOut", endedFor });
