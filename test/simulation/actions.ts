@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 
 import { isFinal } from "@/services/errors";
+import type { ScanChoices } from "@/services/exchange/exchange";
 import { ContactImport } from "@/services/import/contactImport";
 import type { Account } from "@/services/session/account";
 import { blankPerson } from "@/utils/people/fields";
@@ -25,8 +26,19 @@ const CONTACTS = ["Kofi", "Lena", "Mia", "Noor"].map((givenName, index) => ({
   emails: [{ address: `contact${index}@example.com` }],
 }));
 
-// Queueing a code again rewrites its scan, and the first how-met line would then count as lost.
 const queueing = new WeakSet<Account>();
+
+/** Queueing a code again rewrites its scan, and the first how-met line would then count as lost. */
+async function queueOnce(account: Account, token: string, choices: ScanChoices) {
+  if (account.exchange.waitingScanOf(token) || queueing.has(account)) return false;
+  queueing.add(account);
+  await account.exchange.queue(token, choices).finally(() => queueing.delete(account));
+  return true;
+}
+
+function rethrowIfFinal(error: unknown) {
+  if (isFinal(error)) throw error;
+}
 
 function valueFor(field: Field, serial: number) {
   if (field === "phone") return `+1415555${1000 + serial}`;
@@ -97,19 +109,12 @@ export async function act(action: Action, { phone, account, model, check, serial
       const { tokens } = model.friend;
       const token = (action.oldCode && tokens.at(-2)) || tokens.at(-1)!;
       const choices = { howMet, sendBack: action.sendBack };
-      const scanned = await exchange.lookUp(token).catch((error) => {
-        if (isFinal(error)) throw error;
-      });
+      const scanned = action.waitForCard && (await exchange.lookUp(token).catch(rethrowIfFinal));
       if (phone.account !== account) return;
       if (scanned) checkMet(await exchange.keep(scanned, choices));
-      else if (exchange.waitingScanOf(token) || queueing.has(account)) return;
-      else {
-        queueing.add(account);
-        await exchange.queue(token, choices).finally(() => queueing.delete(account));
-        model.owedScans.push(howMet);
-      }
-      if (action.sendBack) model.owedCardsBack.add(token);
-      return;
+      else if (await queueOnce(account, token, choices)) model.owedScans.push(howMet);
+      else return;
+      return void (action.sendBack && model.owedCardsBack.add(token));
     }
     case "refresh": {
       const linked = people.find(({ cardToken }) => cardToken);

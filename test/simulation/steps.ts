@@ -35,7 +35,11 @@ const action = fc.oneof(
   step(1, "removeValue", { field }),
   step(7, "switch", { field, on: fc.boolean() }),
   step(2, "regenerate", {}),
-  step(5, "scan", { oldCode: fc.constantFrom(false, false, true), sendBack: fc.boolean() }),
+  step(5, "scan", {
+    oldCode: fc.constantFrom(false, false, true),
+    sendBack: fc.boolean(),
+    waitForCard: fc.constantFrom(true, true, false),
+  }),
   step(1, "refresh", {}),
   step(3, "answerSwap", { accept: fc.boolean() }),
   step(1, "signOut", { others: fc.boolean() }),
