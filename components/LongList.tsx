@@ -1,6 +1,7 @@
+import { useIsFocused } from "@react-navigation/native";
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { useLayoutEffect, useRef, type ReactElement, type Ref } from "react";
-import { View, type ViewProps } from "react-native";
+import { Activity, useLayoutEffect, useRef, type ReactElement, type Ref } from "react";
+import { Platform, View, type ViewProps } from "react-native";
 
 // Holding the top row still would hide one that has just been added above it.
 const FREE_POSITION = { disabled: true };
@@ -24,13 +25,17 @@ function Cell({ onLayout, index: _index, ...view }: ViewProps & { index: number 
 export function LongList<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactElement {
+  // In a browser a covered screen has no size, and the list would try to fill it with every row.
+  const sizeless = !useIsFocused() && Platform.OS === "web";
   return (
-    <FlashList
-      CellRendererComponent={Cell}
-      maintainVisibleContentPosition={FREE_POSITION}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      {...props}
-    />
+    <Activity mode={sizeless ? "hidden" : "visible"}>
+      <FlashList
+        CellRendererComponent={Cell}
+        maintainVisibleContentPosition={FREE_POSITION}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        {...props}
+      />
+    </Activity>
   );
 }
