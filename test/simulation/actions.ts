@@ -4,6 +4,7 @@ import { isFinal } from "@/services/errors";
 import type { ScanChoices } from "@/services/exchange/exchange";
 import { ContactImport } from "@/services/import/contactImport";
 import type { Account } from "@/services/session/account";
+import { UserError } from "@/utils/errors";
 import { blankPerson } from "@/utils/people/fields";
 
 import type { PhoneModel } from "./model/phone";
@@ -56,7 +57,7 @@ async function importContacts(
   await visit.list.open();
   await visit.list.requestAccess();
   for (const { id } of ticked) visit.selection.toggle(id);
-  await visit.run({ howMet, tag: "" });
+  await visit.run({ howMet, tags: "" });
 }
 
 /** Does what a screen would. It tells the model only what the user was told had worked. */
@@ -101,7 +102,8 @@ export async function act(action: Action, { phone, account, model, check, serial
       return checkSaved(saved(`share/${action.field}`).on === action.on);
     case "regenerate": {
       const shown = code.store.getState().live?.token;
-      await code.regenerate();
+      const failure = await code.regenerate().catch((error) => error);
+      if (failure) return check(failure instanceof UserError, "A failed regenerate says why");
       const stillThere = [model.own.liveToken, code.store.getState().live?.token];
       return check(!stillThere.includes(shown), "Regenerate never pretends");
     }

@@ -8,8 +8,9 @@ import { TRUE_TIME, World } from "./world";
 
 const HOUR_MS = 3_600_000;
 
-/** Gives both users a card with everything on, and a person to fight over. */
+/** Gives both users a card with everything on and a person to fight over, and one of them a swap. */
 async function furnish(world: World) {
+  const sync = (phone: number) => world.perform({ kind: "traffic", phone, hops: 100 });
   for (const owner of new Set(OWNERS)) {
     const phone = OWNERS.indexOf(owner);
     await world.seats[phone]!.phone.account!.card.setValue("displayName", owner);
@@ -18,8 +19,11 @@ async function furnish(world: World) {
       await world.perform({ kind: "setValue", phone, field });
       await world.perform({ kind: "switch", phone, field, on: true });
     }
+    await sync(phone);
   }
-  for (const phone of OWNERS.keys()) await world.perform({ kind: "traffic", phone, hops: 100 });
+  const { phone: sender, model } = world.seats.at(-1)!;
+  void sender.account!.api.sendCardBack(model.friend.liveToken!, sender.hardware.newId());
+  for (const phone of [...OWNERS.keys()].reverse()) await sync(phone);
 }
 
 async function play(server: MemoryServer, { clockErrorsMs, steps }: Scenario) {

@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 
+import { Refusal, TryLater } from "@/services/errors";
 import type { MemoryServer } from "@/test/server/memoryServer";
-import { UserError } from "@/utils/errors";
 
 import { act } from "./actions";
 import { Link, type Reply, type Request } from "./link";
@@ -183,7 +183,11 @@ export class World {
 
   private shown(work: Promise<unknown>) {
     return work.catch((error) =>
-      this.check(error instanceof UserError, "Every failure is fit to show", error.stack),
+      this.check(
+        error instanceof TryLater || error instanceof Refusal,
+        "An action fails only by a fault or a refusal",
+        error.stack,
+      ),
     );
   }
 }
