@@ -35,13 +35,15 @@ export interface Account {
 /** Needs no connection. */
 export async function openAccount(
   device: ServiceDevice,
-  { user, signInId }: SavedSession,
+  session: SavedSession,
   api: Api,
 ): Promise<Account> {
+  const { user, signInId } = session;
   const accounts = new LocalAccounts(device);
-  const storage = accounts.storageOf(user.id);
+  const bookId = await accounts.admit(session);
+  const storage = accounts.storageOf(bookId);
   const installationId = await installationIdOf(device);
-  const file = await accounts.openFile(user.id);
+  const file = await accounts.openFile(bookId);
   try {
     const records = new Records(file, device.clock);
     const outbox = await Outbox.open(records, signInId);

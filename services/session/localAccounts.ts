@@ -1,30 +1,33 @@
-import type { User } from "@/protocol/auth";
+import type { SignedIn, User } from "@/protocol/auth";
 import type { ServiceDevice } from "@/types/device";
 import type { KeyValueStore } from "@/types/storage";
 
 import { BookFile } from "../storage/bookFile";
 
-const EMAIL_KEY = /^account\/([^/]+)\/email$/;
+const OWNER_KEY = /^account\/([^/]+)\/owner$/;
 
-function prefixOf(userId: string): string {
-  return `account/${userId}/`;
+function prefixOf(bookId: string): string {
+  return `account/${bookId}/`;
 }
 
-function fileNameOf(userId: string): string {
-  return `book-${userId}.db`;
+function fileNameOf(bookId: string): string {
+  return `book-${bookId}.db`;
 }
 
-/** Where each account's data lives on this phone: a file and a set of keys of its own. */
+/**
+ * Where each account's data lives on this phone: a file and a set of keys of its own. A book's id
+ * is the id of the account that it was made for.
+ */
 export class LocalAccounts {
   constructor(private readonly device: Pick<ServiceDevice, "databases" | "storage">) {}
 
-  openFile(userId: string): Promise<BookFile> {
-    return BookFile.open(this.device.databases, fileNameOf(userId));
+  openFile(bookId: string): Promise<BookFile> {
+    return BookFile.open(this.device.databases, fileNameOf(bookId));
   }
 
-  storageOf(userId: string): KeyValueStore {
+  storageOf(bookId: string): KeyValueStore {
     const { storage } = this.device;
-    const prefix = prefixOf(userId);
+    const prefix = prefixOf(bookId);
     return {
       get: (key) => storage.get(prefix + key),
       set: (key, value) => storage.set(prefix + key, value),
@@ -32,25 +35,49 @@ export class LocalAccounts {
     };
   }
 
-  /** The same address under another id is an account that was deleted, so its book goes too. */
-  async admit(user: User): Promise<void> {
-    const { storage } = this.device;
-    const own = this.storageOf(user.id);
-    if (await own.get("email")) return;
-    for (const key of await storage.keys()) {
-      const id = EMAIL_KEY.exec(key)?.[1];
-      if (id && id !== user.id && (await storage.get(key)) === user.email) await this.remove(id);
+  /**
+   * Gives the id of the user's book. The same address under another id is an account that was
+   * deleted, so its book goes too; but if the server lost that account, the user takes the book over.
+   */
+  async admit({ user, restoreGaps = [] }: SignedIn): Promise<string> {
+    const books = (await this.books()).filter(({ owner }) => owner.email === user.email);
+    const own = books.find(({ owner }) => owner.id === user.id);
+    if (own) return own.id;
+
+    let bookId = user.id;
+    for (const { id, owner } of books) {
+      const { createdAt } = owner;
+      if (restoreGaps.some(({ from, to }) => from < createdAt && createdAt <= to)) bookId = id;
+      else await this.removeBook(id);
     }
-    await own.set("email", user.email);
+    await this.storageOf(bookId).set("owner", JSON.stringify(user));
+    return bookId;
   }
 
   async remove(userId: string): Promise<void> {
-    const { databases, storage } = this.device;
-    await databases.remove(fileNameOf(userId));
-    for (const key of await storage.keys()) {
-      if (key.startsWith(prefixOf(userId)) && !EMAIL_KEY.test(key)) await storage.remove(key);
+    for (const { id, owner } of await this.books()) {
+      if (owner.id === userId) await this.removeBook(id);
     }
-    // Last, so that a removal that is cut short is found and finished by `admit`.
-    await this.storageOf(userId).remove("email");
+  }
+
+  private async books(): Promise<{ id: string; owner: User }[]> {
+    const { storage } = this.device;
+    const books = [];
+    for (const key of await storage.keys()) {
+      const id = OWNER_KEY.exec(key)?.[1];
+      const owner = id && (await storage.get(key));
+      if (id && owner) books.push({ id, owner: JSON.parse(owner) as User });
+    }
+    return books;
+  }
+
+  private async removeBook(bookId: string): Promise<void> {
+    const { databases, storage } = this.device;
+    await databases.remove(fileNameOf(bookId));
+    for (const key of await storage.keys()) {
+      if (key.startsWith(prefixOf(bookId)) && !OWNER_KEY.test(key)) await storage.remove(key);
+    }
+    // Last, so that a removal that is cut short can be found and finished.
+    await this.storageOf(bookId).remove("owner");
   }
 }

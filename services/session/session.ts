@@ -136,7 +136,6 @@ export class Session {
       await installationIdOf(this.device);
       this.saved = await loadSession(this.device);
       if (!this.saved) return this.show({ status: "signedOut" });
-      await this.accounts.admit(this.saved.user);
       const api: Api = new Api(this.device, {
         token: this.saved.token,
         onEnded: () => this.handle(api, () => this.leaveEnded()),

@@ -5,7 +5,7 @@ import { loseReplies } from "@/test/support/friends";
 import { TestPhone, type TestServer } from "@/test/support/phone";
 import { createThrowawayDatabase, type ThrowawayDatabase } from "@/test/support/postgres";
 
-import { addPerson, BEN, DAY_MS, MAYA, namesOn, sessionStateOf, until } from "./helpers";
+import { addPerson, BEN, DAY_MS, MAYA, namesOn, sessionStateOf, tracesOf, until } from "./helpers";
 
 let live: ThrowawayDatabase;
 let backup: ThrowawayDatabase;
@@ -35,12 +35,14 @@ async function restoreAndSignIn(...phones: TestPhone[]) {
   await server.close();
   await serveFrom(backup);
   await revokeAll(server.database, new Date());
-  for (const phone of phones) {
-    const { email } = phone.account.user;
-    await phone.sync();
-    await until(() => sessionStateOf(phone).status === "signedOut");
-    await phone.signIn(email);
-  }
+  for (const phone of phones) await signInAgain(phone);
+}
+
+async function signInAgain(phone: TestPhone) {
+  const { email } = phone.account.user;
+  await phone.sync();
+  await until(() => sessionStateOf(phone).status === "signedOut");
+  await phone.signIn(email);
 }
 
 async function setShared(phone: TestPhone, field: "city" | "email", on: boolean) {
@@ -57,7 +59,8 @@ async function expectOnlyTheNameShared() {
 beforeEach(async () => {
   [live, backup] = await Promise.all([createThrowawayDatabase(), createThrowawayDatabase()]);
   await serveFrom(live);
-  [maya, ben] = await Promise.all([phoneOf(MAYA), phoneOf(BEN)]);
+  maya = await phoneOf(MAYA);
+  ben = await phoneOf(BEN);
   for (const name of ["Ana", "Bea", "Cy"]) await addPerson(maya, name);
   await maya.account.card.setValue("displayName", "Maya");
   await maya.account.card.setValue("city", "Leeds");
@@ -83,6 +86,36 @@ test("a restored server gets back what its backup lacks", async () => {
   const newPhone = await phoneOf(MAYA);
   expect(namesOn(newPhone)).toEqual(["Anna", "Cy", "Dov"]);
   expect(newPhone.account.card.store.getState().card.values.city).toBe("York");
+});
+
+test("an account made after the backup gets its book back under its new id", async () => {
+  const cher = await phoneOf("cher@example.com");
+  const lostId = cher.account.user.id;
+  await addPerson(cher, "Dov");
+  await cher.account.card.setValue("city", "York");
+  await setShared(cher, "city", true);
+  await cher.account.reminders.setTime("07:30");
+
+  await restoreAndSignIn(cher);
+  await cher.restart();
+  expect(cher.account.user.id).not.toBe(lostId);
+  expect(cher.account.reminders.settings.getState().time).toBe("07:30");
+  for (const phone of [cher, await phoneOf("cher@example.com")]) {
+    const { values, switches } = phone.account.card.store.getState().card;
+    expect([namesOn(phone), values.city, switches]).toEqual([["Dov"], "York", {}]);
+  }
+
+  await cher.session.signOut();
+  expect(tracesOf(cher, lostId)).toEqual([]);
+});
+
+test("an account deleted after the restore still has its old book removed", async () => {
+  const { id } = ben.account.user;
+  await addPerson(ben, "Dov");
+  await restoreAndSignIn(ben);
+  await (await phoneOf(BEN)).session.deleteAccount();
+  await signInAgain(ben);
+  expect([ben.people, tracesOf(ben, id)]).toEqual([[], []]);
 });
 
 test("no switch comes back on, and no revoked code works again", async () => {
