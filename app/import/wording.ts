@@ -7,13 +7,12 @@ import { fullName } from "@/utils/people/fields";
 export function subtitleOf({ detail, match }: ContactRow): string {
   if (!match || match.likeness === "sure") return detail;
   const name = fullName(match.person);
-  const reason = {
+  return {
     phone: `Same phone as ${name}`,
     email: `Same email as ${name}`,
-    name: "Same name in your book",
-    id: `Imported before as ${name}`,
-  }[match.likeness];
-  return detail ? `${detail}\n${reason}` : reason;
+    name: `Same name in your book\n${detail}`,
+    id: `Imported before as ${name}\n${detail}`,
+  }[match.likeness].trim();
 }
 
 export interface RemarkWording {
@@ -34,9 +33,9 @@ export const REMARKS: Record<Remark, RemarkWording> = {
   notesCut: { icon: "cut-outline", title: "Notes were too long, and cut short", isLoss: true },
   noRoom: { icon: "cut-outline", title: "Too many details, so some were left out", isLoss: true },
   repeated: { icon: "people-outline", title: "Repeated contacts became one person" },
-  badEmail: { icon: "mail-outline", title: "An email that isn't valid went to notes" },
-  badPhone: { icon: "call-outline", title: "A phone that isn't a number went to notes" },
-  badBirthday: { icon: "gift-outline", title: "A birthday that isn't a date went to notes" },
+  badEmail: { icon: "mail-outline", title: "An invalid email went to notes" },
+  badPhone: { icon: "call-outline", title: "An invalid phone went to notes" },
+  badBirthday: { icon: "gift-outline", title: "An invalid birthday went to notes" },
   tooLong: { icon: "cut-outline", title: "Long text was shortened, and is whole in notes" },
   work: { icon: "briefcase-outline", title: "Company and job title went to notes" },
   names: { icon: "person-outline", title: "Nicknames and titles went to notes" },

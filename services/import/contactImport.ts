@@ -4,6 +4,7 @@ import { createStore } from "zustand/vanilla";
 import { TEXT_LIMITS } from "@/protocol/limits";
 import { howMetSchema } from "@/protocol/person";
 import { cleanText, text } from "@/protocol/text";
+import type { ContactEvent } from "@/types/addressBook";
 import type { ServiceDevice } from "@/types/device";
 import type { Unsubscribe } from "@/types/system";
 import type { Batch } from "@/utils/contacts/apply";
@@ -11,8 +12,9 @@ import { readContact, type PhoneReader, type ReadContact } from "@/utils/contact
 import type { ContactRow } from "@/utils/contacts/rows";
 import { localDate } from "@/utils/dates/dates";
 import { parseInput } from "@/utils/errors";
+import { mapPaced } from "@/utils/paced";
 import { parsePhone } from "@/utils/phones/phones";
-import { inSlices } from "@/utils/slices";
+import { inSlices, yieldToScreen } from "@/utils/slices";
 
 import type { Account } from "../session/account";
 import { ContactList } from "./contactList";
@@ -27,6 +29,11 @@ export interface ImportState {
   summary?: ImportSummary;
 }
 
+interface ReadPick {
+  pick: PickedContact;
+  read: ReadContact;
+}
+
 const typedText = z.string().transform(cleanText);
 
 export const batchSchema: z.ZodType<Batch, Batch> = z.object({
@@ -35,7 +42,7 @@ export const batchSchema: z.ZodType<Batch, Batch> = z.object({
 });
 
 /** The part of the progress bar that each stage fills. */
-const STAGES = { read: [0, 0.45], plan: [0.45, 0.6], write: [0.6, 1] } as const;
+const STAGES = { dates: [0, 0.1], read: [0.1, 0.5], plan: [0.5, 0.65], write: [0.65, 1] } as const;
 
 function onceEach(region: string | undefined): PhoneReader {
   const parsed = new Map<string, ReturnType<PhoneReader>>();
@@ -72,22 +79,24 @@ export class ContactImport {
     const stops = [
       () => list.close(),
       this.device.foreground.subscribe((isInFront) => isInFront && void list.refresh()),
-      this.target.book.store.subscribe(() => void list.markAgain()),
+      this.target.book.store.subscribe(() => this.markWhileListed()),
     ];
     return () => stops.forEach((stop) => stop());
   }
 
   /** Saves all of the ticked contacts or, if it throws, none. A second tap does nothing. */
   async run(batch: Batch): Promise<void> {
-    const { progress, summary } = this.store.getState();
-    if (progress !== undefined || summary) return;
+    if (!this.isPicking) return;
     const plan = new ImportPlan(this.target, parseInput(batchSchema, batch), this.device.newId);
     this.store.setState({ progress: 0 });
     try {
-      await this.save(this.selection.picked(), plan);
+      const picked = this.selection.picked();
+      await yieldToScreen();
+      await this.save(picked, plan);
       this.store.setState({ summary: plan.summary() });
     } finally {
       this.store.setState({ progress: undefined });
+      this.markWhileListed();
     }
   }
 
@@ -98,21 +107,27 @@ export class ContactImport {
     this.store.setState({ summary: undefined });
   }
 
+  private get isPicking(): boolean {
+    const { progress, summary } = this.store.getState();
+    return progress === undefined && !summary;
+  }
+
+  private markWhileListed(): void {
+    if (this.isPicking) void this.list.markAgain();
+  }
+
   private async save(picked: PickedContact[], plan: ImportPlan): Promise<void> {
-    const readable: [PickedContact, ReadContact][] = [];
-    await inSlices(picked, async (slice, done) => {
-      const reads = await Promise.all(slice.map(({ row }) => this.read(row, plan)));
-      slice.forEach((pick, index) => reads[index] && readable.push([pick, reads[index]]));
-      this.report("read", done / picked.length);
-    });
+    const readable = await this.read(picked, plan);
     await this.target.book.write(
       async () => {
         // Recognised again here, where nothing can change the book before the write.
         const known = await this.list.knownPeople();
-        await inSlices(readable, (slice, done) => {
-          for (const [pick, read] of slice) plan.add(pick, read, known);
-          this.report("plan", done / readable.length);
-        });
+        await mapPaced(
+          readable,
+          ({ pick, read }) => plan.add(pick, read, known),
+          (share) => this.report("plan", share),
+        );
+        await yieldToScreen();
         return plan.writes();
       },
       (done, total) => this.report("write", done / total),
@@ -120,21 +135,31 @@ export class ContactImport {
   }
 
   /** One bad contact is remarked on, and never stops the others. */
-  private async read(
-    { contact, name }: ContactRow,
-    plan: ImportPlan,
-  ): Promise<ReadContact | undefined> {
+  private async read(picked: PickedContact[], plan: ImportPlan): Promise<ReadPick[]> {
     const { addressBook, clock } = this.device;
-    const dates = await addressBook.readDates(contact).catch(() => {
-      plan.remark("datesUnread", name);
-      return [];
+    const datesOf = new Map<ContactRow, ContactEvent[]>();
+    await inSlices(picked, async (slice, done) => {
+      await Promise.allSettled(
+        slice.map(async ({ row }) => datesOf.set(row, await addressBook.readDates(row.contact))),
+      );
+      this.report("dates", done / picked.length);
     });
-    try {
-      return readContact({ ...contact, dates }, this.target.readPhone, localDate(clock.now()).year);
-    } catch {
-      plan.remark("failed", name);
-      return undefined;
-    }
+
+    const thisYear = localDate(clock.now()).year;
+    const readOne = (pick: PickedContact): ReadPick[] => {
+      const { contact, name } = pick.row;
+      const dates = datesOf.get(pick.row);
+      if (!dates) plan.remark("datesUnread", name);
+      try {
+        return [
+          { pick, read: readContact({ ...contact, dates }, this.target.readPhone, thisYear) },
+        ];
+      } catch {
+        plan.remark("failed", name);
+        return [];
+      }
+    };
+    return (await mapPaced(picked, readOne, (share) => this.report("read", share))).flat();
   }
 
   private report(stage: keyof typeof STAGES, share: number): void {

@@ -2,7 +2,8 @@ import { createStore } from "zustand/vanilla";
 
 import type { AddressBook, Contact, ContactsAccess } from "@/types/addressBook";
 import { compareRows, rowOf, type ContactRow } from "@/utils/contacts/rows";
-import { inSlices, yieldToScreen } from "@/utils/slices";
+import { mapPaced } from "@/utils/paced";
+import { yieldToScreen } from "@/utils/slices";
 import { insertSorted } from "@/utils/sortedList";
 
 import { TaskQueue } from "../storage/taskQueue";
@@ -74,10 +75,7 @@ export class ContactList {
     return this.run(async () => {
       const known = await this.knownPeople();
       if (known === this.markedBy) return;
-      const rows: ContactRow[] = [];
-      await inSlices(this.store.getState().rows, (slice) => {
-        rows.push(...slice.map((row) => marked(row, known)));
-      });
+      const rows = await mapPaced(this.store.getState().rows, (row) => marked(row, known));
       this.markedBy = known;
       this.store.setState({ rows });
     });
@@ -121,7 +119,7 @@ export class ContactList {
       ]);
       // A contact added on the phone meanwhile pushes another onto a second page.
       const isNew = ({ id }: Contact): boolean => !seen.has(id) && Boolean(seen.add(id));
-      const added = page.filter(isNew).map((contact) => marked(rowOf(contact), known));
+      const added = await mapPaced(page.filter(isNew), (contact) => marked(rowOf(contact), known));
       rows = insertSorted(rows, added, compareRows);
       if (page.length < PAGE_SIZE) return this.store.setState({ rows, reading: "done" });
       if (showsEachPage) this.store.setState({ rows });

@@ -40,7 +40,8 @@ export class ImportPlan {
     const nameKey = nameKeyOf(row.foldedName);
     const keys = contactKeysOf(read.details).map((key) => `${nameKey}\n${key}`);
     const match = known.match(row);
-    const inBook = match?.likeness === "sure" ? match.person : book.get(updateId ?? "");
+    const updates = match && (match.likeness === "sure" || match.person.id === updateId);
+    const inBook = updates ? match.person : undefined;
     const id = inBook?.id ?? keys.map((key) => this.placed.get(key)).find(Boolean) ?? this.newId();
 
     const isRepeat = this.planned.has(id);
@@ -50,7 +51,8 @@ export class ImportPlan {
     this.planned.set(id, fields);
     for (const key of keys) this.placed.set(key, id);
 
-    const bringsNews = !isSame(held, { ...fields, importedContactId: held?.importedContactId });
+    const bringsNews =
+      !held || !isSame(held, { ...fields, importedContactId: held.importedContactId });
     if (!held) this.addedIds.push(id);
     else if (bringsNews && book.get(id)) this.updatedIds.add(id);
     if (isRepeat) remarks.push("repeated");

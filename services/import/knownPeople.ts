@@ -4,9 +4,9 @@ import { addressIn, type PhoneReader } from "@/utils/contacts/read";
 import { nameKeyOf, recognise, type Match, type PeopleLookup } from "@/utils/contacts/recognise";
 import type { ContactRow } from "@/utils/contacts/rows";
 import { oneLine } from "@/utils/contacts/text";
+import { mapPaced } from "@/utils/paced";
 import { emailKey } from "@/utils/people/match";
 import { phoneKey } from "@/utils/phones/phones";
-import { inSlices } from "@/utils/slices";
 
 import type { Book } from "../book/book";
 import type { BookEntry } from "../book/bookIndex";
@@ -36,7 +36,7 @@ export class KnownPeople implements PeopleLookup {
   static async in(target: ImportTarget): Promise<KnownPeople> {
     await target.book.whenLoaded();
     const known = new KnownPeople(target, target.book.store.getState().entries);
-    await inSlices(known.entries, (slice) => slice.forEach((entry) => known.add(entry)));
+    await mapPaced(known.entries, (entry) => known.add(entry));
     return known;
   }
 

@@ -171,7 +171,7 @@ test("matches are marked, the summary names what moved, and Undo takes back the 
   await expect(page.getByRole("heading", { name: "2 people added" })).toBeVisible();
   await expect(page.getByText("2 people updated")).toBeVisible();
   await expect(page.getByText(/dates couldn't be read\s*Aiko Tanaka/)).toBeVisible();
-  await expect(page.getByText(/isn't valid went to notes\s*Dana Whitfield/)).toBeVisible();
+  await expect(page.getByText(/invalid email went to notes\s*Dana Whitfield/)).toBeVisible();
   await expect(page.getByText("They'll sync when you're online.")).toBeVisible();
   await button(page, "Undo").click();
   await expect(howMet).toHaveValue("Choir");

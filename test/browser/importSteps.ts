@@ -6,11 +6,15 @@ export const button = (page: Page, name: string) => page.getByRole("button", { n
 
 export const contactRow = (page: Page, name: string) => page.getByRole("checkbox", { name });
 
-/** From Book, through the explanation and the system's prompt. */
-export async function openImport(page: Page) {
+/** From Book to the explanation that comes before the system's prompt. */
+export async function goToImport(page: Page) {
   await page.getByRole("button", { name: "Menu" }).click();
   await page.getByRole("dialog").getByRole("button", { name: "Import" }).click();
   await page.getByText("Those you don't tick are never saved").waitFor();
+}
+
+export async function openImport(page: Page) {
+  await goToImport(page);
   await button(page, "Continue").click();
 }
 

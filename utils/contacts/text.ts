@@ -2,6 +2,8 @@ import { cleanText } from "@/protocol/text";
 
 export type RawText = string | null | undefined;
 
+// Most text is plain, and this is far quicker than cleaning it.
+const UNTIDY = /[^ -~]|^ | $| {2}/;
 const BREAKS_AND_BLANKS = /[\s\p{Cc}]+/gu;
 const VISIBLE = /[^\s\p{Cf}]/u;
 const APPLE_WRAPPER = /^_\$!<(.*)>!\$_$/;
@@ -18,7 +20,7 @@ const SPECIAL_LABELS = new Map([
 
 /** Storable text on one line, or nothing if none of it would show. */
 export function oneLine(text: RawText): string {
-  if (!text) return "";
+  if (!text || !UNTIDY.test(text)) return text ?? "";
   const line = cleanText(text.replace(BREAKS_AND_BLANKS, " "));
   return VISIBLE.test(line) ? line : "";
 }

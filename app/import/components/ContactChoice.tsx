@@ -2,13 +2,17 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import { Badge, Chip, ChoiceRow, PanelSlice } from "@/components";
-import { SPACE } from "@/constants/theme";
+import { Badge, Chip, ChoiceRow, PanelSlice, Text } from "@/components";
+import { SPACE, TONES } from "@/constants/theme";
 import type { Selection } from "@/services/import/selection";
 import type { ContactRow } from "@/utils/contacts/rows";
 import { fullName } from "@/utils/people/fields";
 
+import { useIsNarrow } from "../useIsNarrow";
 import { subtitleOf } from "../wording";
+
+const IN_BOOK = { tone: "success", label: "Already in book" } as const;
+const POSSIBLE_MATCH = { tone: "warning", label: "Possible match" } as const;
 
 interface Props {
   row: ContactRow;
@@ -26,10 +30,16 @@ export const ContactChoice = memo(function ContactChoice({
   const { id } = row.contact;
   const tick = useStore(selection.store, ({ ticks }) => ticks.get(id));
   const possible = row.match?.likeness === "sure" ? undefined : row.match?.person;
-  const badge = possible ? (
-    <Badge tone="warning" label="Possible match" />
+  const mark = row.match && (possible ? POSSIBLE_MATCH : IN_BOOK);
+  // Where a badge would squeeze the name, the mark goes over it.
+  const isMarkAbove = useIsNarrow() && mark;
+  const title = isMarkAbove ? (
+    <>
+      <Text variant="captionStrong" color={TONES[mark.tone].ink}>{`${mark.label}\n`}</Text>
+      {row.name}
+    </>
   ) : (
-    row.match && <Badge tone="success" label="Already in book" />
+    row.name
   );
 
   return (
@@ -37,10 +47,10 @@ export const ContactChoice = memo(function ContactChoice({
       <ChoiceRow
         role="checkbox"
         checked={!!tick}
-        title={row.name}
+        title={title}
         subtitle={subtitleOf(row)}
-        lines={possible ? 4 : 2}
-        accessory={badge}
+        lines={3}
+        accessory={mark && !isMarkAbove && <Badge {...mark} />}
         onPress={() => selection.toggle(id)}
       />
       {tick && possible && (

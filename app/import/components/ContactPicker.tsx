@@ -1,9 +1,9 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import { EmptyState, SearchField } from "@/components";
+import { EmptyState, LongList, SearchField } from "@/components";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { useDevice } from "@/hooks/useServices";
 import type { ContactImport } from "@/services/import/contactImport";
@@ -38,7 +38,7 @@ export function ContactPicker({ visit }: { visit: ContactImport }): ReactElement
       />
       <SelectionBar visit={visit} />
       <View style={styles.list}>
-        <FlashList
+        <LongList
           ref={rows}
           data={shown}
           keyExtractor={({ contact }) => contact.id}
@@ -58,9 +58,6 @@ export function ContactPicker({ visit }: { visit: ContactImport }): ReactElement
               message="Try part of a name, company, number or email."
             />
           }
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
         />
       </View>
     </>

@@ -11,24 +11,25 @@ import { useDevice } from "@/hooks/useServices";
 import type { Selection } from "@/services/import/selection";
 import type { Batch } from "@/utils/contacts/apply";
 
-const LABELS = { howMet: "How did you meet them? (optional)", tags: "Tag them all (optional)" };
+import { useIsNarrow } from "../useIsNarrow";
 
 interface BatchFieldProps {
   name: keyof Batch;
+  label: string;
   control: Control<Batch>;
   autoFocus?: boolean;
   onFocus: () => void;
 }
 
-function BatchField({ name, control, ...input }: BatchFieldProps): ReactElement {
+function BatchField({ name, label, control, ...input }: BatchFieldProps): ReactElement {
   const { field, fieldState } = useController({ name, control });
   const { ref, value, onChange } = field;
   return (
     <View style={styles.field}>
       <Input
         ref={ref}
-        aria-label={LABELS[name]}
-        placeholder={LABELS[name]}
+        aria-label={label}
+        placeholder={label}
         enterKeyHint="done"
         value={value}
         onChangeText={onChange}
@@ -52,6 +53,7 @@ export function ImportFooter({ selection, control, start }: Props): ReactElement
   const count = useStore(selection.store, ({ ticks }) => ticks.size);
   const { field: tags } = useController({ name: "tags", control });
   const [showsTag, setShowsTag] = useState(tags.value !== "");
+  const question = useIsNarrow() ? "How did you meet?" : "How did you meet them?";
 
   // While the keyboard is up for the search, the fields give their room to its results.
   const query = useStore(selection.store, (state) => state.query);
@@ -63,7 +65,7 @@ export function ImportFooter({ selection, control, start }: Props): ReactElement
     <>
       <View style={[styles.fields, isSearching && styles.hidden]}>
         <View style={styles.line}>
-          <BatchField name="howMet" {...shared} />
+          <BatchField name="howMet" label={`${question} (optional)`} {...shared} />
           {!showsTag && (
             <IconButton
               icon="pricetag-outline"
@@ -73,7 +75,14 @@ export function ImportFooter({ selection, control, start }: Props): ReactElement
             />
           )}
         </View>
-        {showsTag && <BatchField name="tags" autoFocus={tags.value === ""} {...shared} />}
+        {showsTag && (
+          <BatchField
+            name="tags"
+            label="Tag them all (optional)"
+            autoFocus={tags.value === ""}
+            {...shared}
+          />
+        )}
       </View>
       <ErrorNotice message={start.error} />
       <Button

@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
+import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { Button, ButtonRow, EmptyState, ErrorNotice, Notice, showToast } from "@/components";
@@ -10,6 +11,8 @@ import { formatCount } from "@/utils/text/count";
 import { ImportFrame } from "./ImportFrame";
 import { RemarkList } from "./RemarkList";
 
+const DOUBLE_TAP_MS = 500;
+
 interface Props {
   summary: ImportSummary;
   onDone: () => void;
@@ -19,7 +22,10 @@ interface Props {
 export function ImportResult({ summary, onDone, onUndo }: Props): ReactElement {
   const { addedIds, updated, unchanged, remarks } = summary;
   const added = addedIds.length;
-  const { languageTag } = useDevice().locale;
+  const {
+    clock,
+    locale: { languageTag },
+  } = useDevice();
   const isOffline = useStore(useAccount().sync.store, ({ offline }) => offline);
   const done = useAction(onDone, { leavesScreen: true });
   const undo = useAction(async () => {
@@ -37,15 +43,21 @@ export function ImportResult({ summary, onDone, onUndo }: Props): ReactElement {
     .map(([outcome, count]) => `${formatCount(count, "person", languageTag)} ${outcome}`);
   const hasFailed = added + updated + unchanged === 0;
 
+  // These buttons appear where "Import" was, so the rest of a double tap would land on them.
+  const [takesTaps, setTakesTaps] = useState(false);
+  useEffect(() => clock.after(DOUBLE_TAP_MS, () => setTakesTaps(true)), [clock]);
+
   const footer = (
     <>
       <ErrorNotice message={undo.error} />
-      <ButtonRow>
-        {added > 0 && (
-          <Button variant="secondary" label="Undo" busy={undo.busy} onPress={undo.run} />
-        )}
-        <Button label="Done" disabled={undo.busy} onPress={done.run} />
-      </ButtonRow>
+      <View style={{ pointerEvents: takesTaps ? "auto" : "none" }}>
+        <ButtonRow>
+          {added > 0 && (
+            <Button variant="secondary" label="Undo" busy={undo.busy} onPress={undo.run} />
+          )}
+          <Button label="Done" disabled={undo.busy} onPress={done.run} />
+        </ButtonRow>
+      </View>
     </>
   );
 

@@ -95,11 +95,18 @@ test("a contact that the address book repeats comes in once, with all its detail
   expect(summary.remarks.get("repeated")).toEqual(["Ana Ruiz"]);
 });
 
-test("someone who reaches the book while the list is open is marked, and not added again", async () => {
+test("someone who reaches the book as the import starts is not added again", async () => {
   const phone = await newPhone([ana(2)]);
   const visit = await openImport(phone);
   visit.selection.selectAll();
   await Promise.all([phone.account.book.add(SCANNED_ANA), visit.run(NO_BATCH)]);
   expect(phone.people).toMatchObject([{ source: "scan" }]);
+});
+
+test("the marks follow the book while the list is open", async () => {
+  const phone = await newPhone([ana(2)]);
+  const visit = await openImport(phone);
+  const changed = new Promise((resolve) => visit.list.store.subscribe(resolve));
+  await Promise.all([phone.account.book.add(SCANNED_ANA), changed]);
   expect(marks(visit)).toEqual([["Ana Ruiz", "sure"]]);
 });
