@@ -55,7 +55,7 @@ export function SwapInboxScreen(): ReactElement {
         <Notice
           tone="warning"
           icon="cloud-offline-outline"
-          message="You're offline. New cards arrive once you're back."
+          message="Offline – new cards arrive later"
         />
       )}
       {swaps.map((swap) => (

@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { useEffect, useEffectEvent, type ReactElement } from "react";
+import { Keyboard } from "react-native";
 import { useStore } from "zustand";
 
 import { Chip, ChoiceRow, Field, Notice, Panel, Section } from "@/components";
@@ -49,6 +50,14 @@ export function KeepFields({ receipt, draft }: Props): ReactElement {
   const { target, choices, setHowMet } = draft;
   const unseenLine =
     target?.howMet !== choices.replaces && target?.howMet !== choices.howMet && target?.howMet;
+
+  // When the card turns out to need reading, the keyboard makes room, unless it is in use.
+  const needsReading = target !== undefined || draft.lookAlikes.length > 0;
+  const makeRoom = useEffectEvent(() => draft.isEdited || Keyboard.dismiss());
+  useEffect(() => {
+    if (needsReading) makeRoom();
+  }, [needsReading]);
+
   return (
     <>
       {draft.lookAlikes.length > 0 && <LookAlikes draft={draft} />}

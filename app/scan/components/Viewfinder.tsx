@@ -74,6 +74,8 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderRadius: RADIUS.dialog,
     borderColor: FIXED_COLORS.white,
+    // Dims all but the frame, which would otherwise vanish over a bright screen.
+    boxShadow: `0 0 0 600px ${FIXED_COLORS.scrim}`,
   },
   torch: {
     position: "absolute",

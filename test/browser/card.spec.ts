@@ -1,0 +1,179 @@
+import { scanGrayBuffer } from "@undecaf/zbar-wasm";
+import { readFile } from "node:fs/promises";
+import sharp from "sharp";
+
+import {
+  button,
+  MAYA,
+  openTab,
+  ownCode,
+  pictureOfCode,
+  regenerate,
+  shown,
+  toggle,
+} from "./exchangeSteps";
+import { expect, expectAccessible, test } from "./support/fixtures";
+
+const CODE_MODULES = 29;
+
+const greyPixels = (picture) =>
+  picture.removeAlpha().greyscale().raw().toBuffer({ resolveWithObject: true });
+
+/** Reads with ZBar, which is not the decoder that the app uses. */
+async function codeIn(picture) {
+  const { data, info } = await greyPixels(picture);
+  return (await scanGrayBuffer(Uint8Array.from(data).buffer, info.width, info.height))[0];
+}
+
+/** The white margin on the code's narrowest side, in modules. */
+async function quietZoneOf(screenshot) {
+  const [start, , end] = (await codeIn(sharp(screenshot))).points;
+  const { data, info } = await greyPixels(sharp(screenshot));
+  const centre = Math.round((start.y + end.y) / 2) * info.width + Math.round((start.x + end.x) / 2);
+  const half = Math.round((end.x - start.x) / 2);
+  const margins = [1, -1, info.width, -info.width].map((step) => {
+    let margin = 2;
+    while (data[centre + step * (half + margin)] === 255) margin += 1;
+    return margin;
+  });
+  return Math.min(...margins) / ((2 * half) / CODE_MODULES);
+}
+
+const linkOf = async (account) => `evermet://card/${await account.cardToken()}`;
+const linkShownOn = async (phone) => (await codeIn(sharp(await phone.page.screenshot())))?.decode();
+
+for (const colorScheme of ["light", "dark"]) {
+  test(`another decoder reads the ${colorScheme} screen, also small and turned`, async ({
+    newAccount,
+    newPhone,
+  }) => {
+    const account = await newAccount(MAYA);
+    const phone = await newPhone({ email: account.email, colorScheme, deviceScaleFactor: 2 });
+    const screenshot = await pictureOfCode(phone);
+    const third = Math.round((await sharp(screenshot).metadata()).width / 3);
+    for (const picture of [
+      sharp(screenshot),
+      sharp(screenshot).resize(third),
+      sharp(screenshot).rotate(30),
+      sharp(screenshot).resize(third).rotate(30),
+    ]) {
+      expect((await codeIn(picture))?.decode()).toBe(await linkOf(account));
+    }
+    expect(await quietZoneOf(screenshot)).toBeGreaterThanOrEqual(4);
+
+    await ownCode(phone).click();
+    await expect(shown(phone, "Tap to close")).toBeVisible();
+    expect(await linkShownOn(phone)).toBe(await linkOf(account));
+    expect(await phone.recorded("brightnessHolds")).toBe(1);
+    await expectAccessible(phone.page);
+    await button(phone, /Tap to close/).click();
+    await expectAccessible(phone.page);
+    await openTab(phone, "Book");
+    await expect.poll(() => phone.recorded("brightnessHolds")).toBe(0);
+  });
+}
+
+test("a new card asks for a name, checks its values and starts with every switch off", async ({
+  newPhone,
+}) => {
+  const phone = await newPhone();
+  const { page } = phone;
+  const type = async (name, text) => {
+    await page.getByRole("textbox", { name }).fill(text);
+    await page.keyboard.press("Enter");
+  };
+  await openTab(phone, "My card");
+  await button(phone, "Make my card").click();
+  await expect(shown(phone, "Enter your name.")).toBeVisible();
+  await phone.setOffline(true);
+  await type("Your name", "李娜");
+  await expect(shown(phone, "Your code is on its way")).toBeVisible();
+  await phone.setOffline(false);
+  await expect(shown(phone, "A scan shares only your name")).toBeVisible();
+
+  await button(phone, "Card settings").click();
+  await button(phone, /^Email/).click();
+  await type("Email", "li@example");
+  await expect(shown(phone, "Enter an email address like")).toBeVisible();
+  await expectAccessible(page);
+  await button(phone, "Cancel").click();
+  await button(phone, /Add your phone/).click();
+  await type("Phone", "(415) 555-0132");
+  await button(phone, "Add a handle").click();
+  await type("Handle", "https://twitter.com/sam_k?s=21");
+  await expect(page.getByRole("switch", { checked: false })).toHaveCount(5);
+
+  const preview = page.getByRole("group", { name: "Card of 李娜" });
+  await toggle(phone, "Share phone").click();
+  await toggle(phone, "Share X").click();
+  await expect(preview).toContainText(/\+1 415 555 0132.*@sam_k/);
+  await expectAccessible(page);
+  await button(phone, /^Phone/).click();
+  await button(phone, "Remove from card").click();
+  await expect(preview).not.toContainText("415");
+
+  await button(phone, "Back").click();
+  await button(phone, "Share").click();
+  const download = page.waitForEvent("download");
+  await button(phone, /As a contact file/).click();
+  const contactFile = await readFile(await (await download).path(), "utf8");
+  expect(contactFile).toContain("https://x.com/sam_k");
+  expect(contactFile).not.toContain(phone.email);
+});
+
+test("offline, the code stays until a switch-off is waiting", async ({ newAccount, newPhone }) => {
+  const account = await newAccount(MAYA);
+  const phone = await newPhone({ email: account.email });
+  const shares = phone.page.getByRole("group", { name: "What a scan shares" });
+  await pictureOfCode(phone);
+  await phone.setOffline(true);
+  await expect(shown(phone, "scans resolve once both phones are online")).toBeVisible();
+  await button(phone, "Share").click();
+  await button(phone, /As a link/).click();
+  expect(await phone.recorded("sharedTexts")).toEqual([
+    expect.stringContaining(await linkOf(account)),
+  ]);
+  await regenerate(phone);
+  await expect(shown(phone, "You need a connection to regenerate.")).toBeVisible();
+  await button(phone, "Cancel").click();
+
+  await button(phone, "Card settings").click();
+  await toggle(phone, "Share phone").click();
+  await button(phone, "Back").click();
+  await expect(shown(phone, /^Phone is still shared until you're online$/)).toBeVisible();
+  await expect(shares).toContainText("Phone");
+  expect(await linkShownOn(phone)).toBeUndefined();
+  await expectAccessible(phone.page);
+  await button(phone, "Show anyway").click();
+  await expect(ownCode(phone)).toBeVisible();
+
+  await phone.setOffline(false);
+  await expect(shares).not.toContainText("Phone");
+});
+
+test("after a lost reply no code shows until the server says which is live", async ({
+  newAccount,
+  newPhone,
+}) => {
+  const account = await newAccount(MAYA);
+  const phone = await newPhone({ email: account.email });
+  const tablet = await newPhone({ email: account.email });
+  await Promise.all([phone, tablet].map(pictureOfCode));
+  const oldLink = await linkOf(account);
+  await phone.page.route("**/cards/regenerate", async (route) => {
+    await route.fetch();
+    await phone.setOffline(true);
+    await route.abort();
+  });
+  await regenerate(phone);
+  await expect(shown(phone, "The connection dropped.")).toBeVisible();
+  await button(phone, "Cancel").click();
+  await expect(shown(phone, "Checking which code is live")).toBeVisible();
+
+  await phone.setOffline(false);
+  const newLink = await linkOf(account);
+  expect(newLink).not.toBe(oldLink);
+  await expect
+    .poll(() => Promise.all([phone, tablet].map(linkShownOn)))
+    .toEqual([newLink, newLink]);
+});

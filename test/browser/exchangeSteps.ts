@@ -1,0 +1,55 @@
+import { expect, type Phone } from "./support/fixtures";
+
+export const MAYA = {
+  card: {
+    displayName: "Maya Okafor",
+    phone: "+14155550132",
+    city: "Leeds",
+    "handle:instagram": { username: "maya.climbs" },
+  },
+  shared: ["phone", "city"],
+};
+
+export const BEN = { card: { displayName: "Ben Adeyemi", city: "Porto" }, shared: ["city"] };
+
+export const button = ({ page }: Phone, name: string | RegExp) =>
+  page.getByRole("button", { name, exact: true });
+export const shown = ({ page }: Phone, text: string | RegExp) =>
+  page.getByText(text).filter({ visible: true });
+export const howMetField = ({ page }: Phone) =>
+  page.getByRole("textbox", { name: "How did you meet?" });
+export const toggle = ({ page }: Phone, name: string) => page.getByRole("switch", { name });
+export const openTab = ({ page }: Phone, name: string) => page.getByRole("tab", { name }).click();
+export const ownCode = (phone: Phone) => button(phone, "Your code. Show it full screen");
+
+/** What a camera held over My card would see. */
+export async function pictureOfCode(phone: Phone) {
+  await openTab(phone, "My card");
+  await expect(ownCode(phone)).toBeVisible();
+  await expect(phone.page.locator("[aria-modal]")).toHaveCount(0);
+  return phone.page.screenshot();
+}
+
+export async function scan(phone: Phone, picture: Buffer) {
+  // A browser camera that is closed while it starts stays open, and keeps its old picture.
+  if (await phone.page.getByRole("tab", { name: "Scan", selected: true }).isVisible()) {
+    await expect(phone.page.locator("video")).toHaveJSProperty("readyState", 4);
+  }
+  await openTab(phone, "Book");
+  await phone.film(picture);
+  await openTab(phone, "Scan");
+}
+
+/** Scans as far as Scan result, and takes the picture away again. */
+export async function scanToResult(phone: Phone, picture: Buffer) {
+  await scan(phone, picture);
+  await expect(phone.page.getByRole("heading", { name: "Scan result" })).toBeVisible();
+  await phone.film();
+}
+
+export async function regenerate(phone: Phone) {
+  await button(phone, "Regenerate").click();
+  const dialog = phone.page.getByRole("dialog", { name: "Regenerate your code?" });
+  await expect(dialog).toContainText("old codes will stop working");
+  await dialog.getByRole("button", { name: "Regenerate" }).click();
+}
