@@ -7,7 +7,8 @@ import { cardLink } from "@/utils/card/link";
 
 // Every card link has the same length, so every code has the same number of modules.
 const CODE_MODULES = 29;
-const QUIET_ZONE_MODULES = 4;
+// The standard asks for four. The rest allows for a blurred edge.
+const QUIET_ZONE_MODULES = 4.25;
 
 /** The code, black on white in both themes, with the margin that cameras need. */
 export function CodePlate({ token, width }: { token: string; width: number }): ReactElement {
