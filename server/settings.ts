@@ -34,7 +34,7 @@ function commaList(item: z.ZodType, error: string): z.ZodType<string[]> {
   return z
     .string()
     .transform((text) => text.split(",").map((part) => part.trim()))
-    .refine((parts) => z.array(item).safeParse(parts).success, error);
+    .refine((parts) => z.array(item).safeParse(parts).success, { error, abort: true });
 }
 
 const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);

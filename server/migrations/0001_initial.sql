@@ -21,7 +21,10 @@ CREATE TABLE records (
   seq bigint NOT NULL,
   PRIMARY KEY (owner_id, type, id)
 );
-CREATE INDEX records_in_order ON records (owner_id, seq);
+-- Both are partial so that each query has one best index. The planner takes a book that it has no
+-- statistics for to be tiny, and would otherwise read all of it to find one record.
+CREATE INDEX records_in_order ON records (owner_id, seq) WHERE seq > 0;
+CREATE INDEX records_of_card ON records (owner_id) WHERE type <> 'person';
 
 -- A swap's row outlives its snapshot, so that a late retry of its id does nothing.
 CREATE TABLE swaps (

@@ -1,6 +1,7 @@
 import type { User } from "@/protocol/auth";
 
 import type { AccountStore, NewAccount, Session } from "../store";
+import { batched } from "./batched";
 import type { Database, Query } from "./database";
 import { writeRecords } from "./records";
 import { lockUser, ownRow } from "./users";
@@ -11,6 +12,11 @@ interface UserRow {
   created_at: Date;
 }
 
+const FIND_SESSIONS = {
+  name: "find_sessions",
+  text: "SELECT token_hash AS key, user_id FROM sessions WHERE token_hash = ANY ($1)",
+};
+
 function toUser({ id, email, created_at }: UserRow): User {
   return { id, email, createdAt: created_at.toISOString() };
 }
@@ -20,6 +26,10 @@ export async function startSession(query: Query, { tokenHash, userId }: Session)
 }
 
 export function accountStore(database: Database): AccountStore {
+  const findSessionRow = batched((hashes) =>
+    database.query<{ key: string; user_id: string }>(FIND_SESSIONS, [hashes]),
+  );
+
   return {
     signIn({ user, cardToken, firstRecord }: NewAccount, tokenHash: string): Promise<User> {
       return database.transaction(async (query) => {
@@ -40,10 +50,7 @@ export function accountStore(database: Database): AccountStore {
     },
 
     async findSession(tokenHash: string): Promise<Session | undefined> {
-      const [row] = await database.query<{ user_id: string }>(
-        "SELECT user_id FROM sessions WHERE token_hash = $1",
-        [tokenHash],
-      );
+      const row = await findSessionRow(tokenHash);
       return row && { userId: row.user_id, tokenHash };
     },
 

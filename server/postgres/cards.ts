@@ -1,31 +1,28 @@
 import type { Card, LiveToken } from "@/protocol/card";
+import type { Change } from "@/protocol/changes";
 import { assembleCard } from "@/protocol/sharing";
 
 import type { CardStore } from "../store";
+import { batched } from "./batched";
 import type { Database, Query } from "./database";
 import { ownRow, toLiveToken, type TokenRow } from "./users";
 
 interface CardRow {
-  owner_id: string;
-  type: string;
+  key: string;
   id: string;
-  payload: string;
+  records: Pick<Change, "type" | "id" | "payload">[];
 }
 
-const CARD_RECORDS = `
-  SELECT owner_id, type, id, payload FROM records
-  WHERE type IN ('card', 'share') AND payload IS NOT NULL`;
-const CARD_BY_OWNER = `${CARD_RECORDS} AND owner_id = $1`;
-const CARD_BY_TOKEN = `${CARD_RECORDS} AND owner_id = (SELECT id FROM users WHERE card_token = $1)`;
-
-function toCard(rows: CardRow[]): Card {
-  return assembleCard(
-    rows.map(({ type, id, payload }) => ({ type, id, payload: JSON.parse(payload) })),
-  );
-}
+const CARDS = `
+  SELECT card_token AS key, id, (
+    SELECT json_agg(part) FROM (
+      SELECT type, id, payload::json FROM records WHERE owner_id = users.id AND type <> 'person'
+    ) AS part
+  ) AS records
+  FROM users`;
 
 export async function readCard(query: Query, ownerId: string): Promise<Card> {
-  return toCard(await query<CardRow>(CARD_BY_OWNER, [ownerId]));
+  return assembleCard(ownRow(await query<CardRow>(`${CARDS} WHERE id = $1`, [ownerId])).records);
 }
 
 export function replaceTokens(
@@ -43,10 +40,13 @@ export function replaceTokens(
 }
 
 export function cardStore(database: Database): CardStore {
+  const statement = { name: "find_cards", text: `${CARDS} WHERE card_token = ANY ($1)` };
+  const findCardRow = batched((tokens) => database.query<CardRow>(statement, [tokens]));
+
   return {
     async findByToken(token: string): Promise<{ ownerId: string; card: Card } | undefined> {
-      const rows = await database.query<CardRow>(CARD_BY_TOKEN, [token]);
-      return rows[0] && { ownerId: rows[0].owner_id, card: toCard(rows) };
+      const row = await findCardRow(token);
+      return row && { ownerId: row.id, card: assembleCard(row.records) };
     },
 
     async replaceToken(userId: string, token: string, now: Date): Promise<LiveToken> {

@@ -2,9 +2,9 @@ import { DatabaseError, Pool, type PoolClient, type PoolConfig, type QueryResult
 
 import { ApiError } from "../errors";
 
-/** Runs one statement. `text` is always a constant: whatever varies goes in `values`. */
+/** Runs one statement. One with a name is planned once a connection, not on every call. */
 export type Query = <Row extends QueryResultRow>(
-  text: string,
+  statement: string | { name: string; text: string },
   values?: unknown[],
 ) => Promise<Row[]>;
 
@@ -21,14 +21,6 @@ const DEADLOCK = "40P01";
 /** The error classes for a lost connection, a lack of resources and a shutdown. */
 const OUTAGE = /^(08|53|57)/;
 
-const statementNames = new Map<string, string>();
-
-/** PostgreSQL parses and plans a statement once a connection if it has a name. */
-function nameOf(text: string): string | undefined {
-  if (!statementNames.has(text)) statementNames.set(text, `evermet_${statementNames.size}`);
-  return statementNames.get(text);
-}
-
 function unavailable(cause: unknown): never {
   throw new ApiError("unavailable", { cause });
 }
@@ -39,9 +31,9 @@ function isRefusal(error: unknown): boolean {
 }
 
 function queryOn(client: PoolClient): Query {
-  return async (text, values) => {
+  return async (statement, values) => {
     try {
-      return (await client.query({ name: nameOf(text), text, values })).rows;
+      return (await client.query(statement, values)).rows;
     } catch (error) {
       if (error instanceof DatabaseError && !OUTAGE.test(error.code ?? "")) throw error;
       return unavailable(error);
@@ -89,7 +81,7 @@ export function openDatabase(url: string, config: PoolConfig = {}): Database {
   }
 
   return {
-    query: (text, values) => withConnection((query) => query(text, values)),
+    query: (statement, values) => withConnection((query) => query(statement, values)),
     transaction,
     close: () => pool.end(),
   };

@@ -1,4 +1,11 @@
-import { createHash, generateKeyPairSync, sign, type KeyObject } from "node:crypto";
+import {
+  createECDH,
+  createHash,
+  createPrivateKey,
+  randomUUID,
+  sign,
+  type KeyObject,
+} from "node:crypto";
 
 import { isoCBOR } from "@simplewebauthn/server/helpers";
 
@@ -10,6 +17,10 @@ const HAS_CREDENTIAL = 0x40;
 
 const sha256 = (data: string | Buffer) => createHash("sha256").update(data).digest();
 const cbor = (entries: [string | number, any][]) => Buffer.from(isoCBOR.encode(new Map(entries)));
+const inBase64Url = (parts: Record<string, Buffer>) =>
+  Object.fromEntries(
+    Object.entries(parts).map(([name, part]) => [name, part.toString("base64url")]),
+  );
 
 /** One ES256 passkey in software. Its fields can be changed to make it misbehave. */
 export class Authenticator {
@@ -20,18 +31,22 @@ export class Authenticator {
   counter = 0;
   readonly id: Buffer;
   private readonly publicKey: Buffer;
+  private readonly key: KeyObject;
 
-  constructor(
-    private readonly key: KeyObject = generateKeyPairSync("ec", { namedCurve: "P-256" }).privateKey,
-  ) {
-    const { x, y } = key.export({ format: "jwk" });
-    const bytes = (text = "") => new Uint8Array(Buffer.from(text, "base64url"));
+  /** The same seed gives the same passkey. */
+  constructor(seed: string = randomUUID()) {
+    const d = sha256(seed);
+    const curve = createECDH("prime256v1");
+    curve.setPrivateKey(d);
+    const [x, y] = [curve.getPublicKey().subarray(1, 33), curve.getPublicKey().subarray(33)];
+    const key = { kty: "EC", crv: "P-256", ...inBase64Url({ d, x, y }) };
+    this.key = createPrivateKey({ key, format: "jwk" });
     this.publicKey = cbor([
       [1, 2],
       [3, -7],
       [-1, 1],
-      [-2, bytes(x)],
-      [-3, bytes(y)],
+      [-2, new Uint8Array(x)],
+      [-3, new Uint8Array(y)],
     ]);
     this.id = sha256(this.publicKey);
   }
@@ -85,9 +100,7 @@ export class Authenticator {
 
   private credential(parts: Record<string, Buffer>) {
     const id = this.id.toString("base64url");
-    const response = Object.fromEntries(
-      Object.entries(parts).map(([name, part]) => [name, part.toString("base64url")]),
-    );
+    const response = inBase64Url(parts);
     return { id, rawId: id, type: "public-key", response, clientExtensionResults: {} };
   }
 }

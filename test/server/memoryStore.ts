@@ -46,7 +46,7 @@ export function createMemoryStore(): MemoryStore {
   }
   const recordsOf = (userId: string) =>
     Array.from(accountOf(userId).records.values(), ({ change }) => change);
-  const cardOf = (userId: string) => assembleCard(recordsOf(userId) as Required<Change>[]);
+  const cardOf = (userId: string) => assembleCard(recordsOf(userId));
   const holderOf = (token: string) =>
     [...accounts.values()].find(({ cardToken }) => cardToken.token === token);
 

@@ -32,7 +32,10 @@ export async function startPostgresServer(
   const { url: databaseUrl, drop } = prepared ?? (await createThrowawayDatabase());
   const { mailer, lastCodeFor } = createMemoryMailer();
   const settings = readSettings(testEnvironment({ DATABASE_URL: databaseUrl, ...environment }));
-  const server = await startServer(settings, { mailer, ...options });
+  const server = await startServer(settings, { mailer, ...options }).catch(async (error) => {
+    await drop();
+    throw error;
+  });
   const database = openDatabase(databaseUrl);
   return {
     transport: (path, request) => fetch(server.url + path, request),

@@ -47,7 +47,7 @@ onBothStores((server) => {
     });
   });
 
-  test.each([
+  test.each<Partial<Authenticator>>([
     { origin: "https://elsewhere.example" },
     { rpId: "elsewhere.example" },
     { verifiesUser: false },

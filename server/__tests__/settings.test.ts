@@ -1,0 +1,45 @@
+import { testEnvironment } from "@/test/server/environment";
+
+import { readSettings } from "../settings";
+
+test("every missing setting is named, and a blank one counts as missing", () => {
+  const names = ["DATABASE_URL", "SMTP_URL", "MAIL_FROM", "AUTH_SECRET", "PUBLIC_URL"];
+  const lines = names.map((name) => `${name} is not set.`);
+  expect(() => readSettings({ MAIL_FROM: " " })).toThrow(new Error(lines.join("\n")));
+});
+
+test.each([
+  ["DATABASE_URL", "mysql://root:hunter2@db/evermet"],
+  ["SMTP_URL", "mail.example.org:587"],
+  ["MAIL_FROM", "Evermet"],
+  ["AUTH_SECRET", "x".repeat(31)],
+  ["PUBLIC_URL", "evermet.example.org"],
+  ["PORT", "eighty"],
+  ["TRUST_PROXY", "my proxy"],
+  ["RATE_LIMIT_PER_MINUTE", "-5"],
+  ["APPLE_APP_IDS", "org.example.evermet"],
+  ["ANDROID_PACKAGE", "org.example.evermet"],
+  ["ANDROID_CERT_FINGERPRINTS", "AB:CD"],
+])("%s=%s is refused by name, without its value", (name, value) => {
+  const read = () => readSettings(testEnvironment({ [name]: value }));
+  expect(read).toThrow(new RegExp(`^${name} .*must .*$`));
+  expect(read).not.toThrow(value);
+});
+
+test("the optional settings have cautious defaults", () => {
+  const environment = testEnvironment({ PORT: "", HOST: "", RATE_LIMIT_PER_MINUTE: "" });
+  expect(readSettings(environment)).toMatchObject({
+    port: 3000,
+    host: "localhost",
+    trustProxy: false,
+    rateLimitPerMinute: 600,
+  });
+});
+
+test.each([
+  ["true", true],
+  ["false", false],
+  ["::1, 10.0.0.0/8", ["::1", "10.0.0.0/8"]],
+])("TRUST_PROXY=%s is understood", (TRUST_PROXY, trustProxy) => {
+  expect(readSettings(testEnvironment({ TRUST_PROXY }))).toMatchObject({ trustProxy });
+});

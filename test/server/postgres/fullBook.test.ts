@@ -1,0 +1,65 @@
+import { BOOK_FULL_MESSAGE, LIMITS } from "@/protocol/limits";
+import { openDatabase, type Database } from "@/server/postgres/database";
+import { createPostgresStore } from "@/server/postgres/store";
+import { planPush } from "@/server/rules/push";
+import type { Store } from "@/server/store";
+
+import { signUp, type Member } from "../caller";
+import { people, person, removal } from "../changes";
+import { serverForSuite, startPostgresServer } from "../servers";
+
+const server = serverForSuite(startPostgresServer);
+const first = person();
+let ana: Member;
+let connection: Database;
+let costAt100: number;
+
+const write = ({ records }: Store, changes: ReturnType<typeof people>) =>
+  records.push(ana.user.id, changes, (state) => planPush(state, changes));
+
+/** Rows that PostgreSQL reads to push one change, pull it, and resolve the card. */
+function cost(): Promise<number> {
+  return connection.transaction(async (query) => {
+    const store = createPostgresStore({ ...connection, query, transaction: (work) => work(query) });
+    const rowsRead = async () => {
+      const [row] = await query(
+        "SELECT seq_tup_read + idx_tup_fetch AS count FROM pg_stat_xact_user_tables WHERE relname = 'records'",
+      );
+      return Number(row?.count);
+    };
+    const before = await rowsRead();
+    const { counterBefore } = await write(store, [person({}, first.id)]);
+    const { cardToken } = await store.records.pull(ana.user.id, counterBefore);
+    await store.cards.findByToken(cardToken.token);
+    return (await rowsRead()) - before;
+  });
+}
+
+beforeAll(async () => {
+  connection = openDatabase(server.databaseUrl, { max: 1, idleTimeoutMillis: 0 });
+  await connection.query("ALTER TABLE records SET (autovacuum_enabled = false)");
+  ana = await signUp(server, "Ana", first, ...people(99));
+  // Often enough for the connection to settle on plans that suit a small book.
+  for (let i = 0; i < 10; i++) costAt100 = await cost();
+  for (let i = 0; i < 10; i++) await write(server.store, people((LIMITS.people - 100) / 10));
+}, 180_000);
+afterAll(() => connection.close());
+
+test("one change and a scan read no more rows at 100,000 people than at 100", async () => {
+  expect(costAt100).toBeGreaterThan(0);
+  expect(await cost()).toBeLessThanOrEqual(costAt100);
+  await connection.query("ANALYZE");
+  for (let i = 0; i < 10; i++) expect(await cost()).toBeLessThanOrEqual(costAt100);
+});
+
+test("a full book takes edits, and a new person only in place of a deleted one", async () => {
+  const { body } = await ana.call("POST /sync/push", { changes: [person()] });
+  expect(body.results).toMatchObject([{ status: "rejected", message: BOOK_FULL_MESSAGE }]);
+  expect(await ana.push(person({}, first.id), removal(person()), person())).toEqual([
+    "applied",
+    "applied",
+    "rejected",
+  ]);
+  expect(await ana.push(removal(first), removal(first))).toEqual(["applied", "applied"]);
+  expect(await ana.push(person(), person({}, first.id))).toEqual(["applied", "rejected"]);
+});
