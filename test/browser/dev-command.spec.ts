@@ -15,7 +15,8 @@ const test = base.extend({
   async npmRunDev({}, provide) {
     const database = await createThrowawayDatabase();
     await database.drop();
-    const ports = { PORT: String(await findFreePort()), WEB_PORT: String(await findFreePort()) };
+    const [PORT, WEB_PORT] = (await Promise.all([findFreePort(), findFreePort()])).map(String);
+    const ports = { PORT, WEB_PORT };
     let command;
     await provide(
       (settings) =>

@@ -84,8 +84,13 @@ export async function openPhone(browser: Browser, stack: Stack, options: PhoneOp
   page.on("console", (message) => isProblem(message) && phone.problems.push(message.text()));
   page.on("pageerror", (error) => phone.problems.push(error.stack || error.message));
 
-  await beforeLoad?.(page);
-  await phone.launch(link);
-  if (signedIn) await phone.signIn();
-  return phone;
+  try {
+    await beforeLoad?.(page);
+    await phone.launch(link);
+    if (signedIn) await phone.signIn();
+    return phone;
+  } catch (cause) {
+    await context.close();
+    throw new Error(["The phone did not start.", ...phone.problems].join("\n"), { cause });
+  }
 }
