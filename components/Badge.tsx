@@ -11,13 +11,19 @@ interface Props {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  /** Read out in place of the label, where the icon carries part of the meaning. */
+  "aria-label"?: string;
 }
 
-export function Badge({ label, tone = "info", icon }: Props): ReactElement {
+export function Badge({ label, tone = "info", icon, "aria-label": spoken }: Props): ReactElement {
   const palette = usePalette();
   const { ink, ground } = TONES[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: palette[ground] }]}>
+    <View
+      role={spoken ? "img" : undefined}
+      aria-label={spoken}
+      style={[styles.badge, { backgroundColor: palette[ground] }]}
+    >
       {icon && <Icon name={icon} size={14} color={ink} />}
       <Text variant="captionStrong" color={ink} style={styles.label}>
         {label}

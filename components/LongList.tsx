@@ -1,10 +1,13 @@
 import { useIsFocused } from "@react-navigation/native";
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { Activity, useLayoutEffect, useRef, type ReactElement, type Ref } from "react";
+import { Suspense, use, useLayoutEffect, useRef, type ReactElement, type Ref } from "react";
 import { Platform, View, type ViewProps } from "react-native";
 
 // Holding the top row still would hide one that has just been added above it.
 const FREE_POSITION = { disabled: true };
+const NEVER = new Promise<never>(() => undefined);
+
+type Props<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 
 /**
  * A row's size can be reported after a search has removed or moved that row, and FlashList throws
@@ -21,21 +24,29 @@ function Cell({ onLayout, index: _index, ...view }: ViewProps & { index: number 
   return <View {...view} onLayout={(event) => report.current?.(event)} />;
 }
 
-/** A searchable list of any length. Only the rows in view are drawn. */
-export function LongList<Item>(
-  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
-): ReactElement {
+function List<Item>(props: Props<Item>): ReactElement {
   // In a browser a covered screen has no size, and the list would try to fill it with every row.
-  const sizeless = !useIsFocused() && Platform.OS === "web";
+  // Suspending freezes it, place and all, until the screen is back.
+  if (!useIsFocused() && Platform.OS === "web") use(NEVER);
   return (
-    <Activity mode={sizeless ? "hidden" : "visible"}>
-      <FlashList
-        CellRendererComponent={Cell}
-        maintainVisibleContentPosition={FREE_POSITION}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        {...props}
-      />
-    </Activity>
+    <FlashList
+      CellRendererComponent={Cell}
+      maintainVisibleContentPosition={FREE_POSITION}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  );
+}
+
+/**
+ * A list of any length, of which only the rows in view are drawn. FlashList changes its layout as
+ * it renders, so its data must not come from `useDeferredValue`: use `useTrailing`.
+ */
+export function LongList<Item>(props: Props<Item>): ReactElement {
+  return (
+    <Suspense>
+      <List {...props} />
+    </Suspense>
   );
 }

@@ -8,6 +8,7 @@ import { SPACE } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useNow } from "@/hooks/useNow";
 import { useAccount, useDevice } from "@/hooks/useServices";
+import { formatCount } from "@/utils/text/count";
 
 import { ExchangeNotices } from "../scan";
 import { BookActions } from "./components/BookActions";
@@ -25,8 +26,7 @@ function useSubtitle(matchCount: number | undefined): string {
   const { entries, loaded } = useStore(book.store);
   const downloading = useStore(sync.store, (state) => state.downloading);
   const narrow = useWindowDimensions().width < ROOMY_WIDTH;
-  const total = entries.length.toLocaleString(languageTag);
-  const people = `${total} ${entries.length === 1 ? "person" : "people"}`;
+  const people = formatCount(entries.length, "person", languageTag);
 
   if (!loaded || entries.length === 0) return "Everyone you have met";
   if (downloading) return `Fetching… ${people} so far`;

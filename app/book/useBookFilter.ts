@@ -1,7 +1,8 @@
-import { useDeferredValue, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { useStore } from "zustand";
 
 import { useAccount } from "@/hooks/useServices";
+import { useTrailing } from "@/hooks/useTrailing";
 import type { BookEntry } from "@/services/book/bookIndex";
 import { localDate } from "@/utils/dates/dates";
 import { fold } from "@/utils/text/fold";
@@ -35,7 +36,7 @@ export function useBookFilter(now: number): FilteredBook {
   // A tag that no one has any more has no chip left to turn it off with.
   const tag = chosen.tag && tags.find((held) => fold(held) === fold(chosen.tag ?? ""));
   const filter = useMemo(() => ({ ...chosen, tag }), [chosen, tag]);
-  const applied = useDeferredValue(filter);
+  const applied = useTrailing(filter);
   const birthdayMonth = applied.birthdayThisMonth ? localDate(now).month : undefined;
 
   const matches = useMemo(

@@ -19,9 +19,11 @@ interface BoundField<Value> {
 export function usePersonField<Name extends FieldPath<PersonText>>(
   name: Name,
 ): BoundField<FieldPathValue<PersonText, Name>> {
+  // The call for a name stands at the first name, and a last name answers it too.
+  const rules = name === "lastName" ? { deps: "firstName" as const } : undefined;
   const {
     field: { value, onChange, ref },
     fieldState,
-  } = useController<PersonText, Name>({ name });
+  } = useController<PersonText, Name>({ name, rules });
   return { value, onChange, ref, error: fieldState.error?.message };
 }

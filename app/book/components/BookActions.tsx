@@ -5,7 +5,8 @@ import { useStore } from "zustand";
 
 import { Chip, IconButton, Menu } from "@/components";
 import { SPACE } from "@/constants/theme";
-import { useAccount } from "@/hooks/useServices";
+import { useAccount, useDevice } from "@/hooks/useServices";
+import { formatCount } from "@/utils/text/count";
 
 const DESTINATIONS = [
   { route: "Import", label: "Import", icon: "download-outline" },
@@ -18,10 +19,11 @@ const DESTINATIONS = [
 /** The count of cards that were sent back, and the menu. */
 export function BookActions(): ReactElement {
   const navigation = useNavigation();
+  const { languageTag } = useDevice().locale;
   const swapCount = useStore(useAccount().inbox.store, (state) => state.swaps.length);
   const [menuOpen, setMenuOpen] = useState(false);
 
-  const waiting = swapCount > 0 ? `${swapCount} ${swapCount === 1 ? "card" : "cards"}` : undefined;
+  const waiting = swapCount > 0 ? formatCount(swapCount, "card", languageTag) : undefined;
   const items = DESTINATIONS.map(({ route, ...item }) => ({
     ...item,
     badge: route === "SwapInbox" ? waiting : undefined,

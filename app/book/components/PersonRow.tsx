@@ -28,7 +28,6 @@ export const PersonRow = memo(function PersonRow({
   const name = fullName(person);
   const birthday = birthdayOf(person);
   const countdown = birthday && birthdayCountdown(birthday, now);
-  const spoken = [name, person.howMet, countdown && `birthday ${countdown.toLowerCase()}`];
 
   return (
     <>
@@ -39,12 +38,20 @@ export const PersonRow = memo(function PersonRow({
       )}
       <PanelSlice first={first} last={last}>
         <Row
-          aria-label={spoken.filter(Boolean).join(", ")}
           leading={<Avatar name={name} />}
           title={name}
           subtitle={person.howMet}
           lines={1}
-          accessory={countdown && <Badge tone="warning" icon="gift-outline" label={countdown} />}
+          accessory={
+            countdown && (
+              <Badge
+                tone="warning"
+                icon="gift-outline"
+                label={countdown}
+                aria-label={`Birthday: ${countdown}`}
+              />
+            )
+          }
           onPress={() => onOpen(person.id)}
         />
       </PanelSlice>

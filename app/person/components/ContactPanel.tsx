@@ -32,7 +32,7 @@ function PhoneRow({ label, number }: PhoneEntry): ReactElement {
       icon="call-outline"
       overline={kind}
       title={shown}
-      aria-label={`Call ${shown}, ${kind}`}
+      aria-label={`Call ${kind} ${shown}`}
       onPress={() => open(callLink(number), "The call wasn't started.")}
       control={
         <IconButton
@@ -54,7 +54,7 @@ function EmailRow({ label, address }: EmailEntry): ReactElement {
       icon="mail-outline"
       overline={kind}
       title={address}
-      aria-label={`Write to ${address}, ${kind}`}
+      aria-label={`Write to ${kind} ${address}`}
       onPress={() => open(mailLink(address), "This phone has no mail app.")}
     />
   );

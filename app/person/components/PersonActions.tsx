@@ -3,15 +3,17 @@ import { useState, type ReactElement } from "react";
 
 import { Button, Dialog, ErrorNotice, showToast } from "@/components";
 import { useAction } from "@/hooks/useAction";
-import { useAccount } from "@/hooks/useServices";
+import { useAccount, useDevice } from "@/hooks/useServices";
 import type { Person } from "@/protocol/person";
 import { fullName } from "@/utils/people/fields";
+import { formatCount } from "@/utils/text/count";
 
 export function RefreshFromCard({ personId }: { personId: string }): ReactElement {
   const { exchange } = useAccount();
+  const { languageTag } = useDevice().locale;
   const refresh = useAction(async () => {
     const { length } = await exchange.refresh(personId);
-    const details = length === 1 ? "1 detail" : `${length} details`;
+    const details = formatCount(length, "detail", languageTag);
     showToast(length === 0 ? "Already up to date" : `Updated ${details} from their card`);
   });
 

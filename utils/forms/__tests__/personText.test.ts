@@ -1,0 +1,79 @@
+import { blankPerson } from "../../people/fields";
+import { personText, personTextSchema } from "../personText";
+
+const NOW = new Date(2027, 2, 10, 12).getTime();
+
+// Each value would be changed or refused if it were typed in.
+const STORED = {
+  ...blankPerson("import"),
+  firstName: "Ana ",
+  notes: "  indented\r\n",
+  metDate: "2027-03-11",
+  birthdayDay: 9,
+  birthdayMonth: 5,
+  birthdayYear: 95,
+  importedContactId: "phone/2",
+  tags: ["Smith, Jones & Co"],
+  phones: [
+    { label: "", number: "+494155550132", original: "(415) 555-0132" },
+    { label: "Desk", number: "4155550132" },
+  ],
+  emails: [{ label: "", address: "a\u200cna@example.com" }],
+  handles: [
+    { platform: "other", username: "Her blog", url: "https://example.com/ana" },
+    { platform: "x", username: "old-style" },
+  ],
+};
+
+function submit(change) {
+  const text = personText(STORED);
+  change(text);
+  return personTextSchema(STORED, "US", NOW).safeParse(text);
+}
+
+test("what the user did not touch comes back exactly as stored", () => {
+  const { data } = submit((text) => (text.city = " Porto "));
+  expect(data).toEqual({ ...STORED, city: "Porto" });
+});
+
+test("a new label leaves the number alone, and a new number drops the old text", () => {
+  const relabelled = submit((text) => (text.phones[0].typed.label = "Work"));
+  expect(relabelled.data.phones[0]).toEqual({ ...STORED.phones[0], label: "Work" });
+  const retyped = submit((text) => (text.phones[0].typed.text = "+1 (415) 555-0132"));
+  expect(retyped.data.phones[0]).toEqual({ label: "", number: "+14155550132" });
+});
+
+test("emptied lines and dates are removed", () => {
+  const { data } = submit((text) => {
+    text.phones[0].typed.text = " ";
+    text.birthday = text.metDate = { day: "", month: "", year: "" };
+  });
+  expect(data).toMatchObject({
+    phones: [STORED.phones[1]],
+    metDate: undefined,
+    birthdayDay: undefined,
+    birthdayMonth: undefined,
+    birthdayYear: undefined,
+  });
+});
+
+test("tags still in the box are saved, each once", () => {
+  const { data } = submit((text) => (text.tags.typing = "Café, cafe,, work "));
+  expect(data.tags).toEqual(["Smith, Jones & Co", "Café", "work"]);
+});
+
+test("every error is reported at once, under its own field", () => {
+  const { error } = submit((text) => {
+    text.firstName = "  ";
+    text.notes = "x".repeat(2001);
+    text.phones[0].typed.text = text.phones[1].typed.text = "none";
+  });
+  expect(
+    Object.fromEntries(error.issues.map(({ path, message }) => [path.join("."), message])),
+  ).toEqual({
+    firstName: "Enter a first or last name.",
+    notes: "Use 2,000 characters or fewer.",
+    "phones.0.typed": "A phone number needs digits.",
+    "phones.1.typed": "A phone number needs digits.",
+  });
+});
