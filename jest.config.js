@@ -7,6 +7,12 @@ const phoneProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/device/**/*.test.{ts,tsx}"],
+  transform: {
+    "\\.[jt]sx?$": [
+      "babel-jest",
+      { presets: ["babel-preset-expo"], caller: { name: "metro", bundler: "jest", platform } },
+    ],
+  },
   moduleNameMapper,
 });
 
