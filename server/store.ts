@@ -1,4 +1,4 @@
-import type { User } from "@/protocol/auth";
+import type { SignedIn, User } from "@/protocol/auth";
 import type { Card, CardValues, LiveToken } from "@/protocol/card";
 import type { Change } from "@/protocol/changes";
 
@@ -35,6 +35,8 @@ export interface NewAccount {
   firstRecord: Change;
 }
 
+export type RestoreGap = NonNullable<SignedIn["restoreGaps"]>[number];
+
 export interface AccountStore {
   /** Starts a session for the account with this address, which is created if there is none. */
   signIn(account: NewAccount, tokenHash: string): Promise<User>;
@@ -44,6 +46,7 @@ export interface AccountStore {
   /** Removes every passkey too. */
   endOtherSessions(session: Session): Promise<void>;
   remove(userId: string): Promise<void>;
+  restoreGaps(): Promise<RestoreGap[]>;
 }
 
 export interface Passkey {

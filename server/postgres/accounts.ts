@@ -1,6 +1,6 @@
 import type { User } from "@/protocol/auth";
 
-import type { AccountStore, NewAccount, Session } from "../store";
+import type { AccountStore, NewAccount, RestoreGap, Session } from "../store";
 import { batched } from "./batched";
 import type { Database, Query } from "./database";
 import { writeRecords } from "./records";
@@ -86,6 +86,16 @@ export function accountStore(database: Database): AccountStore {
           [userId],
         );
       });
+    },
+
+    async restoreGaps(): Promise<RestoreGap[]> {
+      const rows = await database.query<{ began_at: Date; ended_at: Date }>(
+        "SELECT began_at, ended_at FROM restore_gaps ORDER BY ended_at",
+      );
+      return rows.map((row) => ({
+        from: row.began_at.toISOString(),
+        to: row.ended_at.toISOString(),
+      }));
     },
   };
 }

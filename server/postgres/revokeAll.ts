@@ -24,7 +24,7 @@ async function switchEverythingOff(query: Query, now: Date): Promise<void> {
 
 /**
  * A backup can't know what was revoked after it was made, so this revokes everything that could
- * have been. Gives the number of accounts.
+ * have been, and notes the time in which new accounts were lost. Gives the number of accounts.
  */
 export function revokeAll(database: Database, now: Date): Promise<number> {
   return database.transaction(async (query) => {
@@ -37,6 +37,11 @@ export function revokeAll(database: Database, now: Date): Promise<number> {
       now,
     );
     await switchEverythingOff(query, now);
+    await query(
+      `INSERT INTO restore_gaps (began_at, ended_at)
+       SELECT coalesce(max(created_at), 'epoch'), $1 FROM users`,
+      [now],
+    );
     return users.length;
   });
 }

@@ -9,6 +9,7 @@ import { OPEN } from "../http/guard";
 import { newAccount } from "../rules/newAccount";
 import { MINUTE_MS, releaseMail, replaceCode, reserveMail, tryCode } from "../rules/signInCodes";
 import { hashSignInCode, newSessionToken, newSignInCode } from "../secrets";
+import { signedIn } from "./signedIn";
 
 const requestSchema = z.object({ email: signInEmailSchema });
 const verifySchema = requestSchema.extend({
@@ -56,6 +57,6 @@ export async function otpRoutes(
     if (outcome !== "accepted") throw new ApiError(outcome);
 
     const { token, tokenHash } = newSessionToken();
-    return { token, user: await store.accounts.signIn(newAccount(email, now()), tokenHash) };
+    return signedIn(store, token, await store.accounts.signIn(newAccount(email, now()), tokenHash));
   });
 }

@@ -11,6 +11,7 @@ import type { Context } from "../context";
 import { ApiError, parseRequest } from "../errors";
 import { OPEN, sessionOf } from "../http/guard";
 import { newSessionToken } from "../secrets";
+import { signedIn } from "./signedIn";
 
 const CHALLENGE_LIFETIME_MS = 5 * 60_000;
 /** WebAuthn allows a credential id 1,023 bytes. */
@@ -125,8 +126,8 @@ export async function passkeyRoutes(
     const { token, tokenHash } = newSessionToken();
     const { userId } = passkey;
     const used = { ...passkey, counter: authenticationInfo.newCounter };
-    const signedIn = verified && (await store.passkeys.signIn(used, { userId, tokenHash }));
-    if (!signedIn) throw new ApiError("passkey_refused");
-    return { token, user: await store.accounts.user(userId) };
+    const accepted = verified && (await store.passkeys.signIn(used, { userId, tokenHash }));
+    if (!accepted) throw new ApiError("passkey_refused");
+    return signedIn(store, token, await store.accounts.user(userId));
   });
 }

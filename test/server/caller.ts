@@ -1,3 +1,5 @@
+import { strictEqual } from "node:assert";
+
 import { signedInSchema, type SignedIn, type User } from "@/protocol/auth";
 import type { Change } from "@/protocol/changes";
 import {
@@ -47,8 +49,8 @@ export class Caller {
     const text = await reply.text();
     const parsed = text ? JSON.parse(text) : undefined;
     const code = reply.status >= 400 ? errorReplySchema.strict().parse(parsed).code : undefined;
-    if (code) expect(reply.status).toBe(ERROR_STATUS[code]);
-    expect(reply.headers.get("cache-control")).toBe("no-store");
+    if (code) strictEqual(reply.status, ERROR_STATUS[code]);
+    strictEqual(reply.headers.get("cache-control"), "no-store");
     const { status } = reply;
     return { status, headers: reply.headers, text, body: parsed, outcome: code ?? status };
   }
@@ -111,6 +113,15 @@ export class Member extends Caller {
   async swaps() {
     return swapsReplySchema.parse((await this.call("GET /swaps")).body).swaps;
   }
+
+  /** All that the server shows of a small account. */
+  async view() {
+    return {
+      page: await this.pull(),
+      card: (await this.scan(this)).body,
+      swaps: await this.swaps(),
+    };
+  }
 }
 
 let addresses = 0;
@@ -119,7 +130,7 @@ export const newAddress = () => `member${++addresses}@example.com`;
 
 export async function signIn(server: Reachable, email = newAddress()): Promise<Member> {
   const visitor = new Caller(server.transport);
-  expect(await visitor.outcome("POST /auth/otp/request", { email })).toBe(204);
+  strictEqual(await visitor.outcome("POST /auth/otp/request", { email }), 204);
   const code = server.lastCodeFor(email);
   const { body } = await visitor.call("POST /auth/otp/verify", { email, code });
   return new Member(server.transport, signedInSchema.parse(body));

@@ -81,6 +81,7 @@ export function createMemoryStore(): MemoryStore {
         sessions.set(tokenHash, { userId: account.user.id, tokenHash });
         return account.user;
       },
+      restoreGaps: async () => [],
       findSession: async (tokenHash) => sessions.get(tokenHash),
       user: async (userId) => accountOf(userId).user,
       async endSession({ tokenHash }) {

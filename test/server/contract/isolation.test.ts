@@ -11,7 +11,6 @@ onBothStores((server) => {
   let ana: Member;
   let requests: [route: string, body?: object][];
   let before: unknown;
-  const anasView = async () => [await ana.pull(), await ana.swaps()];
 
   beforeAll(async () => {
     ana = await signUp(server, "Ana", secret, cardValue("city", "Known to Ana alone"));
@@ -36,7 +35,7 @@ onBothStores((server) => {
       ["POST /auth/sign-out", { ...asAna, others: true }],
       ["DELETE /account", asAna],
     ];
-    before = await anasView();
+    before = await ana.view();
   });
 
   async function after(route: string, member: Member) {
@@ -59,7 +58,7 @@ onBothStores((server) => {
   ])("every private route refuses %s", async (_name, makeCaller) => {
     const caller = await makeCaller();
     for (const request of requests) expect(await caller.outcome(...request)).toBe("signed_out");
-    expect(await anasView()).toEqual(before);
+    expect(await ana.view()).toEqual(before);
   });
 
   test("another user who knows Ana's ids reads and changes nothing of hers", async () => {
@@ -72,6 +71,6 @@ onBothStores((server) => {
       outcomes.push(outcome);
     }
     expect(outcomes).toEqual([200, 200, 200, "card_not_found", 200, 204, 200, 200, 204, 204]);
-    expect(await anasView()).toEqual(before);
+    expect(await ana.view()).toEqual(before);
   });
 });

@@ -55,4 +55,7 @@ test("npm run server:restored revokes all that can be revoked, and keeps the boo
   expect(changes).toMatchObject(SHARE_FIELDS.map((id) => ({ id, payload: { on: false } })));
   expect([more, cardToken.createdAt > before.cardToken.createdAt]).toEqual([false, true]);
   expect(await anaAgain.records("person")).toEqual([entry]);
+
+  expect(ana.signedIn).not.toHaveProperty("restoreGaps");
+  expect(anaAgain.signedIn.restoreGaps).toMatchObject([{ from: ben.user.createdAt }]);
 });

@@ -20,8 +20,7 @@ test("account deletion leaves no trace in any table, and others' books as they w
     person({ linkedCardOwnerId: ana.user.id, emails: [{ label: "", address: ana.user.email }] }),
   );
   await cy.sendCardTo(ben);
-  const bensView = async () => [await ben.pull(), await ben.swaps()];
-  const before = await bensView();
+  const before = await ben.view();
 
   await new Authenticator().register(ana);
   await ana.call("POST /auth/passkey/register", {});
@@ -32,11 +31,11 @@ test("account deletion leaves no trace in any table, and others' books as they w
   await ana.sendCardTo(ben);
   await ben.sendCardTo(ana);
   const traces = [ana.user.id, ana.user.email, await ana.cardToken(), "Ana Leaving"];
-  const everyTable = Object.keys(await everyRow(server.database));
-  expect(await tablesMentioning(server.database, ...traces)).toEqual(everyTable);
+  const { restore_gaps: _ofNoUser, ...tables } = await everyRow(server.database);
+  expect(await tablesMentioning(server.database, ...traces)).toEqual(Object.keys(tables));
 
   expect(await ana.outcome("DELETE /account")).toBe(204);
-  expect(await bensView()).toEqual(before);
+  expect(await ben.view()).toEqual(before);
   await server.database.query("DELETE FROM records WHERE owner_id = $1", [ben.user.id]);
   expect(await tablesMentioning(server.database, ...traces)).toEqual([]);
 });
