@@ -1,13 +1,15 @@
 import { useIsFocused } from "@react-navigation/native";
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { Suspense, use, useLayoutEffect, useRef, type ReactElement, type Ref } from "react";
-import { Platform, View, type ViewProps } from "react-native";
+import { Platform, ScrollView, View, type ScrollViewProps, type ViewProps } from "react-native";
 
 // Holding the top row still would hide one that has just been added above it.
 const FREE_POSITION = { disabled: true };
 const NEVER = new Promise<never>(() => undefined);
 
-type Props<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
+type Props<Item> = Omit<FlashListProps<Item>, "stickyHeaderIndices"> & {
+  ref?: Ref<FlashListRef<Item>>;
+};
 
 /**
  * A row's size can be reported after a search has removed or moved that row, and FlashList throws
@@ -24,6 +26,18 @@ function Cell({ onLayout, index: _index, ...view }: ViewProps & { index: number 
   return <View {...view} onLayout={(event) => report.current?.(event)} />;
 }
 
+/** A scroll that ends once the screen is covered reads as one to the top, so it is left out. */
+function Scroller({ onScroll, ...view }: ScrollViewProps): ReactElement {
+  return (
+    <ScrollView
+      {...view}
+      onScroll={(event) => {
+        if (event.nativeEvent.layoutMeasurement.height > 0) onScroll?.(event);
+      }}
+    />
+  );
+}
+
 function List<Item>(props: Props<Item>): ReactElement {
   // In a browser a covered screen has no size, and the list would try to fill it with every row.
   // Suspending freezes it, place and all, until the screen is back.
@@ -31,6 +45,7 @@ function List<Item>(props: Props<Item>): ReactElement {
   return (
     <FlashList
       CellRendererComponent={Cell}
+      renderScrollComponent={Scroller}
       maintainVisibleContentPosition={FREE_POSITION}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

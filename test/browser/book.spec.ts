@@ -1,0 +1,148 @@
+import type { Locator, Page } from "@playwright/test";
+
+import { expect, expectAccessible, test } from "./support/fixtures";
+
+/** The list recycles its rows, so their order on screen is not their order in the page. */
+function fromTheTop(elements: Locator) {
+  return elements.evaluateAll((found) =>
+    found
+      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+      .map((element) => element.textContent),
+  );
+}
+
+const PEOPLE = [
+  { firstName: "Zoe", notes: "Knows Ana from school", tags: ["work"] },
+  { firstName: "Éric", birthdayDay: 17, birthdayMonth: 3, tags: ["climbing"] },
+  { firstName: "eva", birthdayDay: 18, birthdayMonth: 3 },
+  { firstName: "Łukasz", handles: [{ platform: "x" as const, username: "night_owl" }] },
+  { firstName: "李娜", birthdayDay: 1, birthdayMonth: 8 },
+  { firstName: "Mariana", howMet: "Met at a climbing gym", tags: ["climbing"] },
+  { firstName: "Ben", howMet: "Ana's brother" },
+];
+
+async function expectListed(page: Page, names: string[]) {
+  const anyone = new RegExp(`^(${PEOPLE.map(({ firstName }) => firstName).join("|")})$`);
+  await expect.poll(() => fromTheTop(page.getByRole("button").getByText(anyone))).toEqual(names);
+}
+
+test("Acceptance 1: Empty start", async ({ newPhone }) => {
+  const { page } = await newPhone();
+  await expect(page.getByRole("heading", { name: "Your book is empty" })).toBeVisible();
+  await expectAccessible(page);
+
+  for (const name of ["Add person", "Import"]) {
+    await page.getByRole("button", { name, exact: true }).click();
+    await expect(page.getByRole("heading", { name, exact: true })).toBeVisible();
+    await page.getByRole("button", { name: "Back" }).click();
+  }
+  for (const name of ["Import", "Export", "Reminders", "Account", "Swap inbox"]) {
+    await page.getByRole("button", { name: "Menu" }).click();
+    await page.getByRole("dialog").getByRole("button", { name }).click();
+    await expect(page.getByRole("heading", { name, exact: true }).first()).toBeVisible();
+    await page.getByRole("button", { name: "Back", exact: true }).click();
+  }
+  await page.getByRole("button", { name: "Scan", exact: true }).click();
+  await expect(page.getByRole("tab", { name: "Scan", selected: true })).toBeVisible();
+});
+
+test("Acceptance 2: Add a person", async ({ newPhone }) => {
+  const { page, launch } = await newPhone();
+  await expect(page.getByText("Your book is empty")).toBeVisible();
+  await page.getByRole("button", { name: "Add person" }).click();
+  await page.getByRole("textbox", { name: "First name" }).fill("Ana");
+  await page.getByRole("textbox", { name: "Last name" }).fill("Ruiz");
+  await page.getByRole("textbox", { name: "How you met" }).fill("Met at a climbing gym");
+  await page.getByRole("button", { name: "Save" }).dblclick();
+  await expect(page.getByRole("heading", { name: "Ana Ruiz" })).toBeVisible();
+  await page.getByRole("button", { name: "Back" }).click();
+
+  const row = page.getByRole("button", { name: "Ana Ruiz" });
+  await expect(row.getByText("Met at a climbing gym")).toBeVisible();
+  await launch();
+  await expect(row).toBeVisible();
+  await expect(page.getByText("1 person you have met")).toBeVisible();
+});
+
+test("the book is ordered, searched and filtered, offline too", async ({
+  newAccount,
+  newPhone,
+}) => {
+  const { email } = await newAccount({ people: PEOPLE });
+  const { page, setOffline } = await newPhone({
+    email,
+    timezoneId: "UTC",
+    beforeLoad: (blank) => blank.clock.install({ time: "2025-03-10T12:00:00Z" }),
+  });
+  const everyone = ["Ben", "Éric", "eva", "Łukasz", "Mariana", "Zoe", "李娜"];
+  await expectListed(page, everyone);
+  expect(await fromTheTop(page.getByRole("heading", { name: /^.$/ }))).toEqual([..."BELMZ字"]);
+  await expect(page.getByRole("button", { name: "Éric" })).toContainText("In 7 days");
+  await expect(page.getByText(/^In \d+ days$/)).toHaveCount(1);
+
+  await setOffline(true);
+  const offlineBar = page.getByText("Offline – changes saved on this phone");
+  await expect(offlineBar).toBeVisible();
+  await expectAccessible(page);
+
+  for (const [query, names] of Object.entries({
+    lukasz: ["Łukasz"],
+    "@night_owl": ["Łukasz"],
+    "gym ana": ["Mariana"],
+    ANA: ["Mariana", "Ben", "Zoe"],
+  })) {
+    await page.getByRole("searchbox").fill(query);
+    await expectListed(page, names);
+  }
+  await expect(page.getByText("3 of 7 people")).toBeVisible();
+  await page.getByRole("button", { name: "Clear search" }).click();
+
+  await page.getByRole("checkbox", { name: "Birthday this month" }).check();
+  await expectListed(page, ["Éric", "eva"]);
+  await page.getByRole("checkbox", { name: "climbing" }).check();
+  await expectListed(page, ["Éric"]);
+  await page.getByRole("checkbox", { name: "work" }).check();
+  await expect(page.getByRole("heading", { name: "No one matches" })).toBeVisible();
+  await page.getByRole("button", { name: "Show everyone" }).click();
+  await expectListed(page, everyone);
+
+  await setOffline(false);
+  await expect(offlineBar).toBeHidden();
+});
+
+test("a large book arrives, draws few rows and keeps its place", async ({
+  newAccount,
+  newPhone,
+}) => {
+  const people = Array.from({ length: 2000 }, (_, index) => ({
+    firstName: `Guest ${1000 + index}`,
+  }));
+  const { email } = await newAccount({ people });
+  let reachable = false;
+  const { page } = await newPhone({
+    email,
+    beforeLoad: (blank) =>
+      blank.route("**/sync/pull*", (route) => (reachable ? route.continue() : route.abort())),
+  });
+  await expect(page.getByRole("heading", { name: "Your book isn't here yet" })).toBeVisible();
+  reachable = true;
+  await expect(page.getByText("2,000 people you have met")).toBeVisible({ timeout: 60_000 });
+
+  const last = page.getByRole("button", { name: "Guest 2999" });
+  await page.getByRole("button", { name: "Guest 1000" }).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1_000_000);
+    await expect(last).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+  await last.click();
+  await page.getByRole("button", { name: "Add how you met" }).click();
+  await page.getByRole("textbox", { name: "How you met" }).fill("Last to leave");
+  await page.getByRole("button", { name: "Save" }).click();
+  await expect(page.getByRole("heading", { name: "Guest 2999" })).toBeVisible();
+  expect(await page.getByText(/^Guest \d+$/).count()).toBeLessThan(100);
+
+  await page.getByRole("button", { name: "Back" }).click();
+  await expect(last.getByText("Last to leave")).toBeInViewport();
+  await page.getByRole("searchbox").fill("150");
+  await expect(page.getByRole("button", { name: "Guest 1150" })).toBeInViewport();
+});
