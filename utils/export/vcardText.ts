@@ -6,6 +6,7 @@ const LINE_BREAKS = /\r\n|[\n\v\f\r\x85\u2028\u2029]/g;
 // A vCard can't hold these, escaped or not.
 const CONTROLS = /[\0-\x08\x0e-\x1f\x7f]/g;
 const DELIMITERS = /[\\,;]/g;
+const BEYOND_ASCII = /[^\0-\x7f]/;
 
 export function escapeText(text: string): string {
   return text.replace(DELIMITERS, "\\$&").replace(LINE_BREAKS, "\\n").replace(CONTROLS, "");
@@ -22,6 +23,7 @@ function utf8Length(codePoint: number): number {
 
 /** Ends a content line, and folds it at 75 bytes without cutting a character in two. */
 export function foldLine(line: string): string {
+  if (line.length <= MAX_LINE_BYTES && !BEYOND_ASCII.test(line)) return line + LINE_END;
   let folded = "";
   let start = 0;
   let bytes = 0;

@@ -3,7 +3,7 @@ import { useEffect } from "react";
 
 import { useDevice } from "@/hooks/useServices";
 
-/** Opens the person whose reminder was tapped. It goes inside a screen that stays mounted. */
+/** Opens the person whose reminder was tapped. Mount it once the navigator is ready. */
 export function ReminderOpener(): null {
   const { notifier } = useDevice();
   const navigation = useNavigation();

@@ -16,9 +16,16 @@ export function SignOut(): ReactElement {
   const [unsent, setUnsent] = useState<number>();
   const leaving = useAction(() => session.signOut(), { leavesScreen: true });
 
-  async function ask(): Promise<void> {
+  async function recount(): Promise<void> {
     setUnsent(await account.countUnsent().catch(() => undefined));
+  }
+
+  /** Makes a last try at sending while the user reads, so a bad connection never holds them up. */
+  async function ask(): Promise<void> {
+    await recount();
     setAsking(true);
+    await account.sync.now();
+    await recount();
   }
 
   const changes =
