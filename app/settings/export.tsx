@@ -5,6 +5,7 @@ import { Button, ChoiceRow, ErrorNotice, Notice, Panel, Screen, Section } from "
 import { useAction } from "@/hooks/useAction";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import { exportBook, type ExportFormat } from "@/services/export/exportBook";
+import { formatCount } from "@/utils/text/count";
 
 const CHOICES: { format: ExportFormat; title: string; subtitle: string }[] = [
   {
@@ -24,16 +25,19 @@ const EMPTY_NOTICES: Record<ExportFormat, string> = {
   vcard: "Your book is empty. Add someone before you make a contacts file.",
 };
 
+const PARTIAL_NOTICE =
+  "Your book hasn't finished downloading. A file made now has only the people who are on this phone.";
+
 export function ExportScreen(): ReactElement {
   const device = useDevice();
-  const { book } = useAccount();
+  const { book, sync } = useAccount();
   const [format, setFormat] = useState<ExportFormat>("csv");
   const count = useStore(book.store, ({ entries, loaded }) =>
     loaded ? entries.length : undefined,
   );
   const exporting = useAction(() => exportBook(book, device, format));
-  const people =
-    count === 1 ? "1 person" : `${count?.toLocaleString(device.locale.languageTag)} people`;
+  const isPartial = useStore(sync.store, ({ downloading }) => downloading);
+  const warning = isPartial ? PARTIAL_NOTICE : count === 0 && EMPTY_NOTICES[format];
 
   return (
     <Screen
@@ -45,7 +49,9 @@ export function ExportScreen(): ReactElement {
           <ErrorNotice message={exporting.error} />
           <Button
             icon="share-outline"
-            label={count ? `Export ${people}` : "Export"}
+            label={
+              count ? `Export ${formatCount(count, "person", device.locale.languageTag)}` : "Export"
+            }
             busy={exporting.busy}
             disabled={count === 0 && format === "vcard"}
             onPress={exporting.run}
@@ -67,8 +73,8 @@ export function ExportScreen(): ReactElement {
           ))}
         </Panel>
       </Section>
-      {count === 0 ? (
-        <Notice tone="warning" message={EMPTY_NOTICES[format]} />
+      {warning ? (
+        <Notice tone="warning" message={warning} />
       ) : (
         <Notice
           icon="lock-closed-outline"

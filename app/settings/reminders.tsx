@@ -1,9 +1,11 @@
 import { useEffect, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
-import { ChoiceRow, Notice, Panel, Row, Screen, Section, showToast, Switch } from "@/components";
+import { ChoiceRow, Notice, Panel, Row, Screen, Section, Switch, Text } from "@/components";
+import { useToastedAction } from "@/components/useToastedAction";
+import { SPACE } from "@/constants/theme";
 import { useAccount, useDevice } from "@/hooks/useServices";
-import { messageOf } from "@/utils/errors";
 import { LEADS, type Lead } from "@/utils/reminders/settings";
 
 import { NextReminder } from "./components/NextReminder";
@@ -16,15 +18,17 @@ const LEAD_NAMES: Record<Lead, string> = {
   7: "7 days before",
 };
 
-function reportFailure(error: unknown): void {
-  showToast(messageOf(error), "danger");
-}
-
 export function RemindersScreen(): ReactElement {
   const { links } = useDevice();
   const { reminders } = useAccount();
   const { enabled, leadDays, time } = useStore(reminders.settings);
   const status = useStore(reminders.store, (state) => state.status);
+  const setEnabled = useToastedAction((isOn: boolean) => reminders.setEnabled(isOn));
+  const toggleLead = useToastedAction((lead: Lead) =>
+    reminders.setLead(lead, !leadDays.includes(lead)),
+  );
+  const setTime = useToastedAction((chosen: string) => reminders.setTime(chosen));
+  const openSettings = useToastedAction(() => links.openSystemSettings());
 
   // The reminder that was next may have fallen due since the last plan.
   useEffect(() => void reminders.replan(), [reminders]);
@@ -36,13 +40,7 @@ export function RemindersScreen(): ReactElement {
           icon="notifications-outline"
           title="Birthday reminders"
           subtitle="On this phone"
-          control={
-            <Switch
-              label="Birthday reminders"
-              value={enabled}
-              onChange={(isOn) => reminders.setEnabled(isOn).catch(reportFailure)}
-            />
-          }
+          control={<Switch label="Birthday reminders" value={enabled} onChange={setEnabled} />}
         />
       </Panel>
       {status === "blocked" && (
@@ -51,12 +49,7 @@ export function RemindersScreen(): ReactElement {
           icon="notifications-off-outline"
           title="Notifications are off for Evermet"
           message="No reminder can reach you until you allow them in your phone's settings."
-          actions={[
-            {
-              label: "Open settings",
-              onPress: () => links.openSystemSettings().catch(reportFailure),
-            },
-          ]}
+          actions={[{ label: "Open settings", onPress: openSettings }]}
         />
       )}
       {status === "incomplete" && (
@@ -76,18 +69,16 @@ export function RemindersScreen(): ReactElement {
                   role="checkbox"
                   title={LEAD_NAMES[lead]}
                   checked={leadDays.includes(lead)}
-                  onPress={() =>
-                    reminders.setLead(lead, !leadDays.includes(lead)).catch(reportFailure)
-                  }
+                  onPress={() => toggleLead(lead)}
                 />
               ))}
             </Panel>
           </Section>
-          <Section label="At about">
-            <TimePicker
-              value={time}
-              onChange={(chosen) => reminders.setTime(chosen).catch(reportFailure)}
-            />
+          <Section label="Time of day">
+            <TimePicker value={time} onChange={setTime} />
+            <Text variant="caption" color="muted" style={styles.hint}>
+              A phone that is saving power may remind you a little later.
+            </Text>
           </Section>
           {status === "set" && (
             <Section label="Next reminder">
@@ -101,3 +92,7 @@ export function RemindersScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: SPACE.xs },
+});

@@ -1,23 +1,46 @@
-import { requireNativeModule } from "expo";
-import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
-import { notifier } from "../notifier";
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
 
-// The library's own JavaScript runs, down to the native modules that jest-expo stands in for.
-// Only what native code would call back is replaced.
-jest.mock("expo-notifications", () => ({
-  ...jest.requireActual("expo-notifications"),
-  setNotificationHandler: jest.fn(),
-  addNotificationResponseReceivedListener: jest.fn(),
-}));
+const listeners = {};
 
-const scheduler = requireNativeModule("ExpoNotificationScheduler");
-const permissions = requireNativeModule("ExpoNotificationPermissionsModule");
-const channels = requireNativeModule("ExpoNotificationChannelManager");
-const presenter = requireNativeModule("ExpoNotificationPresenter");
-const emitter = requireNativeModule("ExpoNotificationsEmitter");
-const [handler] = Notifications.setNotificationHandler.mock.lastCall;
+/** Stands in for one native module, so that the library's own JavaScript runs above it. */
+function nativeModule(name, ...methods) {
+  const module = Object.fromEntries(methods.map((method) => [method, jest.fn()]));
+  globalThis.expo.modules[name] = {
+    ...module,
+    __expo_module_name__: name,
+    emit: () => undefined,
+    addListener(event, listener) {
+      listeners[event] = listener;
+      return { remove: () => delete listeners[event] };
+    },
+  };
+  return module;
+}
+
+const scheduler = nativeModule(
+  "ExpoNotificationScheduler",
+  "scheduleNotificationAsync",
+  "cancelAllScheduledNotificationsAsync",
+);
+const permissions = nativeModule(
+  "ExpoNotificationPermissionsModule",
+  "getPermissionsAsync",
+  "requestPermissionsAsync",
+);
+const emitter = nativeModule(
+  "ExpoNotificationsEmitter",
+  "getLastNotificationResponse",
+  "clearLastNotificationResponse",
+);
+const channels = nativeModule("ExpoNotificationChannelManager", "setNotificationChannelAsync");
+const presenter = nativeModule("ExpoNotificationPresenter", "dismissAllNotificationsAsync");
+const handler = nativeModule("ExpoNotificationsHandlerModule", "handleNotificationAsync");
+nativeModule("ExpoNotificationChannelGroupManager");
+nativeModule("ExpoTopicSubscriptionModule");
+
+const { notifier } = jest.requireActual("../notifier");
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -69,7 +92,8 @@ test("cancelling leaves the reminders that have appeared, until they are dismiss
 });
 
 test("a reminder shows while the app is open, which on Android needs the sound", async () => {
-  expect(await handler.handleNotification()).toMatchObject({
+  await listeners.onHandleNotification({ id: "due", notification: { request: { content: {} } } });
+  expect(handler.handleNotificationAsync.mock.lastCall[1]).toMatchObject({
     shouldShowBanner: true,
     shouldShowList: true,
     shouldPlaySound: true,
@@ -86,15 +110,12 @@ test("the tap that launched the app is told once, and so is each later one", () 
   );
   emitter.getLastNotificationResponse.mockImplementation(() => last);
   emitter.clearLastNotificationResponse.mockImplementation(() => (last = null));
-  const remove = jest.fn();
-  Notifications.addNotificationResponseReceivedListener.mockReturnValue({ remove });
   const opened = jest.fn();
 
   notifier.onOpened(opened)();
-  expect(remove).toHaveBeenCalledTimes(1);
+  expect(listeners.onDidReceiveNotificationResponse).toBeUndefined();
   notifier.onOpened(opened);
-  const [tap] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
-  tap(tapOn({ data: { personId: "ben" } }));
-  tap(tapOn({ data: null }));
+  listeners.onDidReceiveNotificationResponse(tapOn({ data: { personId: "ben" } }));
+  listeners.onDidReceiveNotificationResponse(tapOn({ data: null }));
   expect(opened.mock.calls).toEqual([["ana"], ["ben"]]);
 });

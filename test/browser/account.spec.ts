@@ -48,7 +48,7 @@ test("signing out keeps unsent changes for the next sign-in, and otherwise keeps
   await phone.setOffline(true);
   await addPerson(page, "Anneke");
   await openFromMenu(page, "Account");
-  await signOut(page, "1 change hasn't been sent yet");
+  await signOut(page, "still has 1 change to send");
 
   await phone.setOffline(false);
   await phone.signIn();
@@ -73,7 +73,7 @@ test("a refused change is listed with its reason, and Retry sends it", async ({
   );
   await addPerson(page, "Anneke");
   await openFromMenu(page, "Account");
-  const failure = page.getByRole("button", { name: /^Anneke.*Enter a first or last name/ });
+  const failure = page.getByRole("button", { name: "Anneke Enter a first or last name." });
   await expect(failure).toBeVisible();
   await expectPending(page, 0);
 

@@ -1,35 +1,63 @@
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import { ChoiceRow, ErrorNotice, Panel, Section } from "@/components";
-import { useAction } from "@/hooks/useAction";
+import { Icon, Section, Tappable, Text } from "@/components";
+import { useToastedAction } from "@/components/useToastedAction";
+import { RADIUS, SPACE } from "@/constants/theme";
+import { usePalette } from "@/hooks/usePalette";
 import { useServices } from "@/hooks/useServices";
 import type { ThemeChoice } from "@/services/appearance";
 
-const CHOICES: [choice: ThemeChoice, name: string][] = [
-  ["system", "System"],
-  ["light", "Light"],
-  ["dark", "Dark"],
-];
+const CHOICES = [
+  { choice: "system", name: "System", icon: "contrast" },
+  { choice: "light", name: "Light", icon: "sunny" },
+  { choice: "dark", name: "Dark", icon: "moon" },
+] as const;
 
 export function AppearanceSection(): ReactElement {
+  const palette = usePalette();
   const { appearance } = useServices();
   const chosen = useStore(appearance.store, ({ choice }) => choice);
-  const choosing = useAction((choice: ThemeChoice) => appearance.choose(choice));
+  const choose = useToastedAction((choice: ThemeChoice) => appearance.choose(choice));
+  const plain = { backgroundColor: palette.card, borderColor: palette.border };
+  const marked = { backgroundColor: palette.primarySoft, borderColor: palette.primary };
+
   return (
     <Section label="Appearance">
-      <Panel role="radiogroup" aria-label="Appearance">
-        {CHOICES.map(([choice, name]) => (
-          <ChoiceRow
-            key={choice}
-            role="radio"
-            title={name}
-            checked={choice === chosen}
-            onPress={() => choosing.run(choice)}
-          />
-        ))}
-      </Panel>
-      <ErrorNotice message={choosing.error} />
+      <View role="radiogroup" aria-label="Appearance" style={styles.tiles}>
+        {CHOICES.map(({ choice, name, icon }) => {
+          const checked = choice === chosen;
+          const ink = checked ? "primary" : "text";
+          return (
+            <Tappable
+              key={choice}
+              role="radio"
+              aria-checked={checked}
+              onPress={() => choose(choice)}
+              style={[styles.tile, checked ? marked : plain]}
+            >
+              <Icon name={checked ? icon : `${icon}-outline`} color={ink} />
+              <Text variant="secondaryStrong" color={ink}>
+                {name}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </View>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
+  tile: {
+    flexGrow: 1,
+    minWidth: "30%",
+    alignItems: "center",
+    gap: SPACE.xs,
+    padding: SPACE.md,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+  },
+});

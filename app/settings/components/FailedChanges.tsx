@@ -10,6 +10,8 @@ import { fullName } from "@/utils/people/fields";
 
 // A full book can refuse thousands at once, all for the same reason.
 const MOST_SHOWN = 10;
+// A refusal starts with the protocol's name for the field, such as "emails.0.address: ".
+const FIELD_PATH = /^[\w.]+: /;
 
 function FailedRow({ change: { type, id, message } }: { change: FailedChange }): ReactElement {
   const { book } = useAccount();
@@ -32,7 +34,7 @@ function FailedRow({ change: { type, id, message } }: { change: FailedChange }):
     <Row
       leading={<IconDisc name="alert-circle-outline" tone="danger" />}
       title={title}
-      subtitle={message}
+      subtitle={message.replace(FIELD_PATH, "")}
       accessory={onPress && <Icon name="chevron-forward" color="muted" />}
       onPress={onPress}
     />

@@ -2,22 +2,24 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
-import { Icon, Notice, Panel, Row } from "@/components";
+import { Avatar, Icon, Notice, Panel, Row } from "@/components";
 import { useNow } from "@/hooks/useNow";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import { formatMoment } from "@/utils/dates/dates";
+import { fullName } from "@/utils/people/fields";
 
 /** The soonest reminder that the phone holds, or why there is none. */
 export function NextReminder(): ReactElement {
-  const { reminders } = useAccount();
+  const { book, reminders } = useAccount();
   const { languageTag } = useDevice().locale;
   const navigation = useNavigation();
   const now = useNow();
   const next = useStore(reminders.store, (state) => state.next);
+  const person = useStore(book.store, () => next && book.get(next.personId));
   const hasLeads = useStore(reminders.settings, ({ leadDays }) => leadDays.length > 0);
 
   if (!hasLeads) return <Notice tone="warning" message="None. Tick at least one day above." />;
-  if (!next) {
+  if (!next || !person) {
     return (
       <Notice
         icon="gift-outline"
@@ -28,9 +30,10 @@ export function NextReminder(): ReactElement {
   return (
     <Panel>
       <Row
-        icon="gift-outline"
-        title={formatMoment(next.at.getTime(), now, languageTag)}
-        subtitle={`“${next.title}”`}
+        leading={<Avatar name={fullName(person)} />}
+        title={fullName(person)}
+        subtitle={formatMoment(next.at.getTime(), now, languageTag)}
+        lines={2}
         accessory={<Icon name="chevron-forward" color="muted" />}
         onPress={() => navigation.navigate("PersonDetail", { personId: next.personId })}
       />

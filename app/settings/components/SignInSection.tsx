@@ -52,7 +52,7 @@ export function SignInSection(): ReactElement {
         destructive
         visible={isAsking}
         title="Sign out other phones?"
-        message="Each is signed out when it next goes online. All your passkeys are removed too, so that a lost phone can't get back in. You stay signed in here."
+        message="Each is signed out when it next goes online. All your passkeys are removed too, since a lost phone may hold one. You stay signed in here."
         confirmLabel="Sign them out"
         busy={ending.busy}
         error={ending.error}

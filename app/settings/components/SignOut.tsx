@@ -3,6 +3,7 @@ import { useState, type ReactElement } from "react";
 import { Button, Dialog } from "@/components";
 import { useAction } from "@/hooks/useAction";
 import { useAccount, useDevice, useServices } from "@/hooks/useServices";
+import { formatCount } from "@/utils/text/count";
 
 const ALL_SENT_MESSAGE =
   "Your book and its reminders are removed from this phone. The book stays in your account, and comes back when you sign in.";
@@ -28,11 +29,8 @@ export function SignOut(): ReactElement {
     await recount();
   }
 
-  const changes =
-    unsent === 1
-      ? "1 change hasn't"
-      : `${unsent?.toLocaleString(languageTag) ?? "Some"} changes haven't`;
-  const unsentMessage = `${changes} been sent yet, so your book stays on this phone, out of sight. Sign in here as ${account.user.email} to finish syncing. Your reminders stop until then.`;
+  const changes = unsent ? formatCount(unsent, "change", languageTag) : "changes";
+  const unsentMessage = `This phone still has ${changes} to send, so your book stays on it, out of sight. Sign in here as ${account.user.email} to finish syncing. Your reminders stop until then.`;
 
   return (
     <>
