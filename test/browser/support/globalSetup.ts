@@ -5,7 +5,8 @@ import { exportWebApp } from "./webApp";
 export default async function globalSetup() {
   // Without Chromium, stop before the slow build.
   chromiumOptions();
-  const { folder, remove } = await exportWebApp();
+  // Minifying would double the build's time, and make stack traces unreadable.
+  const { folder, remove } = await exportWebApp({ minify: false });
   process.env.WEB_EXPORT = folder;
   return remove;
 }

@@ -16,12 +16,13 @@ const CONTENT_TYPES: Record<string, string> = {
 };
 
 /** A production build of the dev entry. If WEB_EXPORT names a folder, it is kept there and reused. */
-export async function exportWebApp() {
+export async function exportWebApp({ minify = true } = {}) {
   const kept = process.env.WEB_EXPORT && path.resolve(process.env.WEB_EXPORT);
   const folder = kept || (await mkdtemp(path.join(tmpdir(), "evermet-web-")));
   // Expo empties the folder that it exports to, so it never gets one that holds anything.
   if ((await readdir(folder).catch(() => [])).length === 0) {
-    await runExpo(["export", "--platform", "web", "--output-dir", folder, "dev"]);
+    const flags = minify ? [] : ["--no-minify"];
+    await runExpo(["export", ...flags, "--platform", "web", "--output-dir", folder, "dev"]);
   }
   return {
     folder,
