@@ -5,7 +5,7 @@ import { fastify, LogController, type FastifyInstance } from "fastify";
 
 import type { Context } from "./context";
 import { ApiError } from "./errors";
-import { refuseBrokenPath, sendFailure } from "./http/failures";
+import { refuseBrokenPath, refuseBrokenRequest, sendFailure } from "./http/failures";
 import { guardRequests } from "./http/guard";
 import { acceptJsonBodies } from "./http/jsonBodies";
 import { loggerOptions } from "./log";
@@ -43,6 +43,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     // An overlong card token must get the same answer as any other dead one.
     routerOptions: { maxParamLength: maxHeaderSize },
     frameworkErrors: refuseBrokenPath,
+    clientErrorHandler: refuseBrokenRequest,
   });
   acceptJsonBodies(app);
   app.setErrorHandler(sendFailure);

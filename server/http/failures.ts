@@ -1,4 +1,7 @@
-import type { FastifyReply, FastifyRequest } from "fastify";
+import { STATUS_CODES } from "node:http";
+import type { Socket } from "node:net";
+
+import type { ConnectionError, FastifyReply, FastifyRequest } from "fastify";
 
 import { ERROR_STATUS, type ErrorReply } from "@/protocol/replies";
 
@@ -27,4 +30,23 @@ export function sendFailure(error: Error, request: FastifyRequest, reply: Fastif
 export function refuseBrokenPath(error: Error, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = request.url.startsWith("/cards/") ? new ApiError("card_not_found") : error;
   sendFailure(refusal, request, reply.header("cache-control", "no-store"));
+}
+
+/** For what can't be read as HTTP. One that was only too slow gets no refusal, so it is retried. */
+export function refuseBrokenRequest(error: ConnectionError, socket: Socket): void {
+  if (socket.writable && error.code !== "ERR_HTTP_REQUEST_TIMEOUT") {
+    const { code, message } = new ApiError(
+      error.code === "HPE_HEADER_OVERFLOW" ? "too_large" : "bad_request",
+    );
+    const body = JSON.stringify({ code, message });
+    const head = [
+      `HTTP/1.1 ${ERROR_STATUS[code]} ${STATUS_CODES[ERROR_STATUS[code]]}`,
+      "Cache-Control: no-store",
+      "Connection: close",
+      "Content-Type: application/json",
+      `Content-Length: ${Buffer.byteLength(body)}`,
+    ];
+    socket.write([...head, "", body].join("\r\n"));
+  }
+  socket.destroy();
 }

@@ -105,6 +105,9 @@ test("a 256 MB heap is enough for many of the worst bodies at once", async () =>
   for (const [, route, body, code] of BAD_REQUESTS)
     expect(await ana.outcome(route, body)).toBe(code);
   for (const [, change] of BAD_CHANGES) expect(await ana.push(change)).toEqual(["rejected"]);
+  expect(await ana.outcome("GET /swaps", undefined, { padding: "x".repeat(20_000) })).toBe(
+    "too_large",
+  );
   expect(await ana.records("person")).toHaveLength(30);
 });
 
