@@ -12,8 +12,11 @@ export class ServerProcess {
   output = "";
   readonly exitCode: Promise<number | null>;
   private readonly child: ChildProcess;
+  /** npm gets a process group of its own, so that a signal also reaches what it has started. */
+  private readonly leadsGroup: boolean;
 
   constructor(environment: Environment, [program = "", ...args] = nodeCommand("server/main.ts")) {
+    this.leadsGroup = program === "npm";
     this.child = spawn(program, args, {
       cwd: join(__dirname, "../.."),
       env: {
@@ -23,8 +26,7 @@ export class ServerProcess {
         npm_config_update_notifier: "false",
         ...environment,
       },
-      // A group of its own, so that a signal also reaches what npm has started.
-      detached: true,
+      detached: this.leadsGroup,
     });
     for (const stream of [this.child.stdout, this.child.stderr]) {
       stream?.on("data", (chunk) => (this.output += chunk));
@@ -47,7 +49,9 @@ export class ServerProcess {
 
   stop(signal: NodeJS.Signals = "SIGTERM"): Promise<number | null> {
     const { pid, exitCode, signalCode } = this.child;
-    if (pid && exitCode === null && signalCode === null) process.kill(-pid, signal);
+    if (pid && exitCode === null && signalCode === null) {
+      process.kill(this.leadsGroup ? -pid : pid, signal);
+    }
     return this.exitCode;
   }
 }
