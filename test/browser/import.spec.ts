@@ -217,3 +217,25 @@ test("ticks among 4,000 contacts survive searching, and a double tap imports onc
   await expect(page.getByRole("heading", { name: "200 people added" })).toBeVisible();
   await expect.poll(async () => (await account.people()).length).toBe(200);
 });
+
+test("a number read as German keeps its text for editing, and a second tap undoes nothing", async ({
+  newPhone,
+}) => {
+  const { page } = await newPhone({
+    locale: "de-DE",
+    contacts: [{ id: "1", givenName: "Ana", phones: [{ number: "(415) 555-0132" }] }],
+    beforeLoad: (blank) => blank.clock.install(),
+  });
+  await openImport(page);
+  await button(page, "Select all").hover();
+  // With time stopped, the two taps are a double tap however slow the machine is.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await button(page, "Select all").dblclick();
+  await page.clock.resume();
+  await button(page, "Import 1").click();
+  await button(page, "Done").click();
+
+  await page.getByRole("button", { name: "Ana" }).click();
+  await page.getByRole("button", { name: "Edit" }).click();
+  await expect(page.getByRole("textbox", { name: "Phone 1" })).toHaveValue("(415) 555-0132");
+});

@@ -12,6 +12,7 @@ import type { Selection } from "@/services/import/selection";
 import type { Batch } from "@/utils/contacts/apply";
 
 import { useIsNarrow } from "../useIsNarrow";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 
 interface BatchFieldProps {
   name: keyof Batch;
@@ -85,11 +86,13 @@ export function ImportFooter({ selection, control, start }: Props): ReactElement
         )}
       </View>
       <ErrorNotice message={start.error} />
-      <Button
-        label={`Import ${count.toLocaleString(languageTag)}`}
-        disabled={count === 0}
-        onPress={start.run}
-      />
+      <DoubleTapGuard action="import">
+        <Button
+          label={`Import ${count.toLocaleString(languageTag)}`}
+          disabled={count === 0}
+          onPress={start.run}
+        />
+      </DoubleTapGuard>
     </>
   );
 }

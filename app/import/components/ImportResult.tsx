@@ -1,5 +1,4 @@
-import { useEffect, useState, type ReactElement } from "react";
-import { View } from "react-native";
+import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
 import { Button, ButtonRow, EmptyState, ErrorNotice, Notice, showToast } from "@/components";
@@ -8,10 +7,9 @@ import { useAccount, useDevice } from "@/hooks/useServices";
 import type { ImportSummary } from "@/services/import/importPlan";
 import { formatCount } from "@/utils/text/count";
 
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import { ImportFrame } from "./ImportFrame";
 import { RemarkList } from "./RemarkList";
-
-const DOUBLE_TAP_MS = 500;
 
 interface Props {
   summary: ImportSummary;
@@ -22,10 +20,7 @@ interface Props {
 export function ImportResult({ summary, onDone, onUndo }: Props): ReactElement {
   const { addedIds, updated, unchanged, remarks } = summary;
   const added = addedIds.length;
-  const {
-    clock,
-    locale: { languageTag },
-  } = useDevice();
+  const { languageTag } = useDevice().locale;
   const isOffline = useStore(useAccount().sync.store, ({ offline }) => offline);
   const done = useAction(onDone, { leavesScreen: true });
   const undo = useAction(async () => {
@@ -43,21 +38,17 @@ export function ImportResult({ summary, onDone, onUndo }: Props): ReactElement {
     .map(([outcome, count]) => `${formatCount(count, "person", languageTag)} ${outcome}`);
   const hasFailed = added + updated + unchanged === 0;
 
-  // These buttons appear where "Import" was, so the rest of a double tap would land on them.
-  const [takesTaps, setTakesTaps] = useState(false);
-  useEffect(() => clock.after(DOUBLE_TAP_MS, () => setTakesTaps(true)), [clock]);
-
   const footer = (
     <>
       <ErrorNotice message={undo.error} />
-      <View style={{ pointerEvents: takesTaps ? "auto" : "none" }}>
+      <DoubleTapGuard action="finish">
         <ButtonRow>
           {added > 0 && (
             <Button variant="secondary" label="Undo" busy={undo.busy} onPress={undo.run} />
           )}
           <Button label="Done" disabled={undo.busy} onPress={done.run} />
         </ButtonRow>
-      </View>
+      </DoubleTapGuard>
     </>
   );
 

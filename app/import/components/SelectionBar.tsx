@@ -8,6 +8,8 @@ import { useDevice } from "@/hooks/useServices";
 import type { ContactImport } from "@/services/import/contactImport";
 import { bulkActionOf } from "@/services/import/selection";
 
+import { DoubleTapGuard } from "./DoubleTapGuard";
+
 const BULK_LABELS = { selectAll: "Select all", clear: "Clear" };
 
 export function SelectionBar({
@@ -43,11 +45,13 @@ export function SelectionBar({
         </Text>
       ) : (
         action && (
-          <Tappable onPress={() => selection[action]()} style={styles.text}>
-            <Text variant="secondaryStrong" color="primary">
-              {BULK_LABELS[action]}
-            </Text>
-          </Tappable>
+          <DoubleTapGuard action={action}>
+            <Tappable onPress={() => selection[action]()} style={styles.text}>
+              <Text variant="secondaryStrong" color="primary">
+                {BULK_LABELS[action]}
+              </Text>
+            </Tappable>
+          </DoubleTapGuard>
         )
       )}
     </View>
