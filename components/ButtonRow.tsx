@@ -14,5 +14,5 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
-  cell: { flexGrow: 1, minWidth: "46%", maxWidth: "100%" },
+  cell: { flexGrow: 1, minWidth: "48%", maxWidth: "100%" },
 });

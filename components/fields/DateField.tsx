@@ -1,5 +1,11 @@
 import { useMemo, type ReactElement, type Ref } from "react";
-import { StyleSheet, View, type TextInput } from "react-native";
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type FlexStyle,
+  type TextInput,
+} from "react-native";
 
 import { SPACE } from "@/constants/theme";
 import { useDevice } from "@/hooks/useServices";
@@ -24,6 +30,9 @@ interface Props {
 /** Day, month and year apart, since the system's date pickers cannot leave the year out. */
 export function DateField({ label, hint, value, onChange, error, ref }: Props): ReactElement {
   const { languageTag } = useDevice().locale;
+  const { fontScale } = useWindowDimensions();
+  // With large text the boxes wrap instead of cutting their contents off.
+  const boxOf = (width: number): FlexStyle => ({ flexGrow: width, flexBasis: width * fontScale });
   const months = useMemo(
     () => [
       { value: "", label: "Not set" },
@@ -43,7 +52,7 @@ export function DateField({ label, hint, value, onChange, error, ref }: Props): 
           invalid={!!error}
           value={value.day}
           onChangeText={(day) => onChange({ ...value, day })}
-          style={[styles.number, styles.day]}
+          style={[styles.number, boxOf(46)]}
           {...KEYPADS.number}
         />
         <Select
@@ -52,7 +61,7 @@ export function DateField({ label, hint, value, onChange, error, ref }: Props): 
           options={months}
           value={value.month}
           onChange={(month) => onChange({ ...value, month })}
-          style={styles.month}
+          style={boxOf(124)}
         />
         <Input
           aria-label={`${label}, year`}
@@ -60,7 +69,7 @@ export function DateField({ label, hint, value, onChange, error, ref }: Props): 
           invalid={!!error}
           value={value.year}
           onChangeText={(year) => onChange({ ...value, year })}
-          style={[styles.number, styles.year]}
+          style={[styles.number, boxOf(60)]}
           {...KEYPADS.number}
         />
       </View>
@@ -70,9 +79,6 @@ export function DateField({ label, hint, value, onChange, error, ref }: Props): 
 }
 
 const styles = StyleSheet.create({
-  parts: { flexDirection: "row", gap: SPACE.sm },
+  parts: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
   number: { paddingHorizontal: SPACE.xs, textAlign: "center" },
-  day: { flex: 3 },
-  month: { flex: 8 },
-  year: { flex: 4 },
 });

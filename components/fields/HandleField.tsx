@@ -58,7 +58,7 @@ export function HandleField({
           placeholder={
             value.platform === "other"
               ? "Link or name"
-              : `${SOCIAL_PLATFORMS[value.platform].name} name or link`
+              : `${SOCIAL_PLATFORMS[value.platform].name} name`
           }
           invalid={!!error}
           value={value.text}

@@ -24,6 +24,8 @@ const LABELS = {
   email: ["Home", "Work", "Other"],
 } as const;
 
+const PLACEHOLDERS = { phone: "Number", email: "Address" };
+
 interface LinesProps {
   name: ListName;
   /** What one line holds, such as "Phone". */
@@ -83,6 +85,7 @@ function LabelledLine({ kind, index, label }: LabelledLineProps): ReactElement {
         <Input
           ref={ref}
           aria-label={label}
+          placeholder={PLACEHOLDERS[kind]}
           autoComplete="off"
           invalid={!!error}
           value={value.text}
@@ -139,6 +142,7 @@ const styles = StyleSheet.create({
   remove: { marginTop: 2, marginEnd: -SPACE.sm },
   add: { alignSelf: "flex-start", marginVertical: -SPACE.xs, paddingHorizontal: SPACE.xs },
   parts: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
-  label: { minWidth: 96, maxWidth: "100%" },
-  text: { flexGrow: 1, flexBasis: 170 },
+  // Side by side the text takes the spare room. Wrapped on a narrow phone, each fills its line.
+  label: { flexGrow: 1, minWidth: 96, maxWidth: "100%" },
+  text: { flexGrow: 100, flexBasis: 170 },
 });
