@@ -34,6 +34,11 @@ function triggerAt(at: Date): Notifications.NotificationTriggerInput {
     : { type: DATE, date: at, channelId: CHANNEL_ID };
 }
 
+/** Android's alarms are inexact, so a reminder can still be waiting after its time. */
+function isRunningLate({ trigger }: Notifications.NotificationRequest): boolean {
+  return trigger !== null && "value" in trigger && Number(trigger.value) <= Date.now();
+}
+
 export const notifier: Notifier = {
   async permission(): Promise<Permission> {
     // Not `status`: Android calls it "denied" before it has ever asked.
@@ -56,9 +61,21 @@ export const notifier: Notifier = {
     });
   },
 
-  cancelAll: Notifications.cancelAllScheduledNotificationsAsync,
+  /** Spares those that are running late, since no new plan would bring them back. */
+  async cancelAll(): Promise<void> {
+    const waiting = await Notifications.getAllScheduledNotificationsAsync();
+    await Promise.all(
+      waiting
+        .filter((request) => !isRunningLate(request))
+        .map(({ identifier }) => Notifications.cancelScheduledNotificationAsync(identifier)),
+    );
+  },
 
-  dismissShown: Notifications.dismissAllNotificationsAsync,
+  /** Takes those that are running late too. */
+  async dismissShown(): Promise<void> {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+  },
 
   onOpened(listener: (personId: string) => void): Unsubscribe {
     const open = (response: Notifications.NotificationResponse | null): void => {

@@ -22,6 +22,8 @@ function nativeModule(name, ...methods) {
 const scheduler = nativeModule(
   "ExpoNotificationScheduler",
   "scheduleNotificationAsync",
+  "getAllScheduledNotificationsAsync",
+  "cancelScheduledNotificationAsync",
   "cancelAllScheduledNotificationsAsync",
 );
 const permissions = nativeModule(
@@ -83,11 +85,21 @@ test("a refusal at the prompt is a denial, though Android would ask once more", 
   expect(await notifier.requestPermission()).toBe("denied");
 });
 
-test("cancelling leaves the reminders that have appeared, until they are dismissed", async () => {
+test("cancelling spares a reminder that is shown or running late, and dismissing does not", async () => {
+  const dateTrigger = (fromNowMs) => ({ type: "date", value: Date.now() + fromNowMs });
+  const triggers = Platform.select({
+    ios: { coming: { type: "calendar", dateComponents: { year: 2027, month: 1, day: 7 } } },
+    android: { coming: dateTrigger(3_600_000), late: dateTrigger(-300_000) },
+  });
+  scheduler.getAllScheduledNotificationsAsync.mockResolvedValueOnce(
+    Object.entries(triggers).map(([identifier, trigger]) => ({ identifier, trigger, content: {} })),
+  );
   await notifier.cancelAll();
-  expect(scheduler.cancelAllScheduledNotificationsAsync).toHaveBeenCalledTimes(1);
+  expect(scheduler.cancelScheduledNotificationAsync.mock.calls).toEqual([["coming"]]);
   expect(presenter.dismissAllNotificationsAsync).not.toHaveBeenCalled();
+
   await notifier.dismissShown();
+  expect(scheduler.cancelAllScheduledNotificationsAsync).toHaveBeenCalledTimes(1);
   expect(presenter.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
 });
 
