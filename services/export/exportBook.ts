@@ -2,7 +2,7 @@ import type { ServiceDevice } from "@/types/device";
 import { localIsoDate } from "@/utils/dates/dates";
 import { CSV_HEADER, csvRows } from "@/utils/export/csv";
 import { VCARD_MIME_TYPE, vcards } from "@/utils/export/vcard";
-import { inSlices } from "@/utils/slices";
+import { inSlices, yieldToScreen } from "@/utils/slices";
 
 import type { Book } from "../book/book";
 
@@ -25,6 +25,7 @@ export async function exportBook(
   await inSlices(book.store.getState().entries, (entries) => {
     parts.push(write(entries.map(({ person }) => person)));
   });
+  await yieldToScreen();
   const name = `evermet-${localIsoDate(clock.now())}.${extension}`;
   await shareSheet.shareFile({ name, mimeType, text: parts.join("") });
 }

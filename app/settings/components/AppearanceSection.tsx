@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 
 import { Icon, Section, Tappable, Text } from "@/components";
@@ -9,6 +9,9 @@ import { usePalette } from "@/hooks/usePalette";
 import { useServices } from "@/hooks/useServices";
 import type { ThemeChoice } from "@/services/appearance";
 
+// Three fit across the narrowest phone. With larger text they wrap.
+const TILE_WIDTH = 84;
+
 const CHOICES = [
   { choice: "system", name: "System", icon: "contrast" },
   { choice: "light", name: "Light", icon: "sunny" },
@@ -17,6 +20,7 @@ const CHOICES = [
 
 export function AppearanceSection(): ReactElement {
   const palette = usePalette();
+  const flexBasis = TILE_WIDTH * useWindowDimensions().fontScale;
   const { appearance } = useServices();
   const chosen = useStore(appearance.store, ({ choice }) => choice);
   const choose = useToastedAction((choice: ThemeChoice) => appearance.choose(choice));
@@ -35,7 +39,7 @@ export function AppearanceSection(): ReactElement {
               role="radio"
               aria-checked={checked}
               onPress={() => choose(choice)}
-              style={[styles.tile, checked ? marked : plain]}
+              style={[styles.tile, { flexBasis }, checked ? marked : plain]}
             >
               <Icon name={checked ? icon : `${icon}-outline`} color={ink} />
               <Text variant="secondaryStrong" color={ink}>
@@ -53,7 +57,6 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
   tile: {
     flexGrow: 1,
-    minWidth: "30%",
     alignItems: "center",
     gap: SPACE.xs,
     padding: SPACE.md,
