@@ -5,6 +5,7 @@ import { useAccount, useDevice } from "@/hooks/useServices";
 import type { PersonFields } from "@/protocol/person";
 import type { Account } from "@/services/session/account";
 import { combinePeople } from "@/utils/people/combine";
+import { applyEdits } from "@/utils/people/edits";
 import { blankPerson, fullName } from "@/utils/people/fields";
 
 import type { ScreenProps, StackRoutes } from "../navigation/routes";
@@ -32,12 +33,18 @@ function editingJob({ book }: Account, params: Params, languageTag: string): Edi
   const person = book.get(params.personId ?? "");
   if (!person) return undefined;
   const other = book.get(params.combineWithId ?? "");
+  const start = other ? combinePeople(person, other, languageTag) : person;
   return {
     title: other ? "Combine entries" : "Edit person",
     subtitle: other ? "Saving makes the two into one" : fullName(person),
-    start: other ? combinePeople(person, other, languageTag) : person,
+    start,
     async save(fields: PersonFields): Promise<string> {
-      await book.edit(person, fields, other?.id);
+      // The second entry goes with this write, so what a sync has since brought it comes along.
+      const latest = other && book.get(other.id);
+      const edited = latest
+        ? applyEdits(start, fields, combinePeople(person, latest, languageTag))
+        : fields;
+      await book.edit(person, edited, other?.id);
       return person.id;
     },
   };

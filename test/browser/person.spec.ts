@@ -210,3 +210,21 @@ test("deleting asks first, and reaches the user's other phone", async ({
   await button(other.page, "Go to your book").click();
   await expect(other.page.getByText("1 person you have met")).toBeVisible();
 });
+
+test("combining keeps what a sync brought the second entry", async ({ newAccount, newPhone }) => {
+  const ana = { firstName: "Ana", linkedCardOwnerId: "one-card" };
+  const first = { ...ana, id: "00000000-0000-4000-8000-000000000001" };
+  const second = { ...ana, id: "00000000-0000-4000-8000-000000000002", city: "Lisbon" };
+  const account = await newAccount({ people: [first, second] });
+  const { page, setOffline } = await newPhone({ email: account.email });
+  await button(page, "Combine").click();
+  await setOffline(true);
+  await field(page, "Last name").fill("Ruiz");
+  await account.addPeople([{ ...second, tags: ["synced"] }]);
+  await setOffline(false);
+  await expect(button(page, "Add tag synced")).toBeVisible();
+  await button(page, "Save").click();
+  await expect
+    .poll(() => account.people())
+    .toMatchObject([{ ...first, lastName: "Ruiz", city: "Lisbon", tags: ["synced"] }]);
+});
