@@ -98,7 +98,7 @@ export async function act(action: Action, { phone, account, model, check, serial
       return void model.owedSwitchOffs.add(action.field);
     case "switch":
       await card.setShared(action.field, action.on);
-      if (!action.on) model.owedSwitchOffs.add(action.field);
+      model.owedSwitchOffs[action.on ? "delete" : "add"](action.field);
       return checkSaved(saved(`share/${action.field}`).on === action.on);
     case "regenerate": {
       const shown = code.store.getState().live?.token;
