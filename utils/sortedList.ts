@@ -11,14 +11,30 @@ function placeOf<T>(list: readonly T[], item: T, from: number, compare: Compare<
   return low;
 }
 
-/** A sorted list with more items in their places. Only the new items are compared. */
-export function insertSorted<T>(list: readonly T[], items: readonly T[], compare: Compare<T>): T[] {
-  const result: T[] = [];
-  let copied = 0;
-  for (const item of [...items].sort(compare)) {
+/** Only the given items are compared: the rest of the list is just copied. */
+function rebuild<T>(
+  list: readonly T[],
+  action: "insert" | "remove",
+  items: Iterable<T>,
+  compare: Compare<T>,
+): T[] {
+  const sorted = [...items].sort(compare);
+  let copied = sorted[0] ? placeOf(list, sorted[0], 0, compare) : 0;
+  const result = list.slice(0, copied);
+  for (const item of sorted) {
     const place = placeOf(list, item, copied, compare);
     while (copied < place) result.push(list[copied++] as T);
-    result.push(item);
+    if (action === "insert") result.push(item);
+    else copied += 1;
   }
   return result.concat(list.slice(copied));
+}
+
+export function insertSorted<T>(list: readonly T[], items: Iterable<T>, compare: Compare<T>): T[] {
+  return rebuild(list, "insert", items, compare);
+}
+
+/** Each of the items must be in the list. */
+export function removeSorted<T>(list: readonly T[], items: Iterable<T>, compare: Compare<T>): T[] {
+  return rebuild(list, "remove", items, compare);
 }

@@ -1,7 +1,7 @@
 import type { Person, PersonFields } from "@/protocol/person";
 import { contactKeysOf } from "@/utils/people/match";
 import { searchableOf } from "@/utils/people/search";
-import { insertSorted } from "@/utils/sortedList";
+import { insertSorted, removeSorted } from "@/utils/sortedList";
 import { compareKeys, sortKeyOf } from "@/utils/text/alphabet";
 import { fold } from "@/utils/text/fold";
 import type { Searchable } from "@/utils/text/search";
@@ -72,9 +72,8 @@ export class BookIndex {
 
   /** The same array until something is put. */
   inOrder(): readonly BookEntry[] {
-    if (this.removed.size > 0)
-      this.sorted = this.sorted.filter((entry) => !this.removed.has(entry));
-    if (this.added.size > 0) this.sorted = insertSorted(this.sorted, [...this.added], byName);
+    if (this.removed.size > 0) this.sorted = removeSorted(this.sorted, this.removed, byName);
+    if (this.added.size > 0) this.sorted = insertSorted(this.sorted, this.added, byName);
     this.added.clear();
     this.removed.clear();
     return this.sorted;
