@@ -2,14 +2,16 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
-import { useAccount } from "@/hooks/useServices";
+import { useAccount, useDevice } from "@/hooks/useServices";
+import { formatCount } from "@/utils/text/count";
 
 import { Chip } from "./Chip";
 
 /** Such as "2 cards", or nothing while the swap inbox is empty. */
 export function useSwapCountLabel(): string | undefined {
   const count = useStore(useAccount().inbox.store, ({ swaps }) => swaps.length);
-  return count > 0 ? `${count} ${count === 1 ? "card" : "cards"}` : undefined;
+  const { languageTag } = useDevice().locale;
+  return count > 0 ? formatCount(count, "card", languageTag) : undefined;
 }
 
 /** The count of cards that were sent back, which leads to them. */

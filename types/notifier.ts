@@ -12,8 +12,9 @@ export interface Notifier {
   permission(): Promise<Permission>;
   requestPermission(): Promise<Permission>;
   schedule(reminder: Reminder): Promise<void>;
+  /** Spares a reminder that is due but has not appeared yet, as Android's can be late. */
   cancelAll(): Promise<void>;
-  /** Takes the reminders that have already appeared off the phone's list. */
+  /** Removes what `cancelAll` leaves: the reminders that are due or have appeared. */
   dismissShown(): Promise<void>;
   /** Tells of each tapped reminder, the one that launched the app included. */
   onOpened(listener: (personId: string) => void): Unsubscribe;

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useStore } from "zustand";
 
-import { Notice, Panel, Row, Screen, Section } from "@/components";
-import { CardFace } from "@/components/CardFace";
+import { CardFace, Notice, Panel, Row, Screen, Section } from "@/components";
 import { useAccount } from "@/hooks/useServices";
 import { CARD_FIELDS, type CardField } from "@/protocol/card";
 import { shareCard } from "@/protocol/sharing";

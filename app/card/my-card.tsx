@@ -3,8 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import { Notice, Screen } from "@/components";
-import { SwapCount } from "@/components/SwapCount";
+import { Notice, Screen, SwapCount } from "@/components";
 import { SPACE } from "@/constants/theme";
 import { useAccount } from "@/hooks/useServices";
 import { shareCard } from "@/protocol/sharing";

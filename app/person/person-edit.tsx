@@ -14,12 +14,12 @@ import { PersonMissing } from "./components/PersonMissing";
 
 type Params = NonNullable<StackRoutes["PersonEdit"]>;
 
-function addingJob({ book, exchange }: Account, failedScanId: string | undefined): EditJob {
+function addingJob({ book, exchange }: Account, { failedScanId, howMet = "" }: Params): EditJob {
   const scan = exchange.store.getState().scans.find(({ id }) => id === failedScanId);
   return {
     title: "Add person",
     subtitle: "A name is all it takes",
-    start: { ...blankPerson("manual"), howMet: scan?.howMet ?? "", metDate: scan?.metDate },
+    start: { ...blankPerson("manual"), howMet: scan?.howMet ?? howMet, metDate: scan?.metDate },
     async save(fields: PersonFields): Promise<string> {
       const id = await book.add(fields);
       // The person is saved. If the scan's notice stays, it can still be dismissed in Book.
@@ -55,9 +55,7 @@ function Editor(params: Params): ReactElement {
   const { languageTag } = useDevice().locale;
   // Read once: a sync must not rewrite the form under the user's hands.
   const [job] = useState(() =>
-    params.personId
-      ? editingJob(account, params, languageTag)
-      : addingJob(account, params.failedScanId),
+    params.personId ? editingJob(account, params, languageTag) : addingJob(account, params),
   );
   return job ? <PersonForm job={job} /> : <PersonMissing />;
 }

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from "react";
 
-import { Button, EmptyState, Screen, showToast } from "@/components";
-import { CardFace } from "@/components/CardFace";
+import { Button, CardFace, EmptyState, Screen, showToast } from "@/components";
 import { useAction } from "@/hooks/useAction";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useNow } from "@/hooks/useNow";

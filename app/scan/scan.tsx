@@ -2,8 +2,7 @@ import { useFocusEffect, useIsFocused, useNavigation } from "@react-navigation/n
 import { useCallback, useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Button, ButtonRow, Screen } from "@/components";
-import { useToastedAction } from "@/components/useToastedAction";
+import { Button, ButtonRow, Screen, useToastedAction } from "@/components";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import { NOT_A_CARD_MESSAGE, tokenInCode, tokenInText } from "@/utils/card/link";
 import { UserError } from "@/utils/errors";

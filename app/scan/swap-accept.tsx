@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 
-import { Screen, showToast } from "@/components";
-import { CardFace } from "@/components/CardFace";
+import { CardFace, Screen, showToast } from "@/components";
 import { useAction } from "@/hooks/useAction";
 import { useAccount } from "@/hooks/useServices";
 import { receiptOf } from "@/services/exchange/swapInbox";

@@ -2,9 +2,17 @@ import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { useCallback, type ReactElement } from "react";
 import { useStore } from "zustand";
 
-import { Button, ButtonRow, EmptyState, Notice, Screen, Section, showToast } from "@/components";
-import { CardFace } from "@/components/CardFace";
-import { useToastedAction } from "@/components/useToastedAction";
+import {
+  Button,
+  ButtonRow,
+  CardFace,
+  EmptyState,
+  Notice,
+  Screen,
+  Section,
+  showToast,
+  useToastedAction,
+} from "@/components";
 import { useNow } from "@/hooks/useNow";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import type { Swap } from "@/protocol/replies";

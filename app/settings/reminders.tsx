@@ -2,8 +2,17 @@ import { useEffect, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
-import { ChoiceRow, Notice, Panel, Row, Screen, Section, Switch, Text } from "@/components";
-import { useToastedAction } from "@/components/useToastedAction";
+import {
+  ChoiceRow,
+  Notice,
+  Panel,
+  Row,
+  Screen,
+  Section,
+  Switch,
+  Text,
+  useToastedAction,
+} from "@/components";
 import { SPACE } from "@/constants/theme";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import { LEADS, type Lead } from "@/utils/reminders/settings";

@@ -3,7 +3,7 @@ import { Client } from "pg";
 
 import type { Contact } from "@/types/addressBook";
 
-import { button, contactRow, openImport, returnToApp } from "./importSteps";
+import { button, contactRow, openImport } from "./importSteps";
 import { expect, expectAccessible, test } from "./support/fixtures";
 
 /** Every text of the contact holds its word, and every number its digits. */
@@ -112,7 +112,7 @@ test("a denied, failed, empty or limited address book each says what to do", asy
   await button(page, "Open settings").click();
   expect(await phone.recorded("settingsOpened")).toBe(1);
 
-  await returnToApp(page, { contactsAccess: "granted", contactsFailFrom: 0 });
+  await phone.leaveAndReturn({ contactsAccess: "granted", contactsFailFrom: 0 });
   await expect(page.getByRole("heading", { name: "Couldn't read your contacts" })).toBeVisible();
   await page.evaluate(
     () => void Object.assign(window.evermetDev, { contacts: [], contactsFailFrom: undefined }),
@@ -120,7 +120,7 @@ test("a denied, failed, empty or limited address book each says what to do", asy
   await button(page, "Try again").click();
   await expect(page.getByRole("heading", { name: "Your address book is empty" })).toBeVisible();
 
-  await returnToApp(page, { contactsAccess: "limited", contacts: samples });
+  await phone.leaveAndReturn({ contactsAccess: "limited", contacts: samples });
   await expect(page.getByRole("checkbox")).toHaveCount(3);
   await expect(page.getByText("only the contacts that you chose")).toBeVisible();
   await button(page, "Choose more").click();

@@ -1,7 +1,5 @@
 import type { Page } from "@playwright/test";
 
-import type { AddressBookSetup } from "@/dev/standIns/addressBookInMemory";
-
 export const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
 
 export const contactRow = (page: Page, name: string) => page.getByRole("checkbox", { name });
@@ -16,15 +14,4 @@ export async function goToImport(page: Page) {
 export async function openImport(page: Page) {
   await goToImport(page);
   await button(page, "Continue").click();
-}
-
-/** Leaves the app, changes the address book or its permission, and comes back. */
-export async function returnToApp(page: Page, setup: Partial<AddressBookSetup>) {
-  await page.evaluate((change) => {
-    Object.assign(window.evermetDev, change);
-    for (const value of ["hidden", "visible"]) {
-      Object.defineProperty(document, "visibilityState", { value, configurable: true });
-      document.dispatchEvent(new Event("visibilitychange"));
-    }
-  }, setup);
 }

@@ -1,6 +1,5 @@
 import type { Page } from "@playwright/test";
 
-import { returnToApp } from "./importSteps";
 import { addPerson, choose, openFromMenu, signOut } from "./settingsSteps";
 import { expect, expectAccessible, test } from "./support/fixtures";
 
@@ -83,7 +82,7 @@ test("with notifications denied a banner explains, and allowing them later is en
   expect(await phone.recorded("settingsOpened")).toBe(1);
   expect(await phone.recorded("reminders")).toEqual([]);
 
-  await returnToApp(page, { notificationAccess: "granted" });
+  await phone.leaveAndReturn({ notificationAccess: "granted" });
   await expect(page.getByText(/ at 21:00$/)).toBeVisible();
   await expect(banner).toBeHidden();
   expect(await phone.recorded("reminders")).toHaveLength(1);

@@ -10,7 +10,6 @@ import {
   shown,
   toggle,
 } from "./exchangeSteps";
-import { returnToApp } from "./importSteps";
 import { expect, expectAccessible, test } from "./support/fixtures";
 
 test("Acceptance 12: Camera denied", async ({ newPhone }) => {
@@ -22,7 +21,7 @@ test("Acceptance 12: Camera denied", async ({ newPhone }) => {
   expect(await phone.recorded("settingsOpened")).toBe(1);
 
   await phone.context.grantPermissions(["camera"]);
-  await returnToApp(phone.page);
+  await phone.leaveAndReturn();
   await expect(phone.page.locator("video")).toBeVisible();
 });
 

@@ -10,6 +10,8 @@ const ROW_END = "\r\n";
 
 // Papa's own pattern lets through a formula that has a second line, or a space before it.
 const FORMULA_START = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
+// In many countries a spreadsheet splits at semicolons, so a call after one would start a cell.
+const SEMICOLON_BEFORE_CALL = /;(?=["\s]*[=+\-@][^;]*?\w[(|])/g;
 
 /** "1990-05-09", or "--05-09" without a year, which no spreadsheet takes for a day of this year. */
 function birthdayCell(person: PersonFields): string | undefined {
@@ -45,6 +47,8 @@ export const CSV_HEADER = Papa.BYTE_ORDER_MARK + Object.keys(COLUMNS).join(",") 
 export function csvRows(people: readonly PersonFields[]): string {
   if (people.length === 0) return "";
   const cells = Object.values(COLUMNS);
-  const rows = people.map((person) => cells.map((cell) => cell(person)));
+  const rows = people.map((person) =>
+    cells.map((cell) => cell(person)?.replace(SEMICOLON_BEFORE_CALL, ";'")),
+  );
   return Papa.unparse(rows, { escapeFormulae: FORMULA_START, newline: ROW_END }) + ROW_END;
 }

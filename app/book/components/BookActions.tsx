@@ -1,12 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { useStore } from "zustand";
 
-import { Chip, IconButton, Menu } from "@/components";
+import { IconButton, Menu, SwapCount, useSwapCountLabel } from "@/components";
 import { SPACE } from "@/constants/theme";
-import { useAccount, useDevice } from "@/hooks/useServices";
-import { formatCount } from "@/utils/text/count";
 
 const DESTINATIONS = [
   { route: "Import", label: "Import", icon: "download-outline" },
@@ -19,11 +16,9 @@ const DESTINATIONS = [
 /** The count of cards that were sent back, and the menu. */
 export function BookActions(): ReactElement {
   const navigation = useNavigation();
-  const { languageTag } = useDevice().locale;
-  const swapCount = useStore(useAccount().inbox.store, (state) => state.swaps.length);
+  const waiting = useSwapCountLabel();
   const [menuOpen, setMenuOpen] = useState(false);
 
-  const waiting = swapCount > 0 ? formatCount(swapCount, "card", languageTag) : undefined;
   const items = DESTINATIONS.map(({ route, ...item }) => ({
     ...item,
     badge: route === "SwapInbox" ? waiting : undefined,
@@ -32,15 +27,7 @@ export function BookActions(): ReactElement {
 
   return (
     <>
-      {!!waiting && (
-        <Chip
-          selected
-          icon="swap-horizontal"
-          label={waiting}
-          aria-label={`${waiting} sent back`}
-          onPress={() => navigation.navigate("SwapInbox")}
-        />
-      )}
+      <SwapCount />
       <IconButton
         icon="menu"
         label="Menu"

@@ -2,8 +2,7 @@ import { useRef, useState, type ReactElement } from "react";
 import type { View } from "react-native";
 import { captureRef } from "react-native-view-shot";
 
-import { Menu, showToast, type MenuItem } from "@/components";
-import { useToastedAction } from "@/components/useToastedAction";
+import { Menu, showToast, useToastedAction, type MenuItem } from "@/components";
 import { useDevice } from "@/hooks/useServices";
 import type { SharedCard } from "@/protocol/card";
 import { cardLink } from "@/utils/card/link";

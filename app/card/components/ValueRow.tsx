@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
-import { Row, Switch } from "@/components";
-import { useToastedAction } from "@/components/useToastedAction";
+import { Row, Switch, useToastedAction } from "@/components";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import type { CardField, ShareField } from "@/protocol/card";
 import { fieldsInWords, lookOf, valueText } from "@/utils/card/describe";

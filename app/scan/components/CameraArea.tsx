@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from "react";
 
-import { Button, EmptyState, LoadingState } from "@/components";
-import { useToastedAction } from "@/components/useToastedAction";
+import { Button, EmptyState, LoadingState, useToastedAction } from "@/components";
 import { useDevice } from "@/hooks/useServices";
 
 import { useCameraPermission } from "../useCameraPermission";

@@ -2,8 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
-import { Notice } from "@/components";
-import { useToastedAction } from "@/components/useToastedAction";
+import { Notice, useToastedAction } from "@/components";
 import { useAccount } from "@/hooks/useServices";
 import type { DuplicatePair } from "@/services/book/bookIndex";
 import { fullName } from "@/utils/people/fields";

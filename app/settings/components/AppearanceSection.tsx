@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 
-import { Icon, Section, Tappable, Text } from "@/components";
-import { useToastedAction } from "@/components/useToastedAction";
+import { Icon, Section, Tappable, Text, useToastedAction } from "@/components";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 import { useServices } from "@/hooks/useServices";

@@ -77,6 +77,15 @@ export async function openPhone(browser: Browser, stack: Stack, options: PhoneOp
     signIn: (address = email) => signInOnPage(page, address, stack.mail.nextCode(address)),
     setOffline: (offline: boolean) => context.setOffline(offline),
     deliverLink: (url: string) => page.evaluate((to) => window.evermetDev.deliverLink(to), url),
+    /** Leaves the app, changes what the stand-ins read, and comes back. */
+    leaveAndReturn: (change: Partial<DevControls> = {}) =>
+      page.evaluate((standIns) => {
+        Object.assign(window.evermetDev, standIns);
+        for (const value of ["hidden", "visible"]) {
+          Object.defineProperty(document, "visibilityState", { value, configurable: true });
+          document.dispatchEvent(new Event("visibilitychange"));
+        }
+      }, change),
     /** What a stand-in has recorded since the last launch. */
     recorded: <Name extends keyof DevControls>(name: Name) =>
       page.evaluate<DevControls[Name]>(`window.evermetDev.${name}`),

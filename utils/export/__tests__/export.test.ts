@@ -120,6 +120,14 @@ describe("CSV, as csv-parse reads it", () => {
     },
   );
 
+  test.each([
+    ["Leeds;=SUM(A1)", "Leeds;'=SUM(A1)"],
+    ["x;+cmd|'/c calc'!A0", "x;'+cmd|'/c calc'!A0"],
+    ["A wink ;-) (of sorts)", "A wink ;-) (of sorts)"],
+  ])("%j calls nothing where cells are split at semicolons", (city, written) => {
+    expect(read(person({ city }))[0]).toMatchObject({ city: written });
+  });
+
   test("any text comes back in its own cell, and starts no formula", () => {
     fc.assert(
       fc.property(textMadeOf("\r", "\r\n", '","'), (text) => {
