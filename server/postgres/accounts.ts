@@ -1,7 +1,7 @@
 import type { User } from "@/protocol/auth";
 
 import type { AccountStore, NewAccount, RestoreGap, Session } from "../store";
-import { batched } from "./batched";
+import { ANY_KEY, batched } from "./batched";
 import type { Database, Query } from "./database";
 import { writeRecords } from "./records";
 import { lockUser, ownRow } from "./users";
@@ -14,7 +14,7 @@ interface UserRow {
 
 const FIND_SESSIONS = {
   name: "find_sessions",
-  text: "SELECT token_hash AS key, user_id FROM sessions WHERE token_hash = ANY ($1)",
+  text: `SELECT token_hash AS key, user_id FROM sessions WHERE token_hash = ${ANY_KEY}`,
 };
 
 function toUser({ id, email, created_at }: UserRow): User {

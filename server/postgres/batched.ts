@@ -1,5 +1,8 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 
+/** The keys, in SQL. Shown how many there are, PostgreSQL would plan the statement every time. */
+export const ANY_KEY = "ANY ((SELECT $1::text[])::text[])";
+
 /**
  * Answers all the look-ups of one turn of the event loop with one query, since under load a round
  * trip costs more than a row. It is no cache: the query starts after each of them was asked.

@@ -3,7 +3,7 @@ import type { Change } from "@/protocol/changes";
 import { assembleCard } from "@/protocol/sharing";
 
 import type { CardStore } from "../store";
-import { batched } from "./batched";
+import { ANY_KEY, batched } from "./batched";
 import type { Database, Query } from "./database";
 import { ownRow, toLiveToken, type TokenRow } from "./users";
 
@@ -40,7 +40,7 @@ export function replaceTokens(
 }
 
 export function cardStore(database: Database): CardStore {
-  const statement = { name: "find_cards", text: `${CARDS} WHERE card_token = ANY ($1)` };
+  const statement = { name: "find_cards", text: `${CARDS} WHERE card_token = ${ANY_KEY}` };
   const findCardRow = batched((tokens) => database.query<CardRow>(statement, [tokens]));
 
   return {
