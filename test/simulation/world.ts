@@ -166,9 +166,7 @@ export class World {
       await session.requestCode(email);
       await session.signInWithCode(email, this.server.lastCodeFor(email));
     };
-    let isOver = false;
-    void this.shown(enter()).then(() => (isOver = true));
-    while (!isOver && phone.session === session) await this.settle();
+    await this.untilOver(this.shown(enter()), phone);
     await this.settle();
   }
 
@@ -178,7 +176,15 @@ export class World {
     const { account } = phone;
     if (!account) return;
     const check = this.check.bind(this);
-    void this.shown(act(action, { phone, account, model, check, serial: ++this.actions }));
+    const work = this.shown(act(action, { phone, account, model, check, serial: ++this.actions }));
+    // An import pauses on real timers, which must not decide the order of things.
+    if (action.kind === "import") await this.untilOver(work, phone);
+  }
+
+  private async untilOver(work: Promise<unknown>, phone: MortalPhone) {
+    let isOver = false;
+    void work.then(() => (isOver = true));
+    while (!isOver && phone.isAlive) await nextTurn();
   }
 
   private shown(work: Promise<unknown>) {
