@@ -71,7 +71,11 @@ export class World {
   /** Ends the faults, and lets every phone sync until a whole pass changes nothing on the server. */
   async calm() {
     for (const { phone } of this.seats) phone.fuse = undefined;
-    for (const { phone } of this.seats) await this.drain(phone);
+    for (const { phone } of this.seats) {
+      await this.drain(phone);
+      // A book that would not open may turn out to have an ended session, for the passes to mend.
+      await this.signIn(phone);
+    }
     for (let passes = 0, before; before !== this.serverState(); passes++) {
       this.check(passes < 10, "Sync comes to rest");
       before = this.serverState();
