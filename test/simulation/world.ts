@@ -75,6 +75,7 @@ export class World {
       await this.drain(phone);
       // A book that would not open may turn out to have an ended session, for the passes to mend.
       await this.signIn(phone);
+      await this.drain(phone);
     }
     for (let passes = 0, before; before !== this.serverState(); passes++) {
       this.check(passes < 10, "Sync comes to rest");
