@@ -38,13 +38,27 @@ export function optional<T>(schema: z.ZodType<T>): z.ZodOptional<z.ZodType<T | u
     .optional();
 }
 
-/** Refuses an overlong list before looking at its items. */
+/** Refuses an overlong list before looking at its items, and any other at its first bad one. */
 export function list<T>(item: z.ZodType<T>, limit: number, noun: string): z.ZodType<T[]> {
   return z
     .custom((value) => !Array.isArray(value) || value.length <= limit, {
       error: `Use ${limit} ${noun} or fewer.`,
     })
-    .pipe(z.array(item));
+    .pipe(z.array(z.unknown()))
+    .transform((values, context) => {
+      const items: T[] = [];
+      for (const value of values) {
+        const result = item.safeParse(value);
+        if (!result.success) {
+          for (const issue of result.error.issues) {
+            context.addIssue({ ...issue, path: [items.length, ...issue.path] });
+          }
+          return z.NEVER;
+        }
+        items.push(result.data);
+      }
+      return items;
+    });
 }
 
 export const emailSchema = text(TEXT_LIMITS.email).regex(
