@@ -1,6 +1,6 @@
 import type { StoreApi } from "zustand/vanilla";
 
-import { CODE_INVALID_MESSAGE } from "@/protocol/card";
+import { CODE_INVALID_MESSAGE, type ShareField } from "@/protocol/card";
 import type { ServiceDevice } from "@/types/device";
 import type { KeyValueStore } from "@/types/storage";
 import { receiveCard, type CardReceipt } from "@/utils/card/receive";
@@ -13,33 +13,24 @@ import type { Book } from "../book/book";
 import type { CardCode } from "../card/cardCode";
 import type { OwnCard } from "../card/ownCard";
 import { isFinal } from "../errors";
+import type { RecordKey } from "../storage/records";
 import { StoredValue } from "../storage/storedValue";
 import { checkHowMet, placeCard, type KeepChoices } from "./placement";
+import {
+  isWaiting,
+  waitingIn,
+  withCardBack,
+  withFailure,
+  without,
+  type CardBack,
+  type PendingScan,
+  type Queued,
+  type Queues,
+} from "./queues";
 
-interface Queued {
-  id: string;
-  token: string;
-  /** Why it can never be done. It then stays, as a notice, until the user dismisses it. */
-  failure?: string;
-}
+export type { PendingScan };
 
-/** A scan whose card could not be fetched at the time. */
-export interface PendingScan extends Queued {
-  scannedAt: string;
-  /** The day where the user stood, which a later time zone must not move. */
-  metDate: string;
-  howMet: string;
-  sendBack: boolean;
-}
-
-/** The user's card on its way back to someone. Its id makes a retry harmless. */
-export interface CardBack extends Queued {
-  recipientName: string;
-}
-
-export interface ExchangeState {
-  scans: PendingScan[];
-  cardsBack: CardBack[];
+interface ExchangeState extends Queues {
   lastHowMet: string;
 }
 
@@ -60,17 +51,11 @@ interface ExchangeParts {
 
 export const OWN_CODE_MESSAGE = "This is your own code.";
 
-function isWaiting({ failure }: Queued): boolean {
-  return failure === undefined;
-}
-
-function without<T extends Queued>(items: T[], id: string): T[] {
-  return items.filter((item) => item.id !== id);
-}
-
 /** The scanner's side of an exchange: fetching a card, keeping it, and sending one back. */
 export class Exchange {
   readonly store: StoreApi<ExchangeState>;
+  /** How often each token's request has failed since the launch. */
+  private readonly setbacks = new Map<string, number>();
 
   private constructor(
     private readonly parts: ExchangeParts,
@@ -85,13 +70,13 @@ export class Exchange {
   }
 
   get waitingCount(): number {
-    const { scans, cardsBack } = this.saved.value;
-    return [...scans, ...cardsBack].filter(isWaiting).length;
+    return waitingIn(this.saved.value).length;
   }
 
   refuseOwnCode(token: string): void {
-    if (token === this.parts.code.store.getState().live?.token)
+    if (token === this.parts.code.store.getState().live?.token) {
       throw new UserError(OWN_CODE_MESSAGE);
+    }
   }
 
   waitingScanOf(token: string): PendingScan | undefined {
@@ -107,15 +92,22 @@ export class Exchange {
     return { card, token, takenAt: new Date(device.clock.now()).toISOString() };
   }
 
-  /** Adds or updates the card's owner, and gives their entry's id. */
+  /**
+   * Adds or updates the card's owner, and gives their entry's id. These answers take the place of
+   * those in a waiting scan of the same code.
+   */
   async keep(scanned: ScannedCard, { sendBack, ...choices }: ScanChoices): Promise<string> {
     const { book, device } = this.parts;
-    const metDate = localIsoDate(device.clock.now());
+    const earlier = this.waitingScanOf(scanned.token);
+    const metDate = earlier?.metDate ?? localIsoDate(device.clock.now());
     const personId = await placeCard(book, scanned, { ...choices, metDate, newId: device.newId() });
-    await this.saved.update(({ lastHowMet }) => ({
-      lastHowMet: choices.howMet === choices.replaces ? lastHowMet : checkHowMet(choices.howMet),
-      ...(sendBack && this.withCardBack(scanned, device.newId())),
-    }));
+    await this.saved.update((state) => {
+      const rest = without(state, earlier?.id);
+      return {
+        ...(sendBack ? withCardBack(rest, scanned, device.newId()) : rest),
+        ...(choices.howMet !== choices.replaces && { lastHowMet: checkHowMet(choices.howMet) }),
+      };
+    });
     return personId;
   }
 
@@ -123,7 +115,7 @@ export class Exchange {
   async queue(token: string, choices: ScanChoices): Promise<void> {
     const { clock, newId } = this.parts.device;
     const howMet = checkHowMet(choices.howMet);
-    await this.saved.update(({ scans }) => {
+    await this.saved.update((state) => {
       const scan = this.waitingScanOf(token) ?? {
         id: newId(),
         token,
@@ -131,7 +123,7 @@ export class Exchange {
         metDate: localIsoDate(clock.now()),
       };
       return {
-        scans: [...without(scans, scan.id), { ...scan, howMet, sendBack: choices.sendBack }],
+        scans: [...without(state, scan.id).scans, { ...scan, howMet, sendBack: choices.sendBack }],
         lastHowMet: howMet,
       };
     });
@@ -139,10 +131,7 @@ export class Exchange {
 
   /** Cancels a waiting scan or card, or dismisses one that failed. */
   dismiss(id: string): Promise<void> {
-    return this.saved.update(({ scans, cardsBack }) => ({
-      scans: without(scans, id),
-      cardsBack: without(cardsBack, id),
-    }));
+    return this.saved.update((state) => without(state, id));
   }
 
   /** Updates an entry by the code that was scanned for it, and tells what changed. */
@@ -164,54 +153,55 @@ export class Exchange {
 
   /** A sync round's step: resolves waiting scans, then sends cards back. */
   async deliver(): Promise<void> {
-    await this.workThrough("scans", (scan) => this.resolve(scan));
-    await this.workThrough("cardsBack", (cardBack) => this.sendBack(cardBack));
-  }
-
-  private async workThrough(
-    queue: "scans" | "cardsBack",
-    work: (item: Queued) => Promise<void>,
-  ): Promise<void> {
-    for (const item of this.saved.value[queue].filter(isWaiting)) {
+    const tried = new Set<Queued>();
+    for (let item = this.nextBut(tried); item; item = this.nextBut(tried)) {
+      const { id, token } = item;
+      tried.add(item);
       try {
-        await work(item);
+        await ("howMet" in item ? this.resolve(item) : this.sendBack(item));
       } catch (error) {
+        this.setbacks.set(token, this.setbacksOf(item) + 1);
         if (!isFinal(error)) throw error;
-        await this.saved.update((state) => ({
-          [queue]: state[queue].map((other) =>
-            other.id === item.id ? { ...other, failure: error.message } : other,
-          ),
-        }));
+        await this.saved.update((state) => withFailure(state, id, error.message));
       }
     }
   }
 
-  private async resolve({ id, token }: Queued): Promise<void> {
+  /** What keeps failing goes last, so that it can't hold the others back for good. */
+  private nextBut(tried: ReadonlySet<Queued>): PendingScan | CardBack | undefined {
+    return waitingIn(this.saved.value)
+      .filter((item) => !tried.has(item))
+      .sort((left, right) => this.setbacksOf(left) - this.setbacksOf(right))[0];
+  }
+
+  private setbacksOf({ token }: Queued): number {
+    return this.setbacks.get(token) ?? 0;
+  }
+
+  private async resolve({ id, token }: PendingScan): Promise<void> {
     const { book, device } = this.parts;
+    // Read afresh at each step, since the user can cancel or rewrite the scan at any moment.
+    const current = (): PendingScan | undefined =>
+      this.saved.value.scans.find((scan) => scan.id === id);
     const scanned = await this.lookUp(token);
-    // The user may have cancelled or rewritten it while the request was out.
-    const scan = this.saved.value.scans.find((other) => other.id === id);
+    const scan = current();
     if (!scan) return;
     const { howMet, metDate } = scan;
     await placeCard(book, scanned, { howMet, metDate, newId: device.newId(), unattended: true });
     // Last, so that a crash repeats the scan, which changes nothing, and never loses it.
-    await this.saved.update(({ scans }) => ({
-      scans: without(scans, id),
-      ...(scan.sendBack && this.withCardBack(scanned, id)),
-    }));
+    await this.saved.update((state) => {
+      const rest = without(state, id);
+      return current()?.sendBack ? withCardBack(rest, scanned, id) : rest;
+    });
   }
 
-  private async sendBack({ id, token }: Queued): Promise<void> {
-    // The server makes the snapshot, so it must have the name and every switch first.
-    const { unsent } = this.parts.card.store.getState();
-    if (unsent.some((record) => record.type === "share" || record.id === "displayName")) return;
-    if (!this.saved.value.cardsBack.some((other) => other.id === id)) return;
+  private async sendBack({ id, token }: CardBack): Promise<void> {
+    // The server makes the snapshot, so it must first have every change that bears on it.
+    const { card, unsent } = this.parts.card.store.getState();
+    const bearsOnSnapshot = ({ type, id: field }: RecordKey): boolean =>
+      type === "share" || field === "displayName" || card.switches[field as ShareField] === true;
+    if (unsent.some(bearsOnSnapshot)) return;
     await this.parts.api.sendCardBack(token, id);
     await this.dismiss(id);
-  }
-
-  private withCardBack({ card, token }: ScannedCard, id: string): Pick<ExchangeState, "cardsBack"> {
-    const others = this.saved.value.cardsBack.filter((other) => other.token !== token);
-    return { cardsBack: [...others, { id, token, recipientName: card.displayName }] };
   }
 }

@@ -1,9 +1,11 @@
 import type { SharedCard } from "@/protocol/card";
+import { TEXT_LIMITS } from "@/protocol/limits";
 import { howMetSchema, type Person } from "@/protocol/person";
-import { cleanText } from "@/protocol/text";
+import { countCharacters } from "@/protocol/text";
 import { detailsOf, receiveCard, type CardReceipt } from "@/utils/card/receive";
-import { parseInput } from "@/utils/errors";
-import { blankPerson } from "@/utils/people/fields";
+import { UserError } from "@/utils/errors";
+import { readText } from "@/utils/forms/contactText";
+import { blankPerson, fullName } from "@/utils/people/fields";
 import { contactKeysOf } from "@/utils/people/match";
 import { withMeeting, type Meeting } from "@/utils/people/meeting";
 
@@ -25,7 +27,7 @@ interface Placement extends KeepChoices, Meeting {
 }
 
 export function checkHowMet(howMet: string): string {
-  return parseInput(requiredHowMetSchema, cleanText(howMet));
+  return readText(requiredHowMetSchema, howMet);
 }
 
 /**
@@ -53,10 +55,14 @@ export async function placeCard(
       ...blankPerson(receipt.token ? "scan" : "swap"),
       resemblesId: unattended ? lookAlikesOf(book, receipt.card)[0]?.id : undefined,
     };
+    const fields = withMeeting(receiveCard(person, receipt).fields, { ...meeting, howMet });
+    if (countCharacters(fields.notes) > TEXT_LIMITS.notes) {
+      throw new UserError(
+        `${fullName(person)} is in your book already, and their notes have no room for this line.`,
+      );
+    }
     id = held?.id ?? newId;
-    return [
-      { id, fields: withMeeting(receiveCard(person, receipt).fields, { ...meeting, howMet }) },
-    ];
+    return [{ id, fields }];
   });
   return id;
 }

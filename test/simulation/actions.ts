@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 
 import { isFinal } from "@/services/errors";
-import type { ScanChoices } from "@/services/exchange/exchange";
 import { ContactImport } from "@/services/import/contactImport";
 import type { Account } from "@/services/session/account";
 import { UserError } from "@/utils/errors";
@@ -27,14 +26,13 @@ const CONTACTS = ["Kofi", "Lena", "Mia", "Noor"].map((givenName, index) => ({
   emails: [{ address: `contact${index}@example.com` }],
 }));
 
-const queueing = new WeakSet<Account>();
+const answering = new WeakSet<Account>();
 
-/** Queueing a code again rewrites its scan, and the first how-met line would then count as lost. */
-async function queueOnce(account: Account, token: string, choices: ScanChoices) {
-  if (account.exchange.waitingScanOf(token) || queueing.has(account)) return false;
-  queueing.add(account);
-  await account.exchange.queue(token, choices).finally(() => queueing.delete(account));
-  return true;
+/** A second answer replaces a waiting scan's, whose how-met line would then count as lost. */
+async function answerOnce(account: Account, token: string, answer: () => Promise<void>) {
+  if (account.exchange.waitingScanOf(token) || answering.has(account)) return;
+  answering.add(account);
+  await answer().finally(() => answering.delete(account));
 }
 
 function rethrowIfFinal(error: unknown) {
@@ -113,10 +111,11 @@ export async function act(action: Action, { phone, account, model, check, serial
       const choices = { howMet, sendBack: action.sendBack };
       const scanned = action.waitForCard && (await exchange.lookUp(token).catch(rethrowIfFinal));
       if (phone.account !== account) return;
-      if (scanned) checkMet(await exchange.keep(scanned, choices));
-      else if (await queueOnce(account, token, choices)) model.owedScans.push(howMet);
-      else return;
-      return void (action.sendBack && model.owedCardsBack.add(token));
+      return answerOnce(account, token, async () => {
+        if (scanned) checkMet(await exchange.keep(scanned, choices));
+        else await exchange.queue(token, choices).then(() => model.owedScans.push(howMet));
+        if (action.sendBack) model.owedCardsBack.add(token);
+      });
     }
     case "refresh": {
       const linked = people.find(({ cardToken }) => cardToken);

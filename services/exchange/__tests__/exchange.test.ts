@@ -178,6 +178,51 @@ describe("a queued scan", () => {
     expect([ben.people, inbox(maya)]).toEqual([[], []]);
   });
 
+  test("sends nothing back if it is cancelled while its person is being saved", async () => {
+    await queue(ben, maya.token, { sendBack: true });
+    const { book, exchange } = ben.account;
+    book.store.subscribe(() => exchange.dismiss(queued(ben).scans[0].id));
+    await ben.sync();
+    await maya.sync();
+    expect(inbox(maya)).toEqual([]);
+  });
+
+  test("gives way to the answers of a later scan of its code, but keeps its date", async () => {
+    ben.device.clock.set(new Date(2027, 2, 3, 23, 30).getTime());
+    await queue(ben, maya.token, { sendBack: true });
+    ben.device.clock.set(new Date(2027, 2, 5, 9).getTime());
+    await scan(ben, maya.token, { howMet: "Night train to Madrid", sendBack: false });
+    await ben.sync();
+    await maya.sync();
+    expect(inbox(maya)).toEqual([]);
+    expect(ben.people).toMatchObject([
+      { howMet: "Night train to Madrid", metDate: "2027-03-03", notes: "" },
+    ]);
+  });
+
+  test("whose line has no room in the notes says why, and keeps the line", async () => {
+    await scan(ben, maya.token);
+    await ben.account.book.edit(ben.people[0], { ...ben.people[0], notes: "n".repeat(1990) });
+    await queue(ben, maya.token);
+    await ben.sync();
+    expect(queued(ben).scans).toMatchObject([
+      { howMet: "Night train", failure: expect.stringMatching(/Maya Okafor.*notes/) },
+    ]);
+  });
+
+  test("that a proxy keeps blocking holds back neither another scan nor a card", async () => {
+    const stuck = "S".repeat(22);
+    await queue(ben, stuck);
+    await queue(ben, maya.token, { sendBack: true });
+    ben.intercept = async (path, forward) =>
+      path.includes(stuck) ? new Response("<html>Blocked</html>", { status: 403 }) : forward();
+    await ben.sync();
+    await ben.sync();
+    await maya.sync();
+    expect(queued(ben).scans).toMatchObject([{ token: stuck }]);
+    expect(inbox(maya)).toHaveLength(1);
+  });
+
   test("on two phones gives one entry, with the other line in its notes", async () => {
     const tablet = await phoneOf("ben");
     await queue(ben, maya.token);
@@ -251,6 +296,18 @@ describe("a card sent back", () => {
     const switchOff = ben.requests.findIndex(({ body }) => body?.includes('"on":false'));
     expect(switchOff).toBeGreaterThan(0);
     expect(ben.requests.findIndex(({ path }) => path.endsWith("/swap"))).toBeGreaterThan(switchOff);
+  });
+
+  test("waits for a shared value that changed in the middle of the round", async () => {
+    await queue(ben, maya.token, { sendBack: true });
+    ben.intercept = async (path, forward) => {
+      if (path === `/cards/${maya.token}`) await ben.account.card.setValue("phone", "+12125550199");
+      return forward();
+    };
+    await ben.sync();
+    await ben.sync();
+    await maya.sync();
+    expect(inbox(maya)).toMatchObject([{ cardSnapshot: { phone: "+12125550199" } }]);
   });
 
   test("stays dismissed when the sender retries after a lost reply", async () => {
