@@ -58,7 +58,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     await app.register(cors, {
       origin: context.allowedOrigins,
       methods: ["GET", "POST", "DELETE"],
-      exposedHeaders: ["Retry-After"],
+      exposedHeaders: ["Date", "Retry-After"],
       maxAge: PREFLIGHT_CACHE_SECONDS,
       strictPreflight: false,
     });

@@ -35,7 +35,11 @@ export async function cardRoutes(app: FastifyInstance, { store, now }: Context):
     return shared;
   }
 
-  app.get<TokenRoute>("/cards/:token", (request) => resolve(request.params.token));
+  app.get<TokenRoute>("/cards/:token", (request, reply) => {
+    // By the clock that dates swaps: the app works out from it which of two cards is the newer.
+    reply.header("date", new Date(now()).toUTCString());
+    return resolve(request.params.token);
+  });
 
   app.post("/cards/regenerate", (request): Promise<LiveToken> => {
     return store.cards.replaceToken(sessionOf(request).userId, newCardToken(), new Date(now()));

@@ -1,12 +1,7 @@
 import { z } from "zod";
 
 import { signedInSchema, type SignedIn } from "@/protocol/auth";
-import {
-  liveTokenSchema,
-  sharedCardSchema,
-  type LiveToken,
-  type SharedCard,
-} from "@/protocol/card";
+import { liveTokenSchema, sharedCardSchema, type LiveToken } from "@/protocol/card";
 import {
   pullReplySchema,
   pushReplySchema,
@@ -18,6 +13,7 @@ import {
 import type { ServiceDevice } from "@/types/device";
 import type { PasskeyOptions } from "@/types/passkeys";
 import type { HttpRequest } from "@/types/system";
+import type { CardReceipt } from "@/utils/card/receive";
 import { UserError } from "@/utils/errors";
 
 import { Unreachable } from "../errors";
@@ -94,8 +90,11 @@ export class Api {
     return this.send("GET", `/sync/pull?since=${since}`, pullReplySchema);
   }
 
-  resolveCard(token: string): Promise<SharedCard> {
-    return this.send("GET", `/cards/${encodeURIComponent(token)}`, sharedCardSchema);
+  /** The card is dated by the server's clock, as one sent back is, so that the two compare. */
+  async resolveCard(token: string): Promise<CardReceipt> {
+    const path = `/cards/${encodeURIComponent(token)}`;
+    const { value: card, date } = await this.request("GET", path, sharedCardSchema);
+    return { card, takenAt: new Date(date ?? this.device.clock.now()).toISOString() };
   }
 
   regenerate(): Promise<LiveToken> {
@@ -126,20 +125,32 @@ export class Api {
     schema: z.ZodType<T>,
     body?: string,
   ): Promise<T> {
+    return (await this.request(method, path, schema, body)).value;
+  }
+
+  private async request<T>(
+    method: HttpRequest["method"],
+    path: string,
+    schema: z.ZodType<T>,
+    body?: string,
+  ): Promise<{ value: T; date: string | null }> {
     if (this.closed) throw new Unreachable();
     const headers = {
       ...(body && { "Content-Type": "application/json" }),
       ...(this.session && { Authorization: `Bearer ${this.session.token}` }),
     };
-    const request = new AbortController();
-    const giveUp = (): void => request.abort();
+    const controller = new AbortController();
+    const giveUp = (): void => controller.abort();
     const cancelTimeout = this.device.clock.after(TIMEOUT_MS, giveUp);
     this.inFlight.add(giveUp);
     try {
-      const { signal } = request;
+      const { signal } = controller;
       const answer = this.device
         .transport(path, { method, headers, body, signal })
-        .then((reply) => readReply(reply, schema));
+        .then(async (reply) => ({
+          value: await readReply(reply, schema),
+          date: reply.headers.get("Date"),
+        }));
       // A body that stalls halfway must not outlast the timeout, whatever the transport does.
       return await Promise.race([answer, rejectOnAbort(signal)]);
     } catch (error) {

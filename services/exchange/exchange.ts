@@ -85,11 +85,11 @@ export class Exchange {
 
   /** Fetches a code's card and saves nothing. If the error is not final, the scan can be queued. */
   async lookUp(token: string): Promise<ScannedCard> {
-    const { api, userId, device } = this.parts;
+    const { api, userId } = this.parts;
     this.refuseOwnCode(token);
-    const card = await api.resolveCard(token);
-    if (card.ownerId === userId) throw new UserError(OWN_CODE_MESSAGE);
-    return { card, token, takenAt: new Date(device.clock.now()).toISOString() };
+    const receipt = await api.resolveCard(token);
+    if (receipt.card.ownerId === userId) throw new UserError(OWN_CODE_MESSAGE);
+    return { ...receipt, token };
   }
 
   /**

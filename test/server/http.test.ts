@@ -77,6 +77,6 @@ describe("web pages", () => {
     const { outcome, headers } = await open.visitor.call("GET /swaps", undefined, { origin });
     expect(outcome).toBe("signed_out");
     expect(headers.get("access-control-allow-origin")).toBe(origin);
-    expect(headers.get("access-control-expose-headers")).toBe("Retry-After");
+    expect(headers.get("access-control-expose-headers")).toBe("Date, Retry-After");
   });
 });

@@ -1,12 +1,12 @@
-import { startMemoryServer } from "@/test/server/memoryServer";
+import { startMemoryServer, type MemoryServerOptions } from "@/test/server/memoryServer";
 
 import { TestPhone, type Interceptor } from "./phone";
 
 export const MAYAS_PHONE = "+14155550132";
 
 /** Two signed-in people. Maya shares her phone, email and city; Ben shares his phone. */
-export async function twoFriends() {
-  const server = await startMemoryServer();
+export async function twoFriends(options?: MemoryServerOptions) {
+  const server = await startMemoryServer(options);
   const phoneOf = (name: string) => new TestPhone(server).signIn(`${name}@example.com`);
   const maya = await phoneOf("maya");
   await maya.account.card.setValue("displayName", "Maya Okafor");

@@ -7,7 +7,7 @@ import { isSame } from "../same";
 
 export interface CardReceipt {
   card: SharedCard;
-  /** When the card was as it is here. */
+  /** When the card was as it is here, by the server's clock. */
   takenAt: string;
   /** The code that gave it. A card sent back has none: it is a snapshot, and may be old. */
   token?: string;

@@ -1,6 +1,5 @@
+import { DAY_MS } from "@/test/faults/helpers";
 import { loseReplies, MAYAS_PHONE, twoFriends } from "@/test/support/friends";
-
-const DAY_MS = 86_400_000;
 
 let server, maya, ben, phoneOf;
 beforeEach(async () => ({ server, maya, ben, phoneOf } = await twoFriends()));

@@ -1,9 +1,13 @@
+import { DAY_MS } from "@/test/faults/helpers";
 import { loseReplies, MAYAS_PHONE, twoFriends } from "@/test/support/friends";
 import { combinePeople } from "@/utils/people/combine";
 import { blankPerson, fullName } from "@/utils/people/fields";
 
 let server, maya, ben, phoneOf;
-beforeEach(async () => ({ server, maya, ben, phoneOf } = await twoFriends()));
+let serverTime = Date.now();
+beforeEach(async () => {
+  ({ server, maya, ben, phoneOf } = await twoFriends({ now: () => (serverTime += 1000) }));
+});
 afterEach(() => server.close());
 
 async function scan(phone, token, choices = {}) {
@@ -283,6 +287,29 @@ describe("a card sent back", () => {
     await maya.sync();
     expect(inbox(maya)[0].cardSnapshot).not.toHaveProperty("phone");
   });
+
+  test.each([
+    ["after", "fast", DAY_MS],
+    ["before", "slow", -DAY_MS],
+  ])(
+    "%s a scan by a phone that is a day %s leaves the newer number",
+    async (order, _clock, offset) => {
+      maya.device.clock.set(Date.now() + offset);
+      const steps = [
+        () => scan(maya, ben.token),
+        () => scan(ben, maya.token, { sendBack: true }).then(() => ben.sync()),
+      ];
+      if (order === "before") steps.reverse();
+      await steps[0]();
+      await ben.account.card.setValue("phone", "+12125550199");
+      await ben.sync();
+      await steps[1]();
+
+      await maya.sync();
+      await maya.account.inbox.accept(inbox(maya)[0], { howMet: "Climbing gym" });
+      expect(maya.people).toMatchObject([{ phones: [{ number: "+12125550199" }] }]);
+    },
+  );
 
   test("waits for a switch that changed in the middle of the round", async () => {
     await queue(ben, maya.token, { sendBack: true });
