@@ -1,6 +1,8 @@
 import type { FastifyInstance } from "fastify";
 
-/** Takes JSON alone. Clients often name that type on an empty body, which then counts as none. */
+import { ApiError } from "../errors";
+
+/** Takes JSON alone. An empty body counts as none, whatever type its client names. */
 export function acceptJsonBodies(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser("remove", "remove");
   app.removeAllContentTypeParsers();
@@ -8,5 +10,8 @@ export function acceptJsonBodies(app: FastifyInstance): void {
     "application/json",
     { parseAs: "string" },
     (request, body, done) => (body ? parseJson(request, body, done) : done(null)),
+  );
+  app.addContentTypeParser<string>("*", { parseAs: "string" }, (_request, body, done) =>
+    done(body ? new ApiError("bad_request") : null),
   );
 }

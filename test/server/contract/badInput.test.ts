@@ -26,6 +26,8 @@ onBothStores((server) => {
     const plain = { "content-type": "text/plain" };
     expect(await ana.outcome("POST /auth/sign-out", "others", plain)).toBe("bad_request");
     expect(await ana.outcome("POST /cards/regenerate", "")).toBe(200);
+    const form = { "content-type": "application/x-www-form-urlencoded" };
+    expect(await ana.outcome("POST /cards/regenerate", "", form)).toBe(200);
   });
 
   test("stores none of the keys that it doesn't know", async () => {
