@@ -19,7 +19,7 @@ import { TaskQueue } from "../storage/taskQueue";
 // Lets a save draw its result first, and a run of changes count as one.
 const QUIET_MS = 500;
 
-export interface RemindersState {
+interface RemindersState {
   /** "blocked": the phone does not allow notifications. "incomplete": it failed to take some. */
   status: "off" | "blocked" | "set" | "incomplete";
   next: Reminder | undefined;
@@ -95,13 +95,11 @@ export class Reminders {
     return this.waiting;
   }
 
-  /** Leaves none of this account's names in the phone's notifications. It never rejects. */
+  /** Once this resolves, nothing more is scheduled. It never rejects. */
   async close(): Promise<void> {
-    const { notifier } = this.device;
     this.isClosed = true;
-    this.cancelTimer?.();
     for (const unsubscribe of this.subscriptions) unsubscribe();
-    await this.queue.run(() => Promise.allSettled([notifier.cancelAll(), notifier.dismissShown()]));
+    await this.replan();
   }
 
   private replanSoon(): void {
