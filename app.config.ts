@@ -3,6 +3,7 @@ import type { ExpoConfig } from "expo/config";
 import { version } from "./package.json";
 
 const APP_ID = "app.evermet.mobile";
+// The theme's light primary and dark band.
 const BLUE = "#0B5FC7";
 const NAVY = "#0B2542";
 

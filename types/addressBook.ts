@@ -15,7 +15,7 @@ export interface ContactDate {
 }
 
 export type ContactEvent = Labelled<{ date: ContactDate }>;
-export type ContactAddress = Labelled<
+type ContactAddress = Labelled<
   Record<"street" | "city" | "region" | "postcode" | "country", string>
 >;
 export type ContactProfile = Labelled<Record<"service" | "username" | "url", string>>;

@@ -1,8 +1,9 @@
 import path from "node:path";
 import sharp from "sharp";
 
+import { FIXED_COLORS } from "@/constants/theme";
+
 const ROOT = path.join(__dirname, "../..");
-const BLUE = "#0B5FC7";
 
 // The mark, centred on the origin.
 const RADIUS = 26;
@@ -46,7 +47,7 @@ async function draw({ file, pixels, scale, ground }: Picture): Promise<void> {
   const corner = ground === "rounded" ? side / 5 : 0;
   const svg = `
     <svg xmlns="http://www.w3.org/2000/svg" width="${pixels}" height="${pixels}" viewBox="0 0 ${side} ${side}">
-      <rect width="${side}" height="${side}" rx="${corner}" fill="${ground ? BLUE : "none"}"/>
+      <rect width="${side}" height="${side}" rx="${corner}" fill="${ground ? FIXED_COLORS.brand : "none"}"/>
       <g transform="translate(${side / 2} ${side / 2})">${ring(-1)}${ring(1)}</g>
     </svg>`;
   const picture = sharp(Buffer.from(svg));

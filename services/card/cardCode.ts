@@ -9,7 +9,7 @@ import type { BookFile } from "../storage/bookFile";
 import { StoredValue } from "../storage/storedValue";
 import type { Outbox } from "../sync/outbox";
 
-export interface CardCodeState {
+interface CardCodeState {
   /** Null until this phone has fetched the whole card. */
   live: LiveToken | null;
   /** A regenerate got no answer, so `live` may be dead and must not be shown. */

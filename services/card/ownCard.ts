@@ -15,7 +15,7 @@ import { isSame } from "@/utils/same";
 
 import { isCardRecord, type LocalRecord, type RecordKey, type Records } from "../storage/records";
 
-export interface OwnCardState {
+interface OwnCardState {
   /** As the user has set it. */
   card: Card;
   /** As the server has it, so far as this phone knows: what a scan is given. */

@@ -36,7 +36,7 @@ interface ExchangeState extends Queues {
 
 export type ScannedCard = Required<CardReceipt>;
 
-export interface ScanChoices extends KeepChoices {
+interface ScanChoices extends KeepChoices {
   sendBack: boolean;
 }
 

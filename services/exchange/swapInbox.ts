@@ -11,7 +11,7 @@ import type { Records } from "../storage/records";
 import { StoredValue } from "../storage/storedValue";
 import { placeCard, type KeepChoices } from "./placement";
 
-export interface SwapInboxState {
+interface SwapInboxState {
   swaps: Swap[];
 }
 

@@ -5,7 +5,7 @@ import {
 import type { AddressBook, Contact } from "@/types/addressBook";
 
 /** A test changes what it holds, or how it answers, by assigning to its fields. */
-export type FakeAddressBook = AddressBook & AddressBookSetup;
+type FakeAddressBook = AddressBook & AddressBookSetup;
 
 export function createFakeAddressBook(contacts: Contact[] = []): FakeAddressBook {
   const fake: FakeAddressBook = { contacts, ...createAddressBookInMemory(() => fake) };

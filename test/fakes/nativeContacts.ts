@@ -5,7 +5,7 @@
 
 type Platform = "ios" | "android";
 
-export interface StoredContact {
+interface StoredContact {
   id: string;
   givenName?: string;
   /** Dates as the phone holds them: "1990-05-09", "--05-09", or on Android any text. */

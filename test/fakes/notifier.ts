@@ -1,7 +1,7 @@
 import type { Notifier, Reminder } from "@/types/notifier";
 import type { Permission } from "@/types/system";
 
-export interface FakeNotifier extends Notifier {
+interface FakeNotifier extends Notifier {
   /** What the system's settings say now. */
   status: Permission;
   /** What the user will answer at the prompt. */

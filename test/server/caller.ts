@@ -14,7 +14,7 @@ import type { HttpReply, HttpRequest, Transport } from "@/types/system";
 
 import { cardValue } from "./changes";
 
-export interface Answer extends Pick<HttpReply, "status" | "headers"> {
+interface Answer extends Pick<HttpReply, "status" | "headers"> {
   text: string;
   body: any;
   /** The error's code, or else the status. */

@@ -8,7 +8,7 @@ import { recordKey } from "@/server/rules/push";
 import type { CodeState } from "@/server/rules/signInCodes";
 import type { Challenge, Passkey, PendingSwap, Session, Store } from "@/server/store";
 
-export interface MemoryAccount {
+interface MemoryAccount {
   user: User;
   cardToken: LiveToken;
   counter: number;

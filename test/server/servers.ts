@@ -50,7 +50,7 @@ export async function startPostgresServer(
   };
 }
 
-export type SuiteServer<S> = S & { visitor: Caller; clock: { now: number } };
+type SuiteServer<S> = S & { visitor: Caller; clock: { now: number } };
 
 /** One server for the enclosing suite, whose clock stands still unless a test moves it. */
 export function serverForSuite<S extends TestServer>(

@@ -1,11 +1,14 @@
 import { daysInMonth, type Birthday } from "@/protocol/birthday";
 import {
   daysBetween,
-  formatDate,
   formatDayAndMonth,
+  formatFullDate,
   localDate,
   type CalendarDate,
 } from "@/utils/dates/dates";
+
+/** The leap year that address books write for a birthday whose year is not known. */
+export const NO_YEAR = 1604;
 
 /** The day that a birthday is kept in that year: 29 February is the 28th in a common year. */
 export function birthdayIn(year: number, { day, month }: Birthday): CalendarDate {
@@ -32,5 +35,5 @@ export function ageOf(birthday: Birthday, nowMs: number): number | undefined {
 export function formatBirthday({ day, month, year }: Birthday, languageTag: string): string {
   return year === undefined
     ? formatDayAndMonth(day, month, languageTag)
-    : formatDate({ year, month, day }, languageTag);
+    : formatFullDate({ year, month, day }, languageTag);
 }

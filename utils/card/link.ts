@@ -1,5 +1,7 @@
+import { cardTokenSchema } from "@/protocol/card";
+
 const PREFIX = "evermet://card/";
-const LINK_IN_TEXT = /evermet:\/\/card\/([\w-]{22})(?![\w-])/i;
+const LINK_IN_TEXT = new RegExp(`${PREFIX}([\\w-]+)`, "i");
 
 export const NOT_A_CARD_MESSAGE = "Not a card from this app.";
 
@@ -13,7 +15,7 @@ export function isCardLink(url: string): boolean {
 
 /** The token in pasted text, which may be a whole message. */
 export function tokenInText(text: string): string | undefined {
-  return LINK_IN_TEXT.exec(text)?.[1];
+  return cardTokenSchema.safeParse(LINK_IN_TEXT.exec(text)?.[1]).data;
 }
 
 /** The token of a scanned code. A code that only mentions a card link is not ours. */

@@ -69,12 +69,12 @@ export function localIsoDate(ms: number): string {
 }
 
 /** Such as "3 March 2027". */
-export function formatDate(date: CalendarDate, languageTag: string): string {
+export function formatFullDate(date: CalendarDate, languageTag: string): string {
   return format("date", utcMidnight(date), languageTag);
 }
 
 export function formatIsoDate(iso: string, languageTag: string): string {
-  return formatDate(fromIsoDate(iso), languageTag);
+  return formatFullDate(fromIsoDate(iso), languageTag);
 }
 
 /** Such as "3 March". */
@@ -95,14 +95,14 @@ export function monthNames(languageTag: string): string[] {
 }
 
 /** "9:30 PM" or "21:30", as the locale has it. */
-export function formatTime(hour: number, minute: number, languageTag: string): string {
+function formatTimeOfDay(hour: number, minute: number, languageTag: string): string {
   return format("time", (hour * 60 + minute) * MINUTE_MS, languageTag);
 }
 
 /** The locale's "AM" and "PM", or none where it counts to 24 hours. */
 export function dayPeriods(languageTag: string): string[] {
   const periods = [1, 13].map((hour) =>
-    formatTime(hour, 0, languageTag).replace(CLOCK_DIGITS, "").trim(),
+    formatTimeOfDay(hour, 0, languageTag).replace(CLOCK_DIGITS, "").trim(),
   );
   return periods[0] === periods[1] ? [] : periods;
 }
@@ -117,7 +117,7 @@ export function formatMoment(ms: number, nowMs: number, languageTag: string): st
     NEAR_DAYS[daysBetween(today, date)] ??
     (date.year === today.year
       ? formatDayAndMonth(date.day, date.month, languageTag)
-      : formatDate(date, languageTag));
+      : formatFullDate(date, languageTag));
   const moment = new Date(ms);
-  return `${day} at ${formatTime(moment.getHours(), moment.getMinutes(), languageTag)}`;
+  return `${day} at ${formatTimeOfDay(moment.getHours(), moment.getMinutes(), languageTag)}`;
 }

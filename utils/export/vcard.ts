@@ -3,6 +3,7 @@ import type { SharedCard } from "@/protocol/card";
 import type { Handle } from "@/protocol/handle";
 import type { PersonFields } from "@/protocol/person";
 import type { TextFile } from "@/types/sharing";
+import { NO_YEAR } from "@/utils/birthdays/birthdays";
 import { detailsOf } from "@/utils/card/receive";
 import { toIsoDate } from "@/utils/dates/dates";
 import { profileLink } from "@/utils/handles/handles";
@@ -18,9 +19,6 @@ import { escapeText, foldLine, onOneLine } from "./vcardText";
 
 /** The type that Android's contacts apps answer to. */
 export const VCARD_MIME_TYPE = "text/x-vcard";
-
-// Version 3.0 has no date without a year. Address books agree on this leap year to mean none.
-const NO_YEAR = 1604;
 
 const PLACE_TYPES: [label: string, type: string][] = [
   ["home", "HOME"],
@@ -50,6 +48,7 @@ function labelledLines(
   return [`${group}.${name}:${value}`, `${group}.X-ABLabel:${escapeText(label)}`];
 }
 
+/** Version 3.0 has no date without a year. */
 function birthdayLine({ day, month, year }: Birthday): string {
   const date = toIsoDate({ year: year ?? NO_YEAR, month, day });
   return year ? `BDAY:${date}` : `BDAY;X-APPLE-OMIT-YEAR=${NO_YEAR}:${date}`;

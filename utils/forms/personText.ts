@@ -19,7 +19,7 @@ import { withTypedTags } from "./tagText";
 
 export type PlainTextField = "firstName" | "lastName" | "howMet" | "metPlace" | "city" | "notes";
 
-export interface LabelledText {
+interface LabelledText {
   label: string;
   text: string;
 }

@@ -8,7 +8,7 @@ import { fullName } from "@/utils/people/fields";
 import { LEADS, splitTime, type Lead, type ReminderSettings } from "./settings";
 
 /** iOS keeps no more than this for one app. */
-export const MAX_REMINDERS = 64;
+const MAX_REMINDERS = 64;
 
 const OPEN_APP_MESSAGE = "Open Evermet to keep your reminders coming.";
 

@@ -18,7 +18,7 @@ export const DEFAULT_REMINDER_SETTINGS: ReminderSettings = {
   time: "09:00",
 };
 
-export interface TimeOfDay {
+interface TimeOfDay {
   hour: number;
   minute: number;
 }

@@ -13,6 +13,7 @@ test.each([
   `BEGIN:VCARD\nVERSION:3.0\nURL:${cardLink(TOKEN)}\nEND:VCARD`,
   "evermet://card/",
   "evermet://card/short",
+  `evermet://card/short ${cardLink(TOKEN)}`,
   `${cardLink(TOKEN)}x`,
   TOKEN,
 ])("%j is not a card", (content) => {
