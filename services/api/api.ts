@@ -94,7 +94,8 @@ export class Api {
   async resolveCard(token: string): Promise<CardReceipt> {
     const path = `/cards/${encodeURIComponent(token)}`;
     const { value: card, date } = await this.request("GET", path, sharedCardSchema);
-    return { card, takenAt: new Date(date ?? this.device.clock.now()).toISOString() };
+    const takenAt = new Date(Date.parse(date ?? "") || this.device.clock.now());
+    return { card, takenAt: takenAt.toISOString() };
   }
 
   regenerate(): Promise<LiveToken> {

@@ -48,6 +48,15 @@ test("a POST with nothing to say carries the session and no body", async () => {
 });
 
 test.each([
+  ["Wed, 03 Mar 2027 09:00:00 GMT", "2027-03-03T09:00:00.000Z"],
+  ["mangled by a proxy", "1970-01-01T00:00:00.000Z"],
+])("a card whose reply is dated %j was taken at %s", async (date, takenAt) => {
+  const card = { ownerId: "maya", displayName: "Maya", handles: [] };
+  const { api } = apiAnswering(async () => Response.json(card, { headers: { date } }));
+  expect(await api.resolveCard("token")).toEqual({ card, takenAt });
+});
+
+test.each([
   ["signed_out", 1],
   ["passkey_refused", 0],
 ] as const)("our 401 %s ends the session %d times", async (code, times) => {
