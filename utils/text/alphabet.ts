@@ -25,7 +25,6 @@ const FOLLOWS: Record<string, string> = {
   پ: "ب",
   چ: "ج",
   ژ: "ز",
-  ک: "ك",
   گ: "ك",
 };
 const AFTER = "\uffff";

@@ -14,9 +14,10 @@ const PLAIN_FORMS: Record<string, string> = {
   ə: "e",
   ς: "σ",
   ё: "е",
-  "’": "'",
-  "‘": "'",
-  ʼ: "'",
+  ة: "ه",
+  ى: "ي",
+  ی: "ي",
+  ک: "ك",
   "“": '"',
   "”": '"',
   "‐": "-",
@@ -24,14 +25,14 @@ const PLAIN_FORMS: Record<string, string> = {
   "—": "-",
 };
 
-// Marks that people leave out when they type: accents, Hebrew and Arabic vowel signs, invisibles.
-const OPTIONAL_MARKS = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]|\ufe0f|\p{Cf}/gu;
+// What people leave out when they type: apostrophes, accents, vowel signs and invisible marks.
+const OPTIONAL_MARKS = /['’‘ʼ]|[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]|\ufe0f|\p{Cf}/gu;
 // These look accented, but are letters of their own in their alphabets.
 const WHOLE_LETTERS = /[йїўѓќ]/;
 const KATAKANA = /[\u30a1-\u30f6]/g;
 const KATAKANA_TO_HIRAGANA = -0x60;
 // A Cyrillic letter is taken with its mark, since the two may spell a whole letter.
-const BEYOND_ASCII = /[иіугк][\u0301\u0306\u0308]|[^\0-\x7f]/gu;
+const FOLDABLE = /[иіугк][\u0301\u0306\u0308]|'|[^\0-\x7f]/gu;
 
 // Normalising crosses into Java on Android, so each character is worked out once.
 const foldedCharacters = new Map<string, string>();
@@ -44,7 +45,7 @@ function plainForm(character: string): string {
     .toLowerCase()
     .replace(OPTIONAL_MARKS, "")
     .replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA))
-    .replace(BEYOND_ASCII, (letter) => PLAIN_FORMS[letter] ?? letter);
+    .replace(FOLDABLE, (letter) => PLAIN_FORMS[letter] ?? letter);
 }
 
 function foldCharacter(character: string): string {
@@ -55,5 +56,5 @@ function foldCharacter(character: string): string {
 
 /** Text as it is compared: without case, accents or width. */
 export function fold(text: string): string {
-  return text.toLowerCase().replace(BEYOND_ASCII, foldCharacter);
+  return text.toLowerCase().replace(FOLDABLE, foldCharacter);
 }

@@ -8,6 +8,8 @@ test.each([
   ["Straße", "STRASSE"],
   ["Nguyễn Đức", "nguyen duc"],
   ["O’Neill", "o'neill"],
+  ["O’Brien", "obrien"],
+  ["فاطمة", "فاطمه"],
   ["Σοφοκλής", "ΣΟΦΟΚΛΗΣ"],
   ["Пётр", "петр"],
   ["Андрей".normalize("NFD"), "андрей"],
