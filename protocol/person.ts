@@ -30,54 +30,57 @@ function isWithinSize(person: object): boolean {
   );
 }
 
-export const personSchema = z
-  .object({
-    firstName: text(TEXT_LIMITS.name),
-    lastName: text(TEXT_LIMITS.name),
-    howMet: howMetSchema,
-    metDate: optional(z.iso.date("Enter a real date.")),
-    metPlace: optional(text(TEXT_LIMITS.place)),
-    city: optional(text(TEXT_LIMITS.place)),
-    birthdayDay: optional(daySchema),
-    birthdayMonth: optional(monthSchema),
-    birthdayYear: optional(yearSchema),
-    notes: text(TEXT_LIMITS.notes),
-    tags: list(tagSchema, LIMITS.listItems, "tags"),
-    phones: list(phoneEntrySchema, LIMITS.listItems, "phone numbers"),
-    emails: list(emailEntrySchema, LIMITS.listItems, "email addresses"),
-    handles: list(handleSchema, LIMITS.listItems, "handles"),
-    remindersOn: z.boolean(),
-    source: z.enum(["manual", "import", "scan", "swap"]),
-    importedContactId: optional(text(TEXT_LIMITS.url)),
-    linkedCardOwnerId: optional(text(TEXT_LIMITS.label)),
-    /** The token that was scanned: the only way back to the card. */
-    cardToken: optional(cardTokenSchema),
-    /** Each field of their card as last received, which tells their changes from the user's. */
-    lastCard: optional(sharedCardSchema),
-    lastCardAt: optional(timeSchema),
-    /** An entry that had the same phone or email when a queued scan added this one. */
-    resemblesId: optional(z.guid()),
-  })
-  .check(({ value: person, issues }) => {
-    const refuse = (message: string, ...path: string[]): void => {
-      issues.push({ code: "custom", input: person, message, path });
-    };
-    const { birthdayDay: day, birthdayMonth: month, birthdayYear: year } = person;
-    if (!person.firstName.trim() && !person.lastName.trim()) {
-      refuse("Enter a first or last name.", "firstName");
-    }
-    if (day && month) {
-      if (day > daysInMonth(month, year)) refuse(NO_SUCH_DAY_MESSAGE, "birthdayDay");
-    } else if (day || month || year) {
-      refuse("A birthday needs a day and a month.", "birthdayDay");
-    }
-    if (!isWithinSize(person)) {
-      refuse("This entry is over 64 kB. Remove some of its details.");
-    }
-  });
+const fieldsSchema = z.object({
+  firstName: text(TEXT_LIMITS.name),
+  lastName: text(TEXT_LIMITS.name),
+  howMet: howMetSchema,
+  metDate: optional(z.iso.date("Enter a real date.")),
+  metPlace: optional(text(TEXT_LIMITS.place)),
+  city: optional(text(TEXT_LIMITS.place)),
+  birthdayDay: optional(daySchema),
+  birthdayMonth: optional(monthSchema),
+  birthdayYear: optional(yearSchema),
+  notes: text(TEXT_LIMITS.notes),
+  tags: list(tagSchema, LIMITS.listItems, "tags"),
+  phones: list(phoneEntrySchema, LIMITS.listItems, "phone numbers"),
+  emails: list(emailEntrySchema, LIMITS.listItems, "email addresses"),
+  handles: list(handleSchema, LIMITS.listItems, "handles"),
+  remindersOn: z.boolean(),
+  source: z.enum(["manual", "import", "scan", "swap"]),
+  importedContactId: optional(text(TEXT_LIMITS.url)),
+  linkedCardOwnerId: optional(text(TEXT_LIMITS.label)),
+  /** The token that was scanned: the only way back to the card. */
+  cardToken: optional(cardTokenSchema),
+  /** Each field of their card as last received, which tells their changes from the user's. */
+  lastCard: optional(sharedCardSchema),
+  lastCardAt: optional(timeSchema),
+  /** An entry that had the same phone or email when a queued scan added this one. */
+  resemblesId: optional(z.guid()),
+});
+
+/** What is wrong across fields, each with the field to show it beside. */
+function faultsOf(person: PersonFields): [message: string, ...field: string[]][] {
+  const { birthdayDay: day, birthdayMonth: month, birthdayYear: year } = person;
+  const faults: ReturnType<typeof faultsOf> = [];
+  if (!person.firstName.trim() && !person.lastName.trim()) {
+    faults.push(["Enter a first or last name.", "firstName"]);
+  }
+  if (day && month) {
+    if (day > daysInMonth(month, year)) faults.push([NO_SUCH_DAY_MESSAGE, "birthdayDay"]);
+  } else if (day || month || year) {
+    faults.push(["A birthday needs a day and a month.", "birthdayDay"]);
+  }
+  if (!isWithinSize(person)) faults.push(["This entry is over 64 kB. Remove some of its details."]);
+  return faults;
+}
+
+export const personSchema = fieldsSchema.check(({ value: person, issues }) => {
+  for (const [message, ...path] of faultsOf(person))
+    issues.push({ code: "custom", input: person, message, path });
+});
 
 /** What is stored and synced of a person. */
-export type PersonFields = z.infer<typeof personSchema>;
+export type PersonFields = z.infer<typeof fieldsSchema>;
 export type Person = PersonFields & { id: string };
 export type PersonSource = PersonFields["source"];
 export type PhoneEntry = z.infer<typeof phoneEntrySchema>;

@@ -40,25 +40,26 @@ export function optional<T>(schema: z.ZodType<T>): z.ZodOptional<z.ZodType<T | u
 
 /** Refuses an overlong list before looking at its items, and any other at its first bad one. */
 export function list<T>(item: z.ZodType<T>, limit: number, noun: string): z.ZodType<T[]> {
-  return z
-    .custom((value) => !Array.isArray(value) || value.length <= limit, {
-      error: `Use ${limit} ${noun} or fewer.`,
-    })
-    .pipe(z.array(z.unknown()))
-    .transform((values, context) => {
-      const items: T[] = [];
-      for (const value of values) {
-        const result = item.safeParse(value);
-        if (!result.success) {
-          for (const issue of result.error.issues) {
-            context.addIssue({ ...issue, path: [items.length, ...issue.path] });
-          }
-          return z.NEVER;
+  return z.unknown().transform((values, context) => {
+    if (!Array.isArray(values) || values.length > limit) {
+      context.addIssue(
+        Array.isArray(values) ? `Use ${limit} ${noun} or fewer.` : `Send a list of ${noun}.`,
+      );
+      return z.NEVER;
+    }
+    const items: T[] = [];
+    for (const value of values) {
+      const result = item.safeParse(value);
+      if (!result.success) {
+        for (const issue of result.error.issues) {
+          context.addIssue({ ...issue, path: [items.length, ...issue.path] });
         }
-        items.push(result.data);
+        return z.NEVER;
       }
-      return items;
-    });
+      items.push(result.data);
+    }
+    return items;
+  });
 }
 
 export const emailSchema = text(TEXT_LIMITS.email).regex(

@@ -38,7 +38,7 @@ export async function openAccount(
   session: SavedSession,
   api: Api,
 ): Promise<Account> {
-  const { user, signInId } = session;
+  const { user } = session;
   const accounts = new LocalAccounts(device);
   const bookId = await accounts.admit(session);
   const storage = accounts.storageOf(bookId);
@@ -46,7 +46,7 @@ export async function openAccount(
   const file = await accounts.openFile(bookId);
   try {
     const records = new Records(file, device.clock);
-    const outbox = await Outbox.open(records, signInId);
+    const outbox = await Outbox.open(records, session);
     const log = await SyncLog.open(storage);
     const card = await OwnCard.open(records);
     const code = await CardCode.open(file, api, outbox);

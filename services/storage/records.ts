@@ -1,6 +1,6 @@
 import type { RecordType } from "@/protocol/changes";
 import type { PersonFields } from "@/protocol/person";
-import type { Database } from "@/types/storage";
+import type { Database, SqlValue } from "@/types/storage";
 import type { Clock } from "@/types/system";
 import { fullName } from "@/utils/people/fields";
 import { inSlices } from "@/utils/slices";
@@ -26,10 +26,14 @@ export type RecordEvent =
 /** Called inside the database's queue, so that what it keeps in memory never lags the file. */
 type Observer = (event: RecordEvent, sql: Database) => void | Promise<void>;
 
+interface Insertion<Stored> {
+  unsent: boolean;
+  stampOf: (record: Stored) => number;
+  onConflict: string;
+}
+
 // An unsent "on" may have reached the server with its reply lost, so it counts as the server's.
-const WRITE = `
-  INSERT INTO records (type, id, payload, sort_key, updated_at, unsent)
-  SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, ?, 1 FROM json_each(?) WHERE true
+const OVERWRITE = `
   ON CONFLICT DO UPDATE SET
     server_payload = CASE
       WHEN type NOT IN ('card', 'share') THEN NULL
@@ -44,10 +48,30 @@ export function isCardRecord({ type }: RecordKey): boolean {
   return type === "card" || type === "share";
 }
 
-/** A record's type, id, payload and sort key, in the order that bulk statements read them. */
-export function columnsOf({ type, id, payload }: LocalRecord): unknown[] {
-  const isLivingPerson = type === "person" && payload !== null;
-  return [type, id, payload, isLivingPerson ? sortKeyOf(fullName(payload as PersonFields)) : null];
+/** Inserts records in one statement, which `onConflict` finishes. */
+export async function insertRecords<Stored extends LocalRecord, Row>(
+  sql: Database,
+  records: readonly Stored[],
+  { unsent, stampOf, onConflict }: Insertion<Stored>,
+): Promise<Row[]> {
+  if (records.length === 0) return [];
+  const values: SqlValue[] = [];
+  for (const record of records) {
+    const { type, id, payload } = record;
+    const name = type === "person" && payload ? fullName(payload as PersonFields) : null;
+    values.push(
+      type,
+      id,
+      payload ? JSON.stringify(payload) : null,
+      name && sortKeyOf(name),
+      stampOf(record),
+    );
+  }
+  const rows = records.map(() => `(?, ?, ?, ?, ?, ${unsent})`).join();
+  return sql.query(
+    `INSERT INTO records (type, id, payload, sort_key, updated_at, unsent) VALUES ${rows} ${onConflict}`,
+    values,
+  );
 }
 
 /** The one way in for local edits: it stamps them, marks them unsent and tells the services. */
@@ -78,9 +102,14 @@ export class Records {
     return this.file.use(async (sql) => {
       const records = await plan();
       if (records.length === 0) return;
+      const now = this.clock.now();
       await inTransaction(sql, () =>
         inSlices(records, async (slice, done) => {
-          await sql.query(WRITE, [this.clock.now(), JSON.stringify(slice.map(columnsOf))]);
+          await insertRecords(sql, slice, {
+            unsent: true,
+            stampOf: () => now,
+            onConflict: OVERWRITE,
+          });
           onProgress?.(done, records.length);
         }),
       );

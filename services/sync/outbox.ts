@@ -1,9 +1,10 @@
 import type { Change, RecordType } from "@/protocol/changes";
 import type { Database } from "@/types/storage";
 
+import type { SavedSession } from "../session/savedSession";
 import { inTransaction, writeMeta } from "../storage/bookFile";
 import {
-  columnsOf,
+  insertRecords,
   isCardRecord,
   type LocalRecord,
   type RecordEvent,
@@ -28,6 +29,9 @@ const START_OVER = `
   UPDATE records SET unsent = 1, server_payload = iif(type = 'card', payload, NULL)
   WHERE type IN ('person', 'card') AND NOT unsent AND updated_at > 0`;
 
+// A restored server has forgotten the later switch-off that an unsent switch-on may have lost to.
+const DROP_SWITCH_ONS = "DELETE FROM records WHERE type = 'share' AND payload ->> 'on'";
+
 const UNSENT = `
   SELECT rowid AS position, type, id, updated_at AS stamp, payload
   FROM records INDEXED BY records_unsent WHERE unsent`;
@@ -43,13 +47,12 @@ const UNCHANGED = `
 // pulled "off" can't stand in for it: the switch may have gone on again while that page travelled.
 const MEET_PULLED_CARD = `
   UPDATE records SET
-    server_payload = value ->> 2,
-    updated_at = iif(payload ->> 'on' = 0, max(updated_at, (value ->> 4) + 1), updated_at)
-  FROM json_each(?) WHERE unsent AND records.type = value ->> 0 AND records.id = value ->> 1`;
+    server_payload = value ->> 'payload',
+    updated_at = iif(payload ->> 'on' = 0, max(updated_at, (value ->> 'stamp') + 1), updated_at)
+  FROM json_each(?)
+  WHERE unsent AND records.type = value ->> 'type' AND records.id = value ->> 'id'`;
 
-const TAKE_PULLED = `
-  INSERT INTO records (type, id, payload, sort_key, updated_at, unsent)
-  SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, 0 FROM json_each(?) WHERE true
+const UNLESS_UNSENT_AND_LATER = `
   ON CONFLICT DO UPDATE SET
     payload = excluded.payload, sort_key = excluded.sort_key, updated_at = excluded.updated_at,
     unsent = 0, server_payload = NULL
@@ -58,12 +61,6 @@ const TAKE_PULLED = `
 
 function versionsJson(versions: readonly RecordVersion[]): string {
   return JSON.stringify(versions.map(({ type, id, stamp }) => [type, id, stamp]));
-}
-
-function pulledJson(changes: (Change & LocalRecord)[]): string {
-  return JSON.stringify(
-    changes.map((change) => [...columnsOf(change), Date.parse(change.updatedAt)]),
-  );
 }
 
 /** The file's side of sync: the unsent marks and the pull cursor. */
@@ -78,12 +75,19 @@ export class Outbox {
    * A file left by an earlier sign-in starts over: it pulls everything and offers everything,
    * which also mends a server that was restored from a backup.
    */
-  static async open(records: Records, signInId: string): Promise<Outbox> {
+  static async open(
+    records: Records,
+    { signInId, restoreGaps = [] }: SavedSession,
+  ): Promise<Outbox> {
     const { file } = records;
     if ((await file.get("signIn")) !== signInId) {
+      const restores = JSON.stringify(restoreGaps);
+      const wasRestored = restores !== ((await file.get("restores")) ?? "[]");
       await file.use((sql) =>
         inTransaction(sql, async () => {
           await sql.exec(START_OVER);
+          if (wasRestored) await sql.exec(DROP_SWITCH_ONS);
+          await writeMeta(sql, "restores", restores);
           await writeMeta(sql, "signIn", signInId);
         }),
       );
@@ -130,11 +134,20 @@ export class Outbox {
   /** A pulled record replaces the local one, unless that is unsent and later. */
   async takePulled(changes: Change[], cursor: number): Promise<void> {
     if (changes.length === 0 && cursor === this.cursor) return;
-    const pulled = changes.map((change) => ({ ...change, payload: change.payload ?? null }));
+    const pulled = changes.map(({ type, id, payload = null, updatedAt }) => ({
+      type,
+      id,
+      payload,
+      stamp: Date.parse(updatedAt),
+    }));
     await this.advance(cursor, async (sql) => {
       const cardRecords = pulled.filter(isCardRecord);
-      if (cardRecords.length > 0) await sql.query(MEET_PULLED_CARD, [pulledJson(cardRecords)]);
-      const rows = await sql.query<{ key: string }>(TAKE_PULLED, [pulledJson(pulled)]);
+      if (cardRecords.length > 0) await sql.query(MEET_PULLED_CARD, [JSON.stringify(cardRecords)]);
+      const rows: { key: string }[] = await insertRecords(sql, pulled, {
+        unsent: false,
+        stampOf: ({ stamp }) => stamp,
+        onConflict: UNLESS_UNSENT_AND_LATER,
+      });
       const taken = new Set(rows.map(({ key }) => key));
       return { cause: "pulled", records: pulled.filter(({ type, id }) => taken.has(type + id)) };
     });

@@ -1,9 +1,12 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import type { LiveToken } from "@/protocol/card";
+import type { PullReply } from "@/protocol/replies";
 import type { ServiceDevice } from "@/types/device";
 import type { Unsubscribe } from "@/types/system";
 import { messageOf } from "@/utils/errors";
 import { isSame } from "@/utils/same";
+import { yieldToScreen } from "@/utils/slices";
 
 import type { Api } from "../api/api";
 import type { CardCode } from "../card/cardCode";
@@ -40,6 +43,11 @@ interface SyncParts {
   code: CardCode;
   exchange: Exchange;
   inbox: SwapInbox;
+}
+
+interface AskedPage {
+  reply: Promise<PullReply>;
+  takeToken: (token: LiveToken) => Promise<void>;
 }
 
 /** Keeps one account's file and the server alike, a round at a time. */
@@ -150,17 +158,32 @@ export class Sync {
   }
 
   private async pull(): Promise<void> {
-    const { api, outbox, code } = this.parts;
-    for (let more = true; more;) {
-      const takeToken = code.expectToken();
-      const page = await api.pull(outbox.cursor);
-      ({ more } = page);
+    const { outbox, card } = this.parts;
+    let next: AskedPage | undefined = this.askForPage(outbox.cursor);
+    while (next) {
+      const { takeToken } = next;
+      const page: PullReply = await next.reply;
+      // The next page travels while this one is saved.
+      next = page.more ? this.askForPage(page.cursor) : undefined;
+      if (next) await yieldToScreen();
       await outbox.takePulled(page.changes, page.cursor);
       // A switch may be on any page, and the code must not show before what it shares is known.
-      if (!more) await takeToken(page.cardToken);
-      this.store.setState({ offline: false, downloading: more });
-      if ((await this.sendCard()).anyLost) more = true;
+      if (!page.more) await takeToken(page.cardToken);
+      this.store.setState({ offline: false, downloading: page.more });
+
+      if (card.store.getState().unsent.length === 0) continue;
+      const { anyLost } = await this.sendCard();
+      // A page that was asked for before that push could hold the card as it was.
+      if (anyLost || page.more) next = this.askForPage(outbox.cursor);
     }
+  }
+
+  private askForPage(since: number): AskedPage {
+    const takeToken = this.parts.code.expectToken();
+    const reply = this.parts.api.pull(since);
+    // It may fail before it is awaited, or never be.
+    reply.catch(() => undefined);
+    return { reply, takeToken };
   }
 
   /** Gives back its failure, so that one stuck scan can't keep the whole book from going up. */

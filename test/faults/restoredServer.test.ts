@@ -132,6 +132,7 @@ test("no switch comes back on, and no revoked code works again", async () => {
 });
 
 test("a switch stays off against a switch-on that is sent again because its reply was lost", async () => {
+  maya.device.clock.set(Date.now() + DAY_MS);
   maya.intercept = loseReplies(/push/);
   await setShared(maya, "email", true);
   maya.intercept = undefined;

@@ -62,21 +62,19 @@ function mergeList<T>(
   previous: T[] = [],
 ): { list: T[]; changes: Replacement<T>[] } {
   const list = [...held];
+  const keys = held.map(key);
   const changes: Replacement<T>[] = [];
-  const find = (item: T): T | undefined => list.find((other) => key(other) === key(item));
   for (const item of incoming) {
+    const itemKey = key(item);
     const before = previous.find((other) => sameSlot(other, item));
     // Unchanged on the card: if the entry lacks it, the user took it out.
-    if (before && key(before) === key(item)) continue;
-    const outdated = before && find(before);
-    const isHeld = find(item) !== undefined;
-    if (outdated) {
-      list.splice(list.indexOf(outdated), 1, ...(isHeld ? [] : [replace(outdated, item)]));
-    } else if (isHeld) {
-      continue;
-    } else {
-      list.push(item);
-    }
+    if (before && key(before) === itemKey) continue;
+    const isHeld = keys.includes(itemKey);
+    const outdated = before && list[keys.indexOf(key(before))];
+    if (isHeld && !outdated) continue;
+    const place = outdated ? list.indexOf(outdated) : list.length;
+    list.splice(place, 1, ...(isHeld ? [] : [outdated ? replace(outdated, item) : item]));
+    keys.splice(place, 1, ...(isHeld ? [] : [itemKey]));
     changes.push({ from: outdated, to: item });
   }
   return { list, changes };
