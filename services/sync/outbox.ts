@@ -6,7 +6,6 @@ import { inTransaction, writeMeta } from "../storage/bookFile";
 import {
   insertRecords,
   isCardRecord,
-  type LocalRecord,
   type RecordEvent,
   type RecordKey,
   type Records,
