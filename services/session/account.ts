@@ -6,6 +6,7 @@ import { Book } from "../book/book";
 import { CardCode } from "../card/cardCode";
 import { OwnCard } from "../card/ownCard";
 import { Exchange } from "../exchange/exchange";
+import { isWaiting } from "../exchange/queues";
 import { SwapInbox } from "../exchange/swapInbox";
 import { Reminders } from "../reminders/reminders";
 import { Records } from "../storage/records";
@@ -27,7 +28,7 @@ export interface Account {
   inbox: SwapInbox;
   reminders: Reminders;
   sync: Sync;
-  /** How many changes, scans and cards exist only on this phone, failed ones included. */
+  /** How many changes, scans and waiting cards exist only on this phone. */
   countUnsent(): Promise<number>;
   close(): Promise<void>;
 }
@@ -71,7 +72,8 @@ export async function openAccount(
       sync,
       async countUnsent() {
         const { scans, cardsBack } = exchange.store.getState();
-        return scans.length + cardsBack.length + (await outbox.count());
+        // A card that can never be delivered holds nothing of the user's to keep the book for.
+        return scans.length + cardsBack.filter(isWaiting).length + (await outbox.count());
       },
       async close() {
         await sync.stop();

@@ -7,7 +7,7 @@ import { addToNotes } from "@/utils/people/notes";
 import { phoneKey } from "@/utils/phones/phones";
 
 import { fitToLimits, type Fitted } from "./fit";
-import { withImportId } from "./importIds";
+import { withImportIds } from "./importIds";
 import type { ReadContact } from "./read";
 
 /** What the user says of everyone in one import. Either may be empty. */
@@ -43,6 +43,6 @@ export function applyContact(
     ...merged,
     notes: addToNotes(merged.notes, [...lines, ...noteParts]),
     tags: withTypedTags(held.tags, tags),
-    importedContactId: withImportId(held, importId),
+    importedContactId: withImportIds(held, [importId]),
   });
 }

@@ -14,9 +14,9 @@ export function importIdsOf({ importedContactId }: PersonFields): string[] {
   return importedContactId?.split(SEPARATOR) ?? [];
 }
 
-/** The person's `importedContactId` with one more id. The oldest give way when it is full. */
-export function withImportId(person: PersonFields, importId: string): string {
-  const ids = [...new Set([...importIdsOf(person), importId])];
+/** The person's `importedContactId` with more ids. The oldest give way when it is full. */
+export function withImportIds(person: PersonFields, importIds: string[]): string {
+  const ids = [...new Set([...importIdsOf(person), ...importIds])];
   while (ids.join(SEPARATOR).length > TEXT_LIMITS.url) ids.shift();
   return ids.join(SEPARATOR);
 }

@@ -1,7 +1,9 @@
 import type { PersonFields } from "@/protocol/person";
 
 import { formatBirthday } from "../birthdays/birthdays";
+import { importIdsOf, withImportIds } from "../contacts/importIds";
 import { formatIsoDate } from "../dates/dates";
+import { withTypedTags } from "../forms/tagText";
 import { birthdayOf, fullName } from "./fields";
 import { withMeeting } from "./meeting";
 import { mergeDetails } from "./merge";
@@ -32,8 +34,8 @@ export function combinePeople(
     ...withMeeting(fields, other),
     metDate: kept.metDate ?? other.metDate,
     metPlace: kept.metPlace || other.metPlace,
-    tags: [...new Set([...kept.tags, ...other.tags])],
-    importedContactId: kept.importedContactId ?? other.importedContactId,
+    tags: withTypedTags(kept.tags, other.tags.join(",")),
+    importedContactId: withImportIds(kept, importIdsOf(other)) || undefined,
     linkedCardOwnerId: newer.linkedCardOwnerId ?? older.linkedCardOwnerId,
     cardToken: newer.cardToken ?? older.cardToken,
     lastCard: newer.lastCard,

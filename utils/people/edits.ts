@@ -1,6 +1,7 @@
 import type { PersonFields } from "@/protocol/person";
 
 import { isSame } from "../same";
+import { birthdayFields, birthdayOf } from "./fields";
 
 function mergeListEdits(base: unknown[], edited: unknown[], current: unknown[]): unknown[] {
   const has = (list: unknown[], item: unknown): boolean =>
@@ -28,5 +29,8 @@ export function applyEdits(
       ? mergeListEdits(base[field] as unknown[], value, current[field] as unknown[])
       : value;
   }
+  // A birthday is one value: the user's day with a synced month would be a date that nobody gave.
+  const birthday = birthdayOf(edited);
+  if (!isSame(birthdayOf(base), birthday)) Object.assign(changed, birthdayFields(birthday));
   return { ...current, ...changed };
 }

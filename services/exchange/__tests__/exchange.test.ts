@@ -358,5 +358,6 @@ describe("a card sent back", () => {
     expect(queued(ben).cardsBack).toMatchObject([
       { recipientName: "Maya Okafor", failure: "This code is no longer valid." },
     ]);
+    expect(await ben.account.countUnsent()).toBe(0);
   });
 });
