@@ -6,7 +6,7 @@ export const SIGN_IN_CODE_LENGTH = 6;
 
 export const signInEmailSchema = z.string().trim().toLowerCase().pipe(emailSchema);
 
-export const userSchema = z.object({ id: z.guid(), email: z.string(), createdAt: timeSchema });
+const userSchema = z.object({ id: z.guid(), email: z.string(), createdAt: timeSchema });
 
 export const signedInSchema = z.object({
   token: z.string(),

@@ -6,10 +6,11 @@ export interface Birthday {
   year?: number;
 }
 
-const ANY_LEAP_YEAR = 2000;
+export const ANY_LEAP_YEAR = 2000;
 const GREGORIAN_CYCLE_YEARS = 400;
 
 export const NO_SUCH_DAY_MESSAGE = "That month doesn't have this day.";
+export const PARTIAL_BIRTHDAY_MESSAGE = "A birthday needs a day and a month.";
 export const FUTURE_YEAR_MESSAGE = "The year can't be in the future.";
 
 /** Months run from 1 to 12. Without a year, February has 29 days. */

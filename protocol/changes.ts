@@ -5,7 +5,7 @@ import { CARD_FIELDS, cardValueSchema, SHARE_FIELDS, type ShareField } from "./c
 import { personSchema, type PersonFields } from "./person";
 import { timeSchema } from "./text";
 
-export const recordTypeSchema = z.enum(["person", "card", "share", "swap"]);
+const recordTypeSchema = z.enum(["person", "card", "share", "swap"]);
 
 export type RecordType = z.infer<typeof recordTypeSchema>;
 
@@ -49,7 +49,7 @@ export function describeIssue({ issues: [issue] }: z.ZodError): string {
   return [issue?.path.join("."), issue?.message].filter(Boolean).join(": ");
 }
 
-export type CheckedChange = { ok: true; change: Change } | { ok: false; message: string };
+type CheckedChange = { ok: true; change: Change } | { ok: false; message: string };
 
 /** Checks one pushed change, and gives it back without the keys that we don't know. */
 export function checkChange(input: unknown, now: Date): CheckedChange {

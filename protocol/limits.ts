@@ -23,4 +23,7 @@ export const LIMITS = {
   pullBytes: 1_000_000,
 } as const;
 
+/** No text takes more bytes than this for each unit of its length. */
+export const MAX_UTF8_BYTES_PER_UNIT = 3;
+
 export const BOOK_FULL_MESSAGE = "Your book is full. It holds up to 100,000 people.";

@@ -1,26 +1,33 @@
 import { z } from "zod";
 
-import { daySchema, daysInMonth, monthSchema, NO_SUCH_DAY_MESSAGE, yearSchema } from "./birthday";
+import {
+  daySchema,
+  daysInMonth,
+  monthSchema,
+  NO_SUCH_DAY_MESSAGE,
+  PARTIAL_BIRTHDAY_MESSAGE,
+  yearSchema,
+} from "./birthday";
 import { cardTokenSchema, sharedCardSchema } from "./card";
 import { handleSchema } from "./handle";
-import { LIMITS, TEXT_LIMITS } from "./limits";
+import { LIMITS, MAX_UTF8_BYTES_PER_UNIT, TEXT_LIMITS } from "./limits";
 import { emailSchema, list, optional, phoneNumberSchema, text, timeSchema } from "./text";
 
-const MAX_UTF8_BYTES_PER_UNIT = 3;
+export const NO_NAME_MESSAGE = "Enter a first or last name.";
 
 const labelSchema = text(TEXT_LIMITS.label);
 
 export const howMetSchema = text(TEXT_LIMITS.howMet);
 export const tagSchema = text(TEXT_LIMITS.tag).min(1, "Enter a tag.");
 
-export const phoneEntrySchema = z.object({
+const phoneEntrySchema = z.object({
   label: labelSchema,
   number: phoneNumberSchema,
   /** The text as it was written, kept when the country in `number` is a guess. */
   original: optional(phoneNumberSchema),
 });
 
-export const emailEntrySchema = z.object({ label: labelSchema, address: emailSchema });
+const emailEntrySchema = z.object({ label: labelSchema, address: emailSchema });
 
 function isWithinSize(person: object): boolean {
   const json = JSON.stringify(person);
@@ -63,20 +70,21 @@ function faultsOf(person: PersonFields): [message: string, ...field: string[]][]
   const { birthdayDay: day, birthdayMonth: month, birthdayYear: year } = person;
   const faults: ReturnType<typeof faultsOf> = [];
   if (!person.firstName.trim() && !person.lastName.trim()) {
-    faults.push(["Enter a first or last name.", "firstName"]);
+    faults.push([NO_NAME_MESSAGE, "firstName"]);
   }
   if (day && month) {
     if (day > daysInMonth(month, year)) faults.push([NO_SUCH_DAY_MESSAGE, "birthdayDay"]);
   } else if (day || month || year) {
-    faults.push(["A birthday needs a day and a month.", "birthdayDay"]);
+    faults.push([PARTIAL_BIRTHDAY_MESSAGE, "birthdayDay"]);
   }
   if (!isWithinSize(person)) faults.push(["This entry is over 64 kB. Remove some of its details."]);
   return faults;
 }
 
 export const personSchema = fieldsSchema.check(({ value: person, issues }) => {
-  for (const [message, ...path] of faultsOf(person))
+  for (const [message, ...path] of faultsOf(person)) {
     issues.push({ code: "custom", input: person, message, path });
+  }
 });
 
 /** What is stored and synced of a person. */

@@ -26,7 +26,7 @@ interface PersonRow {
   payload: string;
 }
 
-export interface BookState {
+interface BookState {
   /** Alphabetical. Until `loaded`, only the first screenful. */
   entries: readonly BookEntry[];
   loaded: boolean;
@@ -34,7 +34,7 @@ export interface BookState {
   duplicates: readonly DuplicatePair[];
 }
 
-export interface BookFilter {
+interface BookFilter {
   query?: string;
   tag?: string;
   birthdayMonth?: number;

@@ -22,7 +22,7 @@ import { ImportPlan, type ImportSummary } from "./importPlan";
 import type { ImportTarget } from "./knownPeople";
 import { Selection, type PickedContact } from "./selection";
 
-export interface ImportState {
+interface ImportState {
   /** From 0 to 1 while an import runs. */
   progress?: number;
   /** Of the import just made. */

@@ -12,7 +12,7 @@ import { KnownPeople, type ImportTarget } from "./knownPeople";
 // Android binds one SQL variable for each contact of a page, and allows 999.
 const PAGE_SIZE = 500;
 
-export interface ContactListState {
+interface ContactListState {
   /** Undefined until the phone has said. */
   access: ContactsAccess | undefined;
   /** After a failure, `rows` holds what was read before it. */

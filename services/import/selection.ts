@@ -12,7 +12,7 @@ export interface Tick {
 
 export type PickedContact = Tick & { row: ContactRow };
 
-export interface SelectionState {
+interface SelectionState {
   query: string;
   /** While reviewing, the contacts that were ticked when it began. An unticked one stays in view. */
   reviewed: ReadonlyMap<string, Tick> | undefined;

@@ -20,7 +20,7 @@ import { Scheduler } from "./scheduler";
 import type { FailedChange, SyncLog } from "./syncLog";
 import { Uploader } from "./uploader";
 
-export interface SyncState {
+interface SyncState {
   offline: boolean;
   /** Changes, scans and cards that are waiting to be sent. Failed ones are not counted. */
   pending: number;

@@ -1,4 +1,4 @@
-import { LIMITS } from "@/protocol/limits";
+import { LIMITS, MAX_UTF8_BYTES_PER_UNIT } from "@/protocol/limits";
 import type { PushReply } from "@/protocol/replies";
 
 import type { Api } from "../api/api";
@@ -6,7 +6,6 @@ import { isFinal, Unreachable } from "../errors";
 import type { Outbox, UnsentRow } from "./outbox";
 import type { SyncLog } from "./syncLog";
 
-const MAX_UTF8_BYTES_PER_UNIT = 3;
 const ENVELOPE_LENGTH = 150;
 const LARGEST_BATCH = Math.floor(LIMITS.pushBytes / MAX_UTF8_BYTES_PER_UNIT);
 const SMALLEST_BATCH = 2000;

@@ -1,19 +1,18 @@
 import { birthdaySchema, type Birthday } from "@/protocol/birthday";
 import type { Contact, ContactDate } from "@/types/addressBook";
-import { formatBirthday } from "@/utils/birthdays/birthdays";
+import { formatBirthday, NO_YEAR } from "@/utils/birthdays/birthdays";
 
 import type { Leftovers } from "./leftovers";
 import { readableLabel } from "./text";
 
-// Apple writes 1604 for "no year", and other systems 0, 1, 4 or a huge number.
-const APPLE_NO_YEAR = 1604;
+// Some systems write 0, 1, 4 or a huge number for "no year".
 const FIRST_YEAR = 1000;
 const LAST_YEAR = 9998;
 // The same on every phone, so that importing on the next one finds the line already there.
 const NOTES_LANGUAGE = "en-GB";
 
 function realYear({ year }: ContactDate, latest: number): number | undefined {
-  return year && year >= FIRST_YEAR && year <= latest && year !== APPLE_NO_YEAR ? year : undefined;
+  return year && year >= FIRST_YEAR && year <= latest && year !== NO_YEAR ? year : undefined;
 }
 
 function describe(date: ContactDate): string {

@@ -1,4 +1,4 @@
-import { LIMITS, TEXT_LIMITS } from "@/protocol/limits";
+import { LIMITS, MAX_UTF8_BYTES_PER_UNIT, TEXT_LIMITS } from "@/protocol/limits";
 import type { PersonFields } from "@/protocol/person";
 import { countCharacters } from "@/protocol/text";
 
@@ -11,8 +11,7 @@ export interface Fitted {
 }
 
 const LISTS = ["tags", "phones", "emails", "handles"] as const;
-// A character takes at most three bytes for each unit of its length.
-const SURELY_FITS = LIMITS.personBytes / 3;
+const SURELY_FITS = LIMITS.personBytes / MAX_UTF8_BYTES_PER_UNIT;
 /** With less room than this, a cut line would say nothing. */
 const SHORTEST_CUT = 20;
 

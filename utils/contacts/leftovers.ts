@@ -3,7 +3,7 @@ import { TEXT_LIMITS } from "@/protocol/limits";
 import { cutTo, oneLine, type RawText } from "./text";
 
 /** What kind of text went to a person's notes, as it has no field of its own. */
-export type Moved = "work" | "names" | "address" | "links" | "dates" | "relations";
+type Moved = "work" | "names" | "address" | "links" | "dates" | "relations";
 
 /** What did not come in as it stood in the address book. */
 export type Remark =

@@ -5,6 +5,7 @@ import type { Contact } from "@/types/addressBook";
 import { readEmail } from "@/utils/forms/contactText";
 import { fullName } from "@/utils/people/fields";
 import type { Details } from "@/utils/people/merge";
+import { couldBePhone } from "@/utils/phones/phones";
 
 import { readBirthday } from "./dates";
 import { Leftovers, type Remark } from "./leftovers";
@@ -25,7 +26,6 @@ export interface ReadContact {
   remarks: Remark[];
 }
 
-const HAS_DIGIT = /\p{Nd}/u;
 // Twice what a person holds, since linked accounts repeat each other.
 const MOST_LIST_ITEMS = 2 * LIMITS.listItems;
 
@@ -46,7 +46,7 @@ function readPhones(contact: Contact, readPhone: PhoneReader, leftovers: Leftove
   const phones: PhoneEntry[] = [];
   for (const { label, number } of contact.phones ?? []) {
     const text = oneLine(number);
-    if (HAS_DIGIT.test(text) && phoneNumberSchema.safeParse(text).success) {
+    if (couldBePhone(text) && phoneNumberSchema.safeParse(text).success) {
       phones.push({ label: readLabel(label, leftovers), ...readPhone(text) });
     } else leftovers.keep("badPhone", "Phone", text);
   }

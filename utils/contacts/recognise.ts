@@ -2,7 +2,7 @@ import type { Person } from "@/protocol/person";
 import { fold } from "@/utils/text/fold";
 
 /** What a contact is known by. The keys are those of `contactKeysOf`. */
-export interface Identity {
+interface Identity {
   importId: string;
   nameKey: string;
   phoneKeys: string[];

@@ -1,3 +1,5 @@
+import { ANY_LEAP_YEAR } from "@/protocol/birthday";
+
 /** A day of the Gregorian calendar, in no time zone. Months run from 1 to 12. */
 export interface CalendarDate {
   year: number;
@@ -7,7 +9,6 @@ export interface CalendarDate {
 
 const DAY_MS = 86_400_000;
 const MINUTE_MS = 60_000;
-const ANY_LEAP_YEAR = 2000;
 const CLOCK_DIGITS = /\p{Nd}.*\p{Nd}/u;
 
 const STYLES = {

@@ -6,10 +6,9 @@ import { cleanText, emailSchema, phoneNumberSchema } from "@/protocol/text";
 
 import { parseInput, UserError } from "../errors";
 import { parseHandle } from "../handles/handles";
-import { parsePhone } from "../phones/phones";
+import { couldBePhone, parsePhone } from "../phones/phones";
+import { withoutInvisibles } from "../text/invisible";
 
-// Text copied from other apps often carries direction marks and zero-width spaces.
-const INVISIBLE = /\p{Cf}/gu;
 const ADDRESS_AFTER_NAME = /^[^<>]*<([^<>]+)>$/;
 
 /** A handle as its field holds it. The text is a name, an @name or a link. */
@@ -25,14 +24,13 @@ export function readText(schema: z.ZodType<string>, text: string): string {
 
 export function readPhone(text: string, region: string | undefined): Omit<PhoneEntry, "label"> {
   const written = readText(phoneNumberSchema, text);
-  if (!/\p{Nd}/u.test(written)) throw new UserError("A phone number needs digits.");
+  if (!couldBePhone(written)) throw new UserError("A phone number needs digits.");
   return parsePhone(written, region);
 }
 
 /** Also takes an address as mail apps copy it: "Ana <ana@example.com>", or a mailto: link. */
 export function readEmail(text: string): string {
-  const address = text
-    .replace(INVISIBLE, "")
+  const address = withoutInvisibles(text)
     .trim()
     .replace(ADDRESS_AFTER_NAME, "$1")
     .replace(/^mailto:/i, "");

@@ -1,6 +1,11 @@
 import { parseDigits } from "libphonenumber-js";
 
-import { birthdaySchema, FUTURE_YEAR_MESSAGE, type Birthday } from "@/protocol/birthday";
+import {
+  birthdaySchema,
+  FUTURE_YEAR_MESSAGE,
+  PARTIAL_BIRTHDAY_MESSAGE,
+  type Birthday,
+} from "@/protocol/birthday";
 
 import { fromIsoDate, localDate, localIsoDate, toIsoDate } from "../dates/dates";
 import { parseInput, UserError } from "../errors";
@@ -40,7 +45,7 @@ function readParts(text: DateText, nowMs: number, incomplete: string): Birthday 
 
 /** Gives nothing for three empty boxes. */
 export function readBirthday(text: DateText, nowMs: number): Birthday | undefined {
-  return readParts(text, nowMs, "A birthday needs a day and a month.");
+  return readParts(text, nowMs, PARTIAL_BIRTHDAY_MESSAGE);
 }
 
 /** Gives a day up to today as "YYYY-MM-DD", or nothing for three empty boxes. */

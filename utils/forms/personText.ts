@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import type { Handle } from "@/protocol/handle";
 import {
+  NO_NAME_MESSAGE,
   personSchema,
   type EmailEntry,
   type PersonFields,
@@ -141,7 +142,7 @@ export function personTextSchema(
       tags: readBy(({ added, typing }: PersonText["tags"]) => withTypedTags(added, typing)),
     })
     .refine(({ firstName, lastName }) => firstName !== "" || lastName !== "", {
-      error: "Enter a first or last name.",
+      error: NO_NAME_MESSAGE,
       path: ["firstName"],
       // Also when another field is wrong, so that every error shows at once.
       when: () => true,

@@ -3,9 +3,9 @@ import { isSupportedCountry, parseDigits, parsePhoneNumberFromString } from "lib
 import type { PhoneEntry } from "@/protocol/person";
 import { cleanText } from "@/protocol/text";
 import { fold } from "@/utils/text/fold";
+import { withoutInvisibles } from "@/utils/text/invisible";
 
-// Phones wrap a copied number in invisible direction marks.
-const INVISIBLE = /\p{Cf}/gu;
+const ANY_DIGIT = /\p{Nd}/u;
 const SEPARATORS = /[\s\p{Pd}−()（）[\]./]/gu;
 // Anything more, such as an extension, a pause or a remark, has no place in E.164.
 const BARE_NUMBER = /^\+?\p{Nd}+$/u;
@@ -15,12 +15,16 @@ const EXTENSION = /(\d)[\s,;(]*(?:extension|ext|x)[\s.:=]*(?=\d)/i;
 const SPELLED_DIGITS = /\d[-.]?[A-Z][A-Z\d-]+\b/g;
 const KEYPAD = "22233344455566677778889999";
 
+export function couldBePhone(text: string): boolean {
+  return ANY_DIGIT.test(text);
+}
+
 /**
  * Gives E.164 where the number is valid and nothing would be lost, and otherwise the text as
  * written. Where the country came from `region`, it is a guess, so the text is kept beside it.
  */
 export function parsePhone(text: string, region: string | undefined): Omit<PhoneEntry, "label"> {
-  const written = cleanText(text.replace(INVISIBLE, ""));
+  const written = cleanText(withoutInvisibles(text));
   const bare = written.replace(SEPARATORS, "").replace("＋", "+");
   if (!BARE_NUMBER.test(bare)) return { number: written };
 
