@@ -29,7 +29,7 @@ export function LeaveQuestion({ unsaved }: Props): ReactElement {
       destructive
       visible={leaving !== undefined}
       title="Discard your changes?"
-      message="What you entered here has not been saved."
+      message="What you entered here hasn't been saved."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       onConfirm={discard}

@@ -12,6 +12,7 @@ import { RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
+import { useToastsAbove } from "./Toast";
 
 // Enough for the rest of a field and its error.
 const ROOM_UNDER_CARET = 56;
@@ -41,6 +42,10 @@ export function Screen({
 
   // A tab bar keeps clear of the home bar itself.
   const homeBar = tabBarHeight === undefined ? insets.bottom : 0;
+  const tabBar = tabBarHeight === undefined ? 0 : tabBarHeight - insets.bottom;
+  const pinned = footer ? footerHeight - homeBar : 0;
+  useToastsAbove(tabBar + pinned);
+
   const sheetColor = { backgroundColor: palette.sheet };
   const gapAboveFooter = scroll ? SPACE.md : 0;
   const paddingBottom = footer ? gapAboveFooter : SPACE.lg + homeBar;
@@ -59,7 +64,7 @@ export function Screen({
       <View style={[styles.sheet, sheetColor]}>
         {scroll ? (
           <KeyboardAwareScrollView
-            bottomOffset={ROOM_UNDER_CARET + (footer ? footerHeight - homeBar : 0)}
+            bottomOffset={ROOM_UNDER_CARET + pinned}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={content}
           >

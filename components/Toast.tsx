@@ -1,7 +1,9 @@
-import type { ReactElement } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { useContext, useEffect, type ReactElement } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
+import { create } from "zustand";
 
 import { RADIUS, SHADOWS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
@@ -12,8 +14,19 @@ import { Text } from "./Text";
 type ToastTone = "success" | "info" | "danger";
 
 const SHOWN_MS: Record<ToastTone, number> = { success: 3000, info: 4000, danger: 6000 };
-// Clears the tab bar and a pinned button above it.
-const HEIGHT_ABOVE_HOME_BAR = 140;
+
+const usePinned = create(() => ({ height: 0 }));
+
+/** While this screen is in front, toasts stand on what it has pinned above the home bar. */
+export function useToastsAbove(height: number): void {
+  // Absent for the screens that stand outside the navigator.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => {
+    const report = (): void => usePinned.setState({ height });
+    if (!navigation || navigation.isFocused()) report();
+    return navigation?.addListener("focus", report);
+  }, [navigation, height]);
+}
 
 /** Tells of a result that needs no answer. */
 export function showToast(message: string, tone: ToastTone = "success"): void {
@@ -41,7 +54,7 @@ const CONFIG: ToastConfig = {
 
 /** Draws what `showToast` is given. Taps go through it to the screen. */
 export function ToastHost(): ReactElement {
-  const bottomOffset = useSafeAreaInsets().bottom + HEIGHT_ABOVE_HOME_BAR;
+  const bottomOffset = useSafeAreaInsets().bottom + usePinned().height + SPACE.sm;
   return (
     <View style={[StyleSheet.absoluteFill, styles.host]}>
       <Toast config={CONFIG} type="note" position="bottom" bottomOffset={bottomOffset} />

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
-import { Text } from "@/components";
+import { Text, useToastsAbove } from "@/components";
 import { FIXED_COLORS } from "@/constants/theme";
 import { SchemeContext } from "@/context/SchemeContext";
 import { useAccount } from "@/hooks/useServices";
@@ -18,6 +18,7 @@ export function FullScreenCodeScreen({ navigation }: ScreenProps<"FullScreenCode
   const { width, height } = useSafeAreaFrame();
   useBrightScreen();
   useWatchForCards();
+  useToastsAbove(0);
 
   return (
     <Pressable

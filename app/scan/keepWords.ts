@@ -10,5 +10,5 @@ export function keepPrompt(card: SharedCard, { target }: KeepDraft): string {
 }
 
 export function keptMessage({ target }: KeepDraft): string {
-  return target ? "Updated." : "Added to your book.";
+  return target ? "Updated in your book." : "Added to your book.";
 }

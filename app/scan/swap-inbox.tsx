@@ -6,6 +6,7 @@ import {
   Button,
   ButtonRow,
   CardFace,
+  DoubleTapGuard,
   EmptyState,
   Notice,
   Screen,
@@ -17,9 +18,6 @@ import { useNow } from "@/hooks/useNow";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import type { Swap } from "@/protocol/replies";
 import { formatMoment } from "@/utils/dates/dates";
-
-// The next card slides under the finger, where the second half of a double tap would dismiss it.
-const DOUBLE_TAP_MS = 400;
 
 function SwapRow({ swap, onDismiss }: { swap: Swap; onDismiss: () => void }): ReactElement {
   const navigation = useNavigation();
@@ -46,15 +44,13 @@ function SwapRow({ swap, onDismiss }: { swap: Swap; onDismiss: () => void }): Re
 }
 
 export function SwapInboxScreen(): ReactElement {
-  const { clock } = useDevice();
   const { inbox, sync } = useAccount();
   const swaps = useStore(inbox.store, (state) => state.swaps);
   const offline = useStore(sync.store, (state) => state.offline);
   useFocusEffect(useCallback(() => sync.watch(), [sync]));
-  const dismiss = useToastedAction(async (swap: Swap) => {
-    await inbox.dismiss(swap.id);
+  const dismiss = useToastedAction(async (id: string) => {
+    await inbox.dismiss(id);
     showToast("Card dismissed.");
-    await new Promise<void>((resolve) => clock.after(DOUBLE_TAP_MS, resolve));
   });
 
   return (
@@ -66,8 +62,11 @@ export function SwapInboxScreen(): ReactElement {
           message="Offline – new cards arrive later"
         />
       )}
-      {swaps.map((swap) => (
-        <SwapRow key={swap.id} swap={swap} onDismiss={() => dismiss(swap)} />
+      {swaps.map((swap, place) => (
+        // When a card goes, the next one moves under the finger.
+        <DoubleTapGuard key={swap.id} action={`answer in place ${place}`}>
+          <SwapRow swap={swap} onDismiss={() => dismiss(swap.id)} />
+        </DoubleTapGuard>
       ))}
       {swaps.length === 0 && (
         <EmptyState

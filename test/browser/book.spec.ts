@@ -1,6 +1,7 @@
 import type { Locator, Page } from "@playwright/test";
 
 import { expect, expectAccessible, test } from "./support/fixtures";
+import { button } from "./support/locators";
 
 /** The list recycles its rows, so their order on screen is not their order in the page. */
 function fromTheTop(elements: Locator) {
@@ -110,6 +111,25 @@ test("the book is ordered, searched and filtered, offline too", async ({
   await expect(offlineBar).toBeHidden();
 });
 
+test("a screen that can't be drawn offers a fresh start", async ({ newAccount, newPhone }) => {
+  const { email } = await newAccount({ people: [{ firstName: "Kofi" }] });
+  const { page, problems } = await newPhone({ email });
+  await expect(button(page, "Kofi")).toBeVisible();
+  await page.evaluate(`{
+    const { toLocaleString } = Number.prototype;
+    window.mendNumbers = () => void (Number.prototype.toLocaleString = toLocaleString);
+    void (Number.prototype.toLocaleString = () => { throw new Error("No numbers."); });
+  }`);
+  await page.getByRole("searchbox").fill("k");
+  await expect(page.getByRole("heading", { name: "Something went wrong" })).toBeVisible();
+  await page.evaluate("window.mendNumbers()");
+  expect(problems.splice(0)).toEqual([expect.stringContaining("No numbers.")]);
+  await expectAccessible(page);
+
+  await button(page, "Try again").click();
+  await expect(button(page, "Kofi")).toBeVisible();
+});
+
 test("a large book arrives, draws few rows and keeps its place", async ({
   newAccount,
   newPhone,
@@ -125,6 +145,7 @@ test("a large book arrives, draws few rows and keeps its place", async ({
       blank.route("**/sync/pull*", (route) => (reachable ? route.continue() : route.abort())),
   });
   await expect(page.getByRole("heading", { name: "Your book isn't here yet" })).toBeVisible();
+  await expectAccessible(page);
   reachable = true;
   await expect(page.getByText("2,000 people you have met")).toBeVisible({ timeout: 60_000 });
 

@@ -2,17 +2,9 @@ import { scanGrayBuffer } from "@undecaf/zbar-wasm";
 import { readFile } from "node:fs/promises";
 import sharp from "sharp";
 
-import {
-  button,
-  MAYA,
-  openTab,
-  ownCode,
-  pictureOfCode,
-  regenerate,
-  shown,
-  toggle,
-} from "./exchangeSteps";
+import { MAYA, openTab, ownCode, pictureOfCode, regenerate, toggle } from "./exchangeSteps";
 import { expect, expectAccessible, test } from "./support/fixtures";
+import { button, shown } from "./support/locators";
 
 const CODE_MODULES = 29;
 
@@ -62,11 +54,11 @@ for (const colorScheme of ["light", "dark"]) {
     expect(await quietZoneOf(screenshot)).toBeGreaterThanOrEqual(4);
 
     await ownCode(phone).click();
-    await expect(shown(phone, "Tap to close")).toBeVisible();
+    await expect(shown(phone.page, "Tap to close")).toBeVisible();
     expect(await linkShownOn(phone)).toBe(await linkOf(account));
     expect(await phone.recorded("brightnessHolds")).toBe(1);
     await expectAccessible(phone.page);
-    await button(phone, /Tap to close/).click();
+    await button(phone.page, /Tap to close/).click();
     await expectAccessible(phone.page);
     await openTab(phone, "Book");
     await expect.poll(() => phone.recorded("brightnessHolds")).toBe(0);
@@ -83,23 +75,24 @@ test("a new card asks for a name, checks its values and starts with every switch
     await page.keyboard.press("Enter");
   };
   await openTab(phone, "My card");
-  await button(phone, "Make my card").click();
-  await expect(shown(phone, "Enter your name.")).toBeVisible();
+  await button(phone.page, "Make my card").click();
+  await expect(shown(phone.page, "Enter your name.")).toBeVisible();
+  await expectAccessible(page);
   await phone.setOffline(true);
   await type("Your name", "李娜");
-  await expect(shown(phone, "Your code is on its way")).toBeVisible();
+  await expect(shown(phone.page, "Your code is on its way")).toBeVisible();
   await phone.setOffline(false);
-  await expect(shown(phone, "A scan shares only your name")).toBeVisible();
+  await expect(shown(phone.page, "A scan shares only your name")).toBeVisible();
 
-  await button(phone, "Card settings").click();
-  await button(phone, /^Email/).click();
+  await button(phone.page, "Card settings").click();
+  await button(phone.page, /^Email/).click();
   await type("Email", "li@example");
-  await expect(shown(phone, "Enter an email address like")).toBeVisible();
+  await expect(shown(phone.page, "Enter an email address like")).toBeVisible();
   await expectAccessible(page);
-  await button(phone, "Cancel").click();
-  await button(phone, /Add your phone/).click();
+  await button(phone.page, "Cancel").click();
+  await button(phone.page, /Add your phone/).click();
   await type("Phone", "(415) 555-0132");
-  await button(phone, "Add a handle").click();
+  await button(phone.page, "Add a handle").click();
   await type("Handle", "https://twitter.com/sam_k?s=21");
   await expect(page.getByRole("switch", { checked: false })).toHaveCount(5);
 
@@ -108,14 +101,15 @@ test("a new card asks for a name, checks its values and starts with every switch
   await toggle(phone, "Share X").click();
   await expect(preview).toContainText(/\+1 415 555 0132.*@sam_k/);
   await expectAccessible(page);
-  await button(phone, /^Phone/).click();
-  await button(phone, "Remove from card").click();
+  await button(phone.page, /^Phone/).click();
+  await button(phone.page, "Remove from card").click();
   await expect(preview).not.toContainText("415");
 
-  await button(phone, "Back").click();
-  await button(phone, "Share").click();
+  await button(phone.page, "Back").click();
+  await button(phone.page, "Share").click();
+  await expectAccessible(page);
   const download = page.waitForEvent("download");
-  await button(phone, /As a contact file/).click();
+  await button(phone.page, /As a contact file/).click();
   const contactFile = await readFile(await (await download).path(), "utf8");
   expect(contactFile).toContain("https://x.com/sam_k");
   expect(contactFile).not.toContain(phone.email);
@@ -127,24 +121,24 @@ test("offline, the code stays until a switch-off is waiting", async ({ newAccoun
   const shares = phone.page.getByRole("group", { name: "What a scan shares" });
   await pictureOfCode(phone);
   await phone.setOffline(true);
-  await expect(shown(phone, "scans resolve once both phones are online")).toBeVisible();
-  await button(phone, "Share").click();
-  await button(phone, /As a link/).click();
+  await expect(shown(phone.page, "scans resolve once both phones are online")).toBeVisible();
+  await button(phone.page, "Share").click();
+  await button(phone.page, /As a link/).click();
   expect(await phone.recorded("sharedTexts")).toEqual([
     expect.stringContaining(await linkOf(account)),
   ]);
   await regenerate(phone);
-  await expect(shown(phone, "You need a connection to regenerate.")).toBeVisible();
-  await button(phone, "Cancel").click();
+  await expect(shown(phone.page, "You need a connection to regenerate.")).toBeVisible();
+  await button(phone.page, "Cancel").click();
 
-  await button(phone, "Card settings").click();
+  await button(phone.page, "Card settings").click();
   await toggle(phone, "Share phone").click();
-  await button(phone, "Back").click();
-  await expect(shown(phone, /^Phone is still shared until you're online$/)).toBeVisible();
+  await button(phone.page, "Back").click();
+  await expect(shown(phone.page, /^Phone is still shared until you're online$/)).toBeVisible();
   await expect(shares).toContainText("Phone");
   expect(await linkShownOn(phone)).toBeUndefined();
   await expectAccessible(phone.page);
-  await button(phone, "Show anyway").click();
+  await button(phone.page, "Show anyway").click();
   await expect(ownCode(phone)).toBeVisible();
 
   await phone.setOffline(false);
@@ -166,9 +160,9 @@ test("after a lost reply no code shows until the server says which is live", asy
     await route.abort();
   });
   await regenerate(phone);
-  await expect(shown(phone, "The connection dropped.")).toBeVisible();
-  await button(phone, "Cancel").click();
-  await expect(shown(phone, "Checking which code is live")).toBeVisible();
+  await expect(shown(phone.page, "The connection dropped.")).toBeVisible();
+  await button(phone.page, "Cancel").click();
+  await expect(shown(phone.page, "Checking which code is live")).toBeVisible();
 
   await phone.setOffline(false);
   const newLink = await linkOf(account);

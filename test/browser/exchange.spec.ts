@@ -1,6 +1,5 @@
 import {
   BEN,
-  button,
   howMetField,
   MAYA,
   openTab,
@@ -8,10 +7,10 @@ import {
   pictureOfCode,
   regenerate,
   scanToResult,
-  shown,
   toggle,
 } from "./exchangeSteps";
 import { expect, expectAccessible, test as base } from "./support/fixtures";
+import { button, shown } from "./support/locators";
 
 const test = base.extend({
   async maya({ newAccount, newPhone }, provide) {
@@ -28,18 +27,18 @@ const mayasCard = (phone) => phone.page.getByRole("group", { name: "Card of Maya
 
 async function keep(phone, label = "Save") {
   await expect(mayasCard(phone)).toBeVisible();
-  await button(phone, label).click();
-  await expect(button(phone, "Refresh from card")).toBeVisible();
+  await button(phone.page, label).click();
+  await expect(button(phone.page, "Refresh from card")).toBeVisible();
 }
 
 test("Acceptance 4: Field switches", async ({ maya, ben }) => {
   await openTab(maya, "My card");
-  await button(maya, "Card settings").click();
+  await button(maya.page, "Card settings").click();
   await toggle(maya, "Share phone").click();
   await toggle(maya, "Share Instagram").click();
   await expect(mayasCard(maya)).toContainText("@maya.climbs");
   const preview = await mayasCard(maya).innerText();
-  await button(maya, "Back").click();
+  await button(maya.page, "Back").click();
   await expect(maya.page.getByRole("group", { name: "What a scan shares" })).toContainText(
     "Instagram",
   );
@@ -54,8 +53,8 @@ test("Acceptance 4: Field switches", async ({ maya, ben }) => {
   await ben.page.keyboard.type("Rooftop jazz night");
   await keep(ben);
 
-  await expect(shown(ben, "@maya.climbs")).toBeVisible();
-  await expect(shown(ben, "555")).toHaveCount(0);
+  await expect(shown(ben.page, "@maya.climbs")).toBeVisible();
+  await expect(shown(ben.page, "555")).toHaveCount(0);
   await expect
     .poll(() => ben.account.people())
     .toMatchObject([
@@ -73,18 +72,18 @@ test("Acceptance 4: Field switches", async ({ maya, ben }) => {
 test("Acceptance 5: Regenerate", async ({ maya, ben }) => {
   const oldCode = await pictureOfCode(maya);
   await regenerate(maya);
-  await expect(shown(maya, "You have a new code.")).toBeVisible();
+  await expect(shown(maya.page, "You have a new code.")).toBeVisible();
 
   await scanToResult(ben, oldCode);
-  await expect(shown(ben, "This code is no longer valid.")).toBeVisible();
+  await expect(shown(ben.page, "This code is no longer valid.")).toBeVisible();
   await expectAccessible(ben.page);
-  await button(ben, "Scan another code").click();
+  await button(ben.page, "Scan another code").click();
 
   await scanToResult(ben, await pictureOfCode(maya));
   await keep(ben);
   await maya.account.request("POST", "/cards/regenerate");
-  await button(ben, "Refresh from card").click();
-  await expect(shown(ben, "This code is no longer valid.")).toBeVisible();
+  await button(ben.page, "Refresh from card").click();
+  await expect(shown(ben.page, "This code is no longer valid.")).toBeVisible();
 });
 
 test("Acceptance 6: No duplicate on rescan", async ({ maya, ben }) => {
@@ -92,20 +91,20 @@ test("Acceptance 6: No duplicate on rescan", async ({ maya, ben }) => {
   await scanToResult(ben, code);
   await howMetField(ben).fill("Bouldering trip to Sintra");
   await keep(ben);
-  await button(ben, "Back").click();
+  await button(ben.page, "Back").click();
   await maya.account.fillCard({ city: "Lisbon" }, ["handle:instagram"]);
 
   await scanToResult(ben, code);
-  await expect(shown(ben, "Already in your book – update?")).toBeVisible();
+  await expect(shown(ben.page, "Already in your book – update?")).toBeVisible();
   await expect(ben.page.getByLabel("City changes from Leeds to Lisbon")).toBeVisible();
   await expect(ben.page.getByLabel("Instagram is new: @maya.climbs")).toBeVisible();
   await expect(howMetField(ben)).toHaveValue("Bouldering trip to Sintra");
   await expectAccessible(ben.page);
   await keep(ben, "Update");
 
-  await button(ben, "Back").click();
+  await button(ben.page, "Back").click();
   await openTab(ben, "Book");
-  await expect(shown(ben, "1 person you have met")).toBeVisible();
+  await expect(shown(ben.page, "1 person you have met")).toBeVisible();
   await expect
     .poll(() => ben.account.people())
     .toMatchObject([{ city: "Lisbon", howMet: "Bouldering trip to Sintra" }]);
@@ -113,23 +112,24 @@ test("Acceptance 6: No duplicate on rescan", async ({ maya, ben }) => {
 
 test("Acceptance 7: Card back", async ({ maya, ben }) => {
   await scanToResult(ben, await pictureOfCode(maya));
-  await expect(shown(ben, "Your name and city")).toBeVisible();
+  await expect(shown(ben.page, "Your name and city")).toBeVisible();
   await toggle(ben, "Send my card back").click();
   await keep(ben);
 
   // It arrives while Maya's code is still showing, and she can accept it without a connection.
-  await button(maya, "1 card sent back").click();
+  await button(maya.page, "1 card sent back").click();
   await expect(maya.page.getByRole("group", { name: "Card of Ben Adeyemi" })).toContainText(
     "Porto",
   );
   await maya.setOffline(true);
   await expectAccessible(maya.page);
-  await button(maya, "Accept Ben Adeyemi").click();
+  await button(maya.page, "Accept Ben Adeyemi").click();
   await howMetField(maya).fill("He scanned me at the gym");
-  await button(maya, "Save").click();
+  await expectAccessible(maya.page);
+  await button(maya.page, "Save").click();
   await expect(maya.page.getByRole("heading", { name: "Ben Adeyemi" })).toBeVisible();
-  await button(maya, "Back").click();
-  await expect(shown(maya, "No cards are waiting")).toBeVisible();
+  await button(maya.page, "Back").click();
+  await expect(shown(maya.page, "No cards are waiting")).toBeVisible();
 
   await maya.setOffline(false);
   await expect.poll(() => maya.account.request("GET", "/swaps")).toEqual({ swaps: [] });
@@ -146,24 +146,24 @@ test("an offline scan resolves by itself after a restart, and sends the card bac
   await pictureOfCode(ben);
   await ben.setOffline(true);
   await scanToResult(ben, await pictureOfCode(maya));
-  await expect(shown(ben, "Their card can't be reached right now")).toBeVisible();
+  await expect(shown(ben.page, "Their card can't be reached right now")).toBeVisible();
   await howMetField(ben).fill("Night train to Porto");
   await toggle(ben, "Send my card back").click();
-  await button(ben, "Save").click();
-  await expect(shown(ben, "Will be added when you're online.")).toBeVisible();
+  await button(ben.page, "Save").click();
+  await expect(shown(ben.page, "Will be added when you're online.")).toBeVisible();
   await expectAccessible(ben.page);
 
   // The page itself can't load offline, so only the server is cut off for the restart.
   await ben.page.route(`${stack.serverUrl}/**`, (route) => route.abort());
   await ben.setOffline(false);
   await ben.launch();
-  await expect(shown(ben, "Will be added when you're online.")).toBeVisible();
+  await expect(shown(ben.page, "Will be added when you're online.")).toBeVisible();
   await ben.page.unrouteAll();
-  await expect(button(ben, /Maya Okafor.*Night train to Porto/)).toBeVisible();
-  await expect(shown(ben, "Will be added")).toHaveCount(0);
+  await expect(button(ben.page, /Maya Okafor.*Night train to Porto/)).toBeVisible();
+  await expect(shown(ben.page, "Will be added")).toHaveCount(0);
 
-  await button(maya, "1 card sent back").click();
-  await button(maya, "Dismiss Ben Adeyemi").click();
+  await button(maya.page, "1 card sent back").click();
+  await button(maya.page, "Dismiss Ben Adeyemi").click();
   await expect.poll(() => maya.account.request("GET", "/swaps")).toEqual({ swaps: [] });
   expect(await maya.account.people()).toEqual([]);
 });
@@ -175,20 +175,20 @@ test("an offline scan that was revoked leaves a notice, and can be added by hand
   await ben.setOffline(true);
   await scanToResult(ben, await pictureOfCode(maya));
   await howMetField(ben).fill("Night train to Porto");
-  await button(ben, "Save").click();
+  await button(ben.page, "Save").click();
   await regenerate(maya);
-  await expect(shown(maya, "You have a new code.")).toBeVisible();
+  await expect(shown(maya.page, "You have a new code.")).toBeVisible();
 
   await ben.setOffline(false);
-  await expect(shown(ben, "This code is no longer valid.")).toBeVisible();
+  await expect(shown(ben.page, "This code is no longer valid.")).toBeVisible();
   await ben.launch();
-  await button(ben, "Add by hand").click();
+  await button(ben.page, "Add by hand").click();
   await ben.page.getByRole("textbox", { name: "First name" }).fill("Maya");
-  await button(ben, "Save").click();
-  await expect(button(ben, "Edit")).toBeVisible();
-  await button(ben, "Back").click();
-  await expect(button(ben, /Maya.*Night train to Porto/)).toBeVisible();
-  await expect(shown(ben, "no longer valid")).toHaveCount(0);
+  await button(ben.page, "Save").click();
+  await expect(button(ben.page, "Edit")).toBeVisible();
+  await button(ben.page, "Back").click();
+  await expect(button(ben.page, /Maya.*Night train to Porto/)).toBeVisible();
+  await expect(shown(ben.page, "no longer valid")).toHaveCount(0);
 });
 
 test("a look-alike is offered at once, or in Book if the scan was saved while it dragged", async ({
@@ -204,19 +204,19 @@ test("a look-alike is offered at once, or in Book if the scan was saved while it
   await ben.page.getByRole("radio", { name: "Update Maya from the gym" }).click();
   await expect(ben.page.getByLabel("City is new: Leeds")).toBeVisible();
   await expectAccessible(ben.page);
-  await button(ben, "Back").click();
+  await button(ben.page, "Back").click();
 
   let release;
   const released = new Promise((resolve) => (release = resolve));
   await ben.page.route("**/cards/*", (route) => released.then(() => route.continue()));
   await scanToResult(ben, code);
-  await expect(shown(ben, "Getting their card…")).toBeVisible();
-  await button(ben, "Save").click();
-  await expect(shown(ben, "Will be added when you're online.")).toBeVisible();
+  await expect(shown(ben.page, "Fetching their card…")).toBeVisible();
+  await button(ben.page, "Save").click();
+  await expect(shown(ben.page, "Will be added when you're online.")).toBeVisible();
   release();
 
-  await button(ben, "Combine").click();
-  await button(ben, /^(Save|Combine)/).click();
+  await button(ben.page, "Combine").click();
+  await button(ben.page, /^(Save|Combine)/).click();
   await expect
     .poll(() => ben.account.people())
     .toMatchObject([
@@ -230,16 +230,16 @@ test("the shared picture can be scanned from a photo, with the camera denied", a
 }) => {
   await openTab(maya, "My card");
   await expect(ownCode(maya)).toBeVisible();
-  await button(maya, "Share").click();
+  await button(maya.page, "Share").click();
   const download = maya.page.waitForEvent("download");
-  await button(maya, /As a picture/).click();
+  await button(maya.page, /As a picture/).click();
   const picture = test.info().outputPath("card.png");
   await (await download).saveAs(picture);
 
   const cher = await newPhone({ camera: "denied" });
   await openTab(cher, "Scan");
   const chooser = cher.page.waitForEvent("filechooser");
-  await button(cher, "From a photo").click();
+  await button(cher.page, "From a photo").click();
   await (await chooser).setFiles(picture);
   await keep(cher);
 });

@@ -1,4 +1,5 @@
 import { expect, type Phone } from "./support/fixtures";
+import { button } from "./support/locators";
 
 export const MAYA = {
   card: {
@@ -12,15 +13,11 @@ export const MAYA = {
 
 export const BEN = { card: { displayName: "Ben Adeyemi", city: "Porto" }, shared: ["city"] };
 
-export const button = ({ page }: Phone, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
-export const shown = ({ page }: Phone, text: string | RegExp) =>
-  page.getByText(text).filter({ visible: true });
 export const howMetField = ({ page }: Phone) =>
   page.getByRole("textbox", { name: "How did you meet?" });
 export const toggle = ({ page }: Phone, name: string) => page.getByRole("switch", { name });
 export const openTab = ({ page }: Phone, name: string) => page.getByRole("tab", { name }).click();
-export const ownCode = (phone: Phone) => button(phone, "Your code. Show it full screen");
+export const ownCode = (phone: Phone) => button(phone.page, "Your code. Show it full screen");
 
 /** What a camera held over My card would see. */
 export async function pictureOfCode(phone: Phone) {
@@ -48,7 +45,7 @@ export async function scanToResult(phone: Phone, picture: Buffer) {
 }
 
 export async function regenerate(phone: Phone) {
-  await button(phone, "Regenerate").click();
+  await button(phone.page, "Regenerate").click();
   const dialog = phone.page.getByRole("dialog", { name: "Regenerate your code?" });
   await expect(dialog).toContainText("old codes will stop working");
   await dialog.getByRole("button", { name: "Regenerate" }).click();

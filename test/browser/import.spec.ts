@@ -3,8 +3,9 @@ import { Client } from "pg";
 
 import type { Contact } from "@/types/addressBook";
 
-import { button, contactRow, openImport } from "./importSteps";
+import { contactRow, openImport } from "./importSteps";
 import { expect, expectAccessible, test } from "./support/fixtures";
+import { button } from "./support/locators";
 
 /** Every text of the contact holds its word, and every number its digits. */
 function traceable(index: number) {
@@ -109,6 +110,7 @@ test("a denied, failed, empty or limited address book each says what to do", asy
   const samples = await phone.recorded("contacts");
   await openImport(page);
   await expect(page.getByRole("heading", { name: "Contacts access is off" })).toBeVisible();
+  await expectAccessible(page);
   await button(page, "Open settings").click();
   expect(await phone.recorded("settingsOpened")).toBe(1);
 

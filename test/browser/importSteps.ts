@@ -1,6 +1,8 @@
 import type { Page } from "@playwright/test";
 
-export const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
+import { button } from "./support/locators";
+
+export { button };
 
 export const contactRow = (page: Page, name: string) => page.getByRole("checkbox", { name });
 

@@ -1,19 +1,13 @@
 import type { Page } from "@playwright/test";
 
+import { choose } from "./settingsSteps";
 import { expect, expectAccessible, test } from "./support/fixtures";
+import { button, shown } from "./support/locators";
 
-const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
 const field = (page: Page, name: string) => page.getByRole("textbox", { name, exact: true });
-const shown = (page: Page, text: string) => page.getByText(text).filter({ visible: true });
 
 async function fill(page: Page, texts: Record<string, string>) {
   for (const [name, text] of Object.entries(texts)) await field(page, name).fill(text);
-}
-
-async function choose(page: Page, picker: string, option: string) {
-  await page.getByRole("button", { name: picker }).click();
-  await page.getByRole("radio", { name: option, exact: true }).click();
-  await expect(page.getByRole("radio")).toHaveCount(0);
 }
 
 test("Acceptance 10: Handle tap", async ({ newAccount, newPhone }) => {
@@ -130,6 +124,32 @@ test("the form shows every error, then saves every field", async ({ newAccount, 
     ]);
 });
 
+test("the cursor goes to the topmost error, and an overlong list says so at its end", async ({
+  newAccount,
+  newPhone,
+}) => {
+  const emails = Array.from({ length: 200 }, (_, n) => ({
+    label: "",
+    address: `${n}@example.com`,
+  }));
+  const { email } = await newAccount({ people: [{ firstName: "Ana", emails }] });
+  const { page } = await newPhone({ email });
+  await button(page, "Ana").click();
+  await button(page, "Edit").click();
+  await button(page, "Add email").click();
+  await fill(page, { "Email 201": "n/a", "Birthday, day": "30" });
+  await button(page, "Save").click();
+  await expect(field(page, "Email 201")).toBeFocused();
+
+  await fill(page, { "Email 201": "ana@example.com", "Birthday, day": "" });
+  await button(page, "Save").click();
+  const list = page.getByRole("heading", { name: "Emails" }).locator("..");
+  await expect(list.getByRole("alert")).toHaveText("Use 200 email addresses or fewer.");
+  await expect(field(page, "Email 201")).toBeFocused();
+  await button(page, "Remove email 200").click();
+  await expect(page.getByRole("alert")).toHaveCount(0);
+});
+
 test("leaving the form asks only when something would be lost", async ({
   newAccount,
   newPhone,
@@ -207,6 +227,7 @@ test("deleting asks first, and reaches the user's other phone", async ({
 
   await other.setOffline(false);
   await expect(other.page.getByRole("heading", { name: "No longer in your book" })).toBeVisible();
+  await expectAccessible(other.page);
   await button(other.page, "Go to your book").click();
   await expect(other.page.getByText("1 person you have met")).toBeVisible();
 });

@@ -86,4 +86,10 @@ test("with notifications denied a banner explains, and allowing them later is en
   await expect(page.getByText(/ at 21:00$/)).toBeVisible();
   await expect(banner).toBeHidden();
   expect(await phone.recorded("reminders")).toHaveLength(1);
+
+  await test.step("a tick counts while the one before it is still being saved", async () => {
+    const leads = page.getByRole("checkbox", { name: "days before" });
+    await leads.evaluateAll((boxes) => boxes.forEach((box) => box.click()));
+    await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(3);
+  });
 });

@@ -1,23 +1,15 @@
 import { toBuffer as drawCode } from "qrcode";
 
-import {
-  button,
-  howMetField,
-  MAYA,
-  openTab,
-  pictureOfCode,
-  scan,
-  shown,
-  toggle,
-} from "./exchangeSteps";
+import { howMetField, MAYA, openTab, pictureOfCode, scan, toggle } from "./exchangeSteps";
 import { expect, expectAccessible, test } from "./support/fixtures";
+import { button, shown } from "./support/locators";
 
 test("Acceptance 12: Camera denied", async ({ newPhone }) => {
   const phone = await newPhone({ camera: "denied" });
   await openTab(phone, "Scan");
-  await expect(shown(phone, "Evermet needs the camera to read a card's code.")).toBeVisible();
+  await expect(shown(phone.page, "Evermet needs the camera to read a card's code.")).toBeVisible();
   await expectAccessible(phone.page);
-  await button(phone, "Open settings").click();
+  await button(phone.page, "Open settings").click();
   expect(await phone.recorded("settingsOpened")).toBe(1);
 
   await phone.context.grantPermissions(["camera"]);
@@ -34,7 +26,7 @@ test("a foreign code and one's own are named, and the camera closes with its tab
   phone.page.on("request", (request) => requests.push(request.url()));
 
   await scan(phone, await drawCode("WIFI:S:x;;", { width: 400 }));
-  await expect(shown(phone, "Not a card from this app.")).toBeVisible();
+  await expect(shown(phone.page, "Not a card from this app.")).toBeVisible();
   await toggle(phone, "Torch").click();
   await expect(toggle(phone, "Torch")).toBeChecked();
   await expectAccessible(phone.page);
@@ -42,7 +34,7 @@ test("a foreign code and one's own are named, and the camera closes with its tab
   const ownCode = await pictureOfCode(phone);
   await expect(phone.page.locator("video")).toHaveCount(0);
   await scan(phone, ownCode);
-  await expect(shown(phone, "This is your own code.")).toBeVisible();
+  await expect(shown(phone.page, "This is your own code.")).toBeVisible();
   await expect(phone.page.locator("video")).toBeVisible();
   expect(requests.filter((url) => url.includes("/cards/"))).toEqual([]);
   expect(await phone.recorded("haptics")).toBe(0);
@@ -54,32 +46,32 @@ test("a copied link can be pasted, and a waiting scan cancelled", async ({
 }) => {
   const maya = await newPhone({ email: (await newAccount(MAYA)).email });
   await pictureOfCode(maya);
-  await button(maya, "Share").click();
-  await button(maya, /Copy link/).click();
-  await expect(shown(maya, "Link copied.")).toBeVisible();
+  await button(maya.page, "Share").click();
+  await button(maya.page, /Copy link/).click();
+  await expect(shown(maya.page, "Link copied.")).toBeVisible();
   const link = await maya.page.evaluate(() => navigator.clipboard.readText());
 
   const ben = await newPhone({ camera: "denied" });
   await ben.setOffline(true);
   await openTab(ben, "Scan");
-  await button(ben, "Paste a link").click();
+  await button(ben.page, "Paste a link").click();
   await ben.page.getByRole("textbox", { name: "Card link" }).fill("evermet://card/short");
-  await button(ben, "Open card").click();
-  await expect(shown(ben, "Not a card from this app.")).toBeVisible();
+  await button(ben.page, "Open card").click();
+  await expect(shown(ben.page, "Not a card from this app.")).toBeVisible();
   await ben.page.evaluate((text) => navigator.clipboard.writeText(text), `My card: ${link}.`);
-  await button(ben, "Use what I copied").click();
+  await button(ben.page, "Use what I copied").click();
   await howMetField(ben).fill("");
-  await expect(shown(ben, "Write a few words on how you met.")).toBeVisible();
+  await expect(shown(ben.page, "Write a few words on how you met.")).toBeVisible();
   await howMetField(ben).fill("Rooftop jazz night");
-  await button(ben, "Save").click();
+  await button(ben.page, "Save").click();
 
-  await button(ben, /Cancel the scan/).click();
-  await button(ben, "Cancel scan").click();
-  await expect(shown(ben, "Will be added")).toHaveCount(0);
+  await button(ben.page, /Cancel the scan/).click();
+  await button(ben.page, "Cancel scan").click();
+  await expect(shown(ben.page, "Will be added")).toHaveCount(0);
   await ben.setOffline(false);
   await ben.deliverLink(link);
-  await expect(shown(ben, "Add Maya to your book")).toBeVisible();
-  await button(ben, "Use last: Rooftop jazz night").click();
+  await expect(shown(ben.page, "Add Maya to your book")).toBeVisible();
+  await button(ben.page, "Use last: Rooftop jazz night").click();
   await expect(howMetField(ben)).toHaveValue("Rooftop jazz night");
 });
 
@@ -90,9 +82,9 @@ test("a link opens Scan result after sign-in and from cold, and does nothing wit
   const maya = await newAccount(MAYA);
   const link = `evermet://card/${await maya.cardToken()}`;
   const cher = await newPhone({ link });
-  await expect(shown(cher, "Add Maya to your book")).toBeVisible();
+  await expect(shown(cher.page, "Add Maya to your book")).toBeVisible();
   await cher.launch(link);
-  await expect(shown(cher, "Add Maya to your book")).toBeVisible();
+  await expect(shown(cher.page, "Add Maya to your book")).toBeVisible();
 
   await toggle(cher, "Send my card back").click();
   const name = cher.page.getByRole("textbox", { name: "Name" });
@@ -100,7 +92,7 @@ test("a link opens Scan result after sign-in and from cold, and does nothing wit
   await name.press("Enter");
   await expect(toggle(cher, "Send my card back")).toBeChecked();
   expect(await maya.request("GET", "/swaps")).toEqual({ swaps: [] });
-  await button(cher, "Save").dblclick();
+  await button(cher.page, "Save").dblclick();
   await expect
     .poll(() => maya.request("GET", "/swaps"))
     .toMatchObject({

@@ -13,7 +13,7 @@ export async function openFromMenu(page: Page, name: "Reminders" | "Export" | "A
 export async function choose(page: Page, label: string, value: string) {
   await page.getByRole("button", { name: `${label}:` }).click();
   await page.getByRole("radio", { name: value, exact: true }).click();
-  await expect(page.getByRole("dialog")).toHaveCount(0);
+  await expect(page.getByRole("radio")).toHaveCount(0);
 }
 
 /** Adds someone from the book, and returns to it. */

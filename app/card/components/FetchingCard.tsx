@@ -10,7 +10,7 @@ export function FetchingCard(): ReactElement {
   const { sync } = useAccount();
   const problem = useStore(sync.store, (state) => state.problem);
   const retry = useAction(() => sync.now());
-  if (!problem) return <LoadingState message="Getting your card…" />;
+  if (!problem) return <LoadingState message="Fetching your card…" />;
   return (
     <EmptyState
       icon="cloud-offline"

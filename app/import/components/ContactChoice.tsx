@@ -4,11 +4,11 @@ import { useStore } from "zustand";
 
 import { Badge, Chip, ChoiceRow, PanelSlice, Text } from "@/components";
 import { SPACE, TONES } from "@/constants/theme";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import type { Selection } from "@/services/import/selection";
 import type { ContactRow } from "@/utils/contacts/rows";
 import { fullName } from "@/utils/people/fields";
 
-import { useIsNarrow } from "../useIsNarrow";
 import { subtitleOf } from "../wording";
 
 const IN_BOOK = { tone: "success", label: "Already in book" } as const;

@@ -4,15 +4,13 @@ import { StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 
-import { Button, ErrorNotice, FieldError, IconButton, Input } from "@/components";
+import { Button, DoubleTapGuard, ErrorNotice, FieldError, IconButton, Input } from "@/components";
 import { SPACE, TYPE_SCALE } from "@/constants/theme";
 import type { Action } from "@/hooks/useAction";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useDevice } from "@/hooks/useServices";
 import type { Selection } from "@/services/import/selection";
 import type { Batch } from "@/utils/contacts/apply";
-
-import { useIsNarrow } from "../useIsNarrow";
-import { DoubleTapGuard } from "./DoubleTapGuard";
 
 interface BatchFieldProps {
   name: keyof Batch;

@@ -1,13 +1,20 @@
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
-import { Button, ButtonRow, EmptyState, ErrorNotice, Notice, showToast } from "@/components";
+import {
+  Button,
+  ButtonRow,
+  DoubleTapGuard,
+  EmptyState,
+  ErrorNotice,
+  Notice,
+  showToast,
+} from "@/components";
 import { useAction } from "@/hooks/useAction";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import type { ImportSummary } from "@/services/import/importPlan";
 import { formatCount } from "@/utils/text/count";
 
-import { DoubleTapGuard } from "./DoubleTapGuard";
 import { ImportFrame } from "./ImportFrame";
 import { RemarkList } from "./RemarkList";
 

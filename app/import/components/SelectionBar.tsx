@@ -2,13 +2,11 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import { Chip, Tappable, Text } from "@/components";
+import { Chip, DoubleTapGuard, Tappable, Text } from "@/components";
 import { SPACE, TOUCH_SIZE } from "@/constants/theme";
 import { useDevice } from "@/hooks/useServices";
 import type { ContactImport } from "@/services/import/contactImport";
 import { bulkActionOf } from "@/services/import/selection";
-
-import { DoubleTapGuard } from "./DoubleTapGuard";
 
 const BULK_LABELS = { selectAll: "Select all", clear: "Clear" };
 

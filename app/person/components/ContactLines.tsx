@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useFieldArray } from "react-hook-form";
+import { useFieldArray, useFormState } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import {
@@ -15,9 +15,8 @@ import {
 import { SPACE } from "@/constants/theme";
 import type { PersonText } from "@/utils/forms/personText";
 
+import { listError, type ListName } from "../formErrors";
 import { usePersonField } from "../usePersonField";
-
-type ListName = "phones" | "emails" | "handles";
 
 const LABELS = {
   phone: ["Mobile", "Home", "Work", "Other"],
@@ -36,6 +35,7 @@ interface LinesProps {
 
 function Lines({ name, noun, blank, renderLine }: LinesProps): ReactElement {
   const { fields, append, remove } = useFieldArray<PersonText, ListName>({ name });
+  const { errors } = useFormState<PersonText>({ name });
   return (
     <Section label={`${noun}s`}>
       {fields.map(({ id }, index) => (
@@ -50,6 +50,7 @@ function Lines({ name, noun, blank, renderLine }: LinesProps): ReactElement {
           />
         </View>
       ))}
+      <FieldError message={listError(errors, name)} />
       <Button
         variant="plain"
         icon="add-circle-outline"

@@ -14,7 +14,7 @@ export function RefreshFromCard({ personId }: { personId: string }): ReactElemen
   const refresh = useAction(async () => {
     const { length } = await exchange.refresh(personId);
     const details = formatCount(length, "detail", languageTag);
-    showToast(length === 0 ? "Already up to date" : `Updated ${details} from their card`);
+    showToast(length === 0 ? "Already up to date." : `Updated ${details} from their card.`);
   });
 
   return (
@@ -48,7 +48,7 @@ export function DeletePerson({ person, onDeleting }: DeletePersonProps): ReactEl
       await book.remove([person.id]);
       setAsking(false);
       navigation.goBack();
-      showToast(`Deleted ${name}`);
+      showToast(`Deleted ${name}.`);
     },
     { leavesScreen: true },
   );

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useEffect, useMemo, useState, type ReactElement } from "react";
-import { FormProvider, useForm } from "react-hook-form";
+import { FormProvider, useForm, type FieldErrors } from "react-hook-form";
 
 import { Button, ErrorNotice, KEYPADS, LeaveQuestion, Screen } from "@/components";
 import { useAction } from "@/hooks/useAction";
@@ -9,8 +9,9 @@ import { useNow } from "@/hooks/useNow";
 import { useDevice } from "@/hooks/useServices";
 import { TEXT_LIMITS } from "@/protocol/limits";
 import type { PersonFields } from "@/protocol/person";
-import { personText, personTextSchema } from "@/utils/forms/personText";
+import { personText, personTextSchema, type PersonText } from "@/utils/forms/personText";
 
+import { checkLists, firstWrongField } from "../formErrors";
 import { EmailLines, HandleLines, PhoneLines } from "./ContactLines";
 import { BirthdayFields, MetDateField, PlainField } from "./SingleFields";
 import { TagsField } from "./TagsField";
@@ -29,10 +30,10 @@ export function PersonForm({ job }: { job: EditJob }): ReactElement {
   const { region } = useDevice().locale;
   const now = useNow();
   const resolver = useMemo(
-    () => zodResolver(personTextSchema(job.start, region, now)),
+    () => zodResolver(personTextSchema(job.start, region, now).superRefine(checkLists)),
     [job, region, now],
   );
-  const form = useForm({ defaultValues: personText(job.start), resolver });
+  const form = useForm({ defaultValues: personText(job.start), resolver, shouldFocusError: false });
   const { isDirty } = form.formState;
 
   const [savedId, setSavedId] = useState<string>();
@@ -45,10 +46,15 @@ export function PersonForm({ job }: { job: EditJob }): ReactElement {
     if (savedId) navigation.dispatch(StackActions.popTo("PersonDetail", { personId: savedId }));
   }, [navigation, savedId]);
 
+  function focusError(errors: FieldErrors<PersonText>): void {
+    const name = firstWrongField(form.getValues(), errors);
+    if (name) form.setFocus(name);
+  }
+
   const footer = (
     <>
       <ErrorNotice message={save.error} />
-      <Button label="Save" busy={save.busy} onPress={form.handleSubmit(save.run)} />
+      <Button label="Save" busy={save.busy} onPress={form.handleSubmit(save.run, focusError)} />
     </>
   );
 

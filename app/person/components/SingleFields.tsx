@@ -57,7 +57,7 @@ export function BirthdayFields(): ReactElement {
   const { value, onChange } = usePersonField("remindersOn");
   return (
     <>
-      <DateField label="Birthday" hint="the year is optional" {...birthday} />
+      <DateField label="Birthday" hint="year optional" {...birthday} />
       <Panel>
         <Row
           icon="notifications-outline"

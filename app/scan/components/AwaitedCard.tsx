@@ -9,7 +9,7 @@ import { usePalette } from "@/hooks/usePalette";
 /** Holds a card's place while it is on its way, or can't be fetched yet. */
 export function AwaitedCard({ isFetching }: { isFetching: boolean }): ReactElement {
   const palette = usePalette();
-  const title = isFetching ? "Getting their card…" : "Their card can't be reached right now";
+  const title = isFetching ? "Fetching their card…" : "Their card can't be reached right now";
   useAnnouncement(isFetching ? undefined : title);
   return (
     <View

@@ -19,8 +19,8 @@ export function CameraArea({ onCode }: { onCode: (content: string) => void }): R
       <EmptyState
         icon="camera"
         tone="warning"
-        title="Camera access is off"
-        message="Evermet needs the camera to read a card's code. It takes no pictures. You can allow it in your phone's settings."
+        title="The camera isn't available"
+        message="Evermet needs the camera to read a card's code. It takes no pictures. Check that it's allowed in your phone's settings, or use a photo or a link."
       >
         <Button label="Open settings" onPress={openSettings} />
       </EmptyState>
