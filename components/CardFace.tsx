@@ -24,7 +24,7 @@ export function CardFace({ card }: { card: SharedCard }): ReactElement {
       end={[1, 1]}
       style={styles.card}
     >
-      <Text variant="heading" color="onBrand">
+      <Text variant="heading" color="onBrand" style={styles.name}>
         {card.displayName}
       </Text>
       {fieldsOf(card).map((field) => {
@@ -46,6 +46,8 @@ export function CardFace({ card }: { card: SharedCard }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.xs, padding: SPACE.lg, borderRadius: RADIUS.card },
+  // Keeps a right-to-left name over its details.
+  name: { textAlign: "left" },
   line: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
   value: { flexShrink: 1, minWidth: 0 },
 });

@@ -49,7 +49,7 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { flexShrink: 1, maxWidth: 280 },
+  target: { flexShrink: 1, maxWidth: 280, paddingVertical: SPACE.xs },
   chip: {
     flexDirection: "row",
     alignItems: "center",

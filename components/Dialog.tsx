@@ -50,13 +50,15 @@ export function Dialog({
   const insets = useSafeAreaInsets();
   const margins = { marginTop: insets.top + SPACE.sm, marginBottom: insets.bottom + SPACE.sm };
 
+  const colors = { backgroundColor: palette.card, borderColor: palette.border };
+
   function cancel(): void {
     if (!busy) onCancel();
   }
 
   return (
     <Overlay visible={visible} label={title} onClose={cancel} onPressOutside={Keyboard.dismiss}>
-      <View style={[styles.dialog, margins, { backgroundColor: palette.card }]}>
+      <View style={[styles.dialog, margins, colors]}>
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
@@ -97,10 +99,11 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     width: "92%",
     maxWidth: 350,
+    borderWidth: 1,
     borderRadius: RADIUS.dialog,
     overflow: "hidden",
   },
-  content: { gap: 14, padding: 20 },
+  content: { gap: 14, padding: 19 },
   header: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
   title: { flex: 1 },
 });

@@ -1,20 +1,17 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
+import { type ReactElement, type ReactNode } from "react";
+import { View, type StyleProp, type ViewStyle } from "react-native";
 
-import { useDevice } from "@/hooks/useServices";
-
-const DOUBLE_TAP_MS = 400;
+import { useIsSettled } from "@/hooks/useIsSettled";
 
 interface Props {
   /** What the controls do now. The wait begins again when it changes. */
   action: string;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** For controls that appear where another was just tapped: the rest of a double tap misses them. */
-export function DoubleTapGuard({ action, children }: Props): ReactElement {
-  const { clock } = useDevice();
-  const [settled, setSettled] = useState<string>();
-  useEffect(() => clock.after(DOUBLE_TAP_MS, () => setSettled(action)), [clock, action]);
-  return <View style={{ pointerEvents: settled === action ? "auto" : "none" }}>{children}</View>;
+export function DoubleTapGuard({ action, style, children }: Props): ReactElement {
+  const pointerEvents = useIsSettled(action) ? "auto" : "none";
+  return <View style={[style, { pointerEvents }]}>{children}</View>;
 }

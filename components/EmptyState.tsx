@@ -1,13 +1,16 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Circle, Rect } from "react-native-svg";
 
 import { SPACE, TONES, type Tone } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { usePalette } from "@/hooks/usePalette";
 
-import { Icon, type IconName } from "./Icon";
+import { Icon, IconDisc, type IconName } from "./Icon";
 import { Text } from "./Text";
+
+// On a shorter screen the picture would push the buttons out of sight.
+const HEIGHT_FOR_PICTURE = 600;
 
 /** Two cards on a disc, with an icon where the front one's portrait would be. */
 function Illustration({ icon, tone }: { icon: IconName; tone: Tone }): ReactElement {
@@ -45,10 +48,15 @@ interface Props {
 
 /** Fills a screen that has nothing to list, lacks a permission or has failed. */
 export function EmptyState({ icon, tone = "info", title, message, children }: Props): ReactElement {
+  const isShort = useWindowDimensions().height < HEIGHT_FOR_PICTURE;
   useAnnouncement(title);
   return (
     <View style={styles.state}>
-      <Illustration icon={icon} tone={tone} />
+      {isShort ? (
+        <IconDisc name={icon} tone={tone} size={64} />
+      ) : (
+        <Illustration icon={icon} tone={tone} />
+      )}
       <Text role="heading" variant="heading" centered style={styles.title}>
         {title}
       </Text>
@@ -68,7 +76,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: SPACE.sm,
-    padding: SPACE.sm,
+    paddingVertical: SPACE.sm,
   },
   portrait: {
     position: "absolute",

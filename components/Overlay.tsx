@@ -3,6 +3,7 @@ import { Modal, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import { FIXED_COLORS } from "@/constants/theme";
+import { useIsSettled } from "@/hooks/useIsSettled";
 
 interface Props {
   visible: boolean;
@@ -13,6 +14,13 @@ interface Props {
   /** Called once it has faded out. Android never calls it. */
   onGone?: () => void;
   children: ReactNode;
+}
+
+/** Takes the second half of the double tap that opened the layer, or of the one that closed it. */
+function FadeCover({ visible }: { visible: boolean }): ReactElement | null {
+  const isSettled = useIsSettled(String(visible));
+  if (visible && isSettled) return null;
+  return <View onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />;
 }
 
 /** The dimmed layer that a dialog or a menu stands on, ending where the keyboard begins. */
@@ -43,10 +51,7 @@ export function Overlay({
           style={StyleSheet.absoluteFill}
         />
         {children}
-        {/* Takes the second half of a double tap while the layer fades out. */}
-        {!visible && (
-          <View onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />
-        )}
+        <FadeCover visible={visible} />
       </KeyboardAvoidingView>
     </Modal>
   );

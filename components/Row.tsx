@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { Pressable, StyleSheet, View, type AccessibilityProps } from "react-native";
 
 import { OPACITY, SPACE, type ColorRole } from "@/constants/theme";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { usePalette } from "@/hooks/usePalette";
 
 import { IconDisc, type IconName } from "./Icon";
@@ -19,7 +20,9 @@ export interface RowProps extends Pick<AccessibilityProps, "role" | "aria-label"
   subtitle?: string;
   /** Cuts the title and the subtitle short. They wrap otherwise. */
   lines?: number;
-  /** A badge or an icon after the text. A tap on it is a tap on the row. */
+  /** Stands after the text, or under it where it would squeeze it. */
+  badge?: ReactNode;
+  /** An icon or a count after the text. A tap on it is a tap on the row. */
   accessory?: ReactNode;
   /** A switch or a button at the end, which takes its own taps. */
   control?: ReactNode;
@@ -35,6 +38,7 @@ export function Row({
   titleColor,
   subtitle,
   lines,
+  badge,
   accessory,
   control,
   onPress,
@@ -42,6 +46,8 @@ export function Row({
   ...accessibility
 }: RowProps): ReactElement {
   const palette = usePalette();
+  const isNarrow = useIsNarrow();
+  const trailing = accessory || (!isNarrow && badge);
   const bodyStyle = [styles.body, !!control && styles.beforeControl, disabled && styles.disabled];
   const fit = { numberOfLines: lines, style: styles.text };
   const body = (
@@ -61,8 +67,9 @@ export function Row({
             {subtitle}
           </Text>
         )}
+        {isNarrow && !!badge && <View style={styles.badgeBelow}>{badge}</View>}
       </View>
-      {!!accessory && <View style={styles.accessory}>{accessory}</View>}
+      {!!trailing && <View style={styles.accessory}>{trailing}</View>}
     </>
   );
 
@@ -104,6 +111,7 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   // Keeps a right-to-left name beside its avatar.
   text: { textAlign: "left" },
+  badgeBelow: { flexDirection: "row", paddingTop: SPACE.xs },
   accessory: { maxWidth: "45%" },
   control: { flexDirection: "row", alignItems: "center", paddingEnd: SPACE.xs },
 });

@@ -17,6 +17,7 @@ export { HandleField } from "./fields/HandleField";
 export { Input, KEYPADS } from "./fields/Input";
 export { SearchField } from "./fields/SearchField";
 export { Select } from "./fields/Select";
+export { FirstSync } from "./FirstSync";
 export { Icon, IconDisc, type IconName } from "./Icon";
 export { IconButton } from "./IconButton";
 export { LeaveQuestion } from "./LeaveQuestion";

@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import { Button, Notice, Screen, SearchField } from "@/components";
+import { Button, FirstSync, Notice, Screen, SearchField } from "@/components";
 import { SPACE } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useNow } from "@/hooks/useNow";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import { formatCount } from "@/utils/text/count";
@@ -13,7 +14,7 @@ import { formatCount } from "@/utils/text/count";
 import { ExchangeNotices } from "../scan";
 import { BookActions } from "./components/BookActions";
 import { FilterChips } from "./components/FilterChips";
-import { BookOnItsWay, EmptyBook, NoMatches } from "./components/NobodyListed";
+import { EmptyBook, NoMatches } from "./components/NobodyListed";
 import { PeopleList } from "./components/PeopleList";
 import { isNarrowed, NO_FILTER, useBookFilter } from "./useBookFilter";
 
@@ -25,7 +26,7 @@ function useSubtitle(matchCount: number | undefined): string {
   const { languageTag } = useDevice().locale;
   const { entries, loaded } = useStore(book.store);
   const downloading = useStore(sync.store, (state) => state.downloading);
-  const narrow = useWindowDimensions().width < ROOMY_WIDTH;
+  const narrow = useIsNarrow(ROOMY_WIDTH);
   const people = formatCount(entries.length, "person", languageTag);
 
   if (!loaded || entries.length === 0) return "Everyone you have met";
@@ -41,12 +42,13 @@ export function BookScreen(): ReactElement {
   const offline = useStore(sync.store, (state) => state.offline);
   const downloading = useStore(sync.store, (state) => state.downloading);
   const now = useNow();
+  const isNarrow = useIsNarrow();
   const { filter, change, applied, matches } = useBookFilter(now);
   const subtitle = useSubtitle(isNarrowed(applied) ? matches.length : undefined);
   useAnnouncement(isNarrowed(applied) ? subtitle : undefined);
 
   const hasPeople = entries.length > 0;
-  const withoutPeople = downloading ? <BookOnItsWay /> : <EmptyBook />;
+  const withoutPeople = downloading ? <FirstSync awaited="book" /> : <EmptyBook />;
   const addPerson = (
     <Button
       icon="add-circle-outline"
@@ -62,7 +64,7 @@ export function BookScreen(): ReactElement {
       actions={<BookActions />}
       scroll={false}
       // Above the keyboard, the button would take the room of a search's results.
-      footer={(hasPeople || downloading) && !filter.query && addPerson}
+      footer={(hasPeople || downloading) && (!filter.query || matches.length === 0) && addPerson}
       contentStyle={styles.content}
     >
       <View style={styles.pinned}>
@@ -76,7 +78,7 @@ export function BookScreen(): ReactElement {
         {hasPeople && (
           <SearchField
             label="Search your book"
-            placeholder="Search names, how you met, notes"
+            placeholder={isNarrow ? "Search your book" : "Search names, how you met, notes"}
             value={filter.query}
             onChangeText={(query) => change({ query })}
           />

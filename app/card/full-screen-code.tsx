@@ -1,7 +1,6 @@
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
 import { Text, useToastsAbove } from "@/components";
@@ -11,11 +10,11 @@ import { useAccount } from "@/hooks/useServices";
 
 import type { ScreenProps } from "../navigation/routes";
 import { CodePlate } from "./components/CodePlate";
+import { Square } from "./components/Square";
 import { useBrightScreen, useWatchForCards } from "./useShowingCode";
 
 export function FullScreenCodeScreen({ navigation }: ScreenProps<"FullScreenCode">): ReactElement {
   const token = useStore(useAccount().code.store, ({ live }) => live?.token);
-  const { width, height } = useSafeAreaFrame();
   useBrightScreen();
   useWatchForCards();
   useToastsAbove(0);
@@ -28,7 +27,7 @@ export function FullScreenCodeScreen({ navigation }: ScreenProps<"FullScreenCode
       style={styles.screen}
     >
       <StatusBar style="dark" />
-      {!!token && <CodePlate token={token} width={Math.min(width, height)} />}
+      {!!token && <Square>{(side) => <CodePlate token={token} width={side} />}</Square>}
       <SchemeContext value="light">
         <Text variant="secondary" color="muted">
           Tap to close

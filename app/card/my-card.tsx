@@ -3,14 +3,13 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import { Notice, Screen, SwapCount } from "@/components";
+import { FirstSync, Notice, Screen, SwapCount } from "@/components";
 import { SPACE } from "@/constants/theme";
 import { useAccount } from "@/hooks/useServices";
 import { shareCard } from "@/protocol/sharing";
 import { isSame } from "@/utils/same";
 
 import { CodePanel } from "./components/CodePanel";
-import { FetchingCard } from "./components/FetchingCard";
 import { NameFirst } from "./components/NameFirst";
 import { RegenerateTile } from "./components/RegenerateTile";
 import { ShareTile } from "./components/ShareTile";
@@ -28,7 +27,7 @@ function MyCard(): ReactElement {
   const wanted = shareCard(account.user.id, card);
   const shared = shareCard(account.user.id, onServer);
 
-  if (!isFetched) return <FetchingCard />;
+  if (!isFetched) return <FirstSync awaited="card" />;
   if (!wanted) return <NameFirst />;
   const isLive = view.status === "live";
   return (

@@ -15,7 +15,7 @@ export function subtitleOf({ detail, match }: ContactRow): string {
   }[match.likeness].trim();
 }
 
-export interface RemarkWording {
+interface RemarkWording {
   icon: IconName;
   title: string;
   /** Something stayed behind in the address book. */

@@ -11,6 +11,7 @@ import { personScreens } from "../person";
 import { CardLinkOpener, scanScreens } from "../scan";
 import { ReminderOpener, settingsScreens } from "../settings";
 import type { FlowScreens, StackRoutes } from "./routes";
+import { SecondTapShield } from "./SecondTapShield";
 import { Tabs } from "./Tabs";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -38,22 +39,26 @@ export function Navigator(): ReactElement {
   const scheme = useContext(SchemeContext);
   const theme = useMemo(() => navigationTheme(scheme), [scheme]);
   const [ready, setReady] = useState(false);
+  const [screenKey, setScreenKey] = useState<string>();
 
   return (
     <NavigationContainer
       theme={theme}
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
+      onStateChange={(state) => setScreenKey(state?.routes.at(-1)?.key)}
     >
-      <Stack.Navigator initialRouteName="Tabs" screenOptions={{ headerShown: false }}>
-        {Object.entries(SCREENS).map(([name, screen]) => (
-          <Stack.Screen
-            key={name}
-            name={name as keyof StackRoutes}
-            component={screen as ComponentType}
-          />
-        ))}
-      </Stack.Navigator>
+      <SecondTapShield screenKey={screenKey}>
+        <Stack.Navigator initialRouteName="Tabs" screenOptions={{ headerShown: false }}>
+          {Object.entries(SCREENS).map(([name, screen]) => (
+            <Stack.Screen
+              key={name}
+              name={name as keyof StackRoutes}
+              component={screen as ComponentType}
+            />
+          ))}
+        </Stack.Navigator>
+      </SecondTapShield>
       {ready && <ReminderOpener />}
       {ready && <CardLinkOpener />}
     </NavigationContainer>

@@ -10,7 +10,7 @@ import { SPACE } from "@/constants/theme";
 
 import { BookScreen } from "../book";
 import { MyCardScreen } from "../card";
-import { ScanScreen } from "../scan";
+import { ScannerScreen } from "../scan";
 import type { TabRoutes } from "./routes";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -56,7 +56,7 @@ export function Tabs(): ReactElement {
       />
       <Tab.Screen
         name="Scan"
-        component={ScanScreen}
+        component={ScannerScreen}
         options={tabOptions("Scan", "scan-outline", "scan")}
       />
       <Tab.Screen

@@ -5,7 +5,7 @@ import { SwapInboxScreen } from "./swap-inbox";
 
 export { CardLinkOpener } from "./components/CardLinkOpener";
 export { ExchangeNotices } from "./components/ExchangeNotices";
-export { ScanScreen } from "./scan";
+export { ScannerScreen } from "./scan";
 
 export const scanScreens: FlowScreens = {
   ScanResult: ScanResultScreen,

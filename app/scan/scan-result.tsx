@@ -24,8 +24,8 @@ export function ScanResultScreen({ navigation, route }: ScreenProps<"ScanResult"
   const [earlier] = useState(() => exchange.waitingScanOf(token));
   const [sendBack, setSendBack] = useState(earlier?.sendBack ?? false);
   const draft = useKeepDraft(scanned?.card, useNow(), earlier?.howMet);
-  const prompt = scanned && keepPrompt(scanned.card, draft);
-  useAnnouncement(prompt);
+  const prompt = keepPrompt(scanned?.card, draft);
+  useAnnouncement(scanned && prompt);
 
   const save = useAction(
     async () => {
@@ -47,7 +47,7 @@ export function ScanResultScreen({ navigation, route }: ScreenProps<"ScanResult"
     return (
       <Screen back title="Scan result" subtitle="Nothing was added">
         <EmptyState
-          icon={isOwn ? "person" : "close"}
+          icon={isOwn ? "person-outline" : "close-outline"}
           tone={isOwn ? "info" : "warning"}
           title={lookup.message}
           message={
@@ -77,7 +77,7 @@ export function ScanResultScreen({ navigation, route }: ScreenProps<"ScanResult"
     <Screen
       back
       title="Scan result"
-      subtitle={prompt ?? "Add them to your book"}
+      subtitle={prompt}
       footer={<KeepButton draft={draft} save={save} />}
     >
       {scanned ? (

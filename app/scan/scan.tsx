@@ -3,6 +3,7 @@ import { useCallback, useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button, ButtonRow, Screen, useToastedAction } from "@/components";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import { NOT_A_CARD_MESSAGE, tokenInCode, tokenInText } from "@/utils/card/link";
 import { UserError } from "@/utils/errors";
@@ -13,11 +14,13 @@ import { PasteLinkDialog } from "./components/PasteLinkDialog";
 // On coming back from a result, the code that gave it is often still in view.
 const SAME_CODE_PAUSE_MS = 3000;
 
-export function ScanScreen(): ReactElement {
+export function ScannerScreen(): ReactElement {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { camera, clock, haptics } = useDevice();
   const { exchange } = useAccount();
+  // Without icons the buttons still share a line, and leave the camera its room.
+  const isNarrow = useIsNarrow();
   const [isPasting, setPasting] = useState(false);
   // The camera repeats itself faster than state or navigation can change.
   const lastRead = useRef({ content: "", isOpen: false, pausedUntil: 0 });
@@ -57,13 +60,13 @@ export function ScanScreen(): ReactElement {
       <ButtonRow>
         <Button
           variant="secondary"
-          icon="image-outline"
+          icon={isNarrow ? undefined : "image-outline"}
           label="From a photo"
           onPress={readFromPhoto}
         />
         <Button
           variant="secondary"
-          icon="link-outline"
+          icon={isNarrow ? undefined : "link-outline"}
           label="Paste a link"
           onPress={() => setPasting(true)}
         />

@@ -59,7 +59,7 @@ export function SwapInboxScreen(): ReactElement {
         <Notice
           tone="warning"
           icon="cloud-offline-outline"
-          message="Offline – new cards arrive later"
+          message="You're offline. New cards arrive when you reconnect."
         />
       )}
       {swaps.map((swap, place) => (

@@ -6,7 +6,7 @@ import type { ScannedCard } from "@/services/exchange/exchange";
 
 const RETRY_MS = 4000;
 
-export type Lookup =
+type Lookup =
   | { status: "fetching" | "unreachable" }
   | { status: "found"; scanned: ScannedCard }
   | { status: "refused"; message: string };

@@ -26,7 +26,7 @@ const EMPTY_NOTICES: Record<ExportFormat, string> = {
 };
 
 const PARTIAL_NOTICE =
-  "Your book hasn't finished downloading. A file made now has only the people who are on this phone.";
+  "Your book isn't all here yet. A file made now has only the people who are on this phone.";
 
 export function ExportScreen(): ReactElement {
   const device = useDevice();

@@ -23,10 +23,10 @@ export function Field({ label, error, limit, below, ...input }: FieldProps): Rea
     <View>
       <SectionLabel aria-hidden>{label}</SectionLabel>
       <Input aria-label={label} invalid={!!error} {...input} />
+      {!!below && <FieldError message={error} />}
       <View style={styles.foot}>
         <View style={styles.notes}>
-          <FieldError message={error} />
-          {!!below && <View style={styles.below}>{below}</View>}
+          {below ? <View style={styles.below}>{below}</View> : <FieldError message={error} />}
         </View>
         {limit !== undefined && <Counter text={input.value ?? ""} limit={limit} />}
       </View>

@@ -55,7 +55,7 @@ for (const colorScheme of ["light", "dark"]) {
 
     await ownCode(phone).click();
     await expect(shown(phone.page, "Tap to close")).toBeVisible();
-    expect(await linkShownOn(phone)).toBe(await linkOf(account));
+    await expect.poll(() => linkShownOn(phone)).toBe(await linkOf(account));
     expect(await phone.recorded("brightnessHolds")).toBe(1);
     await expectAccessible(phone.page);
     await button(phone.page, /Tap to close/).click();
@@ -64,6 +64,18 @@ for (const colorScheme of ["light", "dark"]) {
     await expect.poll(() => phone.recorded("brightnessHolds")).toBe(0);
   });
 }
+
+test("the code stays whole in a wide window and a narrow one", async ({ newAccount, newPhone }) => {
+  const account = await newAccount(MAYA);
+  const phone = await newPhone({ email: account.email, width: 1280, height: 800 });
+  const link = await linkOf(account);
+  await openTab(phone, "My card");
+  await ownCode(phone).click();
+  await expect(shown(phone.page, "Tap to close")).toBeVisible();
+  await expect.poll(() => linkShownOn(phone)).toBe(link);
+  await phone.page.setViewportSize({ width: 280, height: 568 });
+  await expect.poll(() => linkShownOn(phone)).toBe(link);
+});
 
 test("a new card asks for a name, checks its values and starts with every switch off", async ({
   newPhone,

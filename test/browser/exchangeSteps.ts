@@ -22,7 +22,7 @@ export const ownCode = (phone: Phone) => button(phone.page, "Your code. Show it 
 /** What a camera held over My card would see. */
 export async function pictureOfCode(phone: Phone) {
   await openTab(phone, "My card");
-  await expect(ownCode(phone)).toBeVisible();
+  await expect(ownCode(phone).locator("svg")).toBeVisible();
   await expect(phone.page.locator("[aria-modal]")).toHaveCount(0);
   return phone.page.screenshot();
 }

@@ -235,7 +235,14 @@ test("a number read as German keeps its text for editing, and a second tap undoe
   await button(page, "Select all").dblclick();
   await page.clock.resume();
   await button(page, "Import 1").click();
+  await button(page, "Done").hover();
+  await page.clock.pauseAt(Date.now() + 180_000);
   await button(page, "Done").click();
+  await expect(button(page, "Ana")).toBeVisible();
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.clock.resume();
+  await expect(page.getByRole("tab", { name: "Book", selected: true })).toBeVisible();
 
   await page.getByRole("button", { name: "Ana" }).click();
   await page.getByRole("button", { name: "Edit" }).click();

@@ -1,10 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useStore } from "zustand";
 
 import { Button, ButtonRow, EmptyState, LoadingState } from "@/components";
-import { useAction } from "@/hooks/useAction";
-import { useAccount } from "@/hooks/useServices";
 
 export function EmptyBook(): ReactElement {
   const navigation = useNavigation();
@@ -33,20 +30,6 @@ export function EmptyBook(): ReactElement {
           onPress={() => navigation.navigate("Import")}
         />
       </ButtonRow>
-    </EmptyState>
-  );
-}
-
-/** Until the first sync, a book with no one in it may only be one that has not arrived. */
-export function BookOnItsWay(): ReactElement {
-  const { sync } = useAccount();
-  const problem = useStore(sync.store, (state) => state.problem);
-  const retry = useAction(() => sync.now());
-
-  if (!problem) return <LoadingState message="Fetching your book…" />;
-  return (
-    <EmptyState icon="cloud-download-outline" title="Your book isn't here yet" message={problem}>
-      <Button variant="secondary" label="Try again" busy={retry.busy} onPress={retry.run} />
     </EmptyState>
   );
 }

@@ -42,7 +42,7 @@ export const PersonRow = memo(function PersonRow({
           title={name}
           subtitle={person.howMet}
           lines={1}
-          accessory={
+          badge={
             countdown && (
               <Badge
                 tone="warning"

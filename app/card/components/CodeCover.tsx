@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon, Text, type IconName } from "@/components";
@@ -7,7 +7,6 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { usePalette } from "@/hooks/usePalette";
 
 interface Props {
-  width: number;
   icon: IconName;
   tone: Tone;
   title: string;
@@ -16,12 +15,17 @@ interface Props {
 }
 
 /** Stands where the code would be, and says why it is not there. */
-export function CodeCover({ width, icon, tone, title, message, children }: Props): ReactElement {
+export function CodeCover({ icon, tone, title, message, children }: Props): ReactElement {
   const { ink, ground } = TONES[tone];
   const backgroundColor = usePalette()[ground];
+  // Square like the code, unless large text needs more room.
+  const [minHeight, setMinHeight] = useState(0);
   useAnnouncement(title);
   return (
-    <View style={[styles.cover, { width, minHeight: width, backgroundColor }]}>
+    <View
+      onLayout={({ nativeEvent }) => setMinHeight(nativeEvent.layout.width)}
+      style={[styles.cover, { minHeight, backgroundColor }]}
+    >
       <Icon name={icon} size={36} color={ink} />
       <View role="status" style={styles.words}>
         <Text variant="bodyStrong" color={ink} centered>

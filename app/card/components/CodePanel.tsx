@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { Badge, Button, Panel, Tappable, Text } from "@/components";
 import { SPACE } from "@/constants/theme";
@@ -12,11 +11,12 @@ import type { CodeView } from "../useCodeView";
 import { useBrightScreen } from "../useShowingCode";
 import { CodeCover } from "./CodeCover";
 import { CodePlate } from "./CodePlate";
+import { Square } from "./Square";
 
 const WIDEST_PLATE = 440;
-const PANEL_PADDING = SPACE.md;
+const LONGEST_LARGE_NAME = 24;
 
-function LiveCode({ token, width }: { token: string; width: number }): ReactElement {
+function LiveCode({ token }: { token: string }): ReactElement {
   const navigation = useNavigation();
   useBrightScreen();
   return (
@@ -24,20 +24,18 @@ function LiveCode({ token, width }: { token: string; width: number }): ReactElem
       aria-label="Your code. Show it full screen"
       onPress={() => navigation.navigate("FullScreenCode")}
     >
-      <CodePlate token={token} width={width} />
+      <Square>{(side) => <CodePlate token={token} width={side} />}</Square>
     </Tappable>
   );
 }
 
 function Code({ view }: { view: CodeView }): ReactElement {
-  const width = Math.min(WIDEST_PLATE, useSafeAreaFrame().width - 2 * (SPACE.lg + PANEL_PADDING));
   switch (view.status) {
     case "live":
-      return <LiveCode token={view.token} width={width} />;
+      return <LiveCode token={view.token} />;
     case "waitingForName":
       return (
         <CodeCover
-          width={width}
           tone="info"
           icon="hourglass-outline"
           title="Your code is on its way"
@@ -47,7 +45,6 @@ function Code({ view }: { view: CodeView }): ReactElement {
     case "inDoubt":
       return (
         <CodeCover
-          width={width}
           tone="info"
           icon="sync-outline"
           title="Checking which code is live"
@@ -57,7 +54,6 @@ function Code({ view }: { view: CodeView }): ReactElement {
     case "covered":
       return (
         <CodeCover
-          width={width}
           tone="warning"
           icon="eye-off-outline"
           title={stillSharedMessage(view.stillShared)}
@@ -91,19 +87,24 @@ interface Props {
 }
 
 export function CodePanel({ name, view, shared }: Props): ReactElement {
+  const shownName = shared?.displayName ?? name;
+  const variant = shownName.length > LONGEST_LARGE_NAME ? "heading" : "title";
   return (
     <Panel padded style={styles.panel}>
-      <Text variant="title" centered numberOfLines={2} style={styles.fullLine}>
-        {shared?.displayName ?? name}
+      <Text variant={variant} centered numberOfLines={2} style={styles.fullLine}>
+        {shownName}
       </Text>
-      <Code view={view} />
+      <View style={styles.code}>
+        <Code view={view} />
+      </View>
       {shared && <SharedFields card={shared} />}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { alignItems: "center", paddingHorizontal: PANEL_PADDING },
+  panel: { alignItems: "center", paddingHorizontal: SPACE.md },
+  code: { width: "100%", maxWidth: WIDEST_PLATE },
   fields: {
     alignSelf: "stretch",
     flexDirection: "row",

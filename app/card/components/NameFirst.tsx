@@ -11,7 +11,7 @@ export function NameFirst(): ReactElement {
   const save = useAction(() => card.setValue("displayName", cleanText(name)));
   return (
     <EmptyState
-      icon="person"
+      icon="person-outline"
       title="Start with your name"
       message="It's all that a scan hands over until you switch more on."
     >
@@ -21,6 +21,7 @@ export function NameFirst(): ReactElement {
         returnKeyType="done"
         value={name}
         error={save.error}
+        onChange={save.clearError}
         onChangeText={setName}
         onSubmitEditing={() => save.run()}
         {...KEYPADS.name}

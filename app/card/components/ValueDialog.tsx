@@ -35,11 +35,12 @@ function TextDialog({ field, onClose }: Props<keyof typeof TEXT_FIELDS>): ReactE
   const save = async (): Promise<void> => card.setValue(field, read(text, region));
   return (
     <ValueFrame field={field} save={save} onClose={onClose}>
-      {(state) => (
+      {(state, clearError) => (
         <Field
           autoFocus
           label={lookOf(field).name}
           value={text}
+          onChange={clearError}
           onChangeText={setText}
           {...keypad}
           {...state}
@@ -61,13 +62,16 @@ function BirthdayDialog({ field, onClose }: Props<"birthday">): ReactElement {
 
   return (
     <ValueFrame field={field} save={save} onClose={onClose}>
-      {({ error }) => (
+      {({ error }, clearError) => (
         <DateField
           label="Birthday"
           hint="year optional"
           value={text}
           error={error}
-          onChange={setText}
+          onChange={(typed) => {
+            clearError();
+            setText(typed);
+          }}
         />
       )}
     </ValueFrame>
@@ -103,13 +107,16 @@ function HandleDialog({ platform, onClose }: HandleDialogProps): ReactElement {
       save={save}
       onClose={onClose}
     >
-      {(state) => (
+      {(state, clearError) => (
         <HandleField
           autoFocus
           label="Handle"
           platforms={held ? [platform] : free}
           value={text}
-          onChange={setText}
+          onChange={(typed) => {
+            clearError();
+            setText(typed);
+          }}
           {...state}
         />
       )}

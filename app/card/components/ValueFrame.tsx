@@ -18,7 +18,7 @@ interface Props {
   title?: string;
   save: () => Promise<void>;
   onClose: () => void;
-  children: (state: FieldState) => ReactElement;
+  children: (state: FieldState, clearError: () => void) => ReactElement;
 }
 
 /** The dialog round any one of the card's values: Save, Cancel and Remove. */
@@ -41,7 +41,7 @@ export function ValueFrame({ field, title, save, onClose, children }: Props): Re
       onConfirm={confirm}
       onCancel={onClose}
     >
-      {children({ error: change.error, onSubmitEditing: confirm })}
+      {children({ error: change.error, onSubmitEditing: confirm }, change.clearError)}
       {isSet && field !== "displayName" && (
         <Button
           variant="dangerSecondary"

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
 import { Row, Switch, useToastedAction } from "@/components";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import type { CardField, ShareField } from "@/protocol/card";
 import { fieldsInWords, lookOf, valueText } from "@/utils/card/describe";
@@ -25,10 +26,11 @@ export function ValueRow({ field, onEdit }: Props): ReactElement {
     valueText(card.values, field, languageTag),
   );
   const { name, icon } = lookOf(field);
+  const isNarrow = useIsNarrow();
   const isName = field === "displayName";
   return (
     <Row
-      icon={icon}
+      icon={isNarrow ? undefined : icon}
       overline={isName ? "Name, always shared" : name}
       title={text ?? `Add your ${fieldsInWords([field])}`}
       titleColor={text ? "text" : "primary"}

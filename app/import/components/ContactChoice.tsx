@@ -2,9 +2,8 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import { Badge, Chip, ChoiceRow, PanelSlice, Text } from "@/components";
-import { SPACE, TONES } from "@/constants/theme";
-import { useIsNarrow } from "@/hooks/useIsNarrow";
+import { Badge, Chip, ChoiceRow, PanelSlice } from "@/components";
+import { SPACE } from "@/constants/theme";
 import type { Selection } from "@/services/import/selection";
 import type { ContactRow } from "@/utils/contacts/rows";
 import { fullName } from "@/utils/people/fields";
@@ -31,26 +30,15 @@ export const ContactChoice = memo(function ContactChoice({
   const tick = useStore(selection.store, ({ ticks }) => ticks.get(id));
   const possible = row.match?.likeness === "sure" ? undefined : row.match?.person;
   const mark = row.match && (possible ? POSSIBLE_MATCH : IN_BOOK);
-  // Where a badge would squeeze the name, the mark goes over it.
-  const isMarkAbove = useIsNarrow() && mark;
-  const title = isMarkAbove ? (
-    <>
-      <Text variant="captionStrong" color={TONES[mark.tone].ink}>{`${mark.label}\n`}</Text>
-      {row.name}
-    </>
-  ) : (
-    row.name
-  );
-
   return (
     <PanelSlice {...place}>
       <ChoiceRow
         role="checkbox"
         checked={!!tick}
-        title={title}
+        title={row.name}
         subtitle={subtitleOf(row)}
         lines={3}
-        accessory={mark && !isMarkAbove && <Badge {...mark} />}
+        badge={mark && <Badge {...mark} />}
         onPress={() => selection.toggle(id)}
       />
       {tick && possible && (

@@ -1,9 +1,9 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
-import { EmptyState, LongList, SearchField } from "@/components";
+import { Button, DoubleTapGuard, EmptyState, LongList, SearchField } from "@/components";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { useDevice } from "@/hooks/useServices";
 import type { ContactImport } from "@/services/import/contactImport";
@@ -37,7 +37,7 @@ export function ContactPicker({ visit }: { visit: ContactImport }): ReactElement
         onChangeText={(text) => selection.search(text)}
       />
       <SelectionBar visit={visit} />
-      <View style={styles.list}>
+      <DoubleTapGuard action="tick" style={styles.list}>
         <LongList
           ref={rows}
           data={shown}
@@ -53,13 +53,15 @@ export function ContactPicker({ visit }: { visit: ContactImport }): ReactElement
           ListHeaderComponent={<ListNotices list={list} />}
           ListEmptyComponent={
             <EmptyState
-              icon="search"
-              title="No contacts found"
+              icon="search-outline"
+              title="No one matches"
               message="Try part of a name, company, number or email."
-            />
+            >
+              <Button variant="plain" label="Show everyone" onPress={() => selection.search("")} />
+            </EmptyState>
           }
         />
-      </View>
+      </DoubleTapGuard>
     </>
   );
 }

@@ -52,7 +52,7 @@ export function ImportFooter({ selection, control, start }: Props): ReactElement
   const count = useStore(selection.store, ({ ticks }) => ticks.size);
   const { field: tags } = useController({ name: "tags", control });
   const [showsTag, setShowsTag] = useState(tags.value !== "");
-  const question = useIsNarrow() ? "How did you meet?" : "How did you meet them?";
+  const question = useIsNarrow() ? "How you met" : "How did you meet them?";
 
   // While the keyboard is up for the search, the fields give their room to its results.
   const query = useStore(selection.store, (state) => state.query);

@@ -62,7 +62,7 @@ export function ImportResult({ summary, onDone, onUndo }: Props): ReactElement {
   return (
     <ImportFrame subtitle="Only the people you ticked came in" footer={footer}>
       <EmptyState
-        icon={hasFailed ? "alert-circle" : "checkmark"}
+        icon={hasFailed ? "alert-circle-outline" : "checkmark"}
         tone={hasFailed ? "warning" : "success"}
         title={title}
         message={others.join("\n")}

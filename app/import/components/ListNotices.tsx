@@ -36,7 +36,7 @@ export function ListNotices({ list }: { list: ContactList }): ReactElement | nul
       {isDownloading && (
         <Notice
           tone="warning"
-          message="Your book is still downloading. Wait for it, so that no one comes in twice."
+          message="Your book isn't all here yet. Wait for it, so that no one comes in twice."
         />
       )}
     </View>

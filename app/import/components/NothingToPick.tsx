@@ -8,21 +8,21 @@ import type { ContactList } from "@/services/import/contactList";
 
 const REASONS = {
   failed: {
-    icon: "alert-circle",
+    icon: "alert-circle-outline",
     tone: "danger",
     title: "Couldn't read your contacts",
     message: "Your phone's address book didn't answer. Nothing in your book has changed.",
     nextStep: "Try again",
   },
   undetermined: {
-    icon: "people",
+    icon: "people-outline",
     title: "Bring in people you know",
     message:
       "Evermet needs to read your contacts to list them here. Those you don't tick are never saved or sent anywhere, and your address book is never changed.",
     nextStep: "Continue",
   },
   denied: {
-    icon: "lock-closed",
+    icon: "lock-closed-outline",
     tone: "warning",
     title: "Contacts access is off",
     message:
@@ -30,13 +30,13 @@ const REASONS = {
     nextStep: "Open settings",
   },
   limited: {
-    icon: "people",
+    icon: "people-outline",
     title: "No contacts chosen yet",
     message: "Your phone shows Evermet only the contacts that you choose for it.",
     nextStep: "Choose more",
   },
   granted: {
-    icon: "people",
+    icon: "people-outline",
     title: "Your address book is empty",
     message: "If your contacts are in an online account, switch them on in your phone's settings.",
     nextStep: "Check again",

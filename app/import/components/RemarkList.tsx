@@ -42,7 +42,8 @@ export function RemarkList({ label, remarks, losses }: Props): ReactElement | nu
   if (rows.length === 0) return null;
   return (
     <Section label={label}>
-      <Panel>{rows}</Panel>
+      {/* A keyboard can scroll only where it can go. */}
+      <Panel tabIndex={0}>{rows}</Panel>
     </Section>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useFieldArray, useFormState } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import {
   Button,
@@ -23,6 +23,7 @@ const LABELS = {
   email: ["Home", "Work", "Other"],
 } as const;
 
+const TEXT_WIDTH = 170;
 const PLACEHOLDERS = { phone: "Number", email: "Address" };
 
 interface LinesProps {
@@ -70,6 +71,7 @@ interface LabelledLineProps {
 
 function LabelledLine({ kind, index, label }: LabelledLineProps): ReactElement {
   const { value, onChange, error, ref } = usePersonField(`${kind}s.${index}.typed`);
+  const flexBasis = TEXT_WIDTH * useWindowDimensions().fontScale;
   // An imported entry may have a label of its own.
   const labels = [...new Set([...LABELS[kind], value.label])].filter(Boolean);
   return (
@@ -91,7 +93,7 @@ function LabelledLine({ kind, index, label }: LabelledLineProps): ReactElement {
           invalid={!!error}
           value={value.text}
           onChangeText={(text) => onChange({ ...value, text })}
-          style={styles.text}
+          style={[styles.text, { flexBasis }]}
           {...KEYPADS[kind]}
         />
       </View>
@@ -145,5 +147,5 @@ const styles = StyleSheet.create({
   parts: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
   // Side by side the text takes the spare room. Wrapped on a narrow phone, each fills its line.
   label: { flexGrow: 1, minWidth: 96, maxWidth: "100%" },
-  text: { flexGrow: 100, flexBasis: 170 },
+  text: { flexGrow: 100 },
 });

@@ -71,7 +71,7 @@ function BirthdayRow(birthday: Birthday): ReactElement {
       icon="gift-outline"
       overline="Birthday"
       title={age === undefined ? date : `${date} · age\u00a0${age}`}
-      accessory={countdown && <Badge tone="warning" label={countdown} />}
+      badge={countdown && <Badge tone="warning" label={countdown} />}
     />
   );
 }

@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 
-import { Button, Dialog, ErrorNotice, showToast } from "@/components";
+import { Button, Dialog, ErrorNotice, Notice, showToast } from "@/components";
 import { useAction } from "@/hooks/useAction";
 import { useAccount, useDevice } from "@/hooks/useServices";
+import { CODE_INVALID_MESSAGE } from "@/protocol/card";
 import type { Person } from "@/protocol/person";
 import { fullName } from "@/utils/people/fields";
 import { formatCount } from "@/utils/text/count";
@@ -19,7 +20,14 @@ export function RefreshFromCard({ personId }: { personId: string }): ReactElemen
 
   return (
     <>
-      <ErrorNotice message={refresh.error} />
+      {refresh.error === CODE_INVALID_MESSAGE ? (
+        <Notice
+          tone="warning"
+          message={`${refresh.error} Scan their new one to get their latest details.`}
+        />
+      ) : (
+        <ErrorNotice message={refresh.error} />
+      )}
       <Button
         variant="secondary"
         icon="refresh-outline"

@@ -17,7 +17,7 @@ export function CameraArea({ onCode }: { onCode: (content: string) => void }): R
   if (permission !== "granted") {
     return (
       <EmptyState
-        icon="camera"
+        icon="camera-outline"
         tone="warning"
         title="The camera isn't available"
         message="Evermet needs the camera to read a card's code. It takes no pictures. Check that it's allowed in your phone's settings, or use a photo or a link."
@@ -29,7 +29,7 @@ export function CameraArea({ onCode }: { onCode: (content: string) => void }): R
   if (hasFailed) {
     return (
       <EmptyState
-        icon="camera"
+        icon="camera-outline"
         tone="danger"
         title="The camera didn't start"
         message="Another app may be using it. A photo of the code or its link works too."

@@ -6,9 +6,13 @@ import { useDevice } from "@/hooks/useServices";
 import { describeChange, lookOf } from "@/utils/card/describe";
 import type { DetailChange } from "@/utils/people/merge";
 
+// Longer values get a line each, so that a number is not broken in two.
+const CHARACTERS_ON_ONE_LINE = 16;
+
 function ChangeRow({ change }: { change: DetailChange }): ReactElement {
   const { field, from, to } = describeChange(change, useDevice().locale.languageTag);
   const { name, icon } = lookOf(field);
+  const gap = `${from}${to}`.length > CHARACTERS_ON_ONE_LINE ? "\n" : "  ";
   return (
     <Row
       role="group"
@@ -20,12 +24,10 @@ function ChangeRow({ change }: { change: DetailChange }): ReactElement {
           <Text color="muted" style={styles.replaced}>
             {from}
           </Text>
-          {from ? `  ${to}` : to}
+          {from ? gap + to : to}
         </>
       }
-      accessory={
-        from ? <Badge tone="warning" label="Changed" /> : <Badge tone="success" label="New" />
-      }
+      badge={from ? <Badge tone="warning" label="Changed" /> : <Badge tone="success" label="New" />}
     />
   );
 }

@@ -38,6 +38,7 @@ export function PasteLinkDialog({ onText, onClose }: Props): ReactElement {
         returnKeyType="go"
         value={text}
         error={open.error}
+        onChange={open.clearError}
         onChangeText={setText}
         onSubmitEditing={() => open.run(text)}
         below={

@@ -2,13 +2,21 @@ import { useState, type ReactElement } from "react";
 import { useStore } from "zustand";
 
 import { Panel, Row, Switch } from "@/components";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useAccount } from "@/hooks/useServices";
+import type { SharedCard } from "@/protocol/card";
 import { shareCard } from "@/protocol/sharing";
 import { fieldsInWords, fieldsOf } from "@/utils/card/describe";
 
 import { ValueDialog } from "../../card";
 
 const LABEL = "Send my card back";
+
+function contentsOf(card: SharedCard | null): string {
+  if (!card) return "Your card needs a name first";
+  const fields = fieldsOf(card);
+  return fields.length > 0 ? `Your ${fieldsInWords(["displayName", ...fields])}` : "Only your name";
+}
 
 interface Props {
   value: boolean;
@@ -21,9 +29,7 @@ export function SendBackRow({ value, onChange }: Props): ReactElement {
   // Until the card has been fetched, this phone can't say what it would send.
   const isFetched = useStore(code.store, ({ live }) => live !== null);
   const [isAskingName, setAskingName] = useState(false);
-  const contents = own
-    ? `Your ${fieldsInWords(["displayName", ...fieldsOf(own)])}`
-    : "Your card needs a name first";
+  const isNarrow = useIsNarrow();
 
   function closeNameDialog(): void {
     setAskingName(false);
@@ -34,15 +40,15 @@ export function SendBackRow({ value, onChange }: Props): ReactElement {
     <>
       <Panel>
         <Row
-          icon="swap-horizontal"
+          icon={isNarrow ? undefined : "swap-horizontal"}
           title={LABEL}
-          subtitle={isFetched ? contents : "Your card isn't on this phone yet"}
+          subtitle={isFetched ? contentsOf(own) : "Your card isn't here yet"}
           control={
             <Switch
               label={LABEL}
               value={value}
-              disabled={!isFetched}
-              onChange={own ? onChange : () => setAskingName(true)}
+              disabled={!isFetched && !value}
+              onChange={own || value ? onChange : () => setAskingName(true)}
             />
           }
         />

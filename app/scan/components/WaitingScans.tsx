@@ -15,6 +15,7 @@ function WaitingScan({ scan }: { scan: PendingScan }): ReactElement {
         leading={<IconDisc name="time-outline" size={42} />}
         title={scan.howMet}
         subtitle="Will be added when you're online."
+        lines={2}
         control={
           <IconButton
             icon="close"

@@ -1,0 +1,21 @@
+import { useState, type ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+/** As wide as there is room for, with its side handed to what it holds. */
+export function Square({ children }: { children: (side: number) => ReactElement }): ReactElement {
+  const [side, setSide] = useState(0);
+  const maxWidth = useWindowDimensions().height;
+  return (
+    <View
+      // In a browser a covered screen has no size.
+      onLayout={({ nativeEvent }) => setSide(nativeEvent.layout.width || side)}
+      style={[styles.square, { maxWidth }]}
+    >
+      {side > 0 && children(side)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  square: { width: "100%", aspectRatio: 1 },
+});
