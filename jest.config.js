@@ -1,8 +1,5 @@
 const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
 
-// Jest loads only CommonJS, so these packages of the server's are compiled to it.
-const ESM_ONLY = ["cookie", "node-pg-migrate"];
-
 const phoneProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -34,7 +31,8 @@ module.exports = {
         ],
         "\\.js$": ["babel-jest", { presets: ["babel-preset-expo"] }],
       },
-      transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY.join("|")})/)`],
+      // Jest loads only CommonJS, so this ES module is compiled to it.
+      transformIgnorePatterns: ["/node_modules/(?!node-pg-migrate/)"],
       moduleNameMapper,
     },
     phoneProject("ios"),
