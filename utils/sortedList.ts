@@ -19,15 +19,20 @@ function rebuild<T>(
   compare: Compare<T>,
 ): T[] {
   const sorted = [...items].sort(compare);
-  let copied = sorted[0] ? placeOf(list, sorted[0], 0, compare) : 0;
-  const result = list.slice(0, copied);
+  const start = sorted[0] ? placeOf(list, sorted[0], 0, compare) : 0;
+  const stretch: T[] = [];
+  let end = start;
   for (const item of sorted) {
-    const place = placeOf(list, item, copied, compare);
-    while (copied < place) result.push(list[copied++] as T);
-    if (action === "insert") result.push(item);
-    else copied += 1;
+    const place = placeOf(list, item, end, compare);
+    while (end < place) stretch.push(list[end++] as T);
+    if (action === "insert") stretch.push(item);
+    else end += 1;
   }
-  return result.concat(list.slice(copied));
+  if (stretch.length > 1) return list.slice(0, start).concat(stretch, list.slice(end));
+  // One save is the usual case, and takes one copy of the list instead of two.
+  const result = list.slice();
+  result.splice(start, end - start, ...stretch);
+  return result;
 }
 
 export function insertSorted<T>(list: readonly T[], items: Iterable<T>, compare: Compare<T>): T[] {

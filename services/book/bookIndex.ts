@@ -62,7 +62,7 @@ export class BookIndex {
       this.regroup("delete", old.person);
     }
     if (!fields) return;
-    const person = { ...fields, id };
+    const person = { id, ...fields };
     const { foldedName, foldedText } = searchableOf(person);
     const entry = { person, foldedName, foldedText, sortKey: sortKeyOf(foldedName) };
     this.entries.set(id, entry);
