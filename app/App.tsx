@@ -11,7 +11,7 @@ import { FONTS } from "@/constants/theme";
 import { SchemeProvider } from "@/context/SchemeProvider";
 import { AccountContext, ServicesProvider } from "@/context/ServicesContext";
 import { useServices } from "@/hooks/useServices";
-import type { SessionState } from "@/services/session/session";
+import type { SessionPhase } from "@/services/session/session";
 import type { Device } from "@/types/device";
 
 import { Navigator } from "./navigation/Navigator";
@@ -26,7 +26,7 @@ const FONT_FILES = {
 
 void SplashScreen.preventAutoHideAsync();
 
-function SessionScreens(state: SessionState): ReactElement | null {
+function SessionScreens(state: SessionPhase): ReactElement | null {
   switch (state.status) {
     case "starting":
       return null;

@@ -30,6 +30,7 @@ function Cell({ onLayout, index: _index, ...view }: ViewProps & { index: number 
 function Scroller({ onScroll, ...view }: ScrollViewProps): ReactElement {
   return (
     <ScrollView
+      scrollEventThrottle={16}
       {...view}
       onScroll={(event) => {
         if (event.nativeEvent.layoutMeasurement.height > 0) onScroll?.(event);

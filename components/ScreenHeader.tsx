@@ -29,7 +29,7 @@ function BackButton(): ReactElement {
 }
 
 export function ScreenHeader({ title, subtitle, back, actions }: ScreenHeaderProps): ReactElement {
-  const fit = { numberOfLines: 2, maxFontSizeMultiplier: MAX_TEXT_SCALE };
+  const fit = { numberOfLines: 2, maxFontSizeMultiplier: MAX_TEXT_SCALE, style: styles.text };
   return (
     <View style={styles.header}>
       {back && <BackButton />}
@@ -52,4 +52,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, padding: SPACE.lg },
   back: { marginStart: -SPACE.md, marginEnd: -SPACE.sm },
   titles: { flex: 1 },
+  // Keeps a right-to-left name in line with the words beside it.
+  text: { textAlign: "left" },
 });

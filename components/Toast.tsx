@@ -54,10 +54,11 @@ const CONFIG: ToastConfig = {
 
 /** Draws what `showToast` is given. Taps go through it to the screen. */
 export function ToastHost(): ReactElement {
-  const bottomOffset = useSafeAreaInsets().bottom + usePinned().height + SPACE.sm;
+  // The library fixes its offset as a toast appears, and the screen may change after that.
+  const bottom = useSafeAreaInsets().bottom + usePinned().height;
   return (
-    <View style={[StyleSheet.absoluteFill, styles.host]}>
-      <Toast config={CONFIG} type="note" position="bottom" bottomOffset={bottomOffset} />
+    <View style={[StyleSheet.absoluteFill, styles.host, { bottom }]}>
+      <Toast config={CONFIG} type="note" position="bottom" bottomOffset={SPACE.sm} />
     </View>
   );
 }

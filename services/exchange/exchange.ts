@@ -28,8 +28,6 @@ import {
   type Queues,
 } from "./queues";
 
-export type { PendingScan };
-
 interface ExchangeState extends Queues {
   lastHowMet: string;
 }

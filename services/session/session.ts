@@ -17,7 +17,7 @@ import {
   type SavedSession,
 } from "./savedSession";
 
-export type SessionState =
+export type SessionPhase =
   | { status: "starting" }
   /** `endedFor` is the address whose session the server ended. Its book is still on the phone. */
   | { status: "signedOut"; endedFor?: string }
@@ -30,7 +30,7 @@ const DELETION_UNANSWERED_MESSAGE =
 
 /** Who is signed in, and the ways in and out. */
 export class Session {
-  readonly store = createStore<SessionState>(() => ({ status: "starting" }));
+  readonly store = createStore<SessionPhase>(() => ({ status: "starting" }));
   private readonly transitions = new TaskQueue();
   private readonly accounts: LocalAccounts;
   private readonly visitor: Api;
@@ -210,7 +210,7 @@ export class Session {
     this.show({ status: "broken", message });
   }
 
-  private show(state: SessionState): void {
+  private show(state: SessionPhase): void {
     this.store.setState(state, true);
   }
 }

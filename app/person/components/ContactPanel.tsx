@@ -15,6 +15,9 @@ import { mailLink } from "@/utils/mailLink";
 import { birthdayOf } from "@/utils/people/fields";
 import { callLink, formatPhone, textLink } from "@/utils/phones/phones";
 
+// Without a left-to-right mark at each, groups of Arabic digits are drawn in reverse order.
+const ARABIC_GROUP_END = /[٠-٩](?![٠-٩])/g;
+
 function useOpenLink(): (link: string, ifRefused: string) => void {
   const { links } = useDevice();
   return useAction((link: string, ifRefused: string) =>
@@ -31,7 +34,7 @@ function PhoneRow({ label, number }: PhoneEntry): ReactElement {
     <Row
       icon="call-outline"
       overline={kind}
-      title={shown}
+      title={shown.replace(ARABIC_GROUP_END, "$&\u200e")}
       aria-label={`Call ${kind} ${shown}`}
       onPress={() => open(callLink(number), "The call wasn't started.")}
       control={

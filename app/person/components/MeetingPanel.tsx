@@ -18,7 +18,9 @@ interface Props {
 export function MeetingPanel({ person, onEdit }: Props): ReactElement {
   const { languageTag } = useDevice().locale;
   const { howMet, metDate, metPlace, tags } = person;
-  const whenAndWhere = [metDate && formatIsoDate(metDate, languageTag), metPlace]
+  const date = metDate && formatIsoDate(metDate, languageTag);
+  // The line that a scan suggests holds the date already.
+  const whenAndWhere = [date && !howMet.includes(date) && date, metPlace]
     .filter(Boolean)
     .join(" · ");
 

@@ -20,7 +20,7 @@ export function CameraArea({ onCode }: { onCode: (content: string) => void }): R
         icon="camera-outline"
         tone="warning"
         title="The camera isn't available"
-        message="Evermet needs the camera to read a card's code. It takes no pictures. Check that it's allowed in your phone's settings, or use a photo or a link."
+        message="Evermet needs the camera to read a card's code. It takes no pictures. Check that it's allowed in your phone's settings."
       >
         <Button label="Open settings" onPress={openSettings} />
       </EmptyState>

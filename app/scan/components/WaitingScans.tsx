@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { Dialog, IconButton, IconDisc, Panel, Row } from "@/components";
 import { useAction } from "@/hooks/useAction";
 import { useAccount } from "@/hooks/useServices";
-import type { PendingScan } from "@/services/exchange/exchange";
+import type { PendingScan } from "@/services/exchange/queues";
 
 function WaitingScan({ scan }: { scan: PendingScan }): ReactElement {
   const { exchange } = useAccount();

@@ -10,7 +10,7 @@ import { createThrowawayDatabase } from "@/test/support/postgres";
 
 import { serveWebApp } from "./webApp";
 
-export interface AccountOptions {
+interface AccountOptions {
   card?: CardValues;
   /** The card's fields that are switched on. */
   shared?: ShareField[];
