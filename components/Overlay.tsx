@@ -1,4 +1,11 @@
-import type { ReactElement, ReactNode } from "react";
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { Modal, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
@@ -16,6 +23,9 @@ interface Props {
   children: ReactNode;
 }
 
+/** Tells a layer that another stands on it, such as a picker on a dialog. */
+const CoverContext = createContext<((isCovered: boolean) => void) | null>(null);
+
 /** Takes the second half of the double tap that opened the layer, or of the one that closed it. */
 function FadeCover({ visible }: { visible: boolean }): ReactElement | null {
   const isSettled = useIsSettled(String(visible));
@@ -32,6 +42,10 @@ export function Overlay({
   onGone,
   children,
 }: Props): ReactElement {
+  const [isCovered, setCovered] = useState(false);
+  const coverLayerBelow = useContext(CoverContext);
+  useEffect(() => coverLayerBelow?.(visible), [coverLayerBelow, visible]);
+
   return (
     <Modal
       transparent
@@ -39,6 +53,7 @@ export function Overlay({
       navigationBarTranslucent
       animationType="fade"
       aria-label={label}
+      aria-hidden={isCovered}
       visible={visible}
       onRequestClose={() => onClose()}
       onDismiss={onGone}
@@ -50,7 +65,7 @@ export function Overlay({
           onResponderRelease={() => onPressOutside()}
           style={StyleSheet.absoluteFill}
         />
-        {children}
+        <CoverContext value={setCovered}>{children}</CoverContext>
         <FadeCover visible={visible} />
       </KeyboardAvoidingView>
     </Modal>

@@ -18,6 +18,7 @@ export interface PendingScan extends Queued {
 
 /** The user's card on its way back to someone. Its id makes a retry harmless. */
 export interface CardBack extends Queued {
+  recipientId: string;
   recipientName: string;
 }
 
@@ -46,8 +47,9 @@ export function withCardBack(
   { card, token }: Required<CardReceipt>,
   id: string,
 ): Queues {
-  const others = queues.cardsBack.filter((other) => other.token !== token);
-  return { ...queues, cardsBack: [...others, { id, token, recipientName: card.displayName }] };
+  const others = queues.cardsBack.filter((other) => other.recipientId !== card.ownerId);
+  const cardBack = { id, token, recipientId: card.ownerId, recipientName: card.displayName };
+  return { ...queues, cardsBack: [...others, cardBack] };
 }
 
 export function withFailure({ scans, cardsBack }: Queues, id: string, failure: string): Queues {

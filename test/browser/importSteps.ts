@@ -2,8 +2,6 @@ import type { Page } from "@playwright/test";
 
 import { button } from "./support/locators";
 
-export { button };
-
 export const contactRow = (page: Page, name: string) => page.getByRole("checkbox", { name });
 
 /** From Book to the explanation that comes before the system's prompt. */

@@ -351,7 +351,7 @@ describe("a card sent back", () => {
     expect(inbox(await phoneOf("maya"))).toEqual([]);
   });
 
-  test("says so when it can't be delivered", async () => {
+  test("says so when it can't be delivered, until a later one is", async () => {
     await scan(ben, maya.token, { sendBack: true });
     await maya.account.code.regenerate();
     await ben.sync();
@@ -359,5 +359,9 @@ describe("a card sent back", () => {
       { recipientName: "Maya Okafor", failure: "This code is no longer valid." },
     ]);
     expect(await ben.account.countUnsent()).toBe(0);
+
+    await scan(ben, maya.token, { sendBack: true });
+    await ben.sync();
+    expect(queued(ben).cardsBack).toEqual([]);
   });
 });
