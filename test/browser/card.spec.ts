@@ -104,6 +104,14 @@ test("a new card asks for a name, checks its values and starts with every switch
   await button(phone.page, "Cancel").click();
   await button(phone.page, /Add your phone/).click();
   await type("Phone", "(415) 555-0132");
+  await button(page, /Add your birthday/).click();
+  await page.getByRole("textbox", { name: "Birthday, day" }).fill("14");
+  await page.getByRole("button", { name: "Birthday, month" }).click();
+  await expect(page.getByRole("dialog", { name: "Birthday, month" })).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole("radio", { name: "March" }).click();
+  await button(page, "Save").click();
+  await expect(shown(page, "March 14")).toBeVisible();
   await button(phone.page, "Add a handle").click();
   await type("Handle", "https://twitter.com/sam_k?s=21");
   await expect(page.getByRole("switch", { checked: false })).toHaveCount(5);

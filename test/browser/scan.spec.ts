@@ -88,7 +88,7 @@ test("a link opens Scan result after sign-in and from cold, and does nothing wit
 
   await toggle(cher, "Send my card back").click();
   const name = cher.page.getByRole("textbox", { name: "Name" });
-  await name.fill("Cher");
+  await name.fill(" Cher   Bono ");
   await name.press("Enter");
   await expect(toggle(cher, "Send my card back")).toBeChecked();
   expect(await maya.request("GET", "/swaps")).toEqual({ swaps: [] });
@@ -96,6 +96,6 @@ test("a link opens Scan result after sign-in and from cold, and does nothing wit
   await expect
     .poll(() => maya.request("GET", "/swaps"))
     .toMatchObject({
-      swaps: [{ cardSnapshot: { displayName: "Cher" } }],
+      swaps: [{ cardSnapshot: { displayName: "Cher Bono" } }],
     });
 });

@@ -22,6 +22,11 @@ export function readText(schema: z.ZodType<string>, text: string): string {
   return parseInput(schema, cleanText(text));
 }
 
+/** A name or a place, with single spaces between its words. */
+export function readWords(text: string): string {
+  return cleanText(text).replace(/\s{2,}/g, " ");
+}
+
 export function readPhone(text: string, region: string | undefined): Omit<PhoneEntry, "label"> {
   const written = readText(phoneNumberSchema, text);
   if (!couldBePhone(written)) throw new UserError("A phone number needs digits.");

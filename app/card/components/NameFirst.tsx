@@ -3,12 +3,12 @@ import { useState, type ReactElement } from "react";
 import { Button, EmptyState, Field, KEYPADS } from "@/components";
 import { useAction } from "@/hooks/useAction";
 import { useAccount } from "@/hooks/useServices";
-import { cleanText } from "@/protocol/text";
+import { readWords } from "@/utils/forms/contactText";
 
 export function NameFirst(): ReactElement {
   const { card } = useAccount();
   const [name, setName] = useState("");
-  const save = useAction(() => card.setValue("displayName", cleanText(name)));
+  const save = useAction(() => card.setValue("displayName", readWords(name)));
   return (
     <EmptyState
       icon="person-outline"

@@ -4,22 +4,21 @@ import { DateField, Field, HandleField, KEYPADS } from "@/components";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import { handleField, type CardField } from "@/protocol/card";
 import { HANDLE_PLATFORMS, type HandlePlatform } from "@/protocol/handle";
-import { cleanText } from "@/protocol/text";
 import { isHandleField, lookOf, platformOfField, valueText } from "@/utils/card/describe";
 import { UserError } from "@/utils/errors";
-import { handleText, readEmail, readHandle, readPhone } from "@/utils/forms/contactText";
+import { handleText, readEmail, readHandle, readPhone, readWords } from "@/utils/forms/contactText";
 import { birthdayText, readBirthday } from "@/utils/forms/dateText";
 
 import { ValueFrame } from "./ValueFrame";
 
 const TEXT_FIELDS = {
-  displayName: { keypad: KEYPADS.name, read: cleanText },
+  displayName: { keypad: KEYPADS.name, read: readWords },
   phone: {
     keypad: KEYPADS.phone,
     read: (text: string, region: string | undefined): string => readPhone(text, region).number,
   },
   email: { keypad: KEYPADS.email, read: readEmail },
-  city: { keypad: KEYPADS.name, read: cleanText },
+  city: { keypad: KEYPADS.name, read: readWords },
 };
 
 interface Props<F = CardField> {
