@@ -12,9 +12,8 @@ import { readContact, type PhoneReader, type ReadContact } from "@/utils/contact
 import type { ContactRow } from "@/utils/contacts/rows";
 import { localDate } from "@/utils/dates/dates";
 import { parseInput } from "@/utils/errors";
-import { mapPaced } from "@/utils/paced";
 import { parsePhone } from "@/utils/phones/phones";
-import { inSlices, yieldToScreen } from "@/utils/slices";
+import { inSlices, mapPaced, yieldToScreen } from "@/utils/slices";
 
 import type { Account } from "../session/account";
 import { ContactList } from "./contactList";

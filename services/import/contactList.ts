@@ -2,8 +2,7 @@ import { createStore } from "zustand/vanilla";
 
 import type { AddressBook, Contact, ContactsAccess } from "@/types/addressBook";
 import { compareRows, rowOf, type ContactRow } from "@/utils/contacts/rows";
-import { mapPaced } from "@/utils/paced";
-import { yieldToScreen } from "@/utils/slices";
+import { mapPaced, yieldToScreen } from "@/utils/slices";
 import { insertSorted } from "@/utils/sortedList";
 
 import { TaskQueue } from "../storage/taskQueue";

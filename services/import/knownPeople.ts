@@ -4,9 +4,9 @@ import { addressIn, type PhoneReader } from "@/utils/contacts/read";
 import { nameKeyOf, recognise, type Match, type PeopleLookup } from "@/utils/contacts/recognise";
 import type { ContactRow } from "@/utils/contacts/rows";
 import { oneLine } from "@/utils/contacts/text";
-import { mapPaced } from "@/utils/paced";
 import { emailKey } from "@/utils/people/match";
 import { phoneKey } from "@/utils/phones/phones";
+import { mapPaced } from "@/utils/slices";
 
 import type { Book } from "../book/book";
 import type { BookEntry } from "../book/bookIndex";

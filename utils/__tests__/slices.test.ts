@@ -1,4 +1,4 @@
-import { mapPaced } from "../paced";
+import { mapPaced } from "../slices";
 
 test("slow items are worked on in turns, with other tasks let through between them", async () => {
   let now = 0;
