@@ -152,13 +152,17 @@ export class Sync {
     }
   }
 
+  private get hasUnsentCard(): boolean {
+    return this.parts.card.store.getState().unsent.length > 0;
+  }
+
   private async sendCard(): Promise<{ anyLost: boolean }> {
-    if (this.parts.card.store.getState().unsent.length === 0) return { anyLost: false };
+    if (!this.hasUnsentCard) return { anyLost: false };
     return this.uploader.send(await this.uploader.cardBatch());
   }
 
   private async pull(): Promise<void> {
-    const { outbox, card } = this.parts;
+    const { outbox } = this.parts;
     let next: AskedPage | undefined = this.askForPage(outbox.cursor);
     while (next) {
       const { takeToken } = next;
@@ -171,7 +175,7 @@ export class Sync {
       if (!page.more) await takeToken(page.cardToken);
       this.store.setState({ offline: false, downloading: page.more });
 
-      if (card.store.getState().unsent.length === 0) continue;
+      if (!this.hasUnsentCard) continue;
       const { anyLost } = await this.sendCard();
       // A page that was asked for before that push could hold the card as it was.
       if (anyLost || page.more) next = this.askForPage(outbox.cursor);

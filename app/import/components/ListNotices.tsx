@@ -12,7 +12,7 @@ import type { ContactList } from "@/services/import/contactList";
 export function ListNotices({ list }: { list: ContactList }): ReactElement | null {
   const isLimited = useStore(list.store, ({ access }) => access === "limited");
   const hasFailed = useStore(list.store, ({ reading }) => reading === "failed");
-  const isDownloading = useStore(useAccount().sync.store, ({ downloading }) => !!downloading);
+  const isDownloading = useStore(useAccount().sync.store, ({ downloading }) => downloading);
   const chooseMore = useAction(() => list.chooseMore());
   if (!isLimited && !hasFailed && !isDownloading) return null;
 
