@@ -11,7 +11,7 @@ export interface Action<Args extends unknown[]> {
   clearError: () => void;
 }
 
-interface ActionOptions {
+export interface ActionOptions {
   /** Stays busy after it succeeds. A screen that is sliding away can still be tapped. */
   leavesScreen?: boolean;
 }

@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
 import { Button, Dialog, ErrorNotice, Notice, showToast } from "@/components";
 import { useAction } from "@/hooks/useAction";
+import { useConfirmation } from "@/hooks/useConfirmation";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import { CODE_INVALID_MESSAGE } from "@/protocol/card";
 import type { Person } from "@/protocol/person";
@@ -47,38 +48,27 @@ interface DeletePersonProps {
 export function DeletePerson({ person, onDeleting }: DeletePersonProps): ReactElement {
   const navigation = useNavigation();
   const { book } = useAccount();
-  const [asking, setAsking] = useState(false);
   const name = fullName(person);
 
-  const remove = useAction(
+  const remove = useConfirmation(
     async () => {
       onDeleting(person);
       await book.remove([person.id]);
-      setAsking(false);
       navigation.goBack();
       showToast(`Deleted ${name}.`);
     },
     { leavesScreen: true },
   );
 
-  function ask(): void {
-    remove.clearError();
-    setAsking(true);
-  }
-
   return (
     <>
-      <Button variant="dangerSecondary" icon="trash-outline" label="Delete" onPress={ask} />
+      <Button variant="dangerSecondary" icon="trash-outline" label="Delete" onPress={remove.ask} />
       <Dialog
         destructive
-        visible={asking}
         title={`Delete ${name}?`}
         message="They will be removed from your book on all your phones, along with your notes. This can't be undone."
         confirmLabel="Delete"
-        busy={remove.busy}
-        error={remove.error}
-        onConfirm={remove.run}
-        onCancel={() => setAsking(false)}
+        {...remove.dialog}
       />
     </>
   );

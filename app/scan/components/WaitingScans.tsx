@@ -1,14 +1,13 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
 import { Dialog, IconButton, IconDisc, Panel, Row } from "@/components";
-import { useAction } from "@/hooks/useAction";
+import { useConfirmation } from "@/hooks/useConfirmation";
 import { useAccount } from "@/hooks/useServices";
 import type { PendingScan } from "@/services/exchange/queues";
 
 function WaitingScan({ scan }: { scan: PendingScan }): ReactElement {
   const { exchange } = useAccount();
-  const [isAsking, setAsking] = useState(false);
-  const cancel = useAction(() => exchange.dismiss(scan.id));
+  const cancel = useConfirmation(() => exchange.dismiss(scan.id));
   return (
     <>
       <Row
@@ -21,20 +20,17 @@ function WaitingScan({ scan }: { scan: PendingScan }): ReactElement {
             icon="close"
             color="muted"
             label={`Cancel the scan: ${scan.howMet}`}
-            onPress={() => setAsking(true)}
+            onPress={cancel.ask}
           />
         }
       />
       <Dialog
         destructive
-        visible={isAsking}
         title="Cancel this scan?"
         message="They won't be added to your book, and nothing is sent to them."
         confirmLabel="Cancel scan"
         cancelLabel="Keep it"
-        error={cancel.error}
-        onConfirm={cancel.run}
-        onCancel={() => setAsking(false)}
+        {...cancel.dialog}
       />
     </>
   );

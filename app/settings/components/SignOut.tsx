@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 
 import { Button, Dialog } from "@/components";
-import { useAction } from "@/hooks/useAction";
+import { useConfirmation } from "@/hooks/useConfirmation";
 import { useAccount, useDevice, useServices } from "@/hooks/useServices";
 import { formatCount } from "@/utils/text/count";
 
@@ -12,10 +12,9 @@ export function SignOut(): ReactElement {
   const { session } = useServices();
   const account = useAccount();
   const { languageTag } = useDevice().locale;
-  const [isAsking, setAsking] = useState(false);
   /** Undefined if the book could not be read, in which case it is kept too. */
   const [unsent, setUnsent] = useState<number>();
-  const leaving = useAction(() => session.signOut(), { leavesScreen: true });
+  const leaving = useConfirmation(() => session.signOut(), { leavesScreen: true });
 
   async function recount(): Promise<void> {
     setUnsent(await account.countUnsent().catch(() => undefined));
@@ -24,7 +23,7 @@ export function SignOut(): ReactElement {
   /** Makes a last try at sending while the user reads, so a bad connection never holds them up. */
   async function ask(): Promise<void> {
     await recount();
-    setAsking(true);
+    leaving.ask();
     await account.sync.now();
     await recount();
   }
@@ -36,15 +35,11 @@ export function SignOut(): ReactElement {
     <>
       <Button variant="secondary" icon="log-out-outline" label="Sign out" onPress={ask} />
       <Dialog
-        visible={isAsking}
         icon="log-out-outline"
         title="Sign out?"
         message={unsent === 0 ? ALL_SENT_MESSAGE : unsentMessage}
         confirmLabel="Sign out"
-        busy={leaving.busy}
-        error={leaving.error}
-        onConfirm={leaving.run}
-        onCancel={() => setAsking(false)}
+        {...leaving.dialog}
       />
     </>
   );
