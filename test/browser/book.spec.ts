@@ -115,10 +115,14 @@ test("a screen that can't be drawn offers a fresh start", async ({ newAccount, n
   const { email } = await newAccount({ people: [{ firstName: "Kofi" }] });
   const { page, problems } = await newPhone({ email });
   await expect(button(page, "Kofi")).toBeVisible();
+  // The fault starts with the keystroke: any sooner, and a sync's redraw could take the field away.
   await page.evaluate(`{
     const { toLocaleString } = Number.prototype;
     window.mendNumbers = () => void (Number.prototype.toLocaleString = toLocaleString);
-    void (Number.prototype.toLocaleString = () => { throw new Error("No numbers."); });
+    const breakNumbers = () => {
+      Number.prototype.toLocaleString = () => { throw new Error("No numbers."); };
+    };
+    window.addEventListener("input", breakNumbers, { capture: true, once: true });
   }`);
   await page.getByRole("searchbox").fill("k");
   await expect(page.getByRole("heading", { name: "Something went wrong" })).toBeVisible();
