@@ -2,6 +2,8 @@ import { useNavigation, usePreventRemove, type NavigationAction } from "@react-n
 import { useState, type ReactElement } from "react";
 import { Keyboard } from "react-native";
 
+import { useOpenForm } from "@/hooks/useOpenForm";
+
 import { Dialog } from "./Dialog";
 
 interface Props {
@@ -13,6 +15,10 @@ interface Props {
 export function LeaveQuestion({ unsaved }: Props): ReactElement {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
+  // Stays true for as long as the screen, so that saving and its result are covered too.
+  const [isUsed, setUsed] = useState(false);
+  if (unsaved && !isUsed) setUsed(true);
+  useOpenForm(isUsed);
 
   usePreventRemove(unsaved, ({ data }) => {
     Keyboard.dismiss();

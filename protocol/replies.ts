@@ -8,6 +8,7 @@ import { timeSchema } from "./text";
 export const ERROR_STATUS = {
   bad_request: 400,
   signed_out: 401,
+  account_deleted: 401,
   code_wrong: 401,
   code_expired: 401,
   passkey_refused: 401,

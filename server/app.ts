@@ -6,7 +6,7 @@ import { fastify, LogController, type FastifyInstance } from "fastify";
 import type { Context } from "./context";
 import { ApiError } from "./errors";
 import { refuseBrokenPath, refuseBrokenRequest, sendFailure } from "./http/failures";
-import { guardRequests } from "./http/guard";
+import { explainSignedOut, guardRequests } from "./http/guard";
 import { acceptJsonBodies } from "./http/jsonBodies";
 import { loggerOptions } from "./log";
 import { accountRoutes } from "./routes/account";
@@ -46,7 +46,10 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     clientErrorHandler: refuseBrokenRequest,
   });
   acceptJsonBodies(app);
-  app.setErrorHandler(sendFailure);
+  app.setErrorHandler((error: Error, request, reply) => {
+    const send = (failure: Error): void => sendFailure(failure, request, reply);
+    void explainSignedOut(error, request, context).then(send, send);
+  });
   app.setNotFoundHandler(() => {
     throw new ApiError("route_not_found");
   });

@@ -7,6 +7,7 @@ import type { ErrorCode } from "@/protocol/replies";
 const MESSAGES: Record<ErrorCode, string> = {
   bad_request: "The request could not be read.",
   signed_out: "You've been signed out. Sign in again.",
+  account_deleted: "Your account and its data are deleted.",
   code_wrong: "That code isn't right. Check it and try again.",
   code_expired: "That code has expired. Ask for a new one.",
   passkey_refused: "That passkey wasn't accepted. Try again, or use an email code.",

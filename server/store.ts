@@ -45,7 +45,9 @@ export interface AccountStore {
   endSession(session: Session): Promise<void>;
   /** Removes every passkey too. */
   endOtherSessions(session: Session): Promise<void>;
-  remove(userId: string): Promise<void>;
+  /** Leaves only a receipt for this session, which names no user. */
+  remove(session: Session, receiptExpiresAt: Date): Promise<void>;
+  hasDeletionReceipt(tokenHash: string): Promise<boolean>;
   restoreGaps(): Promise<RestoreGap[]>;
 }
 

@@ -26,6 +26,23 @@ export function sessionOf({ session }: FastifyRequest): Session {
   return session;
 }
 
+function tokenHashOf({ headers }: FastifyRequest): string | undefined {
+  const token = headers.authorization?.match(BEARER)?.[1];
+  return token && hashSessionToken(token);
+}
+
+/** Tells the session that deleted its account so, even in a request that the deletion overtook. */
+export async function explainSignedOut(
+  error: Error,
+  request: FastifyRequest,
+  { store }: Context,
+): Promise<Error> {
+  const tokenHash =
+    error instanceof ApiError && error.code === "signed_out" && tokenHashOf(request);
+  const hasDeleted = tokenHash && (await store.accounts.hasDeletionReceipt(tokenHash));
+  return hasDeleted ? new ApiError("account_deleted") : error;
+}
+
 /** Finds the caller's session, counts the request, and refuses it before its body is read. */
 export async function guardRequests(
   app: FastifyInstance,
@@ -42,8 +59,8 @@ export async function guardRequests(
 
   app.decorateRequest("session");
   app.addHook("onRequest", async (request) => {
-    const token = request.headers.authorization?.match(BEARER)?.[1];
-    if (token) request.session = await store.accounts.findSession(hashSessionToken(token));
+    const tokenHash = tokenHashOf(request);
+    if (tokenHash) request.session = await store.accounts.findSession(tokenHash);
 
     const usage = await count(request);
     if (!usage.isAllowed && usage.isExceeded) {

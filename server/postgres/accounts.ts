@@ -77,7 +77,7 @@ export function accountStore(database: Database): AccountStore {
       });
     },
 
-    remove(userId: string): Promise<void> {
+    remove({ userId, tokenHash }: Session, receiptExpiresAt: Date): Promise<void> {
       return database.transaction(async (query) => {
         // Every other table follows by its foreign key.
         await query(
@@ -85,7 +85,19 @@ export function accountStore(database: Database): AccountStore {
            DELETE FROM sign_in_codes WHERE email IN (SELECT email FROM removed)`,
           [userId],
         );
+        await query(
+          `INSERT INTO deletion_receipts (token_hash, expires_at) VALUES ($1, $2)
+           ON CONFLICT DO NOTHING`,
+          [tokenHash, receiptExpiresAt],
+        );
       });
+    },
+
+    async hasDeletionReceipt(tokenHash: string): Promise<boolean> {
+      const rows = await database.query("SELECT FROM deletion_receipts WHERE token_hash = $1", [
+        tokenHash,
+      ]);
+      return rows.length > 0;
     },
 
     async restoreGaps(): Promise<RestoreGap[]> {

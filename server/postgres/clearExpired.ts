@@ -1,9 +1,10 @@
 import { MAIL_MEMORY_MS } from "../rules/signInCodes";
 import type { Database } from "./database";
 
-/** Erases dead codes and challenges, and an address once its mails no longer count. */
+/** Erases dead codes, challenges and receipts, and an address once its mails no longer count. */
 export async function clearExpired({ query }: Database, now: Date): Promise<void> {
   await query("DELETE FROM passkey_challenges WHERE expires_at <= $1", [now]);
+  await query("DELETE FROM deletion_receipts WHERE expires_at <= $1", [now]);
   await query(
     `UPDATE sign_in_codes SET code_hash = NULL, expires_at = NULL, tries_left = NULL
      WHERE expires_at <= $1`,

@@ -5,9 +5,11 @@ import type { Context } from "../context";
 import { parseRequest } from "../errors";
 import { sessionOf } from "../http/guard";
 
+const DELETION_RECEIPT_MS = 30 * 24 * 60 * 60_000;
+
 const signOutSchema = z.object({ others: z.boolean().optional() });
 
-export async function accountRoutes(app: FastifyInstance, { store }: Context): Promise<void> {
+export async function accountRoutes(app: FastifyInstance, { store, now }: Context): Promise<void> {
   app.post("/auth/sign-out", async (request, reply) => {
     const { others } = parseRequest(signOutSchema, request.body);
     if (others) await store.accounts.endOtherSessions(sessionOf(request));
@@ -16,7 +18,7 @@ export async function accountRoutes(app: FastifyInstance, { store }: Context): P
   });
 
   app.delete("/account", async (request, reply) => {
-    await store.accounts.remove(sessionOf(request).userId);
+    await store.accounts.remove(sessionOf(request), new Date(now() + DELETION_RECEIPT_MS));
     return reply.code(204).send();
   });
 }

@@ -39,6 +39,8 @@ function rejectOnAbort(signal: AbortSignal): Promise<never> {
 
 /** The server's routes. One instance speaks for one session, or for nobody. */
 export class Api {
+  /** Set once the server has said that the session is over. */
+  ending: SessionEnded | undefined;
   private readonly inFlight = new Set<() => void>();
   private closed = false;
 
@@ -73,11 +75,6 @@ export class Api {
 
   deleteAccount(): Promise<void> {
     return this.send("DELETE", "/account", noContent);
-  }
-
-  /** Throws unless the server can be reached and still knows this session. */
-  async checkSession(): Promise<void> {
-    await this.listSwaps();
   }
 
   /** Each change is JSON already, as it is stored. */
@@ -155,7 +152,10 @@ export class Api {
       // A body that stalls halfway must not outlast the timeout, whatever the transport does.
       return await Promise.race([answer, rejectOnAbort(signal)]);
     } catch (error) {
-      if (error instanceof SessionEnded) this.session?.onEnded?.();
+      if (error instanceof SessionEnded) {
+        this.ending = error;
+        this.session?.onEnded?.();
+      }
       throw error instanceof UserError ? error : new Unreachable();
     } finally {
       cancelTimeout();

@@ -9,6 +9,9 @@ const NO_CONTENT = 204;
 
 export class SessionEnded extends TryLater {}
 
+/** It ended because this very session deleted the account. */
+export class AccountDeleted extends SessionEnded {}
+
 /**
  * Gives the body of a good reply, or throws what the server said. Anything else, such as a hotel's
  * login page or a proxy's 404, throws an error that is no `Refusal`.
@@ -20,6 +23,7 @@ export async function readReply<T>(reply: HttpReply, schema: z.ZodType<T>): Prom
   const error = errorReplySchema.parse(body);
   if (ERROR_STATUS[error.code] !== reply.status) throw new Unreachable();
   if (error.code === "signed_out") throw new SessionEnded(error.message);
+  if (error.code === "account_deleted") throw new AccountDeleted(error.message);
   if (error.code === "rate_limited" || reply.status >= 500) {
     throw new TryLater(error.message, (Number(reply.headers.get("Retry-After")) || 0) * 1000);
   }

@@ -9,8 +9,6 @@ const INSTALLATION_KEY = "installation";
 export interface SavedSession extends SignedIn {
   /** New at each sign-in, so that a file can tell that it is being taken up again. */
   signInId: string;
-  /** The server was asked to delete the account, and the phone does not know whether it did. */
-  mayBeDeleted?: boolean;
 }
 
 type SessionDevice = Pick<ServiceDevice, "secrets" | "storage" | "newId">;

@@ -2,9 +2,11 @@ import { createStore } from "zustand/vanilla";
 
 import { signInEmailSchema, type SignedIn } from "@/protocol/auth";
 import type { ServiceDevice } from "@/types/device";
+import type { Unsubscribe } from "@/types/system";
 import { parseInput, UserError } from "@/utils/errors";
 
 import { Api } from "../api/api";
+import { AccountDeleted } from "../api/reply";
 import { isFinal, TryLater, Unreachable } from "../errors";
 import { TaskQueue } from "../storage/taskQueue";
 import { openAccount, type Account } from "./account";
@@ -26,7 +28,7 @@ export type SessionPhase =
   | { status: "broken"; message: string };
 
 const DELETION_UNANSWERED_MESSAGE =
-  "The connection dropped. If your account was deleted, this phone signs out once it is back online. If not, try again.";
+  "Can't reach Evermet. Check your connection and try again. If the deletion did get through, this phone signs out once it is back online.";
 
 /** Who is signed in, and the ways in and out. */
 export class Session {
@@ -36,6 +38,7 @@ export class Session {
   private readonly visitor: Api;
   private saved: SavedSession | null = null;
   private account: Account | undefined;
+  private screenKeepers = 0;
 
   constructor(private readonly device: ServiceDevice) {
     this.accounts = new LocalAccounts(device);
@@ -66,14 +69,14 @@ export class Session {
 
   /** False if the user cancels. */
   async addPasskey(): Promise<boolean> {
-    const { api } = this.signedIn().account;
+    const { api } = this.signedIn();
     const credential = await this.device.passkeys.create(await api.passkeyOptions("register"));
     if (credential) await api.registerPasskey(credential);
     return credential !== null;
   }
 
   async signOutOthers(): Promise<void> {
-    await this.signedIn().account.api.signOut({ others: true });
+    await this.signedIn().api.signOut({ others: true });
   }
 
   /** Removes the local book, unless it holds something unsent or could not be read. */
@@ -90,37 +93,32 @@ export class Session {
   }
 
   async deleteAccount(): Promise<void> {
-    const { account } = this.signedIn();
-    const { api } = account;
-    // A session that had ended already would otherwise pass for a deletion that worked.
-    await api.checkSession();
-    await this.whileOpen(api, () => this.noteDeletion({ mayBeDeleted: true }));
+    const { api, sync } = this.signedIn();
     await api.deleteAccount().catch((error: unknown) => {
-      this.settleDeletion(account);
+      // Another request may have heard it first.
+      if (api.ending instanceof AccountDeleted) return;
+      // If only the reply was lost, this round hears so, which finishes the job.
+      void sync.now();
       throw error instanceof Unreachable ? new TryLater(DELETION_UNANSWERED_MESSAGE) : error;
     });
     await this.whileOpen(api, () => this.leave({ removeBook: true }));
   }
 
-  private async noteDeletion(note: Pick<SavedSession, "mayBeDeleted">): Promise<void> {
-    const saved = { ...this.signedIn().saved, ...note };
-    await saveSession(this.device, saved);
-    this.saved = saved;
+  /**
+   * Puts off the return to sign-in, should the server end the session, until the returned function
+   * is called. Meanwhile the book works as it does offline.
+   */
+  keepScreens(): Unsubscribe {
+    this.screenKeepers += 1;
+    return () => {
+      this.screenKeepers -= 1;
+      if (this.account?.api.ending) this.leaveEnded(this.account.api);
+    };
   }
 
-  /** A round either finds the session ended, which finishes the job, or shows that it lives on. */
-  private settleDeletion({ api, sync }: Account): void {
-    const attempt = this.saved;
-    void sync.untilSuccess().then(() =>
-      this.handle(api, async () => {
-        if (this.saved === attempt) await this.noteDeletion({ mayBeDeleted: false });
-      }),
-    );
-  }
-
-  private signedIn(): { account: Account; saved: SavedSession } {
-    if (!this.account || !this.saved) throw new UserError("Sign in first.");
-    return { account: this.account, saved: this.saved };
+  private signedIn(): Account {
+    if (!this.account) throw new UserError("Sign in first.");
+    return this.account;
   }
 
   private begin(signedIn: SignedIn): Promise<void> {
@@ -138,13 +136,12 @@ export class Session {
       if (!this.saved) return this.show({ status: "signedOut" });
       const api: Api = new Api(this.device, {
         token: this.saved.token,
-        onEnded: () => this.handle(api, () => this.leaveEnded()),
+        onEnded: () => this.leaveEnded(api),
       });
       this.account = await openAccount(this.device, this.saved, api);
       this.account.book
         .whenLoaded()
         .catch((error) => this.handle(api, () => Promise.reject(error)));
-      if (this.saved.mayBeDeleted) this.settleDeletion(this.account);
       this.show({ status: "signedIn", account: this.account });
     } catch (error) {
       await this.showBroken(error);
@@ -163,11 +160,13 @@ export class Session {
     void this.whileOpen(api, () => transition().catch((error) => this.showBroken(error)));
   }
 
-  private leaveEnded(): Promise<void> {
-    const { mayBeDeleted, user } = this.signedIn().saved;
-    return this.leave(
-      mayBeDeleted ? { removeBook: true } : { removeBook: false, endedFor: user.email },
-    );
+  private leaveEnded(api: Api): void {
+    this.handle(api, async () => {
+      if (api.ending instanceof AccountDeleted) await this.leave({ removeBook: true });
+      else if (this.screenKeepers === 0) {
+        await this.leave({ removeBook: false, endedFor: this.signedIn().user.email });
+      }
+    });
   }
 
   private async leave({

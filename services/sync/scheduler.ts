@@ -17,7 +17,6 @@ export class Scheduler {
   /** The server asked for a pause, which only its timer ends. */
   private isHeldBack = false;
   private isStopped = false;
-  private readonly awaitingSuccess: (() => void)[] = [];
 
   constructor(
     private readonly device: Pick<ServiceDevice, "clock" | "foreground">,
@@ -39,12 +38,6 @@ export class Scheduler {
     this.device.clock.after(0, () => void this.now());
   }
 
-  /** Resolves once a round that starts after this call has gone through, which may be never. */
-  untilSuccess(): Promise<void> {
-    void this.now();
-    return new Promise((resolve) => this.awaitingSuccess.push(resolve));
-  }
-
   /** Runs a round every few seconds until the returned function is called. */
   watch(): Unsubscribe {
     this.watchers += 1;
@@ -62,11 +55,9 @@ export class Scheduler {
     if (this.isStopped || this.isHeldBack) return;
     this.cancelTimer?.();
     let retryAfterMs = 0;
-    const askedBefore = this.awaitingSuccess.length;
     try {
       await this.round();
       this.failures = 0;
-      for (const resolve of this.awaitingSuccess.splice(0, askedBefore)) resolve();
     } catch (error) {
       this.failures += 1;
       if (error instanceof TryLater) ({ retryAfterMs } = error);

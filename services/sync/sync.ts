@@ -88,11 +88,6 @@ export class Sync {
     return this.scheduler.now();
   }
 
-  /** Resolves once a round that starts after this call has gone through, which may be never. */
-  untilSuccess(): Promise<void> {
-    return this.scheduler.untilSuccess();
-  }
-
   /** Syncs every few seconds until the returned function is called. */
   watch(): Unsubscribe {
     return this.scheduler.watch();

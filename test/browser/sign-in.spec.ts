@@ -89,6 +89,30 @@ test("an ended session leads to sign-in and loses nothing", async ({ newAccount,
   await expect.poll(() => account.people()).toMatchObject([{ firstName: "Kofi" }]);
 });
 
+test("a session that ends while a form is being filled in waits for it", async ({
+  newAccount,
+  newPhone,
+}) => {
+  const account = await newAccount();
+  const { page, leaveAndReturn, signIn } = await newPhone({ email: account.email });
+  await expect(page.getByText("Your book is empty")).toBeVisible();
+  await page.getByRole("button", { name: "Add person" }).click();
+  await page.getByRole("textbox", { name: "First name" }).fill("Kofi");
+
+  const refusal = page.waitForResponse((response) => response.status() === 401);
+  await account.request("POST", "/auth/sign-out", { others: true });
+  await leaveAndReturn();
+  await (await refusal).finished();
+  await page.getByRole("textbox", { name: "Last name" }).pressSequentially("Mensah");
+  await page.getByRole("button", { name: "Save" }).click();
+  await expect(page.getByText("You were signed out.")).toBeVisible();
+
+  await signIn();
+  await expect
+    .poll(() => account.people())
+    .toMatchObject([{ firstName: "Kofi", lastName: "Mensah" }]);
+});
+
 test("a book that won't open says why, and opens on a retry", async ({ newAccount, newPhone }) => {
   const { email } = await newAccount({ people: [{ firstName: "Kofi" }] });
   const { page, launch } = await newPhone({ email });

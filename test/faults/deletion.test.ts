@@ -3,7 +3,6 @@ import type { TestPhone } from "@/test/support/phone";
 
 import {
   addPerson,
-  DAY_MS,
   freshServerForEachTest,
   holdReply,
   MAYA,
@@ -50,7 +49,7 @@ test("deleting needs a connection, and removes nothing without one", async () =>
 
 test("a deletion whose reply is lost is finished by the next round", async () => {
   phone.intercept = loseReplies(/account/);
-  await expect(phone.session.deleteAccount()).rejects.toThrow("The connection dropped.");
+  await expect(phone.session.deleteAccount()).rejects.toThrow("If the deletion did get through");
   await expectAllGone();
 });
 
@@ -59,18 +58,27 @@ test("a deletion during which the app quits is finished at the next launch", asy
   phone.session.deleteAccount().catch(() => undefined);
   await deletion.served;
   await phone.restart();
+  phone.device.clock.advance(0);
+  await expectAllGone();
+});
+
+test("a deletion that a sync hears of first counts as done, and waits for no form", async () => {
+  phone.session.keepScreens();
+  const deletion = holdReply(phone, /account/);
+  const deleting = phone.session.deleteAccount();
+  await deletion.served;
+  await phone.sync();
+  await deleting;
   await expectAllGone();
 });
 
 test("a deletion that never arrived does not make a later 401 wipe the book", async () => {
-  phone.intercept = (path, forward) =>
-    path === "/account" ? Promise.reject(new Error("Dropped.")) : forward();
-  await expect(phone.session.deleteAccount()).rejects.toThrow("The connection dropped.");
-  phone.device.clock.set(Date.now() - DAY_MS);
-  await phone.sync();
+  phone.intercept = () => Promise.reject(new Error("Dropped."));
+  await expect(phone.session.deleteAccount()).rejects.toThrow("If the deletion did get through");
 
   await addPerson(phone, "Lena");
   await (await phoneOf(MAYA)).session.signOutOthers();
+  phone.intercept = undefined;
   await phone.sync();
   await signedOut();
   await phone.signIn(MAYA);

@@ -39,6 +39,20 @@ async function expectBenToHaveNothing() {
   expect(server().store.recordsOf(user.id)).toMatchObject([{ payload: { value: BEN } }]);
 }
 
+test("an ended session waits for each open form, and keeps what it saves", async () => {
+  const [closeFirst, closeSecond] = [phone.session.keepScreens(), phone.session.keepScreens()];
+  await (await phoneOf(MAYA)).session.signOutOthers();
+  await phone.sync();
+  closeFirst();
+  await addPerson(phone, "Kofi");
+  expect(sessionStateOf(phone).status).toBe("signedIn");
+
+  closeSecond();
+  await until(() => sessionStateOf(phone).status === "signedOut");
+  await phone.signIn(MAYA);
+  expect(namesOnServer(mayasId)).toEqual(["Ana", "Kofi"]);
+});
+
 describe("after the server ends a session", () => {
   beforeEach(async () => {
     const cher = await phoneOf("cher@example.com");

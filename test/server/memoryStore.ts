@@ -35,6 +35,7 @@ export function createMemoryStore(): MemoryStore {
   const accounts = new Map<string, MemoryAccount>();
   const codes = new Map<string, CodeState>();
   const sessions = new Map<string, Session>();
+  const deletionReceipts = new Set<string>();
   const passkeys = new Map<string, Passkey & { userId: string }>();
   const challenges = new Map<string, Challenge>();
   const partiesBySwapId = new Map<string, string[]>();
@@ -91,9 +92,11 @@ export function createMemoryStore(): MemoryStore {
         deleteWhere(sessions, (other) => other.userId === userId && other.tokenHash !== tokenHash);
         deleteWhere(passkeys, (passkey) => passkey.userId === userId);
       },
-      async remove(userId) {
+      hasDeletionReceipt: async (tokenHash) => deletionReceipts.has(tokenHash),
+      async remove({ userId, tokenHash }) {
         codes.delete(accountOf(userId).user.email);
         accounts.delete(userId);
+        deletionReceipts.add(tokenHash);
         for (const owned of [sessions, passkeys, challenges]) {
           deleteWhere<{ userId: string | null }>(owned, (row) => row.userId === userId);
         }

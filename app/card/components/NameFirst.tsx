@@ -1,7 +1,9 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 
 import { Button, EmptyState, Field, KEYPADS } from "@/components";
 import { useAction } from "@/hooks/useAction";
+import { useOpenForm } from "@/hooks/useOpenForm";
 import { useAccount } from "@/hooks/useServices";
 import { readWords } from "@/utils/forms/contactText";
 
@@ -9,6 +11,7 @@ export function NameFirst(): ReactElement {
   const { card } = useAccount();
   const [name, setName] = useState("");
   const save = useAction(() => card.setValue("displayName", readWords(name)));
+  useOpenForm(useIsFocused() && name !== "");
   return (
     <EmptyState
       icon="person-outline"

@@ -3,6 +3,7 @@ import { useStore } from "zustand";
 
 import { Button, Dialog } from "@/components";
 import { useAction } from "@/hooks/useAction";
+import { useOpenForm } from "@/hooks/useOpenForm";
 import { useAccount } from "@/hooks/useServices";
 import type { CardField } from "@/protocol/card";
 import { fieldsInWords, lookOf } from "@/utils/card/describe";
@@ -30,6 +31,7 @@ export function ValueFrame({ field, title, save, onClose, children }: Props): Re
     onClose();
   });
   const confirm = (): Promise<void> => change.run(save);
+  useOpenForm();
 
   return (
     <Dialog

@@ -49,7 +49,14 @@ onBothStores((server) => {
       "an ended session",
       async () => after("POST /auth/sign-out", await signIn(server, ana.user.email)),
     ],
-    ["a deleted account's session", async () => after("DELETE /account", await signIn(server))],
+    [
+      "a session whose account another one deleted",
+      async () => {
+        const bystander = await signIn(server);
+        await after("DELETE /account", await signIn(server, bystander.user.email));
+        return bystander;
+      },
+    ],
     ["a card token for a session", async () => new Caller(server.transport, await ana.cardToken())],
     [
       "a session's stored hash",
@@ -58,6 +65,12 @@ onBothStores((server) => {
   ])("every private route refuses %s", async (_name, makeCaller) => {
     const caller = await makeCaller();
     for (const request of requests) expect(await caller.outcome(...request)).toBe("signed_out");
+    expect(await ana.view()).toEqual(before);
+  });
+
+  test("every private route tells the session that deleted its account so", async () => {
+    const gone = await after("DELETE /account", await signIn(server));
+    for (const request of requests) expect(await gone.outcome(...request)).toBe("account_deleted");
     expect(await ana.view()).toEqual(before);
   });
 

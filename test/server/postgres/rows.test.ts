@@ -31,7 +31,11 @@ test("account deletion leaves no trace in any table, and others' books as they w
   await ana.sendCardTo(ben);
   await ben.sendCardTo(ana);
   const traces = [ana.user.id, ana.user.email, await ana.cardToken(), "Ana Leaving"];
-  const { restore_gaps: _ofNoUser, ...tables } = await everyRow(server.database);
+  const {
+    restore_gaps: _gaps,
+    deletion_receipts: _receipts,
+    ...tables
+  } = await everyRow(server.database);
   expect(await tablesMentioning(server.database, ...traces)).toEqual(Object.keys(tables));
 
   expect(await ana.outcome("DELETE /account")).toBe(204);
@@ -86,6 +90,19 @@ test("codes and challenges are cleared once expired, and an address after a day"
   expect(await keptAfter(9 * MINUTE)).toEqual([email, hash]);
   expect(await keptAfter(23 * HOUR)).toEqual([email]);
   expect(await keptAfter(24 * HOUR)).toEqual([]);
+});
+
+test("a deletion's receipt is cleared after 30 days", async () => {
+  const gone = await signIn(server);
+  await gone.call("DELETE /account");
+  async function outcomeAfter(days: number) {
+    await clearExpired(server.database, new Date(server.clock.now + days * 24 * HOUR));
+    return gone.outcome("GET /swaps");
+  }
+  expect([await outcomeAfter(29), await outcomeAfter(30)]).toEqual([
+    "account_deleted",
+    "signed_out",
+  ]);
 });
 
 test("two users who lock each other's swaps in the same moment both get through", async () => {

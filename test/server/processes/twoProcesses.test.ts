@@ -147,7 +147,7 @@ test("deleting an account during a push leaves nothing", async () => {
     await waiting(3);
   });
   expect(await deletion).toBe(204);
-  expect([200, "signed_out"]).toContain(await latePush);
+  expect([200, "account_deleted"]).toContain(await latePush);
   expect(await tablesMentioning(deployment.database, ana.user.id, ana.user.email)).toEqual([]);
 });
 
