@@ -27,6 +27,7 @@ import {
   type Queued,
   type Queues,
 } from "./queues";
+import type { SwapInbox } from "./swapInbox";
 
 interface ExchangeState extends Queues {
   lastHowMet: string;
@@ -45,6 +46,7 @@ interface ExchangeParts {
   book: Book;
   card: OwnCard;
   code: CardCode;
+  inbox: SwapInbox;
 }
 
 export const OWN_CODE_MESSAGE = "This is your own code.";
@@ -83,11 +85,11 @@ export class Exchange {
 
   /** Fetches a code's card and saves nothing. If the error is not final, the scan can be queued. */
   async lookUp(token: string): Promise<ScannedCard> {
-    const { api, userId } = this.parts;
+    const { api, inbox, userId } = this.parts;
     this.refuseOwnCode(token);
     const receipt = await api.resolveCard(token);
     if (receipt.card.ownerId === userId) throw new UserError(OWN_CODE_MESSAGE);
-    return { ...receipt, token };
+    return { ...receipt, token, overtakesSwap: inbox.holdsCardOf(receipt.card.ownerId) };
   }
 
   /**

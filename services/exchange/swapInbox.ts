@@ -48,6 +48,10 @@ export class SwapInbox {
     return new SwapInbox(parts, fetched, new Set(answers.map(({ id }) => id)));
   }
 
+  holdsCardOf(ownerId: string): boolean {
+    return this.store.getState().swaps.some(({ cardSnapshot }) => cardSnapshot.ownerId === ownerId);
+  }
+
   /** A sync round's step. */
   async refresh(): Promise<void> {
     await this.fetched.update({ swaps: await this.parts.api.listSwaps() });

@@ -54,7 +54,7 @@ export async function openAccount(
     const book = await Book.open(records, device.newId);
     const inbox = await SwapInbox.open({ api, book, records, newId: device.newId });
     const exchange = await Exchange.open(
-      { device, userId: user.id, api, book, card, code },
+      { device, userId: user.id, api, book, card, code, inbox },
       storage,
     );
     const reminders = await Reminders.open({ book, storage, device });

@@ -11,6 +11,8 @@ export interface CardReceipt {
   takenAt: string;
   /** The code that gave it. A card sent back has none: it is a snapshot, and may be old. */
   token?: string;
+  /** An older snapshot of this card is still waiting to be accepted. */
+  overtakesSwap?: boolean;
 }
 
 export function detailsOf(card: SharedCard): Details {
@@ -37,11 +39,14 @@ function overlay(older: SharedCard, newer: SharedCard): SharedCard {
 }
 
 /** Merges a card into an entry, links the two, and remembers the card for the next merge. */
-export function receiveCard(person: PersonFields, { card, takenAt, token }: CardReceipt): Merged {
+export function receiveCard(person: PersonFields, receipt: CardReceipt): Merged {
+  const { card, takenAt, token, overtakesSwap } = receipt;
   const last = person.lastCard;
   const isOutdated = !token && takenAt < (person.lastCardAt ?? "");
   const known = last && isOutdated ? overlay(card, last) : overlay(last ?? card, card);
   const { fields, changes } = mergeDetails(person, detailsOf(known), last && detailsOf(last));
+  // A new date is a write, which could beat another phone's edit, so it needs a reason.
+  const needsDate = !isOutdated && (overtakesSwap || !isSame(known, last));
   return {
     changes,
     fields: {
@@ -49,7 +54,7 @@ export function receiveCard(person: PersonFields, { card, takenAt, token }: Card
       linkedCardOwnerId: card.ownerId,
       cardToken: token ?? person.cardToken,
       lastCard: known,
-      lastCardAt: isOutdated || isSame(known, last) ? person.lastCardAt : takenAt,
+      lastCardAt: needsDate ? takenAt : person.lastCardAt,
     },
   };
 }

@@ -311,6 +311,22 @@ describe("a card sent back", () => {
     },
   );
 
+  test("does not bring back a number that a later scan showed to be given up", async () => {
+    const { card } = ben.account;
+    const { phone } = card.values;
+    await scan(maya, ben.token);
+    await card.setValue("phone", "+12125550199");
+    await scan(ben, maya.token, { sendBack: true });
+    await ben.sync();
+    await card.setValue("phone", phone);
+    await ben.sync();
+
+    await maya.sync();
+    await scan(maya, ben.token);
+    await maya.account.inbox.accept(inbox(maya)[0], { howMet: "Climbing gym" });
+    expect(maya.people).toMatchObject([{ phones: [{ number: phone }] }]);
+  });
+
   test("waits for a switch that changed in the middle of the round", async () => {
     await queue(ben, maya.token, { sendBack: true });
     ben.intercept = async (path, forward) => {
