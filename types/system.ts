@@ -34,6 +34,8 @@ export interface Locale {
   languageTag: string;
   /** Such as "GB". Phone numbers without a country code are read in it. */
   region: string | undefined;
+  /** The phone's own switch. Without one, the language decides. */
+  uses24Hours?: boolean;
 }
 
 /** "undetermined" means that asking would show the system's prompt for the first time. */

@@ -21,10 +21,10 @@ import { formatMoment } from "@/utils/dates/dates";
 
 function SwapRow({ swap, onDismiss }: { swap: Swap; onDismiss: () => void }): ReactElement {
   const navigation = useNavigation();
-  const { languageTag } = useDevice().locale;
+  const { locale } = useDevice();
   const name = swap.cardSnapshot.displayName;
   return (
-    <Section label={formatMoment(Date.parse(swap.createdAt), useNow(), languageTag)}>
+    <Section label={formatMoment(Date.parse(swap.createdAt), useNow(), locale)}>
       <CardFace card={swap.cardSnapshot} />
       <ButtonRow>
         <Button

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { setStringAsync } from "expo-clipboard";
 import { notificationAsync } from "expo-haptics";
-import { getLocales } from "expo-localization";
+import { getCalendars, getLocales } from "expo-localization";
 import * as SecureStore from "expo-secure-store";
 import { Linking } from "react-native";
 
@@ -50,11 +50,13 @@ test("a link is opened without asking first, and one that nothing opens rejects"
   await expect(links.open("mailto:ana@example.com")).rejects.toThrow("Unable to open");
 });
 
-test("the region is the phone's own, not its language's, and may be missing", () => {
+test("the region and the clock are the phone's own, not its language's, and may be missing", () => {
+  getCalendars.mockReturnValue([{ uses24hourClock: false }]);
   getLocales.mockReturnValue([{ languageTag: "en-GB", regionCode: "PT" }, { languageTag: "pt" }]);
-  expect(readLocale()).toEqual({ languageTag: "en-GB", region: "PT" });
+  expect(readLocale()).toEqual({ languageTag: "en-GB", region: "PT", uses24Hours: false });
+  getCalendars.mockReturnValue([{ uses24hourClock: null }]);
   getLocales.mockReturnValue([{ languageTag: "en", regionCode: null }]);
-  expect(readLocale().region).toBeUndefined();
+  expect(readLocale()).toEqual({ languageTag: "en" });
 });
 
 test("a copy that the clipboard refused is not passed off as done", async () => {

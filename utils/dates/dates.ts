@@ -1,4 +1,5 @@
 import { ANY_LEAP_YEAR } from "@/protocol/birthday";
+import type { Locale } from "@/types/system";
 
 /** A day of the Gregorian calendar, in no time zone. Months run from 1 to 12. */
 export interface CalendarDate {
@@ -17,6 +18,8 @@ const STYLES = {
   weekday: { weekday: "long", day: "numeric", month: "long" },
   month: { month: "long" },
   time: { hour: "numeric", minute: "2-digit" },
+  timeTo12: { hour: "numeric", minute: "2-digit", hourCycle: "h12" },
+  timeTo24: { hour: "numeric", minute: "2-digit", hourCycle: "h23" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 // Building a formatter is slow on phones. Each works in UTC, so none goes stale on a journey.
@@ -96,14 +99,17 @@ export function monthNames(languageTag: string): string[] {
 }
 
 /** "9:30 PM" or "21:30", as the locale has it. */
-function formatTimeOfDay(hour: number, minute: number, languageTag: string): string {
-  return format("time", (hour * 60 + minute) * MINUTE_MS, languageTag);
+function formatTimeOfDay(hour: number, minute: number, locale: Locale): string {
+  const { languageTag, uses24Hours } = locale;
+  const switched = uses24Hours ? "timeTo24" : "timeTo12";
+  const style = uses24Hours === undefined ? "time" : switched;
+  return format(style, (hour * 60 + minute) * MINUTE_MS, languageTag);
 }
 
 /** The locale's "AM" and "PM", or none where it counts to 24 hours. */
-export function dayPeriods(languageTag: string): string[] {
+export function dayPeriods(locale: Locale): string[] {
   const periods = [1, 13].map((hour) =>
-    formatTimeOfDay(hour, 0, languageTag).replace(CLOCK_DIGITS, "").trim(),
+    formatTimeOfDay(hour, 0, locale).replace(CLOCK_DIGITS, "").trim(),
   );
   return periods[0] === periods[1] ? [] : periods;
 }
@@ -111,14 +117,14 @@ export function dayPeriods(languageTag: string): string[] {
 const NEAR_DAYS: Record<number, string> = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" };
 
 /** Such as "Today at 9:00 AM". The year is given only when it is not this one. */
-export function formatMoment(ms: number, nowMs: number, languageTag: string): string {
+export function formatMoment(ms: number, nowMs: number, locale: Locale): string {
   const date = localDate(ms);
   const today = localDate(nowMs);
   const day =
     NEAR_DAYS[daysBetween(today, date)] ??
     (date.year === today.year
-      ? formatDayAndMonth(date.day, date.month, languageTag)
-      : formatFullDate(date, languageTag));
+      ? formatDayAndMonth(date.day, date.month, locale.languageTag)
+      : formatFullDate(date, locale.languageTag));
   const moment = new Date(ms);
-  return `${day} at ${formatTimeOfDay(moment.getHours(), moment.getMinutes(), languageTag)}`;
+  return `${day} at ${formatTimeOfDay(moment.getHours(), moment.getMinutes(), locale)}`;
 }

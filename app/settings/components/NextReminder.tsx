@@ -11,7 +11,7 @@ import { fullName } from "@/utils/people/fields";
 /** The soonest reminder that the phone holds, or why there is none. */
 export function NextReminder(): ReactElement {
   const { book, reminders } = useAccount();
-  const { languageTag } = useDevice().locale;
+  const { locale } = useDevice();
   const navigation = useNavigation();
   const now = useNow();
   const next = useStore(reminders.store, (state) => state.next);
@@ -32,7 +32,7 @@ export function NextReminder(): ReactElement {
       <Row
         leading={<Avatar name={fullName(person)} />}
         title={fullName(person)}
-        subtitle={formatMoment(next.at.getTime(), now, languageTag)}
+        subtitle={formatMoment(next.at.getTime(), now, locale)}
         lines={2}
         accessory={<Icon name="chevron-forward" color="muted" />}
         onPress={() => navigation.navigate("PersonDetail", { personId: next.personId })}

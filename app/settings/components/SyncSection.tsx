@@ -9,7 +9,7 @@ import { formatMoment } from "@/utils/dates/dates";
 
 export function SyncSection(): ReactElement {
   const { sync } = useAccount();
-  const { languageTag } = useDevice().locale;
+  const { locale } = useDevice();
   const now = useNow();
   const { lastSyncedAt, pending, offline, problem } = useStore(sync.store);
 
@@ -27,12 +27,12 @@ export function SyncSection(): ReactElement {
         <Row
           icon="time-outline"
           overline="Last synced"
-          title={lastSyncedAt === null ? "Not yet" : formatMoment(lastSyncedAt, now, languageTag)}
+          title={lastSyncedAt === null ? "Not yet" : formatMoment(lastSyncedAt, now, locale)}
         />
         <Row
           icon="cloud-upload-outline"
           overline="Pending changes"
-          title={pending.toLocaleString(languageTag)}
+          title={pending.toLocaleString(locale.languageTag)}
         />
       </Panel>
       {offline ? (

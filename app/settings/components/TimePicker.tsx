@@ -29,7 +29,7 @@ interface Props {
 /** Hour and minute, with AM and PM where the locale has them. */
 export function TimePicker({ value, onChange }: Props): ReactElement {
   const { hour, minute } = splitTime(value);
-  const periods = dayPeriods(useDevice().locale.languageTag);
+  const periods = dayPeriods(useDevice().locale);
   const hasPeriods = periods.length > 0;
   const periodStart = hasPeriods && hour >= NOON ? NOON : 0;
   const setHour = (chosen: number): void => onChange(joinTime({ hour: chosen, minute }));

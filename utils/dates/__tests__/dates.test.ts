@@ -35,7 +35,15 @@ test.each([
   ["de-DE", []],
   ["fr-CA", []],
 ])("%s has the day periods %j", (languageTag, periods) => {
-  expect(dayPeriods(languageTag)).toEqual(periods);
+  expect(dayPeriods({ languageTag })).toEqual(periods);
+});
+
+test("the phone's 24-hour switch comes before its language's habit", () => {
+  const evening = localMs("2027-01-07T21:05");
+  const american = { languageTag: "en-US", uses24Hours: true };
+  expect(formatMoment(evening, evening, american)).toBe("Today at 21:05");
+  expect(dayPeriods(american)).toEqual([]);
+  expect(dayPeriods({ languageTag: "en-GB", uses24Hours: false })).toEqual(["am", "pm"]);
 });
 
 test.each([
@@ -45,5 +53,7 @@ test.each([
   ["2027-03-14T10:00", "14 March at 10:00"],
   ["2026-12-30T10:00", "30 December 2026 at 10:00"],
 ])("on 7 January 2027, %s reads as %s", (reading, text) => {
-  expect(formatMoment(localMs(reading), localMs("2027-01-07T00:01"), "en-GB")).toBe(text);
+  expect(
+    formatMoment(localMs(reading), localMs("2027-01-07T00:01"), { languageTag: "en-GB" }),
+  ).toBe(text);
 });
