@@ -6,7 +6,7 @@ import { Chip, Field } from "@/components";
 import { SPACE } from "@/constants/theme";
 import { useAction } from "@/hooks/useAction";
 import { useAccount } from "@/hooks/useServices";
-import { withTypedTags } from "@/utils/forms/tagText";
+import { tagKey, withTypedTags } from "@/utils/forms/tagText";
 import { fold } from "@/utils/text/fold";
 
 import { usePersonField } from "../usePersonField";
@@ -21,10 +21,10 @@ export function TagsField(): ReactElement {
     onChange({ added: withTypedTags(added, text), typing: "" }),
   );
 
-  const held = new Set(added.map(fold));
+  const held = new Set(added.map(tagKey));
   const sought = fold(typing.trim());
   const suggestions = bookTags
-    .filter((tag) => fold(tag).includes(sought) && !held.has(fold(tag)))
+    .filter((tag) => fold(tag).includes(sought) && !held.has(tagKey(tag)))
     .slice(0, MAX_SUGGESTIONS);
 
   function type(text: string): void {

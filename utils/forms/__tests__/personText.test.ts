@@ -58,7 +58,7 @@ test("emptied lines and dates are removed", () => {
 });
 
 test("tags still in the box are saved, each once", () => {
-  const { data } = submit((text) => (text.tags.typing = "Café, cafe,, work "));
+  const { data } = submit((text) => (text.tags.typing = "Café, café,, work "));
   expect(data.tags).toEqual(["Smith, Jones & Co", "Café", "work"]);
 });
 
