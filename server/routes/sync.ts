@@ -11,7 +11,7 @@ import type { PushReply, PushResult } from "@/protocol/replies";
 import type { Context } from "../context";
 import { ApiError, parseRequest } from "../errors";
 import { sessionOf } from "../http/guard";
-import { planPush } from "../rules/push";
+import { impliedSwitchOffs, planPush } from "../rules/push";
 
 const cursorSchema = z.int().min(0);
 const pushSchema = z.object({
@@ -61,13 +61,15 @@ export async function syncRoutes(app: FastifyInstance, { store, now }: Context):
 
   app.post("/sync/push", { bodyLimit: LIMITS.pushBytes }, async (request): Promise<PushReply> => {
     const { since, changes, malformed } = takePush(request, new Date(now()));
+    const implied = [...impliedSwitchOffs(changes).values()];
     const { results, counterBefore, writes } = await store.records.push(
       sessionOf(request).userId,
-      changes,
+      [...changes, ...implied],
       (state) => planPush(state, changes),
     );
     for (const [index, result] of malformed) results.splice(index, 0, result);
-    return { results, ...(since === counterBefore && { cursor: counterBefore + writes.length }) };
+    const hasEverything = since === counterBefore && implied.length === 0;
+    return { results, ...(hasEverything && { cursor: counterBefore + writes.length }) };
   });
 
   app.get("/sync/pull", async (request, reply): Promise<string> => {

@@ -1,4 +1,4 @@
-import type { ShareField } from "@/protocol/card";
+import { SHARE_FIELDS, type ShareField } from "@/protocol/card";
 import type { Change, SwapAnswer } from "@/protocol/changes";
 import { BOOK_FULL_MESSAGE, LIMITS } from "@/protocol/limits";
 import type { PushResult } from "@/protocol/replies";
@@ -33,6 +33,18 @@ function isSwitchOff({ type, payload }: Change): boolean {
   return type === "share" && !(payload as { on: boolean } | null)?.on;
 }
 
+/** A switch goes off with its value. For each removal, the switch-off that the push leaves unsaid. */
+export function impliedSwitchOffs(changes: Change[]): Map<Change, Change> {
+  const unsaid = new Set<string>(SHARE_FIELDS);
+  for (const { type, id } of changes) if (type === "share") unsaid.delete(id);
+  const off = { type: "share", deleted: false, payload: { on: false } } as const;
+  return new Map(
+    changes
+      .filter(({ type, id, deleted }) => type === "card" && deleted && unsaid.has(id))
+      .map((removal) => [removal, { ...removal, ...off }]),
+  );
+}
+
 /** Decides a push of checked changes as if they came one by one: the later stamp wins. */
 export function planPush(state: PushState, changes: Change[]): PushPlan {
   const stamps = new Map(state.stamps.map((stamp) => [recordKey(stamp), stamp]));
@@ -40,6 +52,7 @@ export function planPush(state: PushState, changes: Change[]): PushPlan {
   const writes = new Map<string, Change>();
   const swapAnswers: PushPlan["swapAnswers"] = [];
   const switchedOff: ShareField[] = [];
+  const implied = impliedSwitchOffs(changes);
   let { livingPeople } = state;
 
   function answerSwap({ type, id, payload }: Change): PushResult {
@@ -63,6 +76,8 @@ export function planPush(state: PushState, changes: Change[]): PushPlan {
     }
     if (isSwitchOff(change)) switchedOff.push(id as ShareField);
     writes.set(key, change);
+    const switchOff = implied.get(change);
+    if (switchOff) writeRecord(switchOff);
     return { type, id, status: "applied" };
   }
 

@@ -38,6 +38,7 @@ onBothStores((server) => {
         const [ana, ben] = await Promise.all([signUp(server, "Ana"), signUp(server, "Ben")]);
         const marks: string[] = [];
         const winners = new Map<string, { stamp: number; holds: string | boolean }>();
+        const removals: { field: ShareField; stamp: number }[] = [];
         const marksIn = (text: string) => marks.filter((mark) => text.includes(mark)).sort();
         let snapshot = new Map<ShareField, unknown>();
 
@@ -61,6 +62,7 @@ onBothStores((server) => {
           if (stamp > (winners.get(key)?.stamp ?? 0)) {
             winners.set(key, { stamp, holds: kind === "value" ? mark : kind === "on" });
             if (made.type === "share" && kind !== "on") snapshot.delete(field);
+            if (kind === "no value") removals.push({ field, stamp });
           }
           const change = kind.startsWith("no ") ? removal(made) : made;
           return { ...change, updatedAt: new Date(stamp).toISOString() };
@@ -71,6 +73,11 @@ onBothStores((server) => {
         );
         for (const round of script) {
           expect(await ana.push(...round.edits.map(play))).not.toContain("rejected");
+          const switched = round.edits.filter(({ kind }) => !kind.endsWith("value"));
+          for (const { field, stamp } of removals.splice(0)) {
+            if (switched.some((edit) => edit.field === field)) continue;
+            play({ kind: "off", field, text: "", stamp });
+          }
           const shown = new Map<ShareField, unknown>();
           for (const field of SHARE_FIELDS) {
             const mark =

@@ -45,6 +45,20 @@ onBothStores((server) => {
     expect(await ana.records("person")).toEqual([third]);
   });
 
+  test("removing a card value turns its switch off, unless the removal is stale", async () => {
+    const ana = await signIn(server);
+    const stale = removal({ type: "card", id: "city" });
+    const [on, city] = [share("city", true), cardValue("city", "Leeds")];
+    await ana.push({ ...on, updatedAt: "2020-01-01T00:00:00.000Z" }, city);
+    expect(await ana.push(stale)).toEqual(["stale"]);
+    expect(await ana.records("share")).toMatchObject([{ payload: { on: true } }]);
+
+    const { cursor: since } = await ana.pull();
+    const { body } = await ana.call("POST /sync/push", { since, changes: [removal(city)] });
+    expect(body).toEqual({ results: [{ type: "card", id: "city", status: "applied" }] });
+    expect(await ana.records("share")).toMatchObject([{ payload: { on: false } }]);
+  });
+
   test("a change made long ago and uploaded today is still pulled", async () => {
     const ana = await signIn(server);
     await ana.push(person());
