@@ -16,7 +16,8 @@ const CANCELLED = /ERR_USER_CANCELLED|UserCancelled|NotAllowedError/;
 const EXPLANATIONS: [cause: RegExp, message: string][] = [
   [/NoCredentials/, "This phone has no passkey for Evermet. Sign in with your email instead."],
   [/ERR_BIOMETRIC/, "Passkeys need Face ID or Touch ID. Set one up in Settings, then try again."],
-  [/InvalidStateError/, "This phone already has a passkey for your account."],
+  // The library has no name for iOS's "matched an excluded credential", so only its number shows.
+  [/InvalidStateError|\b1006\b/, "This phone already has a passkey for your account."],
 ];
 
 /** iOS names the cause in `code`, Android in `message`, and WebAuthn itself in `name`. */

@@ -70,6 +70,7 @@ export interface PasskeyStore {
   takeChallenge(value: string): Promise<Challenge | undefined>;
   /** False if the id is taken or the session has ended. */
   add(session: Session, passkey: Passkey): Promise<boolean>;
+  idsOf(userId: string): Promise<{ id: string }[]>;
   find(id: string): Promise<(Passkey & { userId: string }) | undefined>;
   /** Saves the passkey's counter and starts the session. False if the passkey is gone. */
   signIn(passkey: Passkey, session: Session): Promise<boolean>;

@@ -37,6 +37,10 @@ export function passkeyStore(database: Database): PasskeyStore {
       });
     },
 
+    idsOf(userId: string): Promise<{ id: string }[]> {
+      return database.query("SELECT id FROM passkeys WHERE user_id = $1", [userId]);
+    },
+
     async find(id: string): Promise<(Passkey & { userId: string }) | undefined> {
       const [row] = await database.query<{ user_id: string; public_key: Buffer; counter: string }>(
         "SELECT user_id, public_key, counter FROM passkeys WHERE id = $1",

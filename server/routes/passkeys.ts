@@ -84,6 +84,7 @@ export async function passkeyRoutes(
         userID: new TextEncoder().encode(id),
         userName: email,
         userDisplayName: email,
+        excludeCredentials: await store.passkeys.idsOf(id),
         timeout: CHALLENGE_LIFETIME_MS,
         authenticatorSelection: { residentKey: "required", userVerification: "required" },
       });

@@ -121,6 +121,8 @@ export function createMemoryStore(): MemoryStore {
         passkeys.set(passkey.id, { ...passkey, userId });
         return true;
       },
+      idsOf: async (userId) =>
+        [...passkeys.values()].filter((held) => held.userId === userId).map(({ id }) => ({ id })),
       find: async (id) => passkeys.get(id),
       async signIn({ id, counter }, session) {
         const passkey = passkeys.get(id);

@@ -47,6 +47,14 @@ onBothStores((server) => {
     });
   });
 
+  test("the options rule out the user's own passkeys, and name nobody else's", async () => {
+    const { ana } = await withPasskey();
+    const excludedFor = async (member: Member) =>
+      (await member.call(REGISTER, {})).body.excludeCredentials;
+    expect(await excludedFor(ana)).toEqual([{ id: expect.any(String), type: "public-key" }]);
+    expect(await excludedFor(await signIn(server))).toEqual([]);
+  });
+
   test.each<Partial<Authenticator>>([
     { origin: "https://elsewhere.example" },
     { rpId: "elsewhere.example" },
