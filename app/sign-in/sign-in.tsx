@@ -41,7 +41,7 @@ export function SignInScreen({ endedFor }: Props): ReactElement {
             Evermet
           </Text>
           <Text color="muted">
-            Everyone you have ever met, and how you met them. For your eyes only.
+            Your private book of everyone you have ever met, and how you met them.
           </Text>
         </View>
         <View style={[styles.sheet, sheet]}>

@@ -9,7 +9,7 @@ export function EmptyBook(): ReactElement {
     <EmptyState
       icon="person-outline"
       title="Your book is empty"
-      message="Start with someone you met lately. Only you can see who is in here."
+      message="Start with someone you met lately. No other user can see who is in here."
     >
       <Button
         icon="add-circle-outline"
