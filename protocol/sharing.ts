@@ -1,5 +1,15 @@
-import { handleField, type Card, type CardValues, type SharedCard, type ShareField } from "./card";
+import {
+  handleField,
+  SHARE_FIELDS,
+  type Card,
+  type CardSwitches,
+  type CardValues,
+  type SharedCard,
+  type ShareField,
+} from "./card";
 import { HANDLE_PLATFORMS } from "./handle";
+
+export const ALL_ON: CardSwitches = Object.fromEntries(SHARE_FIELDS.map((field) => [field, true]));
 
 /** Gathers stored `card` and `share` records into a card. Others are passed over. */
 export function assembleCard(
@@ -17,12 +27,16 @@ export function assembleCard(
 
 /**
  * The one rule for what a card gives away: the preview, a scan and a swap all come from it.
- * A card with no name gives nothing.
+ * A card with no name gives nothing. `atMost` can hold a field back, but never adds one.
  */
-export function shareCard(ownerId: string, { values, switches }: Card): SharedCard | null {
+export function shareCard(
+  ownerId: string,
+  { values, switches }: Card,
+  atMost: readonly ShareField[] = SHARE_FIELDS,
+): SharedCard | null {
   if (!values.displayName) return null;
   const ifOn = <F extends ShareField>(field: F): CardValues[F] | undefined =>
-    switches[field] ? values[field] : undefined;
+    switches[field] && atMost.includes(field) ? values[field] : undefined;
   const phone = ifOn("phone");
   const email = ifOn("email");
   const city = ifOn("city");

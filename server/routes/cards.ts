@@ -3,14 +3,9 @@ import { randomUUID } from "node:crypto";
 import type { FastifyInstance } from "fastify";
 import { z } from "zod";
 
-import {
-  cardTokenSchema,
-  SHARE_FIELDS,
-  type CardSwitches,
-  type LiveToken,
-  type SharedCard,
-} from "@/protocol/card";
-import { shareCard, sharedValues } from "@/protocol/sharing";
+import { cardTokenSchema, SHARE_FIELDS, type LiveToken, type SharedCard } from "@/protocol/card";
+import { ALL_ON, shareCard, sharedValues } from "@/protocol/sharing";
+import { list, optional } from "@/protocol/text";
 
 import type { Context } from "../context";
 import { ApiError, parseRequest } from "../errors";
@@ -21,10 +16,10 @@ interface TokenRoute {
   Params: { token: string };
 }
 
-const swapRequestSchema = z.object({ id: z.guid().toLowerCase().default(randomUUID) });
-
-/** A snapshot holds only what may be shown: a switch-off erases its field from it at once. */
-const ALL_ON: CardSwitches = Object.fromEntries(SHARE_FIELDS.map((field) => [field, true]));
+const swapRequestSchema = z.object({
+  id: z.guid().toLowerCase().default(randomUUID),
+  fields: optional(list(z.enum(SHARE_FIELDS), SHARE_FIELDS.length, "fields")),
+});
 
 export async function cardRoutes(app: FastifyInstance, { store, now }: Context): Promise<void> {
   async function resolve(token: string): Promise<SharedCard> {
@@ -46,14 +41,14 @@ export async function cardRoutes(app: FastifyInstance, { store, now }: Context):
   });
 
   app.post<TokenRoute>("/cards/:token/swap", async (request, reply) => {
-    const { id } = parseRequest(swapRequestSchema, request.body);
+    const { id, fields } = parseRequest(swapRequestSchema, request.body);
     const senderId = sessionOf(request).userId;
     const recipientToken = request.params.token;
     const recipient = await resolve(recipientToken);
     if (recipient.ownerId === senderId) throw new ApiError("own_card");
 
     await store.swaps.send({ id, senderId, recipientToken, createdAt: new Date(now()) }, (card) => {
-      const shared = shareCard(senderId, card);
+      const shared = shareCard(senderId, card, fields);
       if (!shared) throw new ApiError("name_needed");
       return sharedValues(shared);
     });
@@ -66,6 +61,7 @@ export async function cardRoutes(app: FastifyInstance, { store, now }: Context):
       swaps: pending.map(({ id, createdAt, senderId, snapshot }) => ({
         id,
         createdAt: createdAt.toISOString(),
+        // A snapshot holds only what may be shown: a switch-off erases its field from it at once.
         cardSnapshot: shareCard(senderId, { values: snapshot, switches: ALL_ON }),
       })),
     };

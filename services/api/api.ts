@@ -1,7 +1,12 @@
 import { z } from "zod";
 
 import { signedInSchema, type SignedIn } from "@/protocol/auth";
-import { liveTokenSchema, sharedCardSchema, type LiveToken } from "@/protocol/card";
+import {
+  liveTokenSchema,
+  sharedCardSchema,
+  type LiveToken,
+  type ShareField,
+} from "@/protocol/card";
 import {
   pullReplySchema,
   pushReplySchema,
@@ -99,8 +104,8 @@ export class Api {
     return this.post("/cards/regenerate", liveTokenSchema);
   }
 
-  sendCardBack(token: string, id: string): Promise<void> {
-    return this.post(`/cards/${encodeURIComponent(token)}/swap`, noContent, { id });
+  sendCardBack(token: string, id: string, fields: ShareField[]): Promise<void> {
+    return this.post(`/cards/${encodeURIComponent(token)}/swap`, noContent, { id, fields });
   }
 
   async listSwaps(): Promise<Swap[]> {

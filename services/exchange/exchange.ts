@@ -1,8 +1,10 @@
 import type { StoreApi } from "zustand/vanilla";
 
 import { CODE_INVALID_MESSAGE, type ShareField } from "@/protocol/card";
+import { shareCard } from "@/protocol/sharing";
 import type { ServiceDevice } from "@/types/device";
 import type { KeyValueStore } from "@/types/storage";
+import { fieldsOf } from "@/utils/card/describe";
 import { receiveCard, type CardReceipt } from "@/utils/card/receive";
 import { localIsoDate } from "@/utils/dates/dates";
 import { UserError } from "@/utils/errors";
@@ -98,13 +100,14 @@ export class Exchange {
    */
   async keep(scanned: ScannedCard, { sendBack, ...choices }: ScanChoices): Promise<string> {
     const { book, device } = this.parts;
+    const fields = this.sharedFields();
     const earlier = this.waitingScanOf(scanned.token);
     const metDate = earlier?.metDate ?? localIsoDate(device.clock.now());
     const personId = await placeCard(book, scanned, { ...choices, metDate, newId: device.newId() });
     await this.saved.update((state) => {
       const rest = without(state, earlier?.id);
       return {
-        ...(sendBack ? withCardBack(rest, scanned, device.newId()) : rest),
+        ...(sendBack ? withCardBack(rest, scanned, { id: device.newId(), fields }) : rest),
         ...(choices.howMet !== choices.replaces && { lastHowMet: checkHowMet(choices.howMet) }),
       };
     });
@@ -115,6 +118,7 @@ export class Exchange {
   async queue(token: string, choices: ScanChoices): Promise<void> {
     const { clock, newId } = this.parts.device;
     const howMet = checkHowMet(choices.howMet);
+    const answers = { howMet, sendBack: choices.sendBack, fields: this.sharedFields() };
     await this.saved.update((state) => {
       const scan = this.waitingScanOf(token) ?? {
         id: newId(),
@@ -123,7 +127,7 @@ export class Exchange {
         metDate: localIsoDate(clock.now()),
       };
       return {
-        scans: [...without(state, scan.id).scans, { ...scan, howMet, sendBack: choices.sendBack }],
+        scans: [...without(state, scan.id).scans, { ...scan, ...answers }],
         lastHowMet: howMet,
       };
     });
@@ -167,6 +171,11 @@ export class Exchange {
     }
   }
 
+  private sharedFields(): ShareField[] {
+    const shared = shareCard(this.parts.userId, this.parts.card.store.getState().card);
+    return shared ? fieldsOf(shared) : [];
+  }
+
   /** What keeps failing goes last, so that it can't hold the others back for good. */
   private nextBut(tried: ReadonlySet<Queued>): PendingScan | CardBack | undefined {
     return waitingIn(this.saved.value)
@@ -191,17 +200,18 @@ export class Exchange {
     // Last, so that a crash repeats the scan, which changes nothing, and never loses it.
     await this.saved.update((state) => {
       const rest = without(state, id);
-      return current()?.sendBack ? withCardBack(rest, scanned, id) : rest;
+      const latest = current();
+      return latest?.sendBack ? withCardBack(rest, scanned, latest) : rest;
     });
   }
 
-  private async sendBack({ id, token }: CardBack): Promise<void> {
+  private async sendBack({ id, token, fields = [] }: CardBack): Promise<void> {
     // The server makes the snapshot, so it must first have every change that bears on it.
     const { card, unsent } = this.parts.card.store.getState();
     const bearsOnSnapshot = ({ type, id: field }: RecordKey): boolean =>
       type === "share" || field === "displayName" || card.switches[field as ShareField] === true;
     if (unsent.some(bearsOnSnapshot)) return;
-    await this.parts.api.sendCardBack(token, id);
+    await this.parts.api.sendCardBack(token, id, fields);
     await this.dismiss(id);
   }
 }

@@ -1,8 +1,11 @@
+import type { ShareField } from "@/protocol/card";
 import type { CardReceipt } from "@/utils/card/receive";
 
 export interface Queued {
   id: string;
   token: string;
+  /** What was switched on at Save. A card back carries the name and at most these. */
+  fields?: ShareField[];
   /** Why it can never be done. It then stays, as a notice, until the user dismisses it. */
   failure?: string;
 }
@@ -45,10 +48,16 @@ export function without({ scans, cardsBack }: Queues, id: string | undefined): Q
 export function withCardBack(
   queues: Queues,
   { card, token }: Required<CardReceipt>,
-  id: string,
+  { id, fields }: Pick<Queued, "id" | "fields">,
 ): Queues {
   const others = queues.cardsBack.filter((other) => other.recipientId !== card.ownerId);
-  const cardBack = { id, token, recipientId: card.ownerId, recipientName: card.displayName };
+  const cardBack = {
+    id,
+    token,
+    fields,
+    recipientId: card.ownerId,
+    recipientName: card.displayName,
+  };
   return { ...queues, cardsBack: [...others, cardBack] };
 }
 

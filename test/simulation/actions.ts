@@ -112,6 +112,7 @@ export async function act(action: Action, { phone, account, model, check, serial
       const scanned = action.waitForCard && (await exchange.lookUp(token).catch(rethrowIfFinal));
       if (phone.account !== account) return;
       return answerOnce(account, token, async () => {
+        if (action.sendBack) model.sawCardBackOffered(token);
         if (scanned) checkMet(await exchange.keep(scanned, choices));
         else await exchange.queue(token, choices).then(() => model.owedScans.push(howMet));
         if (action.sendBack) model.owedCardsBack.add(token);

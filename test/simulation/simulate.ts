@@ -22,7 +22,9 @@ async function furnish(world: World) {
     await sync(phone);
   }
   const { phone: sender, model } = world.seats.at(-1)!;
-  void sender.account!.api.sendCardBack(model.friend.liveToken!, sender.hardware.newId());
+  const token = model.friend.liveToken!;
+  model.sawCardBackOffered(token);
+  void sender.account!.api.sendCardBack(token, sender.hardware.newId(), [...FIELDS]);
   for (const phone of [...OWNERS.keys()].reverse()) await sync(phone);
 }
 

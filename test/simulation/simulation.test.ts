@@ -45,9 +45,17 @@ describe("the simulation catches", () => {
     const { shareCard } = sharing;
     jest
       .spyOn(sharing, "shareCard")
-      .mockImplementation((ownerId, { values, switches }) =>
-        shareCard(ownerId, { values, switches: { ...switches, "handle:x": true } }),
+      .mockImplementation((ownerId, { values, switches }, atMost) =>
+        shareCard(ownerId, { values, switches: { ...switches, "handle:x": true } }, atMost),
       );
     await expect(run()).rejects.toThrow("Broken: No field is handed out while off");
+  });
+
+  test("a card back that takes whatever is on when it goes", async () => {
+    const { shareCard } = sharing;
+    jest
+      .spyOn(sharing, "shareCard")
+      .mockImplementation((ownerId, card) => shareCard(ownerId, card));
+    await expect(run()).rejects.toThrow("Broken: A card back carries at most what was named");
   });
 });

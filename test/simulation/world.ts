@@ -106,7 +106,9 @@ export class World {
 
   async close() {
     for (const { phone } of this.seats) await phone.discard();
-    for (const { id } of this.accounts.values()) await this.server.store.accounts.remove(id);
+    for (const { id } of this.accounts.values()) {
+      await this.server.store.accounts.remove({ userId: id, tokenHash: "" }, new Date(TRUE_TIME));
+    }
   }
 
   /** Launches dead apps, runs whatever is due, and throws the first rule that was broken. */
@@ -140,9 +142,13 @@ export class World {
 
   private async serve(request: Request, model: PhoneModel): Promise<Reply> {
     const { signal } = new AbortController();
+    const inbox = () => this.server.store.accountOf(model.friend.id).inbox;
+    const waiting = inbox().map(({ id }) => id);
     const served = await this.server.transport(request.path, { ...request, signal });
     const reply = { status: served.status, body: await served.text() };
     model.sawServed(request, reply);
+    const made = inbox().find(({ id }) => !waiting.includes(id));
+    if (made) model.sawSnapshotMade(request, made.snapshot);
     return reply;
   }
 

@@ -279,6 +279,31 @@ describe("a card sent back", () => {
     expect(tablet.people[0].cardToken).toBeUndefined();
   });
 
+  test.each([
+    ["a scan", scan],
+    ["a queued scan", queue],
+  ])("from %s gains no field that is switched on after Save", async (_kind, save) => {
+    await ben.account.card.setShared("phone", false);
+    await save(ben, maya.token, { sendBack: true });
+    ben.setOnline(false);
+    await ben.account.card.setShared("phone", true);
+    await ben.restart();
+    ben.setOnline(true);
+    await ben.sync();
+    await maya.sync();
+    expect(inbox(maya).map(({ cardSnapshot }) => cardSnapshot)).toEqual([
+      { ownerId: ben.account.user.id, displayName: "Ben Adeyemi", handles: [] },
+    ]);
+  });
+
+  test("can be cancelled while it waits, and the person stays", async () => {
+    await scan(ben, maya.token, { sendBack: true });
+    await ben.account.exchange.dismiss(queued(ben).cardsBack[0].id);
+    await ben.sync();
+    await maya.sync();
+    expect([ben.people.map(fullName), inbox(maya)]).toEqual([["Maya Okafor"], []]);
+  });
+
   test("loses a field that is switched off before it is read", async () => {
     await scan(ben, maya.token, { sendBack: true });
     await ben.sync();

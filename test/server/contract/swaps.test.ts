@@ -38,6 +38,33 @@ onBothStores((server) => {
     expect(swap?.cardSnapshot).toEqual({ ownerId: ben.user.id, displayName: "Ben", handles: [] });
   });
 
+  test.each([
+    [[], {}],
+    [["phone"], { phone: "+14155550132" }],
+    [["city", "email"], { city: "Porto" }],
+  ])("a swap that names %j carries those of them that are on", async (fields, carried) => {
+    await ben.push(cardValue("city", "Porto"), share("city", true));
+    await ben.push(cardValue("handle:x", { username: "ben" }), share("handle:x", true));
+    await ben.call(`POST /cards/${await ana.cardToken()}/swap`, { fields });
+    const [swap] = await ana.swaps();
+    expect(swap?.cardSnapshot).toEqual({
+      ownerId: ben.user.id,
+      displayName: "Ben",
+      handles: [],
+      ...carried,
+    });
+  });
+
+  test.each([["phone"], [["notes"]], [times(12, () => "phone")]])(
+    "a swap that names %j is refused",
+    async (fields) => {
+      expect(await ben.outcome(`POST /cards/${await ana.cardToken()}/swap`, { fields })).toBe(
+        "bad_request",
+      );
+      expect(await ana.swaps()).toEqual([]);
+    },
+  );
+
   test("one's own card and a card with no name are refused", async () => {
     expect(await ana.sendCardTo(ana)).toBe("own_card");
     expect(await (await signIn(server)).sendCardTo(ana)).toBe("name_needed");

@@ -20,6 +20,8 @@ export class PhoneModel {
   readonly owedCardsBack = new Set<string>();
   /** The how-met lines of queued scans. Each must end in the book or in a notice. */
   readonly owedScans: string[] = [];
+  /** By token, what was switched on here at each Save that sent a card back. */
+  private readonly offers: { token: string; fields: string[] }[] = [];
   private readonly pulled: Version[] = [];
 
   constructor(private readonly check: Check) {}
@@ -47,6 +49,22 @@ export class PhoneModel {
     else if (route === "swaps") {
       for (const { cardSnapshot } of answer.swaps) this.sawHandedOut(fieldsIn(cardSnapshot));
     }
+  }
+
+  sawCardBackOffered(token: string) {
+    const isNamed = (field: string) =>
+      this.disk.get(`share/${field}`)?.payload.on && this.disk.get(`card/${field}`)?.payload;
+    this.offers.push({ token, fields: ["displayName", ...FIELDS.filter(isNamed)] });
+  }
+
+  sawSnapshotMade({ path }: Request, snapshot: object) {
+    const carried = Object.keys(snapshot);
+    const offers = this.offers.filter(({ token }) => path.includes(token));
+    this.check(
+      offers.some(({ fields }) => carried.every((field) => fields.includes(field))),
+      "A card back carries at most what was named at Save",
+      { carried, offers },
+    );
   }
 
   private sawWrite(write: Version, before: Version | undefined, now: number) {
