@@ -5,7 +5,7 @@ import { useAccount } from "@/hooks/useServices";
 import { useTrailing } from "@/hooks/useTrailing";
 import type { BookEntry } from "@/services/book/bookIndex";
 import { localDate } from "@/utils/dates/dates";
-import { fold } from "@/utils/text/fold";
+import { tagKey } from "@/utils/forms/tagText";
 
 export interface Filter {
   query: string;
@@ -34,7 +34,7 @@ export function useBookFilter(now: number): FilteredBook {
   const [chosen, setChosen] = useState(NO_FILTER);
 
   // A tag that no one has any more has no chip left to turn it off with.
-  const tag = chosen.tag && tags.find((held) => fold(held) === fold(chosen.tag ?? ""));
+  const tag = chosen.tag && tags.find((held) => tagKey(held) === tagKey(chosen.tag ?? ""));
   const filter = useMemo(() => ({ ...chosen, tag }), [chosen, tag]);
   const applied = useTrailing(filter);
   const birthdayMonth = applied.birthdayThisMonth ? localDate(now).month : undefined;

@@ -4,10 +4,10 @@ import { BOOK_FULL_MESSAGE, LIMITS } from "@/protocol/limits";
 import { personSchema, type Person, type PersonFields } from "@/protocol/person";
 import type { SqlValue } from "@/types/storage";
 import { parseInput, UserError } from "@/utils/errors";
+import { tagKey } from "@/utils/forms/tagText";
 import { applyEdits } from "@/utils/people/edits";
 import { isSame } from "@/utils/same";
 import { inSlices, yieldToScreen } from "@/utils/slices";
-import { fold } from "@/utils/text/fold";
 import { search } from "@/utils/text/search";
 
 import type { LocalRecord, Records } from "../storage/records";
@@ -96,7 +96,7 @@ export class Book {
   search({ query = "", tag, birthdayMonth }: BookFilter): readonly BookEntry[] {
     let { entries } = this.store.getState();
     if (tag) {
-      const tagged = this.index.byTag.get(fold(tag));
+      const tagged = this.index.byTag.get(tagKey(tag));
       entries = entries.filter(({ person }) => tagged.has(person));
     }
     if (birthdayMonth) {

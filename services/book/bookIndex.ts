@@ -1,9 +1,9 @@
 import type { Person, PersonFields } from "@/protocol/person";
+import { tagKey } from "@/utils/forms/tagText";
 import { contactKeysOf } from "@/utils/people/match";
 import { searchableOf } from "@/utils/people/search";
 import { insertSorted, removeSorted } from "@/utils/sortedList";
 import { compareKeys, sortKeyOf } from "@/utils/text/alphabet";
-import { fold } from "@/utils/text/fold";
 import type { Searchable } from "@/utils/text/search";
 
 import { Groups } from "./groups";
@@ -84,7 +84,7 @@ export class BookIndex {
     return this.byTag
       .all()
       .sort((left, right) => right[1].size - left[1].size || compareKeys(left[0], right[0]))
-      .map(([key, [person]]) => person?.tags.find((tag) => fold(tag) === key) ?? key);
+      .map(([key, [person]]) => person?.tags.find((tag) => tagKey(tag) === key) ?? key);
   }
 
   duplicates(): DuplicatePair[] {
@@ -102,7 +102,7 @@ export class BookIndex {
 
   private regroup(action: "add" | "delete", person: Person): void {
     for (const key of contactKeysOf(person)) this.byContactKey[action](key, person);
-    for (const tag of person.tags) this.byTag[action](fold(tag), person);
+    for (const tag of person.tags) this.byTag[action](tagKey(tag), person);
     if (person.resemblesId) this.resembling[action](person);
     const ownerId = person.linkedCardOwnerId;
     if (!ownerId) return;

@@ -65,6 +65,13 @@ describe("search", () => {
   });
 });
 
+test("tags that differ by an accent are two tags", async () => {
+  await add("Minh", { tags: ["chú"] });
+  await add("Quang", { tags: ["chủ"] });
+  expect(phone.account.book.store.getState().tags).toHaveLength(2);
+  expect([found({ tag: "Chú" }), found({ tag: "chủ" })]).toEqual([["Minh"], ["Quang"]]);
+});
+
 test("an edit keeps what arrived while the form was open", async () => {
   await add("Ana", { city: "Leeds", tags: ["gym", "old", "work"] });
   const [opened] = phone.people;
