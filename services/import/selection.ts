@@ -19,7 +19,11 @@ interface SelectionState {
   shown: readonly ContactRow[];
   /** By contact id. */
   ticks: ReadonlyMap<string, Tick>;
+  /** The ticks made one by one, from Select all or Clear until the next such tick. */
+  handPicked: ReadonlyMap<string, Tick> | undefined;
 }
+
+type TickChange = (ticks: Map<string, Tick>, shown: readonly ContactRow[]) => void;
 
 const PLAIN_TICK: Tick = {};
 
@@ -40,16 +44,12 @@ export class Selection {
     reviewed: undefined,
     shown: [],
     ticks: new Map(),
+    handPicked: undefined,
   }));
 
   constructor(private readonly list: ContactList) {
     list.store.subscribe(({ rows }, before) => {
-      if (rows === before.rows) return;
-      // A contact that has left the list takes its tick along, so that the count stays true.
-      const { ticks } = this.store.getState();
-      const picked = this.picked();
-      const kept = picked.map(({ row, ...tick }) => [row.contact.id, tick] as const);
-      this.show({ ticks: picked.length === ticks.size ? ticks : new Map(kept) });
+      if (rows !== before.rows) this.dropUnlisted();
     });
   }
 
@@ -74,7 +74,7 @@ export class Selection {
 
   /** Ticks what is shown, but for those already in the book. */
   selectAll(): void {
-    this.changeTicks((ticks, shown) => {
+    this.changeInBulk((ticks, shown) => {
       for (const row of shown) {
         if (!isInBook(row) && !ticks.has(row.contact.id)) ticks.set(row.contact.id, PLAIN_TICK);
       }
@@ -83,7 +83,13 @@ export class Selection {
 
   /** Unticks what is shown. */
   clear(): void {
-    this.changeTicks((ticks, shown) => shown.forEach(({ contact }) => ticks.delete(contact.id)));
+    this.changeInBulk((ticks, shown) => shown.forEach(({ contact }) => ticks.delete(contact.id)));
+  }
+
+  undoBulk(): void {
+    const { ticks, handPicked = ticks } = this.store.getState();
+    this.store.setState({ ticks: handPicked, handPicked: undefined });
+    this.dropUnlisted();
   }
 
   picked(): PickedContact[] {
@@ -94,13 +100,23 @@ export class Selection {
       .map((row) => ({ row, ...ticks.get(row.contact.id) }));
   }
 
-  private changeTicks(
-    change: (ticks: Map<string, Tick>, shown: readonly ContactRow[]) => void,
-  ): void {
+  private changeTicks(change: TickChange, handPicked?: SelectionState["handPicked"]): void {
     const state = this.store.getState();
     const ticks = new Map(state.ticks);
     change(ticks, state.shown);
-    this.store.setState({ ticks });
+    this.store.setState({ ticks, handPicked });
+  }
+
+  private changeInBulk(change: TickChange): void {
+    const { ticks, handPicked = ticks } = this.store.getState();
+    this.changeTicks(change, handPicked);
+  }
+
+  /** A contact that has left the list takes its tick along, so that the count stays true. */
+  private dropUnlisted(): void {
+    const { ticks } = this.store.getState();
+    const kept = this.picked().map(({ row, ...tick }) => [row.contact.id, tick] as const);
+    this.show({ ticks: kept.length === ticks.size ? ticks : new Map(kept) });
   }
 
   private show(change: Partial<SelectionState>): void {

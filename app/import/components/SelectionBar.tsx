@@ -10,6 +10,16 @@ import { bulkActionOf } from "@/services/import/selection";
 
 const BULK_LABELS = { selectAll: "Select all", clear: "Clear" };
 
+function BarAction({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
+  return (
+    <Tappable onPress={onPress} style={styles.text}>
+      <Text variant="secondaryStrong" color="primary">
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
 export function SelectionBar({
   visit: { list, selection },
 }: {
@@ -18,7 +28,7 @@ export function SelectionBar({
   const { languageTag } = useDevice().locale;
   const isReading = useStore(list.store, ({ reading }) => reading === "underWay");
   const state = useStore(selection.store);
-  const { ticks, reviewed } = state;
+  const { ticks, reviewed, handPicked } = state;
   const action = bulkActionOf(state);
 
   return (
@@ -42,15 +52,14 @@ export function SelectionBar({
           Loading more…
         </Text>
       ) : (
-        action && (
-          <DoubleTapGuard action={action}>
-            <Tappable onPress={() => selection[action]()} style={styles.text}>
-              <Text variant="secondaryStrong" color="primary">
-                {BULK_LABELS[action]}
-              </Text>
-            </Tappable>
-          </DoubleTapGuard>
-        )
+        <DoubleTapGuard action={action ?? "none"}>
+          <View style={styles.actions}>
+            {!!handPicked?.size && <BarAction label="Undo" onPress={() => selection.undoBulk()} />}
+            {action && (
+              <BarAction label={BULK_LABELS[action]} onPress={() => selection[action]()} />
+            )}
+          </View>
+        </DoubleTapGuard>
       )}
     </View>
   );
@@ -66,5 +75,6 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_SIZE,
     marginVertical: -SPACE.sm,
   },
+  actions: { flexDirection: "row", gap: SPACE.sm },
   text: { paddingHorizontal: SPACE.xs },
 });

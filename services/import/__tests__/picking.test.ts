@@ -146,3 +146,17 @@ describe("picking", () => {
     expect([shownNames(visit), ticked(visit)]).toEqual([["Ana Ruiz", "Kofi Mensah"], ["3"]]);
   });
 });
+
+test("Undo brings back the hand picks after Select all and Clear, until the next tick", async () => {
+  const visit = await openImport(await newPhone([ANA, KOFI]));
+  const { selection } = visit;
+  selection.toggle("3");
+  selection.selectAll();
+  selection.clear();
+  selection.undoBulk();
+  expect(ticked(visit)).toEqual(["3"]);
+
+  selection.clear();
+  selection.toggle("2");
+  expect(selection.store.getState().handPicked).toBeUndefined();
+});
