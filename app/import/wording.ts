@@ -33,6 +33,7 @@ export const REMARKS: Record<Remark, RemarkWording> = {
   notesCut: { icon: "cut-outline", title: "Notes were too long, and cut short", isLoss: true },
   noRoom: { icon: "cut-outline", title: "Too many details, so some were left out", isLoss: true },
   repeated: { icon: "people-outline", title: "Repeated contacts became one person" },
+  differs: { icon: "git-compare-outline", title: "What differs from your book went to notes" },
   badEmail: { icon: "mail-outline", title: "An invalid email went to notes" },
   badPhone: { icon: "call-outline", title: "An invalid phone went to notes" },
   badBirthday: { icon: "gift-outline", title: "An invalid birthday went to notes" },

@@ -1,5 +1,6 @@
 import type { PersonFields } from "@/protocol/person";
 import { applyContact, type Batch } from "@/utils/contacts/apply";
+import { mayBeTwoPeople } from "@/utils/contacts/differences";
 import { importIdOf } from "@/utils/contacts/importIds";
 import type { Remark } from "@/utils/contacts/leftovers";
 import type { ReadContact } from "@/utils/contacts/read";
@@ -42,7 +43,7 @@ export class ImportPlan {
     const match = known.match(row);
     const updates = match && (match.likeness === "sure" || match.person.id === updateId);
     const inBook = updates ? match.person : undefined;
-    const id = inBook?.id ?? keys.map((key) => this.placed.get(key)).find(Boolean) ?? this.newId();
+    const id = inBook?.id ?? this.repeatedId(keys, read) ?? this.newId();
 
     const isRepeat = this.planned.has(id);
     const held = this.planned.get(id) ?? inBook;
@@ -74,5 +75,14 @@ export class ImportPlan {
     const { addedIds, updatedIds, planned, remarks } = this;
     const updated = updatedIds.size;
     return { addedIds, updated, unchanged: planned.size - addedIds.length - updated, remarks };
+  }
+
+  private repeatedId(keys: string[], { details }: ReadContact): string | undefined {
+    for (const key of keys) {
+      const id = this.placed.get(key);
+      const person = id && this.planned.get(id);
+      if (person && !mayBeTwoPeople(person, details)) return id;
+    }
+    return undefined;
   }
 }

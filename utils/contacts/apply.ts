@@ -6,6 +6,7 @@ import { mergeDetails } from "@/utils/people/merge";
 import { addToNotes } from "@/utils/people/notes";
 import { phoneKey } from "@/utils/phones/phones";
 
+import { displacedLines } from "./differences";
 import { fitToLimits, type Fitted } from "./fit";
 import { withImportIds } from "./importIds";
 import type { ReadContact } from "./read";
@@ -27,22 +28,27 @@ function wasWritten({ number, original = number }: PhoneEntry, text: string): bo
  */
 export function applyContact(
   person: PersonFields | undefined,
-  { name, details, lines, note }: ReadContact,
+  read: ReadContact,
   importId: string,
   { howMet, tags }: Batch,
 ): Fitted {
-  const held = person ?? { ...blankPerson("import"), ...name };
+  const { name, details, lines, note } = read;
+  const { firstName, lastName } = name;
+  const held = person ?? Object.assign(blankPerson("import"), { firstName, lastName });
   // The same text, read in another region than last time, is not a new number.
   const phones = details.phones.filter(
     ({ original }) => !original || !held.phones.some((phone) => wasWritten(phone, original)),
   );
-  const merged = withMeeting(mergeDetails(held, { ...details, phones }).fields, { howMet });
+  let { fields } = mergeDetails(held, { ...details, phones });
+  if (howMet) fields = withMeeting(fields, { howMet });
+  const displaced = person ? displacedLines(fields, read) : [];
   // Line by line, so that a note which has grown on the phone adds only what is new.
   const noteParts = held.notes ? note.split("\n") : [note];
-  return fitToLimits(held, {
-    ...merged,
-    notes: addToNotes(merged.notes, [...lines, ...noteParts]),
-    tags: withTypedTags(held.tags, tags),
-    importedContactId: withImportIds(held, [importId]),
-  });
+  fields.notes = addToNotes(fields.notes, [...displaced, ...lines, ...noteParts]);
+  if (tags) fields.tags = withTypedTags(held.tags, tags);
+  fields.importedContactId = withImportIds(held, [importId]);
+
+  const fitted = fitToLimits(held, fields);
+  if (displaced.length > 0) fitted.remarks.push("differs");
+  return fitted;
 }

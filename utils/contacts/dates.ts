@@ -15,7 +15,7 @@ function realYear({ year }: ContactDate, latest: number): number | undefined {
   return year && year >= FIRST_YEAR && year <= latest && year !== NO_YEAR ? year : undefined;
 }
 
-function describe(date: ContactDate): string {
+export function describeDate(date: ContactDate): string {
   const { day, month } = date;
   const year = realYear(date, LAST_YEAR);
   return birthdaySchema.safeParse({ day, month, year }).success
@@ -34,22 +34,27 @@ export function readBirthday(
     if (!event.date) continue;
     const label = readableLabel(event.label);
     if (label.toLowerCase() !== "birthday") {
-      leftovers.keep("dates", label && label !== "Other" ? label : "Date", describe(event.date));
+      leftovers.keep(
+        "dates",
+        label && label !== "Other" ? label : "Date",
+        describeDate(event.date),
+      );
       continue;
     }
     const { data } = birthdaySchema.safeParse({
       ...event.date,
       year: realYear(event.date, thisYear),
     });
-    if (!data) leftovers.keep("badBirthday", "Birthday", describe(event.date));
-    else if (!found || agree(found, data)) found = { ...data, year: found?.year ?? data.year };
-    else leftovers.keep("dates", "Other birthday", describe(event.date));
+    if (!data) leftovers.keep("badBirthday", "Birthday", describeDate(event.date));
+    else if (!found || birthdaysAgree(found, data))
+      found = { ...data, year: found?.year ?? data.year };
+    else leftovers.keep("dates", "Other birthday", describeDate(event.date));
   }
   return found;
 }
 
 /** Linked accounts repeat a birthday, and not always with its year. */
-function agree(left: Birthday, right: Birthday): boolean {
+export function birthdaysAgree(left: Birthday, right: Birthday): boolean {
   const yearsAgree = !left.year || !right.year || left.year === right.year;
   return left.day === right.day && left.month === right.month && yearsAgree;
 }

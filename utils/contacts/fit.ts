@@ -46,10 +46,11 @@ function fitLists(held: PersonFields, grown: PersonFields): PersonFields {
 
 /** Takes back as little of what was added to `held` as brings it within a person's limits. */
 export function fitToLimits(held: PersonFields, grown: PersonFields): Fitted {
-  const noted = { ...grown, notes: fitNotes(held.notes, grown.notes) };
+  const notes = fitNotes(held.notes, grown.notes);
+  const noted = notes === grown.notes ? grown : { ...grown, notes };
   const fields = fitLists(held, noted);
   const remarks: Remark[] = [];
-  if (noted.notes !== grown.notes) remarks.push("notesCut");
+  if (noted !== grown) remarks.push("notesCut");
   if (fields !== noted) remarks.push("noRoom");
   return { fields, remarks };
 }

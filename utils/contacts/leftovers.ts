@@ -15,6 +15,7 @@ export type Remark =
   | "notesCut"
   | "noRoom"
   | "datesUnread"
+  | "differs"
   | "repeated"
   | "failed";
 

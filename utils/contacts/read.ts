@@ -118,6 +118,7 @@ export function readContact(
   const name = {
     firstName: leftovers.fit("First name", whole.firstName, "name"),
     lastName: leftovers.fit("Last name", whole.lastName, "name"),
+    isMakeshift: whole.isMakeshift,
   };
   const note = cleanText(contact.note ?? "").replace(/\r\n?/g, "\n");
   return { name, details, note, lines: [...leftovers.lines], remarks: [...leftovers.remarks] };

@@ -25,7 +25,9 @@ export function rowOf(contact: Contact): ContactRow {
   const emails = (contact.emails ?? []).map(({ address }) => oneLine(address));
   const cities = (contact.addresses ?? []).map(({ city }) => oneLine(city));
   const otherNames = [
+    contact.prefix,
     contact.nickname,
+    contact.maidenName,
     contact.phoneticGivenName,
     contact.phoneticFamilyName,
     ...(contact.extraNames ?? []).map((extra) => extra.name),

@@ -7,6 +7,7 @@ const newPhone = setUpPhones();
 const ana = (id: number) => contact(id, "Ana Ruiz", "(415) 555-0132");
 const kofi = (id: number) => contact(id, "Kofi Mensah", "(917) 555-0123");
 
+const LANDLINE = "(718) 555-0140";
 const SCANNED_ANA: PersonFields = {
   ...blankPerson("scan"),
   firstName: "Ana",
@@ -36,6 +37,7 @@ test.each([
   ["sure", "ana ruiz", ["415.555.0132"]],
   ["sure", "Ruiz, Ana", ["ANA@example.com", "(212) 555-0100"]],
   ["phone", "Ana (gym)", ["1 415 555 0132"]],
+  ["phone", "Ruiz Ana", ["415.555.0132"]],
   ["email", "Anita", ["ana@example.com"]],
   ["name", "Ana Ruiz", []],
   [undefined, "Ana Ruiz", ["(315) 555-0132"]],
@@ -62,12 +64,69 @@ test("an id that the phone has given to someone else is not trusted", async () =
   expect(phone.people.map(({ phones }) => phones.length)).toEqual([1, 1]);
 });
 
+test("nor is it when the two have no kind of detail in common", async () => {
+  const phone = await newPhone([ana(2)]);
+  await runImport(phone);
+  phone.device.addressBook.contacts = [contact(2, "Kofi Mensah", "kofi@example.com")];
+  expect(marks(await openImport(phone))).toEqual([["Kofi Mensah", "id"]]);
+});
+
+test("of several look-alikes, the one with the most in common is offered", async () => {
+  const phone = await newPhone([
+    contact(1, "Pat Diaz", LANDLINE),
+    contact(2, "Jo", "(415) 555-0181", "jo@example.com"),
+    contact(3, "Jo Diaz", LANDLINE, "(415) 555-0181", "jo@example.com"),
+  ]);
+  await runImport(phone, [1, 2]);
+  const { rows } = (await openImport(phone)).list.store.getState();
+  expect(rows[1]).toMatchObject({ name: "Jo Diaz", match: { person: { firstName: "Jo" } } });
+});
+
+const born = (year: number) => ({ birthday: { day: 9, month: 5, year } });
+
+test.each([
+  [
+    "a mobile each",
+    contact(1, "José García", LANDLINE, "(415) 555-0181"),
+    contact(2, "Jose Garcia", LANDLINE, "(213) 555-0196"),
+  ],
+  [
+    "different birthdays",
+    { ...contact(1, "José García", LANDLINE), ...born(1958) },
+    { ...contact(2, "José García", LANDLINE), ...born(1991) },
+  ],
+  [
+    "their names the other way round",
+    contact(1, "Li Yang", LANDLINE),
+    contact(2, "Yang Li", LANDLINE),
+  ],
+])("two on one landline with %s stay two, also when ticked again", async (_what, ...contacts) => {
+  const phone = await newPhone(contacts);
+  expect((await runImport(phone)).addedIds).toHaveLength(2);
+  expect(await runImport(phone, [1, 2])).toMatchObject({ addedIds: [], unchanged: 2 });
+});
+
+test("an update keeps in notes what the entry has no place for, once", async () => {
+  const details = { ...born(1991), addresses: [{ city: "Lisbon" }] };
+  const phone = await newPhone([{ ...contact(1, "Ana Silva", "4155550132"), ...details }]);
+  const held = { ...SCANNED_ANA, city: "Leeds", birthdayDay: 1, birthdayMonth: 2 };
+  const id = await phone.account.book.add(held);
+  const visit = await openImport(phone);
+  visit.selection.resolve("1", id);
+  await visit.run(NO_BATCH);
+  expect(visit.store.getState().summary!.remarks.get("differs")).toEqual(["Ana Silva"]);
+  expect(await runImport(phone, [1])).toMatchObject({ unchanged: 1 });
+  expect(phone.people).toMatchObject([
+    { ...held, notes: "Name: Ana Silva\nCity: Lisbon\nOther birthday: 9 May 1991" },
+  ]);
+});
+
 test("namesakes with different mobiles, and a couple on one landline, are four people", async () => {
   const contacts = [
     contact(1, "Sam Lee", "(415) 555-0181"),
     contact(2, "Sam Lee", "(213) 555-0196"),
-    contact(3, "Pat Diaz", "(718) 555-0140"),
-    contact(4, "Jo Diaz", "(718) 555-0140"),
+    contact(3, "Pat Diaz", LANDLINE),
+    contact(4, "Jo Diaz", LANDLINE),
   ];
   const [together, inTurn] = [await newPhone(contacts), await newPhone(contacts)];
   await runImport(together);
