@@ -1,6 +1,9 @@
 type Compare<T> = (left: T, right: T) => number;
 
-function placeOf<T>(list: readonly T[], item: T, from: number, compare: Compare<T>): number {
+/** Up to this many changes are quicker one by one than in a pass over the list. */
+const FEW = 8;
+
+function placeOf<T>(list: readonly T[], item: T, compare: Compare<T>, from: number = 0): number {
   let low = from;
   let high = list.length;
   while (low < high) {
@@ -12,34 +15,29 @@ function placeOf<T>(list: readonly T[], item: T, from: number, compare: Compare<
 }
 
 /** Only the given items are compared: the rest of the list is just copied. */
-function rebuild<T>(
+export function insertSorted<T>(list: readonly T[], items: Iterable<T>, compare: Compare<T>): T[] {
+  const merged: T[] = [];
+  let copied = 0;
+  for (const item of [...items].sort(compare)) {
+    const place = placeOf(list, item, compare, copied);
+    while (copied < place) merged.push(list[copied++] as T);
+    merged.push(item);
+  }
+  return merged.concat(list.slice(copied));
+}
+
+/** Each removed item must be in the list. */
+export function changeSorted<T>(
   list: readonly T[],
-  action: "insert" | "remove",
-  items: Iterable<T>,
+  { removed, added }: Record<"removed" | "added", ReadonlySet<T>>,
   compare: Compare<T>,
 ): T[] {
-  const sorted = [...items].sort(compare);
-  const start = sorted[0] ? placeOf(list, sorted[0], 0, compare) : 0;
-  const stretch: T[] = [];
-  let end = start;
-  for (const item of sorted) {
-    const place = placeOf(list, item, end, compare);
-    while (end < place) stretch.push(list[end++] as T);
-    if (action === "insert") stretch.push(item);
-    else end += 1;
+  if (removed.size + added.size > FEW) {
+    const kept = removed.size > 0 ? list.filter((item) => !removed.has(item)) : list;
+    return insertSorted(kept, added, compare);
   }
-  if (stretch.length > 1) return list.slice(0, start).concat(stretch, list.slice(end));
-  // One save is the usual case, and takes one copy of the list instead of two.
   const result = list.slice();
-  result.splice(start, end - start, ...stretch);
+  for (const item of removed) result.splice(placeOf(result, item, compare), 1);
+  for (const item of added) result.splice(placeOf(result, item, compare), 0, item);
   return result;
-}
-
-export function insertSorted<T>(list: readonly T[], items: Iterable<T>, compare: Compare<T>): T[] {
-  return rebuild(list, "insert", items, compare);
-}
-
-/** Each of the items must be in the list. */
-export function removeSorted<T>(list: readonly T[], items: Iterable<T>, compare: Compare<T>): T[] {
-  return rebuild(list, "remove", items, compare);
 }

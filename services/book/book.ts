@@ -93,6 +93,11 @@ export class Book {
     return this.index.byContactKey.get(key);
   }
 
+  /** A set of people for each day of the year on which anyone was born. */
+  birthdayGroups(): ReadonlySet<Person>[] {
+    return this.index.birthdayGroups();
+  }
+
   search({ query = "", tag, birthdayMonth }: BookFilter): readonly BookEntry[] {
     let { entries } = this.store.getState();
     if (tag) {

@@ -2,7 +2,7 @@ import type { Person, PersonFields } from "@/protocol/person";
 import { tagKey } from "@/utils/forms/tagText";
 import { contactKeysOf } from "@/utils/people/match";
 import { searchableOf } from "@/utils/people/search";
-import { insertSorted, removeSorted } from "@/utils/sortedList";
+import { changeSorted } from "@/utils/sortedList";
 import { compareKeys, sortKeyOf } from "@/utils/text/alphabet";
 import type { Searchable } from "@/utils/text/search";
 
@@ -33,6 +33,7 @@ function byId(left: Person, right: Person): number {
 export class BookIndex {
   readonly byContactKey = new Groups<Person>();
   readonly byTag = new Groups<Person>();
+  private readonly byBirthday = new Groups<Person>();
   private readonly byCardOwner = new Groups<Person>();
   private readonly repeatedOwners = new Set<string>();
   private readonly resembling = new Set<Person>();
@@ -54,6 +55,10 @@ export class BookIndex {
     return [...this.byCardOwner.get(ownerId)].sort(byId);
   }
 
+  birthdayGroups(): ReadonlySet<Person>[] {
+    return this.byBirthday.all().map(([, people]) => people);
+  }
+
   put(id: string, fields: PersonFields | null): void {
     const old = this.entries.get(id);
     if (old) {
@@ -72,10 +77,12 @@ export class BookIndex {
 
   /** The same array until something is put. */
   inOrder(): readonly BookEntry[] {
-    if (this.removed.size > 0) this.sorted = removeSorted(this.sorted, this.removed, byName);
-    if (this.added.size > 0) this.sorted = insertSorted(this.sorted, this.added, byName);
-    this.added.clear();
-    this.removed.clear();
+    const { removed, added } = this;
+    if (removed.size + added.size > 0) {
+      this.sorted = changeSorted(this.sorted, { removed, added }, byName);
+    }
+    added.clear();
+    removed.clear();
     return this.sorted;
   }
 
@@ -103,6 +110,8 @@ export class BookIndex {
   private regroup(action: "add" | "delete", person: Person): void {
     for (const key of contactKeysOf(person)) this.byContactKey[action](key, person);
     for (const tag of person.tags) this.byTag[action](tagKey(tag), person);
+    const { birthdayDay: day, birthdayMonth: month } = person;
+    if (day) this.byBirthday[action](`${day}/${month}`, person);
     if (person.resemblesId) this.resembling[action](person);
     const ownerId = person.linkedCardOwnerId;
     if (!ownerId) return;

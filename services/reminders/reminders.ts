@@ -114,11 +114,10 @@ export class Reminders {
     if (!settings.enabled) return this.apply([], "off");
     if ((await notifier.permission()) !== "granted") return this.apply([], "blocked");
 
-    const { entries, loaded } = this.book.store.getState();
     // A plan from part of the book would cancel the reminders of the rest.
-    if (!loaded) return;
-    const people = entries.map(({ person }) => person);
-    await this.apply(planReminders(people, settings, clock.now(), locale.languageTag), "set");
+    if (!this.book.store.getState().loaded) return;
+    const groups = this.book.birthdayGroups();
+    await this.apply(planReminders(groups, settings, clock.now(), locale.languageTag), "set");
   }
 
   private async apply(plan: Reminder[], status: RemindersState["status"]): Promise<void> {

@@ -3,7 +3,7 @@ import type { Person } from "@/protocol/person";
 import type { Reminder } from "@/types/notifier";
 import { birthdayIn } from "@/utils/birthdays/birthdays";
 import { formatWithWeekday, localDate, type CalendarDate } from "@/utils/dates/dates";
-import { fullName } from "@/utils/people/fields";
+import { birthdayOf, fullName } from "@/utils/people/fields";
 
 import { LEADS, splitTime, type Lead, type ReminderSettings } from "./settings";
 
@@ -19,47 +19,34 @@ const HOW_SOON: Record<Lead, string> = {
   7: "in a week",
 };
 
-/** The people born on one day of the year. */
-interface Group {
-  birthday: Birthday;
-  people: Person[];
-}
+/** People born on one day of the year. Only the groups whose turn comes are looked through. */
+type Group = Iterable<Person>;
 
 /** A group's next reminder for one lead. */
 interface Slot {
-  people: Person[];
+  people: Group;
   lead: Lead;
   celebrated: CalendarDate;
   at: Date;
 }
 
-/** The only pass over the book. All else works on its 366 groups at most. */
-function groupByBirthday(people: Iterable<Person>): Group[] {
-  const groups = new Map<number, Group>();
-  for (const person of people) {
-    const { birthdayDay: day, birthdayMonth: month } = person;
-    if (!day || !month || !person.remindersOn) continue;
-    const key = month * 100 + day;
-    const group = groups.get(key);
-    if (!group) groups.set(key, { birthday: { day, month }, people: [person] });
-    // One more than can fit is enough to tell that some are left out.
-    else if (group.people.length <= MAX_REMINDERS) group.people.push(person);
-  }
-  return [...groups.values()];
-}
-
 function nextSlots(groups: Group[], settings: ReminderSettings, nowMs: number): Slot[] {
   const { hour, minute } = splitTime(settings.time);
   const thisYear = localDate(nowMs).year;
-  const nextSlot = ({ birthday, people }: Group, lead: Lead, year: number): Slot => {
+  const leads = LEADS.filter((lead) => settings.leadDays.includes(lead));
+  const nextSlot = (people: Group, birthday: Birthday, lead: Lead, year: number): Slot => {
     const celebrated = birthdayIn(year, birthday);
     const at = new Date(year, celebrated.month - 1, celebrated.day - lead, hour, minute);
     return at.getTime() > nowMs
       ? { people, lead, celebrated, at }
-      : nextSlot({ birthday, people }, lead, year + 1);
+      : nextSlot(people, birthday, lead, year + 1);
   };
-  return LEADS.filter((lead) => settings.leadDays.includes(lead))
-    .flatMap((lead) => groups.map((group) => nextSlot(group, lead, thisYear)))
+  return groups
+    .flatMap((people) => {
+      const [anyone] = people;
+      const birthday = anyone && birthdayOf(anyone);
+      return birthday ? leads.map((lead) => nextSlot(people, birthday, lead, thisYear)) : [];
+    })
     .sort((left, right) => left.at.getTime() - right.at.getTime() || left.lead - right.lead);
 }
 
@@ -76,15 +63,16 @@ function toReminder(person: Person, { lead, celebrated, at }: Slot, languageTag:
 
 /** Each person's next reminder for each lead, soonest first, as many as a phone will hold. */
 export function planReminders(
-  people: Iterable<Person>,
+  groups: Group[],
   settings: ReminderSettings,
   nowMs: number,
   languageTag: string,
 ): Reminder[] {
   if (!settings.enabled) return [];
   const plan: Reminder[] = [];
-  for (const slot of nextSlots(groupByBirthday(people), settings, nowMs)) {
+  for (const slot of nextSlots(groups, settings, nowMs)) {
     for (const person of slot.people) {
+      if (!person.remindersOn) continue;
       const lastThatFits = plan[MAX_REMINDERS - 1];
       if (lastThatFits) {
         lastThatFits.body += ` ${OPEN_APP_MESSAGE}`;

@@ -13,8 +13,10 @@ function born(day: number, month: number, more: Partial<Person> = {}): Person {
   return { ...blankPerson("manual"), ...names, birthdayDay: day, birthdayMonth: month, ...more };
 }
 
+const apart = (people: Person[]) => people.map((person) => [person]);
+
 function plan(people: Person[], leadDays: Lead[], now: string, time = "09:00") {
-  return planReminders(people, { enabled: true, leadDays, time }, localMs(now), "en-US");
+  return planReminders(apart(people), { enabled: true, leadDays, time }, localMs(now), "en-US");
 }
 
 const daysOf = (reminders: { at: Date }[]) => reminders.map(({ at }) => localIsoDate(at.getTime()));
@@ -83,12 +85,21 @@ test("nothing is planned without a birthday, a lead, or either switch", () => {
   expect(plan([born(9, 5)], [], now)).toEqual([]);
   expect(
     planReminders(
-      [born(9, 5)],
+      [[born(9, 5)]],
       { enabled: false, leadDays: [0], time: "09:00" },
       localMs(now),
       "en-US",
     ),
   ).toEqual([]);
+});
+
+test("of those who share a birthday, each has their own switch", () => {
+  const group = [false, true, true].map((remindersOn, at) =>
+    born(9, 5, { id: `p${at}`, remindersOn }),
+  );
+  const settings = { enabled: true, leadDays: [0 as const], time: "09:00" };
+  const reminders = planReminders([group], settings, localMs("2027-01-07T12:00"), "en-US");
+  expect(reminders.map(({ personId }) => personId)).toEqual(["p1", "p2"]);
 });
 
 test.each([
@@ -146,7 +157,7 @@ test.each(["America/Santiago", "Australia/Lord_Howe", "Europe/Berlin"])(
         });
         const expected = walkCalendar(people, leadDays, now, time.hour, time.minute);
         const planned = planReminders(
-          people,
+          apart(people),
           { enabled: true, leadDays, time: joinTime(time) },
           now.getTime(),
           "en-US",
