@@ -9,7 +9,10 @@ const VISIBLE = /[^\s\p{Cf}]/u;
 const APPLE_WRAPPER = /^_\$!<(.*)>!\$_$/;
 const CAMEL_CASE = /^[a-z]{2,}(?:[A-Z][a-z]+)*$/;
 
-const SPECIAL_LABELS = new Map([
+const KNOWN_LABELS = new Map([
+  ["mobile", "Mobile"],
+  ["home", "Home"],
+  ["work", "Work"],
   ["default", ""],
   ["faxHome", "Home fax"],
   ["faxWork", "Work fax"],
@@ -38,8 +41,10 @@ export function cutTo(text: string, limit: number): string {
 
 /** Turns the system's keys, such as "workMobile", into words. The user's own labels stay. */
 export function readableLabel(raw: RawText): string {
+  const known = KNOWN_LABELS.get(raw ?? "default");
+  if (known !== undefined) return known;
   const label = oneLine(raw).replace(APPLE_WRAPPER, "$1");
   if (!CAMEL_CASE.test(label)) return label;
   const words = label.replace(/[A-Z]/g, " $&").toLowerCase();
-  return SPECIAL_LABELS.get(label) ?? words.charAt(0).toUpperCase() + words.slice(1);
+  return words.charAt(0).toUpperCase() + words.slice(1);
 }
