@@ -2,20 +2,10 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AVATAR_COLORS, RADIUS } from "@/constants/theme";
+import { initialsOf } from "@/utils/text/initials";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";
-
-const FIRST_LETTER = /^\p{L}\p{M}*/u;
-
-function initialsOf(name: string): string {
-  const [first = "", ...others] = name
-    .split(/\s+/)
-    .flatMap((word) => word.match(FIRST_LETTER) ?? []);
-  // In a script without capitals, two letters side by side would read as a word.
-  const hasCapitals = first.toUpperCase() !== first.toLowerCase();
-  return hasCapitals ? (first + (others.at(-1) ?? "")).toUpperCase() : first;
-}
 
 function colorOf(name: string): string | undefined {
   const sum = Array.from(name).reduce((total, letter) => total + letter.charCodeAt(0), 0);

@@ -1,5 +1,3 @@
-import { parseDigits } from "libphonenumber-js";
-
 import {
   birthdaySchema,
   FUTURE_YEAR_MESSAGE,
@@ -9,6 +7,7 @@ import {
 
 import { fromIsoDate, localDate, localIsoDate, toIsoDate } from "../dates/dates";
 import { parseInput, UserError } from "../errors";
+import { plainDigits } from "../text/digits";
 
 /** A date as its three boxes hold it. The month is "1" to "12", or empty. */
 export interface DateText {
@@ -26,11 +25,11 @@ export function dateText(isoDate: string | undefined): DateText {
   return birthdayText(isoDate ? fromIsoDate(isoDate) : undefined);
 }
 
-/** Some keypads type Arabic or full-width digits. */
+/** Some keypads type the digits of their own script. */
 function numberIn(text: string): number | undefined {
-  const digits = text.trim();
+  const digits = plainDigits(text).trim();
   if (!digits) return undefined;
-  return /^\p{Nd}+$/u.test(digits) ? Number(parseDigits(digits)) : NaN;
+  return /^\d+$/.test(digits) ? Number(digits) : NaN;
 }
 
 function readParts(text: DateText, nowMs: number, incomplete: string): Birthday | undefined {

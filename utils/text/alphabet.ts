@@ -30,6 +30,8 @@ const FOLLOWS: Record<string, string> = {
 const AFTER = "\uffff";
 const DISPLACED = new RegExp(`[${Object.keys(FOLLOWS).join("")}]`, "g");
 
+/** Text that sorts before this is not East Asian, which is far quicker to test than a pattern. */
+export const FIRST_EAST_ASIAN = "\u3005";
 const HAN = /^[\u3400-\u9fff\u{20000}-\u{3ffff}]/u;
 const HIRAGANA = /^[\u3041-\u3096]/;
 const KANA_ROWS = Array.from("あかさたなはまやらわ");

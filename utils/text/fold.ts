@@ -1,3 +1,5 @@
+import { plainDigits } from "./digits";
+
 // Letters that Unicode does not split into a base and an accent, and look-alike punctuation.
 const PLAIN_FORMS: Record<string, string> = {
   ß: "ss",
@@ -25,8 +27,10 @@ const PLAIN_FORMS: Record<string, string> = {
   "—": "-",
 };
 
-// What people leave out when they type: apostrophes, accents, vowel signs and invisible marks.
-const OPTIONAL_MARKS = /['’‘ʼ]|[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]|\ufe0f|\p{Cf}/gu;
+/** With the ʻokina, the ʿayn and their like, which Unicode counts as letters. */
+export const APOSTROPHES = /['’‘\u02b9-\u02bf]/g;
+// What else people leave out when they type: accents, vowel signs and invisible marks.
+const OPTIONAL_MARKS = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]|\ufe0f|\p{Cf}/gu;
 // These look accented, but are letters of their own in their alphabets.
 const WHOLE_LETTERS = /[йїўѓќ]/;
 const KATAKANA = /[\u30a1-\u30f6]/g;
@@ -40,9 +44,10 @@ const foldedCharacters = new Map<string, string>();
 function plainForm(character: string): string {
   const composed = character.normalize("NFC");
   if (WHOLE_LETTERS.test(composed)) return composed;
-  return character
+  return plainDigits(character)
     .normalize("NFKD")
     .toLowerCase()
+    .replace(APOSTROPHES, "")
     .replace(OPTIONAL_MARKS, "")
     .replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA))
     .replace(FOLDABLE, (letter) => PLAIN_FORMS[letter] ?? letter);
@@ -54,7 +59,7 @@ function foldCharacter(character: string): string {
   return folded;
 }
 
-/** Text as it is compared: without case, accents or width. */
+/** Text as it is compared: without case, accents or width, and with the digits 0 to 9. */
 export function fold(text: string): string {
   return text.toLowerCase().replace(FOLDABLE, foldCharacter);
 }

@@ -9,6 +9,7 @@ test.each([
   [boxes("29", "2"), { day: 29, month: 2 }],
   [boxes(" 09", "5", "1990 "), { day: 9, month: 5, year: 1990 }],
   [boxes("٢٩", "2", "１９９６"), { day: 29, month: 2, year: 1996 }],
+  [boxes("৯", "5", "१९९०"), { day: 9, month: 5, year: 1990 }],
 ])("the birthday %j is read", (text, birthday) => {
   expect(readBirthday(text, NOW)).toStrictEqual(birthday);
   expect(readBirthday(birthdayText(birthday), NOW)).toStrictEqual(birthday);
