@@ -13,7 +13,8 @@ import { birthdayCountdown } from "@/utils/birthdays/countdown";
 import { formatHandle, profileLink } from "@/utils/handles/handles";
 import { mailLink } from "@/utils/mailLink";
 import { birthdayOf } from "@/utils/people/fields";
-import { callLink, formatPhone, textLink } from "@/utils/phones/phones";
+import { callLink, textLink } from "@/utils/phones/dial";
+import { formatPhone } from "@/utils/phones/phones";
 
 // Without a left-to-right mark at each, groups of Arabic digits are drawn in reverse order.
 const ARABIC_GROUP_END = /[٠-٩](?![٠-٩])/g;

@@ -1,4 +1,7 @@
-import { callLink, formatPhone, parsePhone, phoneKey, textLink } from "../phones";
+import { getCountries, getCountryCallingCode } from "libphonenumber-js";
+
+import { formatPhone, parsePhone, phoneKey } from "../phones";
+import { COUNTRY_CODE } from "../written";
 
 describe("parsePhone", () => {
   test.each([
@@ -19,8 +22,38 @@ describe("parsePhone", () => {
     ["020 7946 0958", "GB", "+442079460958"],
     ["0044 20 7946 0958", "DE", "+442079460958"],
     ["٠١٠٠١٢٣٤٥٦٧", "EG", "+201001234567"],
+    ["९८७६५४३२१०", "IN", "+919876543210"],
+    ["๐๘๑๒๓๔๕๖๗๘", "TH", "+66812345678"],
+    ["𝟺𝟷𝟻𝟻𝟻𝟻𝟶𝟷𝟹𝟸", "US", "+14155550132"],
+    ["415·555·0132", "US", "+14155550132"],
+    ["415/555/0132", "US", "+14155550132"],
+    ["090ー1234ー5678", "JP", "+819012345678"],
+    ["030/1234567", "DE", "+49301234567"],
+    ["0049 (0)33203 / 12345", "DE", "+493320312345"],
   ])("%s in %s keeps its text beside the guess", (text, region, number) => {
     expect(parsePhone(text, region)).toEqual({ number, original: text });
+  });
+
+  test.each([
+    ["+49 30/1234567", "+49301234567"],
+    ["+44 (0)20 7946 0958", "+442079460958"],
+    ["+36/30/123-4567", "+36301234567"],
+  ])("%s is one number", (text, number) => {
+    expect(parsePhone(text, "US")).toEqual({ number });
+  });
+
+  test.each([
+    "+49 711 123456 / 123457",
+    "+49 711 123456 123457",
+    "+49 30 1234567/68",
+    "+49 30 1234567／68",
+    "030/1234567/68",
+    "523456 / 523457",
+    "+39 02 1234567/8",
+    "+43 1 5123456 (2)",
+    "+43 1 5123456 ②",
+  ])("%s is not joined into one number", (text) => {
+    expect(parsePhone(text, "DE")).toEqual({ number: text });
   });
 
   test.each([
@@ -57,6 +90,7 @@ describe("phoneKey", () => {
     ["+14155550132", "+1 (415) 555-0132"],
     ["+1 415 555 0132 x204", "+1-415-555-0132, Ext. 204"],
     ["٥٥٥٠١٣٢", "5550132"],
+    ["५५५·०१३२", "555ー0132"],
   ])("%s is %s", (left, right) => {
     expect(phoneKey(left)).toBe(phoneKey(right));
   });
@@ -72,14 +106,9 @@ describe("phoneKey", () => {
   });
 });
 
-test.each([
-  ["+14155550132", "tel:+14155550132", "sms:+14155550132"],
-  ["+1 415 555 0132 x204", "tel:+14155550132,204", "sms:+14155550132"],
-  ["555-0132X204", "tel:5550132,204", "sms:5550132"],
-  ["*86#", "tel:*86%23", "sms:*86%23"],
-  ["1-800-FLOWERS", "tel:18003569377", "sms:18003569377"],
-  ["555-0132 (after 6)", "tel:5550132", "sms:5550132"],
-  ["555-0132?body=hello 1", "tel:5550132", "sms:5550132"],
-])("%s is called by %s and texted by %s", (number, call, text) => {
-  expect([callLink(number), textLink(number)]).toEqual([call, text]);
+test("every country's code is told from the digits after it", () => {
+  for (const code of getCountries().map((country) => getCountryCallingCode(country))) {
+    const starts = [1, 2, 3].map((length) => `${code}55`.slice(0, length));
+    expect(starts.filter((start) => new RegExp(`^${COUNTRY_CODE}$`).test(start))).toEqual([code]);
+  }
 });
