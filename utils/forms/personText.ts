@@ -11,8 +11,10 @@ import {
 import { cleanText } from "@/protocol/text";
 
 import { messageOf, parseInput } from "../errors";
+import { handleKey } from "../handles/handles";
 import { birthdayFields, birthdayOf } from "../people/fields";
-import { formatPhone } from "../phones/phones";
+import { emailKey } from "../people/match";
+import { formatPhone, phoneKey, regionWrittenIn } from "../phones/phones";
 import { isSame } from "../same";
 import { handleText, readEmail, readHandle, readPhone, type HandleText } from "./contactText";
 import { birthdayText, dateText, readBirthday, readPastDate, type DateText } from "./dateText";
@@ -45,6 +47,22 @@ export interface PersonText extends Record<PlainTextField, string> {
 
 function phoneText({ label, number, original }: PhoneEntry): LabelledText {
   return { label, text: original ?? formatPhone(number) };
+}
+
+/** A corrected number stays in its own country, wherever the phone is now, if it is valid there. */
+function readPhoneLine(
+  { label, text }: LabelledText,
+  stored: PhoneEntry | undefined,
+  region: string | undefined,
+): PhoneEntry {
+  if (stored && text === phoneText(stored).text) return { ...stored, label };
+  const atHome = stored && readPhone(text, regionWrittenIn(stored));
+  return { ...(atHome?.original ? atHome : readPhone(text, region)), label };
+}
+
+/** The same text is the same number, also if it was once read in another region. */
+function phoneKeys({ number, original }: PhoneEntry): string[] {
+  return [phoneKey(number), ...(original ? [`written ${phoneKey(original)}`] : [])];
 }
 
 function emailText({ label, address }: EmailEntry): LabelledText {
@@ -85,16 +103,27 @@ function readBy<Typed, Value>(
   });
 }
 
-/** Lines that were left blank are dropped. */
+function withoutRepeats<T>(items: T[], keysOf: (item: T) => string[]): T[] {
+  const seen = new Set<string>();
+  return items.filter((item) => {
+    const keys = keysOf(item);
+    if (keys.some((key) => seen.has(key))) return false;
+    for (const key of keys) seen.add(key);
+    return true;
+  });
+}
+
+/** Lines that were left blank are dropped, and so are those that share a key with one above. */
 function linesReadBy<Typed extends { text: string }, Stored>(
   read: (typed: Typed, stored: Stored | undefined) => Stored,
+  keysOf: (stored: Stored) => string[],
 ): z.ZodType<Stored[], Line<Typed, Stored>[]> {
   const line = readBy(
     ({ typed, stored }: Line<Typed, Stored>) =>
       cleanText(typed.text) ? [read(typed, stored)] : [],
     "typed",
   );
-  return z.array(line).transform((lines) => lines.flat());
+  return z.array(line).transform((lines) => withoutRepeats(lines.flat(), keysOf));
 }
 
 /**
@@ -128,16 +157,21 @@ export function personTextSchema(
       birthday: readBy((typed: DateText) =>
         isSame(typed, shown.birthday) ? birthdayOf(start) : readBirthday(typed, nowMs),
       ),
-      phones: linesReadBy<LabelledText, PhoneEntry>(({ label, text }, stored) => ({
-        ...(stored && text === phoneText(stored).text ? stored : readPhone(text, region)),
-        label,
-      })),
-      emails: linesReadBy<LabelledText, EmailEntry>(({ label, text }, stored) => ({
-        label,
-        address: text === stored?.address ? text : readEmail(text),
-      })),
-      handles: linesReadBy<HandleText, Handle>((typed, stored) =>
-        stored && isSame(typed, handleText(stored)) ? stored : readHandle(typed),
+      phones: linesReadBy<LabelledText, PhoneEntry>(
+        (typed, stored) => readPhoneLine(typed, stored, region),
+        phoneKeys,
+      ),
+      emails: linesReadBy<LabelledText, EmailEntry>(
+        ({ label, text }, stored) => ({
+          label,
+          address: text === stored?.address ? text : readEmail(text),
+        }),
+        ({ address }) => [emailKey(address)],
+      ),
+      handles: linesReadBy<HandleText, Handle>(
+        (typed, stored) =>
+          stored && isSame(typed, handleText(stored)) ? stored : readHandle(typed),
+        (handle) => [handleKey(handle)],
       ),
       tags: readBy(({ added, typing }: PersonText["tags"]) => withTypedTags(added, typing)),
     })

@@ -25,10 +25,10 @@ const STORED = {
   ],
 };
 
-function submit(change) {
-  const text = personText(STORED);
+function submit(change, person = STORED, region = "US") {
+  const text = personText(person);
   change(text);
-  return personTextSchema(STORED, "US", NOW).safeParse(text);
+  return personTextSchema(person, region, NOW).safeParse(text);
 }
 
 test("what the user did not touch comes back exactly as stored", () => {
@@ -41,6 +41,29 @@ test("a new label leaves the number alone, and a new number drops the old text",
   expect(relabelled.data.phones[0]).toEqual({ ...STORED.phones[0], label: "Work" });
   const retyped = submit((text) => (text.phones[0].typed.text = "+1 (415) 555-0132"));
   expect(retyped.data.phones[0]).toEqual({ label: "", number: "+14155550132" });
+});
+
+test.each([
+  ["+14155550132", "(415) 555-0132", "(415) 555-0133", "DE", "+14155550133"],
+  ["+14155550132", "(415) 555-0132", "030 1234567", "DE", "+49301234567"],
+  ["+49301234567", "011 49 30 1234567", "011 49 30 1234568", "US", "+49301234568"],
+  ["+49301234567", undefined, "(415) 555-0133", "US", "+14155550133"],
+])("%s, written %s and changed to %s in %s, is %s", (number, original, typed, region, saved) => {
+  const person = { ...STORED, phones: [{ label: "", number, original }] };
+  const { data } = submit((text) => (text.phones[0].typed.text = typed), person, region);
+  expect(data.phones).toEqual([{ label: "", number: saved, original: typed }]);
+});
+
+test("a number, address or handle that is entered twice is saved once", () => {
+  const lines = (...texts) => texts.map((text) => ({ typed: { label: "Work", text } }));
+  const { data } = submit((text) => {
+    text.phones.splice(1, 1, ...lines("415 555 0132", "+1 212 555 0100", "(212) 555-0100"));
+    text.emails = lines("ana@example.com", "Ana@Example.com");
+    text.handles.push({ typed: { platform: "other", text: "example.com/ana" } });
+  });
+  expect(data.phones).toEqual([STORED.phones[0], { label: "Work", number: "+12125550100" }]);
+  expect(data.emails).toEqual([{ label: "Work", address: "ana@example.com" }]);
+  expect(data.handles).toEqual(STORED.handles);
 });
 
 test("emptied lines and dates are removed", () => {
