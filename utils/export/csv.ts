@@ -12,6 +12,8 @@ const ROW_END = "\r\n";
 const FORMULA_START = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
 // In many countries a spreadsheet splits at semicolons, so a call after one would start a cell.
 const SEMICOLON_BEFORE_CALL = /;(?=["\s]*[=+\-@][^;]*?\w[(|])/g;
+// Prose has semicolons and dashes of its own, and must come back as the user wrote it.
+const OWN_PROSE = ["howMet", "notes"];
 
 /** "1990-05-09", or "--05-09" without a year, which no spreadsheet takes for a day of this year. */
 function birthdayCell(person: PersonFields): string | undefined {
@@ -25,7 +27,9 @@ function handleText({ platform, username, url }: Handle): string {
   return platform === "other" && url ? `other:${username} (${url})` : `${platform}:${username}`;
 }
 
-const COLUMNS: Record<string, (person: PersonFields) => string | undefined> = {
+type Cell = (person: PersonFields) => string | undefined;
+
+const COLUMNS: Record<string, Cell> = {
   firstName: ({ firstName }) => firstName,
   lastName: ({ lastName }) => lastName,
   howMet: ({ howMet }) => howMet,
@@ -40,15 +44,16 @@ const COLUMNS: Record<string, (person: PersonFields) => string | undefined> = {
   notes: ({ notes }) => notes,
 };
 
+const CELLS = Object.entries(COLUMNS).map(([name, cell]): Cell =>
+  OWN_PROSE.includes(name) ? cell : (person) => cell(person)?.replace(SEMICOLON_BEFORE_CALL, ";'"),
+);
+
 /** Without the byte-order mark, Excel does not read the file as UTF-8. */
 export const CSV_HEADER = Papa.BYTE_ORDER_MARK + Object.keys(COLUMNS).join(",") + ROW_END;
 
 /** One row a person, to follow `CSV_HEADER` or other rows. */
 export function csvRows(people: readonly PersonFields[]): string {
   if (people.length === 0) return "";
-  const cells = Object.values(COLUMNS);
-  const rows = people.map((person) =>
-    cells.map((cell) => cell(person)?.replace(SEMICOLON_BEFORE_CALL, ";'")),
-  );
+  const rows = people.map((person) => CELLS.map((cell) => cell(person)));
   return Papa.unparse(rows, { escapeFormulae: FORMULA_START, newline: ROW_END }) + ROW_END;
 }

@@ -128,6 +128,14 @@ describe("CSV, as csv-parse reads it", () => {
     expect(read(person({ city }))[0]).toMatchObject({ city: written });
   });
 
+  test.each([
+    ["- the new job;\n- her kid(s)", "'- the new job;\n- her kid(s)"],
+    ["Ask about work; +1 for kid(s)", "Ask about work; +1 for kid(s)"],
+  ])("the user's own %j changes only at its start", (text, written) => {
+    const [row] = read(person({ howMet: text, notes: text }));
+    expect(row).toMatchObject({ howMet: written, notes: written });
+  });
+
   test("any text comes back in its own cell, and starts no formula", () => {
     fc.assert(
       fc.property(textMadeOf("\r", "\r\n", '","'), (text) => {
