@@ -1,8 +1,14 @@
 import type { Birthday } from "@/protocol/birthday";
 import type { PersonFields, PersonSource } from "@/protocol/person";
 
+import { FIRST_EAST_ASIAN } from "../text/alphabet";
+
 type NameFields = Pick<PersonFields, "firstName" | "lastName">;
 type BirthdayFields = Pick<PersonFields, "birthdayDay" | "birthdayMonth" | "birthdayYear">;
+
+// Kana, Han with its variant forms, and Hangul.
+const EAST_ASIAN =
+  /^(?:[\u3005-\u3007\u3041-\u30ff\u3400-\u9fff\uac00-\ud7af\uf900-\ufaff\uff66-\uff9f\u{20000}-\u{3ffff}][\u{e0100}-\u{e01ef}]?)+$/u;
 
 /** What every new person starts from. It needs a name before it can be saved. */
 export function blankPerson(source: PersonSource): PersonFields {
@@ -20,15 +26,26 @@ export function blankPerson(source: PersonSource): PersonFields {
   };
 }
 
+/** Whether a name is all Chinese, Japanese or Korean, which put the family name first. */
+export function isEastAsian(name: string): boolean {
+  return EAST_ASIAN.test(name);
+}
+
 export function fullName({ firstName, lastName }: NameFields): string {
+  if (lastName >= FIRST_EAST_ASIAN && isEastAsian(lastName + firstName))
+    return lastName + firstName;
   return `${firstName} ${lastName}`.trim();
 }
 
-/** Splits only a name of two words: in a longer one, where the surname starts is a guess. */
+/**
+ * Splits only a name of two words, since in a longer one it is a guess where the surname starts,
+ * and only if it will then be shown as it was given.
+ */
 export function splitName(name: string): NameFields {
   const whole = name.trim();
-  const [, firstName = whole, lastName = ""] = /^(\S+) (\S+)$/.exec(whole) ?? [];
-  return { firstName, lastName };
+  const [firstName = "", lastName = ""] = whole.split(/\s/);
+  const parts = { firstName, lastName };
+  return fullName(parts) === whole ? parts : { firstName: whole, lastName: "" };
 }
 
 export function birthdayOf(person: BirthdayFields): Birthday | undefined {
