@@ -4,6 +4,11 @@ import { searchTextOf, type Searchable } from "../text/search";
 import { fullName } from "./fields";
 
 export function searchableOf(person: PersonFields): Searchable {
+  const numbers: string[] = [];
+  for (const { number, original } of person.phones) {
+    numbers.push(number);
+    if (original) numbers.push(original);
+  }
   return searchTextOf(
     fullName(person),
     [
@@ -15,6 +20,6 @@ export function searchableOf(person: PersonFields): Searchable {
       ...person.emails.map(({ address }) => address),
       person.notes,
     ],
-    person.phones.map(({ number }) => number),
+    numbers,
   );
 }

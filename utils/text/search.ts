@@ -1,42 +1,63 @@
+import { numberLine, soughtNumber, type SoughtNumber } from "../phones/search";
+import { SEPARATORS } from "../phones/written";
+import { FIRST_EAST_ASIAN } from "./alphabet";
 import { fold } from "./fold";
 
 export interface Searchable {
   foldedName: string;
-  /** The name and all else that a search looks through. */
+  /** The phone numbers, the name and all else that a search looks through. */
   foldedText: string;
 }
 
 interface Word {
   text: string;
-  /** The word as part of a phone number, if it could be one. */
-  digits: string | undefined;
+  /** The phone numbers that it could be: by itself, and with the digits typed around it. */
+  numbers: SoughtNumber[] | undefined;
 }
 
-const NOT_A_DIGIT = /\D/g;
-const PHONE_LIKE = /^[\d+().\-/]+$/;
-// A trunk or exit prefix is dialled but not stored: 07700 is kept as +447700.
-const DIALLING_PREFIX = /^0+(?=\d)/;
+const WORD = /[^\s,]+/g;
+const DIGIT_GROUP = `(?:[\\d+]|(?!\\s)${SEPARATORS.source})+(?![^\\s,])`;
+// A number is taken whole, with the spaces in it.
+const NUMBER_OR_WORD = new RegExp(`(${DIGIT_GROUP}(?:\\s+${DIGIT_GROUP})*)|${WORD.source}`, "gu");
 
 export function searchTextOf(
   name: string,
   texts: readonly (string | undefined)[],
   numbers: readonly string[],
 ): Searchable {
-  const digits = numbers.map((number) => number.replace(NOT_A_DIGIT, ""));
-  return { foldedName: fold(name), foldedText: fold([name, ...digits, ...texts].join("\n")) };
+  const foldedName = fold(name);
+  // Such a name is written with or without a space, so it is looked through without.
+  const nameLine = name >= FIRST_EAST_ASIAN ? foldedName.replaceAll(" ", "") : foldedName;
+  const foldedText = [numberLine(numbers), nameLine, fold(texts.join("\n"))].join("\n");
+  return { foldedName, foldedText };
 }
 
-function wordsOf(query: string): Word[] {
-  return (fold(query).match(/[^\s,]+/g) ?? []).map((text) => {
-    const digits =
-      PHONE_LIKE.test(text) && text.replace(NOT_A_DIGIT, "").replace(DIALLING_PREFIX, "");
-    return { text, digits: digits && digits !== text ? digits : undefined };
+function wordsOfNumber(number: string): Word[] {
+  return number.split(/\s+/).map((text) => {
+    const numbers = [...new Set([text, number])]
+      .map(soughtNumber)
+      // Digits that hold the word would find nothing that the word doesn't.
+      .filter(({ digits }) => digits && !digits.includes(text));
+    return { text, numbers: numbers.length > 0 ? numbers : undefined };
   });
 }
 
+function wordsOf(query: string): Word[] {
+  return [...fold(query).matchAll(NUMBER_OR_WORD)].flatMap(([text, number]) =>
+    number ? wordsOfNumber(number) : { text, numbers: undefined },
+  );
+}
+
+function hasNumber(foldedText: string, numbers: SoughtNumber[]): boolean {
+  for (const { digits, pattern } of numbers) {
+    if (foldedText.includes(digits) && pattern.test(foldedText)) return true;
+  }
+  return false;
+}
+
 function hasEveryWord(foldedText: string, words: Word[]): boolean {
-  for (const { text, digits } of words) {
-    if (!foldedText.includes(text) && !(digits && foldedText.includes(digits))) return false;
+  for (const { text, numbers } of words) {
+    if (!foldedText.includes(text) && !(numbers && hasNumber(foldedText, numbers))) return false;
   }
   return true;
 }

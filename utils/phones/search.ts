@@ -1,0 +1,44 @@
+import { plainDigits } from "@/utils/text/digits";
+
+import { COUNTRY_CODE, EXIT_PREFIX, SHORTEST_FULL_NUMBER } from "./written";
+
+export interface SoughtNumber {
+  /** What every match holds, which is far quicker to look for than the pattern. */
+  digits: string;
+  /** Matches text that starts with a `numberLine` which has the number. */
+  pattern: RegExp;
+}
+
+const NOT_IN_LINE = /[^\d+|]+/g;
+const INTERNATIONAL = new RegExp(`^${EXIT_PREFIX}(${COUNTRY_CODE})0?(\\d+)`);
+const WITH_TRUNK = /^0[1-9]/;
+const ANY_START = "[+\\d]*";
+const LONGEST_SHARED_ENDING = 10;
+
+/** Someone's numbers as a search looks through them, such as "|+14155550132|5550133". */
+export function numberLine(numbers: readonly string[]): string {
+  return plainDigits(`|${numbers.join("|")}`).replace(NOT_IN_LINE, "");
+}
+
+function after(start: string, digits: string): SoughtNumber {
+  return { digits, pattern: new RegExp(`^.*\\|(?:${start})${digits}`) };
+}
+
+/** A number, or a part of one, that may be held with another prefix than the one typed. */
+export function soughtNumber(text: string): SoughtNumber {
+  const keys = text.replace(NOT_IN_LINE, "");
+  const digits = keys.replaceAll("+", "");
+  const [, country, national] = INTERNATIONAL.exec(keys) ?? [];
+  if (national) {
+    const trunk = national.length < SHORTEST_FULL_NUMBER ? "[018]?" : "\\d*";
+    return after(`${EXIT_PREFIX}${country}0?|${trunk}`, national);
+  }
+  if (keys.startsWith("+")) return after(EXIT_PREFIX, digits);
+  if (digits.length > LONGEST_SHARED_ENDING) {
+    return after(ANY_START, digits.slice(-LONGEST_SHARED_ENDING));
+  }
+  // The 0 of 07700 gives way to a country code. North America dials no such 0.
+  return WITH_TRUNK.test(digits)
+    ? after(`${ANY_START}0|${EXIT_PREFIX}(?!1)${COUNTRY_CODE}`, digits.slice(1))
+    : after(ANY_START, digits);
+}
