@@ -6,6 +6,7 @@ import { SPACE } from "@/constants/theme";
 import { HANDLE_PLATFORMS, type HandlePlatform } from "@/protocol/handle";
 import type { HandleText } from "@/utils/forms/contactText";
 import { handleFromLink } from "@/utils/handles/handles";
+import { linkIn } from "@/utils/handles/webLink";
 
 import { FieldError } from "./FieldError";
 import { Input, KEYPADS } from "./Input";
@@ -39,7 +40,7 @@ export function HandleField({
 
   function changeText(text: string): void {
     // A pasted profile link picks its own platform.
-    const linked = handleFromLink(text)?.platform;
+    const linked = handleFromLink(linkIn(text) ?? "")?.platform;
     const follows = linked && linked !== "other" && platforms.includes(linked);
     onChange({ platform: follows ? linked : value.platform, text });
   }

@@ -9,17 +9,20 @@ import {
 import { TEXT_LIMITS } from "@/protocol/limits";
 import { cleanText } from "@/protocol/text";
 import { parseInput, UserError } from "@/utils/errors";
+import { withoutInvisibles } from "@/utils/text/invisible";
 
-import { readLink, type WebLink } from "./webLink";
+import { isSiteName, linkIn, readLink, type WebLink } from "./webLink";
 
 type KnownPlatform = Exclude<HandlePlatform, "other">;
 
 const KNOWN_PLATFORMS = HANDLE_PLATFORMS.filter((platform) => platform !== "other");
-const BLANKS = /[\s\p{Cf}]/gu;
-const LEADING_AT = /^[@＠]+/;
+const LEADING_AT = /^[@＠\s]+/;
 const NOT_LETTER_OR_DIGIT = /[^\p{L}\p{M}\p{N}]/gu;
-// A dot alone makes no link: "ana.ruiz" is a username.
-const MEANT_AS_LINK = /^[a-z][a-z\d+.-]*:|^www\..+\.|\//i;
+// Unlike a label, as in "WeChat:lina88", a scheme is in lower case or leads to more than a name.
+const ANY_SCHEME = /^[a-z][a-z\d+.-]*:\S|^[\w+.-]+:\S*[/(]/;
+// Other subdomains, such as help.instagram.com, have pages and no profiles.
+const PROFILE_HOST =
+  /^(?:(?:www|web|m|mobile|mbasic|touch|[a-z]{2}(?:-[a-z]{2})?)\.)?[^.]+\.[^.]+$/;
 
 function platformOf({ host }: WebLink): KnownPlatform | undefined {
   return KNOWN_PLATFORMS.find((platform) =>
@@ -32,7 +35,8 @@ function strayCharacter(platform: KnownPlatform, username: string): string | und
   return username.match(NOT_LETTER_OR_DIGIT)?.find((mark) => !marks.includes(mark));
 }
 
-function usernameIn({ path, query }: WebLink, platform: KnownPlatform): string | undefined {
+function usernameIn({ host, path, query }: WebLink, platform: KnownPlatform): string | undefined {
+  if (!PROFILE_HOST.test(host)) return undefined;
   if (platform === "facebook" && path === "/profile.php") return /[?&]id=(\d+)/.exec(query)?.[1];
   const { profilePath, sitePages } = SOCIAL_PLATFORMS[platform];
   const username = profilePath.exec(path)?.[1];
@@ -41,11 +45,9 @@ function usernameIn({ path, query }: WebLink, platform: KnownPlatform): string |
 }
 
 /** A link that names no user is kept whole, under a readable form of itself. */
-function handleOf(link: WebLink): Handle {
-  const platform = platformOf(link);
-  const username = platform && usernameIn(link, platform);
-  if (platform && username) return { platform, username };
-  return otherHandleOf(link);
+function handleOf(link: WebLink, platform: KnownPlatform): Handle {
+  const username = usernameIn(link, platform);
+  return username ? { platform, username } : otherHandleOf(link);
 }
 
 function otherHandleOf({ host, path, url }: WebLink): Handle {
@@ -57,37 +59,52 @@ function otherHandleOf({ host, path, url }: WebLink): Handle {
 /** The handle in a link to a platform that we know. Its short links become "other". */
 export function handleFromLink(url: string): Handle | undefined {
   const link = readLink(cleanText(url));
-  return link && platformOf(link) && link.path.length > 1 ? handleOf(link) : undefined;
+  const platform = link && platformOf(link);
+  return platform && link.path.length > 1 ? handleOf(link, platform) : undefined;
 }
 
 function parseLink(platform: HandlePlatform, text: string): Handle {
   const link = readLink(text);
-  if (platform === "other") {
-    if (link) return otherHandleOf(link);
+  if (!link) {
     parseInput(webLinkSchema, text);
     throw new UserError("This link is not complete. Copy it again.");
   }
+  if (platform === "other") return otherHandleOf(link);
   const { name } = SOCIAL_PLATFORMS[platform];
-  const linked = link && platformOf(link);
+  const linked = platformOf(link);
   if (!linked) throw new UserError(`This link doesn't lead to ${name}. Choose Other to keep it.`);
   if (linked !== platform) {
     throw new UserError(`This link leads to ${SOCIAL_PLATFORMS[linked].name}, not ${name}.`);
   }
   if (link.path.length <= 1) throw new UserError("This link has no username in it.");
-  return handleOf(link);
+  return handleOf(link, platform);
 }
 
-/** Reads a name, an @name or a pasted link. A platform's short link comes back as "other". */
-export function parseHandle(platform: HandlePlatform, text: string): Handle {
-  const username = cleanText(text).replace(BLANKS, "").replace(LEADING_AT, "");
-  if (MEANT_AS_LINK.test(username)) return parseLink(platform, username);
+function parseOther(text: string): Handle {
+  if (isSiteName(text) || ANY_SCHEME.test(text)) return parseLink("other", text);
+  return parseInput(handleSchema, { platform: "other", username: text.replace(LEADING_AT, "") });
+}
 
-  const stray = platform !== "other" && strayCharacter(platform, username);
-  if (stray) {
-    throw new UserError(`${SOCIAL_PLATFORMS[platform].name} usernames can't contain “${stray}”.`);
-  }
+/** Also takes the name after the platform's label, or in the end of a link: "in/ana-ruiz". */
+function parseUsername(platform: KnownPlatform, text: string): Handle {
+  const { name, labels, hosts } = SOCIAL_PLATFORMS[platform];
+  const label = new RegExp(`^(?:${labels.join("|")}|username)[:：](?!/)`, "i");
+  const typed = text.replaceAll(" ", "").replace(label, "").replace(LEADING_AT, "");
+  const link = typed.includes("/") && readLink(`${hosts[0]}/${typed.replace(/^\//, "")}`);
+  const username = (link && usernameIn(link, platform)) || typed;
+
+  const stray = strayCharacter(platform, username);
+  if (stray) throw new UserError(`${name} usernames can't contain “${stray}”.`);
   // In a link, a name made of dots would mean another page.
   return parseInput(handleSchema, { platform, username: username.replace(/^\.+$/, "") });
+}
+
+/** Reads a name, an @name or text with a link in it. A platform's short link becomes "other". */
+export function parseHandle(platform: HandlePlatform, text: string): Handle {
+  const words = cleanText(withoutInvisibles(text)).replace(/\s+/g, " ");
+  const link = linkIn(words);
+  if (link) return parseLink(platform, link);
+  return platform === "other" ? parseOther(words) : parseUsername(platform, words);
 }
 
 /** An https address opens the platform's app if it is installed, and otherwise the browser. */

@@ -27,6 +27,9 @@ test.each([
 test.each([
   ["https://www.instagram.com/ana.ruiz/?hl=en", "instagram", "ana.ruiz"],
   ["HTTP://Mobile.Twitter.com/Sam_K/status/1", "x", "Sam_K"],
+  ["https://www.instagram.com/ana.ruiz/profilecard/?igsh=a", "instagram", "ana.ruiz"],
+  ["https://instagram.com/stories/ana.ruiz/3141592653589793/", "instagram", "ana.ruiz"],
+  ["https://de-de.facebook.com/PraxisWeber/about", "facebook", "PraxisWeber"],
   ["snapchat.com/@ana", "snapchat", "ana"],
   ["https://de.linkedin.com/in/ana-ruiz/", "linkedin", "ana-ruiz"],
   ["https://m.facebook.com/profile.php?ref=a&id=100012345", "facebook", "100012345"],
@@ -41,9 +44,32 @@ test.each([
   ["snapchat", "https://snapchat.com/t/AbC", "snapchat.com/t/AbC"],
   ["facebook", "https://www.facebook.com/share/1Ab/", "facebook.com/share/1Ab"],
   ["instagram", "https://www.instagram.com/p/Cxyz/", "instagram.com/p/Cxyz"],
-] as const)("a %s link with no username is kept whole", (platform, url, username) => {
+  ["facebook", "https://facebook.com/pg/PraxisWeber/about", "facebook.com/pg/PraxisWeber/about"],
+  ["facebook", "https://facebook.com/messages/t/ana.ruiz", "facebook.com/messages/t/ana.ruiz"],
+  ["facebook", "https://facebook.com/profile/100012345", "facebook.com/profile/100012345"],
+  ["facebook", "https://facebook.com/fundraisers/ana", "facebook.com/fundraisers/ana"],
+  ["instagram", "https://help.instagram.com/123", "help.instagram.com/123"],
+  ["x", "https://x.com/compose/post", "x.com/compose/post"],
+] as const)("the %s link %s, with no username, is kept whole", (platform, url, username) => {
   expect(parseHandle(platform, url)).toEqual({ platform: "other", username, url });
   expect(profileLink(handleFromLink(url)!)).toBe(url);
+});
+
+test.each([
+  [
+    "snapchat",
+    "Add me on Snapchat! Username: ana.r https://www.snapchat.com/add/ana.r?share_id=x",
+    "ana.r",
+  ],
+  ["instagram", "https://instagram.com/ana.ruiz follow me", "ana.ruiz"],
+  ["instagram", "Follow me\n(instagram.com/ana.ruiz).", "ana.ruiz"],
+  ["instagram", "IG: ana", "ana"],
+  ["instagram", "insta:@ana", "ana"],
+  ["instagram", "anaruiz.com", "anaruiz.com"],
+  ["linkedin", "in/ana-ruiz", "ana-ruiz"],
+  ["linkedin", "/in/ana-ruiz/", "ana-ruiz"],
+] as const)("%s reads %j as %s", (platform, text, username) => {
+  expect(parseHandle(platform, text)).toEqual({ platform, username });
 });
 
 test.each([
@@ -63,11 +89,22 @@ test.each([
   ["instagram", "..", "Enter a username."],
   ["x", "sam?k", "X usernames can't contain “?”."],
   ["instagram", "ana@example.com", "Instagram usernames can't contain “@”."],
+  ["instagram", "WeChat ID: lina88", "Instagram usernames can't contain “:”."],
+  ["instagram", "instagram://user?username=ana", "Instagram usernames can't contain “:”."],
+  ["instagram", "ana/ruiz", "Instagram usernames can't contain “/”."],
+  ["x", "https://example", "This link is not complete. Copy it again."],
   ["x", "https://instagram.com/ana", "This link leads to Instagram, not X."],
   ["x", "https://example.com/ana", "This link doesn't lead to X. Choose Other to keep it."],
   ["x", "https://x.com", "This link has no username in it."],
   ["x", "a".repeat(201), "Use 200 characters or fewer."],
   ["other", "javascript:alert(1)", "Enter a link that starts with https:// or http://."],
+  ["other", "JavaScript:alert(1)", "Enter a link that starts with https:// or http://."],
+  [
+    "other",
+    "javascript:open('https://example.com')",
+    "Enter a link that starts with https:// or http://.",
+  ],
+  ["other", "tel:911", "Enter a link that starts with https:// or http://."],
   ["other", "ftp://example.com/ana", "Enter a link that starts with https:// or http://."],
   ["other", "https://example", "This link is not complete. Copy it again."],
 ] as const)("%s refuses %j", (platform, text, message) => {
@@ -75,12 +112,27 @@ test.each([
 });
 
 describe("an other handle", () => {
-  test("takes a link without its scheme", () => {
-    expect(parseHandle("other", "example.social/@ana")).toEqual({
-      platform: "other",
-      username: "example.social/@ana",
-      url: "https://example.social/@ana",
-    });
+  test.each([
+    ["example.social/@ana", "example.social/@ana"],
+    ["anaruiz.com", "anaruiz.com"],
+    ["ana.co.uk", "ana.co.uk"],
+    ["https://ana.dev my site", "ana.dev"],
+    ["See https://example.org/Ana_(climber).", "example.org/Ana_(climber)"],
+  ])("%j opens %s", (text, username) => {
+    const url = `https://${username}`;
+    expect(parseHandle("other", text)).toEqual({ platform: "other", username, url });
+  });
+
+  test.each([
+    "ana.ruiz",
+    "ana.li",
+    "WeChat ID: lina88",
+    "WeChat:lina88",
+    "IG: ana",
+    "u/ana",
+    "ana@example.social",
+  ])("%j is a name, with no link", (username) => {
+    expect(parseHandle("other", username)).toEqual({ platform: "other", username });
   });
 
   test.each([undefined, "javascript:alert(1)", "tel:911"])("never opens %s", (url) => {
