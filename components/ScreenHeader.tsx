@@ -3,15 +3,20 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACE } from "@/constants/theme";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
 // The header does not scroll, so at the largest text sizes it would leave no room for the screen.
 const MAX_TEXT_SCALE = 1.5;
+// On a narrow phone, the title's usual size would break such a word in two.
+const LONG_WORD = /\S{13}/;
 
 export interface ScreenHeaderProps {
   title: string;
+  /** Gives the title as many lines as it needs. Otherwise it is cut after two. */
+  wholeTitle?: boolean;
   subtitle?: string;
   /** Shows the button that goes back a screen. */
   back?: boolean;
@@ -28,17 +33,24 @@ function BackButton(): ReactElement {
   return <IconButton icon="chevron-back" label="Back" onPress={goBack} style={styles.back} />;
 }
 
-export function ScreenHeader({ title, subtitle, back, actions }: ScreenHeaderProps): ReactElement {
-  const fit = { numberOfLines: 2, maxFontSizeMultiplier: MAX_TEXT_SCALE, style: styles.text };
+export function ScreenHeader({
+  title,
+  wholeTitle,
+  subtitle,
+  back,
+  actions,
+}: ScreenHeaderProps): ReactElement {
+  const variant = useIsNarrow() && LONG_WORD.test(title) ? "heading" : "title";
+  const fit = { maxFontSizeMultiplier: MAX_TEXT_SCALE, style: styles.text };
   return (
     <View style={styles.header}>
       {back && <BackButton />}
       <View style={styles.titles}>
-        <Text role="heading" variant="title" {...fit}>
+        <Text role="heading" variant={variant} numberOfLines={wholeTitle ? undefined : 2} {...fit}>
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="secondary" color="muted" {...fit}>
+          <Text variant="secondary" color="muted" numberOfLines={2} {...fit}>
             {subtitle}
           </Text>
         )}

@@ -23,6 +23,8 @@ export type StackRoutes = {
         failedScanId?: string;
         /** A line that was written for a code that turned out to be dead. */
         howMet?: string;
+        /** Opens with the cursor in the how-met line. */
+        focusHowMet?: boolean;
       }
     | undefined;
   CardSettings: undefined;

@@ -33,21 +33,24 @@ export function PersonDetailScreen({
   if (!person) return <PersonMissing />;
 
   const name = fullName(person);
+  const fitsHeader = name.length <= NAME_THAT_FITS_HEADER;
   const edit = (): void => navigation.navigate("PersonEdit", { personId });
+  const addHowMet = (): void => navigation.navigate("PersonEdit", { personId, focusHowMet: true });
   return (
     <Screen
       key={personId}
       back
       title={name}
+      wholeTitle={fitsHeader}
       subtitle={SOURCES[person.source]}
       actions={<Button variant="plain" label="Edit" onPress={edit} />}
     >
-      {name.length > NAME_THAT_FITS_HEADER && (
+      {!fitsHeader && (
         <Panel>
           <Row icon="person-outline" overline="Full name" title={name} />
         </Panel>
       )}
-      <MeetingPanel person={person} onEdit={edit} />
+      <MeetingPanel person={person} onAdd={addHowMet} />
       <ContactPanel person={person} />
       {!!person.notes && (
         <Panel padded>

@@ -57,7 +57,7 @@ function Editor(params: Params): ReactElement {
   const [job] = useState(() =>
     params.personId ? editingJob(account, params, languageTag) : addingJob(account, params),
   );
-  return job ? <PersonForm job={job} /> : <PersonMissing />;
+  return job ? <PersonForm job={job} focusHowMet={params.focusHowMet} /> : <PersonMissing />;
 }
 
 export function PersonEditScreen({ route }: ScreenProps<"PersonEdit">): ReactElement {

@@ -1,5 +1,5 @@
 import { useContext, useState, type ReactElement, type Ref } from "react";
-import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { Platform, StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { RADIUS, SPACE, TYPE_SCALE } from "@/constants/theme";
 import { SchemeContext } from "@/context/SchemeContext";
@@ -21,15 +21,35 @@ export const INPUT_BOX = {
   borderRadius: RADIUS.control,
 } as const;
 
+const LINE_BREAKS = /[\r\n\u2028\u2029]+/g;
+
 /** It takes no `maxLength`, which would cut pasted text short without a word. */
 export interface InputProps extends Omit<TextInputProps, "maxLength"> {
   "aria-label": string;
   invalid?: boolean;
+  /** Holds one line of text, which wraps in a box that grows with it. */
+  wraps?: boolean;
   ref?: Ref<TextInput>;
 }
 
+function wrapping({ onChangeText }: TextInputProps): TextInputProps {
+  return {
+    multiline: true,
+    // Makes the return key submit, as in a box of one line.
+    blurOnSubmit: true,
+    onChangeText: (text) => onChangeText?.(text.replace(LINE_BREAKS, " ")),
+  };
+}
+
 /** The bare box of a field. */
-export function Input({ invalid, style, onFocus, onBlur, ...rest }: InputProps): ReactElement {
+export function Input({
+  invalid,
+  wraps,
+  style,
+  onFocus,
+  onBlur,
+  ...rest
+}: InputProps): ReactElement {
   const palette = usePalette();
   const scheme = useContext(SchemeContext);
   const [focused, setFocused] = useState(false);
@@ -54,9 +74,11 @@ export function Input({ invalid, style, onFocus, onBlur, ...rest }: InputProps):
         { color: palette.text, backgroundColor: palette.card },
         { borderColor: edge, outlineColor: edge, outlineWidth: focused ? 1 : 0 },
         rest.multiline && styles.multiline,
+        wraps && styles.growing,
         style,
       ]}
       {...rest}
+      {...(wraps && wrapping(rest))}
     />
   );
 }
@@ -71,4 +93,6 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
   },
   multiline: { minHeight: 120, textAlignVertical: "top" },
+  // On a phone the box grows by itself.
+  growing: Platform.select<object>({ web: { fieldSizing: "content" }, default: {} }),
 });

@@ -12,10 +12,10 @@ const LONGEST_HEADLINE = 60;
 
 interface Props {
   person: Person;
-  onEdit: () => void;
+  onAdd: () => void;
 }
 
-export function MeetingPanel({ person, onEdit }: Props): ReactElement {
+export function MeetingPanel({ person, onAdd }: Props): ReactElement {
   const { languageTag } = useDevice().locale;
   const { howMet, metDate, metPlace, tags } = person;
   const date = metDate && formatIsoDate(metDate, languageTag);
@@ -38,7 +38,7 @@ export function MeetingPanel({ person, onEdit }: Props): ReactElement {
           variant="plain"
           icon="add"
           label="Add how you met"
-          onPress={onEdit}
+          onPress={onAdd}
           style={styles.add}
         />
       )}

@@ -25,7 +25,12 @@ export interface EditJob {
   save(fields: PersonFields): Promise<string>;
 }
 
-export function PersonForm({ job }: { job: EditJob }): ReactElement {
+interface Props {
+  job: EditJob;
+  focusHowMet?: boolean;
+}
+
+export function PersonForm({ job, focusHowMet }: Props): ReactElement {
   const navigation = useNavigation();
   const { region } = useDevice().locale;
   const now = useNow();
@@ -64,6 +69,8 @@ export function PersonForm({ job }: { job: EditJob }): ReactElement {
         <PlainField name="firstName" label="First name" next="lastName" {...KEYPADS.name} />
         <PlainField name="lastName" label="Last name" next="howMet" {...KEYPADS.name} />
         <PlainField
+          wraps
+          autoFocus={focusHowMet}
           name="howMet"
           label="How you met"
           placeholder="A line that will bring it back"
