@@ -2,7 +2,7 @@ import type { SharedCard } from "@/protocol/card";
 import { HANDLE_PLATFORMS } from "@/protocol/handle";
 import type { PersonFields } from "@/protocol/person";
 
-import { mergeDetails, type Details, type Merged } from "../people/merge";
+import { listKeysOf, mergeDetails, type Details, type Merged } from "../people/merge";
 import { isSame } from "../same";
 
 export interface CardReceipt {
@@ -38,13 +38,29 @@ function overlay(older: SharedCard, newer: SharedCard): SharedCard {
   };
 }
 
+function heldFirstOf(
+  person: PersonFields,
+  given: Details,
+  previous?: Details,
+): string[] | undefined {
+  const givenBefore = previous ? listKeysOf(previous) : [];
+  const held = listKeysOf(person);
+  const keys = listKeysOf(given).filter((key) =>
+    givenBefore.includes(key) ? person.heldFirst?.includes(key) : held.includes(key),
+  );
+  return keys.length > 0 ? keys.sort() : undefined;
+}
+
 /** Merges a card into an entry, links the two, and remembers the card for the next merge. */
 export function receiveCard(person: PersonFields, receipt: CardReceipt): Merged {
   const { card, takenAt, token, overtakesSwap } = receipt;
-  const last = person.lastCard;
-  const isOutdated = !token && takenAt < (person.lastCardAt ?? "");
+  // Another owner's card is no earlier self of this one: its values stay, and its code goes.
+  const link = person.linkedCardOwnerId === card.ownerId ? person : undefined;
+  const last = link?.lastCard;
+  const isOutdated = !token && takenAt < (link?.lastCardAt ?? "");
   const known = last && isOutdated ? overlay(card, last) : overlay(last ?? card, card);
-  const { fields, changes } = mergeDetails(person, detailsOf(known), last && detailsOf(last));
+  const [given, previous] = [detailsOf(known), last && detailsOf(last)];
+  const { fields, changes } = mergeDetails(person, given, previous);
   // A new date is a write, which could beat another phone's edit, so it needs a reason.
   const needsDate = !isOutdated && (overtakesSwap || !isSame(known, last));
   return {
@@ -52,9 +68,10 @@ export function receiveCard(person: PersonFields, receipt: CardReceipt): Merged 
     fields: {
       ...fields,
       linkedCardOwnerId: card.ownerId,
-      cardToken: token ?? person.cardToken,
+      cardToken: token ?? link?.cardToken,
       lastCard: known,
-      lastCardAt: needsDate ? takenAt : person.lastCardAt,
+      lastCardAt: needsDate ? takenAt : link?.lastCardAt,
+      heldFirst: heldFirstOf(person, given, previous),
     },
   };
 }

@@ -1,11 +1,12 @@
 import type { PersonFields } from "@/protocol/person";
 
 import { formatBirthday } from "../birthdays/birthdays";
+import { receiveCard } from "../card/receive";
 import { importIdsOf, withImportIds } from "../contacts/importIds";
 import { formatIsoDate } from "../dates/dates";
 import { withTypedTags } from "../forms/tagText";
 import { birthdayOf, fullName } from "./fields";
-import { withMeeting } from "./meeting";
+import { dateSuggestion, withMeeting } from "./meeting";
 import { mergeDetails } from "./merge";
 import { addToNotes } from "./notes";
 
@@ -21,28 +22,48 @@ function singleValues(person: PersonFields, languageTag: string): string[] {
   }).flatMap(([label, value]) => (value ? [`${label}: ${value}`] : []));
 }
 
-/** Folds a second entry for one person into the first. Where they differ, its value goes to notes. */
-export function combinePeople(
-  kept: PersonFields,
-  other: PersonFields,
-  languageTag: string,
-): PersonFields {
-  const { fields } = mergeDetails(kept, { ...other, birthday: birthdayOf(other) });
-  const [newer, older] =
-    (other.lastCardAt ?? "") > (kept.lastCardAt ?? "") ? [other, kept] : [kept, other];
+function foldIn(kept: PersonFields, other: PersonFields, languageTag: string): PersonFields {
+  const { howMet, metDate } = other;
+  const isSuggestion = !!metDate && howMet === dateSuggestion(metDate, languageTag);
+  const details = { ...other, name: fullName(other), birthday: birthdayOf(other) };
   const combined: PersonFields = {
-    ...withMeeting(fields, other),
-    metDate: kept.metDate ?? other.metDate,
+    ...withMeeting(mergeDetails(kept, details).fields, { howMet, isSuggestion }),
+    metDate: kept.metDate ?? metDate,
     metPlace: kept.metPlace || other.metPlace,
     tags: withTypedTags(kept.tags, other.tags.join(",")),
     importedContactId: withImportIds(kept, importIdsOf(other)) || undefined,
-    linkedCardOwnerId: newer.linkedCardOwnerId ?? older.linkedCardOwnerId,
-    cardToken: newer.cardToken ?? older.cardToken,
-    lastCard: newer.lastCard,
-    lastCardAt: newer.lastCardAt,
     resemblesId: undefined,
   };
   const held = singleValues(combined, languageTag);
   const leftOver = singleValues(other, languageTag).filter((line) => !held.includes(line));
   return { ...combined, notes: addToNotes(combined.notes, [other.notes, ...leftOver]) };
+}
+
+/**
+ * Folds a second entry for one person into the first. The entry with the older card receives the
+ * newer one first. Where they still differ, the second's value goes to notes.
+ */
+export function combinePeople(
+  kept: PersonFields,
+  other: PersonFields,
+  languageTag: string,
+): PersonFields {
+  const [newer, older] =
+    (other.lastCardAt ?? "") > (kept.lastCardAt ?? "") ? [other, kept] : [kept, other];
+  const { lastCard: card, lastCardAt: takenAt, cardToken: token } = newer;
+  if (!card || !takenAt) return foldIn(kept, other, languageTag);
+
+  const linked = receiveCard(older, { card, takenAt, token }).fields;
+  // With no card it has nothing outdated, and would only regain what the user took out.
+  const upToDate = (entry: PersonFields): PersonFields =>
+    entry === older && older.lastCard ? linked : entry;
+  const heldFirst = new Set([newer, linked].flatMap((entry) => entry.heldFirst ?? []));
+  return {
+    ...foldIn(upToDate(kept), upToDate(other), languageTag),
+    linkedCardOwnerId: linked.linkedCardOwnerId,
+    cardToken: linked.cardToken,
+    lastCard: linked.lastCard,
+    lastCardAt: takenAt,
+    heldFirst: heldFirst.size > 0 ? [...heldFirst].sort() : undefined,
+  };
 }

@@ -1,7 +1,11 @@
+import type { PersonFields } from "@/protocol/person";
+
+import { nameKeyOf } from "../contacts/recognise";
 import { phoneKey } from "../phones/phones";
+import { fullName } from "./fields";
 
 interface Reachable {
-  phones: readonly { number: string }[];
+  phones: readonly { number: string; original?: string }[];
   emails: readonly { address: string }[];
 }
 
@@ -15,4 +19,18 @@ export function contactKeysOf({ phones, emails }: Reachable): string[] {
     ...phones.map(({ number }) => phoneKey(number)),
     ...emails.map(({ address }) => emailKey(address)),
   ];
+}
+
+/** Whether a name is only one of these numbers or addresses, standing in for a real one. */
+export function isStandInName(name: string, { phones, emails }: Reachable): boolean {
+  const numbers = phones.flatMap(({ number, original = number }) => [number, original]);
+  return (
+    numbers.map(phoneKey).includes(phoneKey(name)) ||
+    emails.some(({ address }) => emailKey(address) === emailKey(name))
+  );
+}
+
+/** An entry that has a card can take another only in the same name, as after a new sign-up. */
+export function canTakeCardOf(person: PersonFields, name: string): boolean {
+  return !person.linkedCardOwnerId || nameKeyOf(fullName(person)) === nameKeyOf(name);
 }

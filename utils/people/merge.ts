@@ -5,8 +5,9 @@ import type { EmailEntry, PersonFields, PhoneEntry } from "@/protocol/person";
 import { handleKey } from "../handles/handles";
 import { phoneKey } from "../phones/phones";
 import { isSame } from "../same";
+import { fold } from "../text/fold";
 import { birthdayFields, birthdayOf, fullName, splitName } from "./fields";
-import { emailKey } from "./match";
+import { contactKeysOf, emailKey, isStandInName } from "./match";
 
 /** What a card or an address-book contact says about someone. */
 export interface Details {
@@ -55,11 +56,17 @@ const HANDLES: ListRule<Handle> = {
   replace: (_held, incoming) => incoming,
 };
 
+/** The keys by which a merge knows each phone, email and handle. */
+export function listKeysOf(details: Details): string[] {
+  return [...contactKeysOf(details), ...details.handles.map(handleKey)];
+}
+
 function mergeList<T>(
   { key, sameSlot, replace }: ListRule<T>,
   held: T[],
   incoming: T[],
   previous: T[] = [],
+  heldFirst?: string[],
 ): { list: T[]; changes: Replacement<T>[] } {
   const list = [...held];
   const keys = held.map(key);
@@ -70,7 +77,8 @@ function mergeList<T>(
     // Unchanged on the card: if the entry lacks it, the user took it out.
     if (before && key(before) === itemKey) continue;
     const isHeld = keys.includes(itemKey);
-    const outdated = before && list[keys.indexOf(key(before))];
+    const outdated =
+      before && !heldFirst?.includes(key(before)) ? list[keys.indexOf(key(before))] : undefined;
     if (isHeld && !outdated) continue;
     const place = outdated ? list.indexOf(outdated) : list.length;
     list.splice(place, 1, ...(isHeld ? [] : [outdated ? replace(outdated, item) : item]));
@@ -87,13 +95,35 @@ function mergeValue<T>(held?: T, incoming?: T, previous?: T): Replacement<T> | u
   return isSame(held, previous) ? { from: held, to: incoming } : undefined;
 }
 
+type Name = ReturnType<typeof splitName>;
+
+/** Fills a blank first or last name from a whole name that has the other one in its place. */
+function completeName({ firstName, lastName }: Name, whole: string): Name | undefined {
+  if (firstName && lastName) return undefined;
+  for (const { index } of whole.matchAll(/ /g)) {
+    const [start, end] = [whole.slice(0, index), whole.slice(index + 1)];
+    if (fold(start) === fold(firstName)) return { firstName, lastName: end };
+    if (fold(end) === fold(lastName)) return { firstName: start, lastName };
+  }
+  return undefined;
+}
+
+function mergeName(person: PersonFields, incoming: Details, previous?: Details): Name | undefined {
+  const { name } = incoming;
+  const held = fullName(person);
+  if (!name || name === held) return undefined;
+  if (previous || !held) return mergeValue(held, name, previous?.name) && splitName(name);
+  const isRealAtLast = isStandInName(held, person) && !isStandInName(name, incoming);
+  return isRealAtLast ? splitName(name) : completeName(person, name);
+}
+
 /**
  * The one merge rule, for rescans, refreshes, swaps, queued scans and imports. A value that changed
  * since `previous` replaces its old self; what the user typed or edited stays; so does what is no
  * longer given. Without `previous` it only adds values and fills blanks.
  */
 export function mergeDetails(person: PersonFields, incoming: Details, previous?: Details): Merged {
-  const name = mergeValue(fullName(person), incoming.name, previous?.name);
+  const name = mergeName(person, incoming, previous);
   const city = mergeValue(person.city, incoming.city, previous?.city);
   // A missing year is a blank too, which the same day and month may fill.
   const withoutYear = incoming.birthday?.year
@@ -104,12 +134,19 @@ export function mergeDetails(person: PersonFields, incoming: Details, previous?:
     incoming.birthday,
     previous?.birthday ?? withoutYear,
   );
-  const phones = mergeList(PHONES, person.phones, incoming.phones, previous?.phones);
-  const emails = mergeList(EMAILS, person.emails, incoming.emails, previous?.emails);
-  const handles = mergeList(HANDLES, person.handles, incoming.handles, previous?.handles);
+  const { heldFirst } = person;
+  const phones = mergeList(PHONES, person.phones, incoming.phones, previous?.phones, heldFirst);
+  const emails = mergeList(EMAILS, person.emails, incoming.emails, previous?.emails, heldFirst);
+  const handles = mergeList(
+    HANDLES,
+    person.handles,
+    incoming.handles,
+    previous?.handles,
+    heldFirst,
+  );
 
   const changes: (DetailChange | undefined)[] = [
-    name && { field: "name", ...name },
+    name && { field: "name", from: fullName(person) || undefined, to: fullName(name) },
     ...phones.changes.map((change) => ({ field: "phone" as const, ...change })),
     ...emails.changes.map((change) => ({ field: "email" as const, ...change })),
     city && { field: "city", ...city },
@@ -119,7 +156,7 @@ export function mergeDetails(person: PersonFields, incoming: Details, previous?:
   return {
     fields: {
       ...person,
-      ...(name && splitName(name.to)),
+      ...name,
       ...(city && { city: city.to }),
       ...(birthday && birthdayFields(birthday.to)),
       phones: phones.list,

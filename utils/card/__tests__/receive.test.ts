@@ -51,6 +51,99 @@ test("a handle replaces only the card's own handle on that platform", () => {
   ]);
 });
 
+describe.each([
+  ["phones", (n) => ({ phone: `+1415555013${n}` }), (n) => ({ number: `+1415555013${n}` })],
+  ["emails", (n) => ({ email: `m${n}@example.com` }), (n) => ({ address: `m${n}@example.com` })],
+  [
+    "handles",
+    (n) => ({ handles: [{ platform: "x", username: `m${n}` }] }),
+    (n) => ({ platform: "x", username: `m${n}` }),
+  ],
+])("one of the %s that was held before the card gave it", (list, card, item) => {
+  const typed = {
+    ...blankPerson("manual"),
+    firstName: "Maya",
+    [list]: [{ label: "Home", ...item(1) }],
+  };
+  const after = (person, ...versions) => versions.reduce((held, n) => scan(held, card(n)), person);
+
+  test("stays, while the card's own values come and go", () => {
+    expect(after(typed, 1, 1, 2)[list]).toMatchObject([item(1), item(2)]);
+    expect(after(typed, 1, 2, 3)[list]).toMatchObject([item(1), item(3)]);
+    expect(after(typed, 2, 1)[list]).toEqual(typed[list]);
+    expect(after(typed, 2, 1, 3)[list]).toMatchObject([item(1), item(3)]);
+  });
+
+  test("stays if the card hid it for a while", () => {
+    expect(after(scan(after(typed, 1), {}), 2)[list]).toMatchObject([item(1), item(2)]);
+  });
+
+  test("stays if the two met by combining", () => {
+    const combined = combinePeople(typed, met(card(1)), "en-GB");
+    expect(after(combined, 2)[list]).toMatchObject([item(1), item(2)]);
+  });
+});
+
+test.each([
+  [["Maya", ""], "Maya Okafor", ["Maya", "Okafor"]],
+  [["maria jose", ""], "María José de la Cruz", ["maria jose", "de la Cruz"]],
+  [["", "Okafor"], "Maya Okafor", ["Maya", "Okafor"]],
+  [["(415) 555-0132", ""], "Maya Okafor", ["Maya", "Okafor"]],
+  [["+1 415 555 0132", ""], "Cher", ["Cher", ""]],
+  [["Maya@example.com", ""], "Maya Okafor", ["Maya", "Okafor"]],
+  [["May", ""], "Maya Okafor", ["May", ""]],
+  [["Maya (gym)", ""], "Maya Okafor", ["Maya (gym)", ""]],
+  [["Maya", "O."], "Maya Okafor", ["Maya", "O."]],
+  [["Room 132", ""], "Maya Okafor", ["Room 132", ""]],
+])("%j updated from a first card of %s is %j", ([firstName, lastName], displayName, name) => {
+  const phones = [{ label: "", number: "+14155550132", original: "(415) 555-0132" }];
+  const emails = [{ label: "", address: "maya@example.com" }];
+  const person = scan(
+    { ...blankPerson("import"), firstName, lastName, phones, emails },
+    { displayName },
+  );
+  expect([person.firstName, person.lastName]).toEqual(name);
+});
+
+test("a last name that the user took out stays out", () => {
+  const card = { displayName: "Maya Okafor" };
+  expect(scan({ ...met(card), lastName: "" }, card).lastName).toBe("");
+});
+
+test("another owner's card only adds, and the old code is forgotten", () => {
+  const card = cardWith({ ownerId: "maya-again", phone: "+12125550199", city: "Lisbon" });
+  const before = met({ phone: "+14155550132", city: "Leeds", email: "maya@example.com" });
+  const { fields } = receiveCard(before, { card, takenAt: onDay(1) });
+  expect(fields).toMatchObject({
+    phones: [{ number: "+14155550132" }, { number: "+12125550199" }],
+    city: "Leeds",
+    linkedCardOwnerId: "maya-again",
+    cardToken: undefined,
+  });
+  expect(fields.lastCard).toEqual(card);
+});
+
+test.each(["older", "newer"])(
+  "combining into the %s entry gives the newer card's values",
+  (keep) => {
+    const older = met({ city: "Leeds", phone: "+14155550132", email: "old@example.com" });
+    const card = { city: "Lisbon", phone: "+12125550199" };
+    const newer = scan(blankPerson("scan"), card, 6);
+    const [kept, other] = keep === "older" ? [older, newer] : [newer, older];
+    const combined = combinePeople(kept, other, "en-GB");
+    expect(combined).toMatchObject({ city: "Lisbon", phones: [{ number: card.phone }], notes: "" });
+    expect(scan(combined, card, 7)).toEqual(combined);
+    expect(scan(combined, { email: "new@example.com" }, 7).emails).toMatchObject([
+      { address: "new@example.com" },
+    ]);
+  },
+);
+
+test("combining writes no date suggestion to notes", () => {
+  const kept = { ...met({}), howMet: "Gym", metDate: "2027-03-05" };
+  expect(combinePeople(kept, { ...kept, howMet: "Met on 5 March 2027" }, "en-GB").notes).toBe("");
+});
+
 test("a card sent back before the last scan adds to it and undoes nothing", () => {
   const card = cardWith({ city: "Leeds", email: "maya@example.com" });
   const { fields } = receiveCard(met({ city: "Lisbon" }), { card, takenAt: onDay(1) });
@@ -97,12 +190,16 @@ test("after any run of cards, merging the last again changes nothing, and it can
     takenAt: oneOf(1, 2, 3).map(onDay),
     token: oneOf(TOKEN, undefined),
   });
+  const start = oneOf(blankPerson("scan"), {
+    ...blankPerson("import"),
+    firstName: "a@example.com",
+    phones: [{ label: "", number: "+14155550132" }],
+    emails: [{ label: "", address: "a@example.com" }],
+    handles: [{ platform: "x", username: "a" }],
+  });
   fc.assert(
-    fc.property(fc.array(receipt, { minLength: 1 }), (receipts) => {
-      const person = receipts.reduce(
-        (held, next) => receiveCard(held, next).fields,
-        blankPerson("scan"),
-      );
+    fc.property(start, fc.array(receipt, { minLength: 1 }), (first, receipts) => {
+      const person = receipts.reduce((held, next) => receiveCard(held, next).fields, first);
       expect(receiveCard(person, receipts.at(-1))).toEqual({ fields: person, changes: [] });
       expect(personSchema.safeParse(person).error).toBeUndefined();
     }),
