@@ -1,6 +1,6 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { CARD_GRADIENT, RADIUS, SPACE } from "@/constants/theme";
 import { useDevice } from "@/hooks/useServices";
@@ -11,8 +11,13 @@ import { fieldsOf, lookOf, valueText } from "@/utils/card/describe";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
+interface Props {
+  card: SharedCard;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** A card as its receiver sees it: in the owner's preview, after a scan, and in the swap inbox. */
-export function CardFace({ card }: { card: SharedCard }): ReactElement {
+export function CardFace({ card, style }: Props): ReactElement {
   const { languageTag } = useDevice().locale;
   const values = sharedValues(card);
   return (
@@ -22,7 +27,7 @@ export function CardFace({ card }: { card: SharedCard }): ReactElement {
       colors={CARD_GRADIENT}
       start={[0, 0]}
       end={[1, 1]}
-      style={styles.card}
+      style={[styles.card, style]}
     >
       <Text variant="heading" color="onBrand" style={styles.name}>
         {card.displayName}
