@@ -1,7 +1,9 @@
+import { NavigationContext } from "@react-navigation/native";
 import {
   createContext,
   useContext,
   useEffect,
+  useEffectEvent,
   useState,
   type ReactElement,
   type ReactNode,
@@ -15,7 +17,7 @@ import { useIsSettled } from "@/hooks/useIsSettled";
 interface Props {
   visible: boolean;
   label: string;
-  /** The system's back button or escape gesture. */
+  /** The system's back button or escape gesture, or another screen opening over this one. */
   onClose: () => void;
   onPressOutside: () => void;
   /** Called once it has faded out. Android never calls it. */
@@ -33,15 +35,34 @@ function FadeCover({ visible }: { visible: boolean }): ReactElement | null {
   return <View onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />;
 }
 
+/**
+ * Closes an open layer when another screen covers its own, and tells whether to show it. A busy
+ * dialog won't close, so it waits out of sight with its result.
+ */
+function useShownOnOwnScreen(isOpen: boolean, onClose: () => void): boolean {
+  // Absent for the screens that stand outside the navigator.
+  const navigation = useContext(NavigationContext);
+  const [isLeftBehind, setLeftBehind] = useState(false);
+  if (isLeftBehind && !isOpen) setLeftBehind(false);
+  const leave = useEffectEvent(() => {
+    setLeftBehind(isOpen);
+    if (isOpen) onClose();
+  });
+  useEffect(() => navigation?.addListener("blur", () => leave()), [navigation]);
+  useEffect(() => navigation?.addListener("focus", () => setLeftBehind(false)), [navigation]);
+  return isOpen && !isLeftBehind;
+}
+
 /** The dimmed layer that a dialog or a menu stands on, ending where the keyboard begins. */
 export function Overlay({
-  visible,
+  visible: isOpen,
   label,
   onClose,
   onPressOutside,
   onGone,
   children,
 }: Props): ReactElement {
+  const visible = useShownOnOwnScreen(isOpen, onClose);
   const [isCovered, setCovered] = useState(false);
   const coverLayerBelow = useContext(CoverContext);
   useEffect(() => coverLayerBelow?.(visible), [coverLayerBelow, visible]);
