@@ -1,5 +1,5 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
-import { useCallback, type ReactElement } from "react";
+import { useCallback, useEffect, type ReactElement } from "react";
 import { useStore } from "zustand";
 
 import {
@@ -9,15 +9,19 @@ import {
   DoubleTapGuard,
   EmptyState,
   Notice,
+  Panel,
+  Row,
   Screen,
   Section,
   showToast,
+  Text,
   useToastedAction,
 } from "@/components";
 import { useNow } from "@/hooks/useNow";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import type { Swap } from "@/protocol/replies";
 import { formatMoment } from "@/utils/dates/dates";
+import { compareKeys } from "@/utils/text/alphabet";
 
 function SwapRow({ swap, onDismiss }: { swap: Swap; onDismiss: () => void }): ReactElement {
   const navigation = useNavigation();
@@ -43,11 +47,35 @@ function SwapRow({ swap, onDismiss }: { swap: Swap; onDismiss: () => void }): Re
   );
 }
 
+function DismissedRow({ swap }: { swap: Swap }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Panel>
+      <Row
+        title={swap.cardSnapshot.displayName}
+        subtitle="Dismissed. You can still keep it until you leave this screen."
+        accessory={
+          <Text variant="bodyStrong" color="primary">
+            Keep
+          </Text>
+        }
+        onPress={() => navigation.navigate("SwapAccept", { swap })}
+      />
+    </Panel>
+  );
+}
+
+function byArrival(left: Swap, right: Swap): number {
+  return compareKeys(left.createdAt + left.id, right.createdAt + right.id);
+}
+
 export function SwapInboxScreen(): ReactElement {
   const { inbox, sync } = useAccount();
-  const swaps = useStore(inbox.store, (state) => state.swaps);
+  const { swaps, dismissed } = useStore(inbox.store);
+  const listed = [...swaps, ...dismissed].sort(byArrival);
   const offline = useStore(sync.store, (state) => state.offline);
   useFocusEffect(useCallback(() => sync.watch(), [sync]));
+  useEffect(() => () => inbox.forgetDismissed(), [inbox]);
   const dismiss = useToastedAction(async (id: string) => {
     await inbox.dismiss(id);
     showToast("Card dismissed.");
@@ -62,13 +90,17 @@ export function SwapInboxScreen(): ReactElement {
           message="You're offline. New cards arrive when you reconnect."
         />
       )}
-      {swaps.map((swap, place) => (
+      {listed.map((swap, place) => (
         // When a card goes, the next one moves under the finger.
-        <DoubleTapGuard key={swap.id} action={`answer in place ${place}`}>
-          <SwapRow swap={swap} onDismiss={() => dismiss(swap.id)} />
+        <DoubleTapGuard key={swap.id} action={`answer in place ${place} of ${swaps.length}`}>
+          {dismissed.includes(swap) ? (
+            <DismissedRow swap={swap} />
+          ) : (
+            <SwapRow swap={swap} onDismiss={() => dismiss(swap.id)} />
+          )}
         </DoubleTapGuard>
       ))}
-      {swaps.length === 0 && (
+      {listed.length === 0 && (
         <EmptyState
           icon="swap-horizontal"
           title="No cards are waiting"

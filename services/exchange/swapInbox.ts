@@ -11,8 +11,13 @@ import type { Records } from "../storage/records";
 import { StoredValue } from "../storage/storedValue";
 import { placeCard, type KeepChoices } from "./placement";
 
-interface SwapInboxState {
+interface Fetched {
   swaps: Swap[];
+}
+
+interface SwapInboxState extends Fetched {
+  /** Held only in memory, so that a mis-tap can be mended: these can still be accepted. */
+  dismissed: Swap[];
 }
 
 interface SwapInboxParts {
@@ -28,11 +33,11 @@ export function receiptOf(swap: Swap): CardReceipt {
 
 /** Cards that were sent back to the user. The list is kept, so that answering works offline. */
 export class SwapInbox {
-  readonly store = createStore<SwapInboxState>(() => ({ swaps: [] }));
+  readonly store = createStore<SwapInboxState>(() => ({ swaps: [], dismissed: [] }));
 
   private constructor(
     private readonly parts: SwapInboxParts,
-    private readonly fetched: StoredValue<SwapInboxState>,
+    private readonly fetched: StoredValue<Fetched>,
     private readonly answered: Set<string>,
   ) {
     fetched.store.subscribe(() => this.publish());
@@ -41,7 +46,7 @@ export class SwapInbox {
 
   static async open(parts: SwapInboxParts): Promise<SwapInbox> {
     const { file } = parts.records;
-    const fetched = await StoredValue.load<SwapInboxState>(file, "inbox", { swaps: [] });
+    const fetched = await StoredValue.load<Fetched>(file, "inbox", { swaps: [] });
     const answers = await file.use((sql) =>
       sql.query<{ id: string }>("SELECT id FROM records WHERE type = 'swap'"),
     );
@@ -74,10 +79,23 @@ export class SwapInbox {
     return this.answer(id, "dismissed");
   }
 
+  forgetDismissed(): void {
+    this.store.setState({ dismissed: [] });
+  }
+
   private async answer(id: string, state: SwapAnswer): Promise<void> {
     await this.parts.records.write(() => [{ type: "swap", id, payload: { state } }]);
     this.answered.add(id);
-    this.publish();
+    this.store.setState(({ swaps, dismissed }) => {
+      const isOther = (swap: Swap): boolean => swap.id !== id;
+      return {
+        swaps: swaps.filter(isOther),
+        dismissed:
+          state === "dismissed"
+            ? [...dismissed, ...swaps.filter((swap) => swap.id === id)]
+            : dismissed.filter(isOther),
+      };
+    });
   }
 
   private publish(): void {
