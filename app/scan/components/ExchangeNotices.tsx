@@ -5,8 +5,10 @@ import { useStore } from "zustand";
 import { Notice, useToastedAction } from "@/components";
 import { useAccount } from "@/hooks/useServices";
 import type { DuplicatePair } from "@/services/book/bookIndex";
+import { isWaiting, type CardBack, type PendingScan } from "@/services/exchange/queues";
 import { fullName } from "@/utils/people/fields";
 
+import { useNameUnderCode } from "../useNameUnderCode";
 import { WaitingScans } from "./WaitingScans";
 
 function CombineOffer({ kept, other, sameCard }: DuplicatePair): ReactElement {
@@ -31,55 +33,65 @@ function CombineOffer({ kept, other, sameCard }: DuplicatePair): ReactElement {
   );
 }
 
+interface QueuedProps<Item> {
+  item: Item;
+  onRemove: () => void;
+}
+
+function FailedScan({ item, onRemove }: QueuedProps<PendingScan>): ReactElement {
+  const navigation = useNavigation();
+  const name = useNameUnderCode(item.token);
+  const result = name ? `didn't update ${name}` : "added nobody";
+  const cardBack = item.sendBack ? ", and your card wasn't sent back" : "";
+  const dismiss = { label: "Dismiss", onPress: onRemove };
+  const addByHand = {
+    label: "Add by hand",
+    onPress: () => navigation.navigate("PersonEdit", { failedScanId: item.id }),
+  };
+  return (
+    <Notice
+      tone="warning"
+      title={item.howMet}
+      message={`This scan ${result}${cardBack}. ${item.failure}`}
+      actions={name ? [dismiss] : [addByHand, dismiss]}
+    />
+  );
+}
+
+function UnsentCard({ item, onRemove }: QueuedProps<CardBack>): ReactElement {
+  return item.failure ? (
+    <Notice
+      tone="warning"
+      title={`Your card didn't reach ${item.recipientName}`}
+      message={item.failure}
+      actions={[{ label: "Dismiss", onPress: onRemove }]}
+    />
+  ) : (
+    <Notice
+      icon="time-outline"
+      message={`Your card goes to ${item.recipientName} when you're online.`}
+      actions={[{ label: "Cancel", onPress: onRemove }]}
+    />
+  );
+}
+
 /** What exchanges have left for the user to see in Book. */
 export function ExchangeNotices(): ReactElement {
-  const navigation = useNavigation();
-  const { book, exchange, sync } = useAccount();
+  const { book, exchange } = useAccount();
   const { scans, cardsBack } = useStore(exchange.store);
   const duplicate = useStore(book.store, ({ duplicates }) => duplicates[0]);
-  const isStalled = useStore(sync.store, ({ problem }) => problem !== null);
-  const dismiss = useToastedAction((id: string) => exchange.dismiss(id));
-  const waiting = scans.filter(({ failure }) => !failure);
+  const remove = useToastedAction((id: string) => exchange.dismiss(id));
+  const waiting = scans.filter(isWaiting);
+  const failed = scans.filter((scan) => !isWaiting(scan));
 
   return (
     <>
-      {scans.map(
-        ({ id, howMet, failure }) =>
-          !!failure && (
-            <Notice
-              key={id}
-              tone="warning"
-              title={howMet}
-              message={`This scan added nobody. ${failure}`}
-              actions={[
-                {
-                  label: "Add by hand",
-                  onPress: () => navigation.navigate("PersonEdit", { failedScanId: id }),
-                },
-                { label: "Dismiss", onPress: () => dismiss(id) },
-              ]}
-            />
-          ),
-      )}
-      {cardsBack.map(({ id, recipientName, failure }) =>
-        failure ? (
-          <Notice
-            key={id}
-            tone="warning"
-            title={`Your card didn't reach ${recipientName}`}
-            message={failure}
-            actions={[{ label: "Dismiss", onPress: () => dismiss(id) }]}
-          />
-        ) : (
-          isStalled && (
-            <Notice
-              key={id}
-              icon="time-outline"
-              message={`Your card goes to ${recipientName} when you're online.`}
-            />
-          )
-        ),
-      )}
+      {failed.map((item) => (
+        <FailedScan key={item.id} item={item} onRemove={() => remove(item.id)} />
+      ))}
+      {cardsBack.map((item) => (
+        <UnsentCard key={item.id} item={item} onRemove={() => remove(item.id)} />
+      ))}
       {duplicate && <CombineOffer {...duplicate} />}
       {waiting.length > 0 && <WaitingScans scans={waiting} />}
     </>
