@@ -6,11 +6,13 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useNow } from "@/hooks/useNow";
 import { useAccount } from "@/hooks/useServices";
 import { OWN_CODE_MESSAGE } from "@/services/exchange/exchange";
+import { localIsoDate } from "@/utils/dates/dates";
 
 import type { ScreenProps } from "../navigation/routes";
 import { AwaitedCard } from "./components/AwaitedCard";
+import { BookMatch } from "./components/BookMatch";
+import { HowMetField } from "./components/HowMetField";
 import { KeepButton } from "./components/KeepButton";
-import { KeepFields } from "./components/KeepFields";
 import { SendBackRow } from "./components/SendBackRow";
 import { keepPrompt, keptMessage } from "./keepWords";
 import { useCardLookup } from "./useCardLookup";
@@ -23,7 +25,11 @@ export function ScanResultScreen({ navigation, route }: ScreenProps<"ScanResult"
   const scanned = lookup.status === "found" ? lookup.scanned : undefined;
   const [earlier] = useState(() => exchange.waitingScanOf(token));
   const [sendBack, setSendBack] = useState(earlier?.sendBack ?? false);
-  const draft = useKeepDraft(scanned?.card, useNow(), earlier?.howMet);
+  const today = localIsoDate(useNow());
+  const draft = useKeepDraft(scanned?.card, earlier?.metDate ?? today, earlier?.howMet);
+  // A card that comes once the user is typing goes under the field, so as not to push it away.
+  const [isLate, setLate] = useState(false);
+  if (!scanned && draft.isEdited && !isLate) setLate(true);
   const prompt = keepPrompt(scanned?.card, draft);
   useAnnouncement(scanned && prompt);
 
@@ -80,13 +86,22 @@ export function ScanResultScreen({ navigation, route }: ScreenProps<"ScanResult"
       subtitle={prompt}
       footer={<KeepButton draft={draft} save={save} />}
     >
-      {scanned ? (
-        <CardFace card={scanned.card} />
+      {scanned && !isLate ? (
+        <>
+          <CardFace card={scanned.card} />
+          <BookMatch receipt={scanned} draft={draft} />
+        </>
       ) : (
-        <AwaitedCard isFetching={lookup.status === "fetching"} />
+        <AwaitedCard status={lookup.status} name={scanned?.card.displayName} />
       )}
-      <KeepFields receipt={scanned} draft={draft} />
+      <HowMetField draft={draft} />
       <SendBackRow value={sendBack} onChange={setSendBack} />
+      {scanned && isLate && (
+        <>
+          <BookMatch receipt={scanned} draft={draft} />
+          <CardFace card={scanned.card} />
+        </>
+      )}
     </Screen>
   );
 }

@@ -6,8 +6,8 @@ import { useAccount, useDevice } from "@/hooks/useServices";
 import type { SharedCard } from "@/protocol/card";
 import type { Person } from "@/protocol/person";
 import { checkHowMet, lookAlikesOf, type KeepChoices } from "@/services/exchange/placement";
-import { formatIsoDate, localIsoDate } from "@/utils/dates/dates";
 import { messageOf } from "@/utils/errors";
+import { dateSuggestion } from "@/utils/people/meeting";
 
 export interface KeepDraft {
   lookAlikes: Person[];
@@ -32,7 +32,7 @@ function errorIn(howMet: string): string | undefined {
 /** What the user has answered so far about a card that they are about to keep. */
 export function useKeepDraft(
   card: SharedCard | undefined,
-  metAt: number,
+  metDate: string,
   earlierLine?: string,
 ): KeepDraft {
   const { book } = useAccount();
@@ -46,15 +46,16 @@ export function useKeepDraft(
   const [typed, setTyped] = useState<KeepChoices>();
 
   const target = known ?? lookAlikes.find(({ id }) => id === intoId);
-  const suggestion = `Met on ${formatIsoDate(localIsoDate(metAt), languageTag)}`;
-  const offered: KeepChoices = earlierLine
-    ? { howMet: earlierLine }
-    : { howMet: target?.howMet || suggestion, replaces: target?.howMet };
+  const suggestion = dateSuggestion(metDate, languageTag);
+  const offered: KeepChoices =
+    earlierLine && earlierLine !== suggestion
+      ? { howMet: earlierLine }
+      : { howMet: target?.howMet || suggestion, replaces: target?.howMet };
   const line = typed ?? offered;
   return {
     lookAlikes,
     target,
-    choices: { ...line, intoId },
+    choices: { ...line, intoId, isSuggestion: line.howMet.trim() === suggestion },
     isEdited: line.howMet !== offered.howMet,
     howMetError: errorIn(line.howMet),
     chooseTarget,

@@ -53,6 +53,11 @@ interface ExchangeParts {
 
 export const OWN_CODE_MESSAGE = "This is your own code.";
 
+/** Only a line that the user wrote is offered for the next scan. */
+function lineToOffer({ howMet, replaces, isSuggestion }: KeepChoices): Partial<ExchangeState> {
+  return isSuggestion || howMet === replaces ? {} : { lastHowMet: checkHowMet(howMet) };
+}
+
 /** The scanner's side of an exchange: fetching a card, keeping it, and sending one back. */
 export class Exchange {
   readonly store: StoreApi<ExchangeState>;
@@ -108,7 +113,7 @@ export class Exchange {
       const rest = without(state, earlier?.id);
       return {
         ...(sendBack ? withCardBack(rest, scanned, { id: device.newId(), fields }) : rest),
-        ...(choices.howMet !== choices.replaces && { lastHowMet: checkHowMet(choices.howMet) }),
+        ...lineToOffer(choices),
       };
     });
     return personId;
@@ -118,7 +123,8 @@ export class Exchange {
   async queue(token: string, choices: ScanChoices): Promise<void> {
     const { clock, newId } = this.parts.device;
     const howMet = checkHowMet(choices.howMet);
-    const answers = { howMet, sendBack: choices.sendBack, fields: this.sharedFields() };
+    const { isSuggestion, sendBack } = choices;
+    const answers = { howMet, isSuggestion, sendBack, fields: this.sharedFields() };
     await this.saved.update((state) => {
       const scan = this.waitingScanOf(token) ?? {
         id: newId(),
@@ -128,7 +134,7 @@ export class Exchange {
       };
       return {
         scans: [...without(state, scan.id).scans, { ...scan, ...answers }],
-        lastHowMet: howMet,
+        ...lineToOffer(choices),
       };
     });
   }
@@ -195,8 +201,8 @@ export class Exchange {
     const scanned = await this.lookUp(token);
     const scan = current();
     if (!scan) return;
-    const { howMet, metDate } = scan;
-    await placeCard(book, scanned, { howMet, metDate, newId: device.newId(), unattended: true });
+    const meeting = { howMet: scan.howMet, metDate: scan.metDate, isSuggestion: scan.isSuggestion };
+    await placeCard(book, scanned, { ...meeting, newId: device.newId(), unattended: true });
     // Last, so that a crash repeats the scan, which changes nothing, and never loses it.
     await this.saved.update((state) => {
       const rest = without(state, id);

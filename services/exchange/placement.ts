@@ -6,7 +6,7 @@ import { detailsOf, receiveCard, type CardReceipt } from "@/utils/card/receive";
 import { UserError } from "@/utils/errors";
 import { readText } from "@/utils/forms/contactText";
 import { blankPerson, fullName } from "@/utils/people/fields";
-import { contactKeysOf } from "@/utils/people/match";
+import { canTakeCardOf, contactKeysOf } from "@/utils/people/match";
 import { withMeeting, type Meeting } from "@/utils/people/meeting";
 
 import type { Book } from "../book/book";
@@ -14,7 +14,7 @@ import type { Book } from "../book/book";
 const requiredHowMetSchema = howMetSchema.min(1, "Write a few words on how you met.");
 
 /** What the user answers when they keep a card. */
-export interface KeepChoices extends Pick<Meeting, "howMet" | "replaces"> {
+export interface KeepChoices extends Pick<Meeting, "howMet" | "replaces" | "isSuggestion"> {
   /** A look-alike that the user said is this person. */
   intoId?: string;
 }
@@ -31,12 +31,12 @@ export function checkHowMet(howMet: string): string {
 }
 
 /**
- * Entries with the card's phone or email and no card of their own. Anyone can type any number on
+ * Entries with the card's phone or email that could be its owner's. Anyone can type any number on
  * a card, so these are offered and never merged unasked.
  */
 export function lookAlikesOf(book: Book, card: SharedCard): Person[] {
   const people = contactKeysOf(detailsOf(card)).flatMap((key) => [...book.withContactKey(key)]);
-  return [...new Set(people)].filter((person) => !person.linkedCardOwnerId);
+  return [...new Set(people)].filter((person) => canTakeCardOf(person, card.displayName));
 }
 
 /** Saves a card into its owner's entry, making one only if there is none. Gives the entry's id. */
@@ -46,11 +46,13 @@ export async function placeCard(
   { newId, intoId, unattended, ...meeting }: Placement,
 ): Promise<string> {
   const howMet = checkHowMet(meeting.howMet);
+  const { ownerId, displayName } = receipt.card;
   let id = newId;
   await book.write(() => {
     const chosen = book.get(intoId ?? "");
     const held =
-      book.withCardOwner(receipt.card.ownerId) ?? (chosen?.linkedCardOwnerId ? undefined : chosen);
+      book.withCardOwner(ownerId) ??
+      (chosen && canTakeCardOf(chosen, displayName) ? chosen : undefined);
     const person = held ?? {
       ...blankPerson(receipt.token ? "scan" : "swap"),
       resemblesId: unattended ? lookAlikesOf(book, receipt.card)[0]?.id : undefined,

@@ -16,6 +16,7 @@ export interface PendingScan extends Queued {
   /** The day where the user stood, which a later time zone must not move. */
   metDate: string;
   howMet: string;
+  isSuggestion?: boolean;
   sendBack: boolean;
 }
 

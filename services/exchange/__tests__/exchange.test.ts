@@ -3,6 +3,8 @@ import { loseReplies, MAYAS_PHONE, twoFriends } from "@/test/support/friends";
 import { combinePeople } from "@/utils/people/combine";
 import { blankPerson, fullName } from "@/utils/people/fields";
 
+import { lookAlikesOf } from "../placement";
+
 let server, maya, ben, phoneOf;
 let serverTime = Date.now();
 beforeEach(async () => {
@@ -90,6 +92,37 @@ describe("scanning", () => {
         emails: [{ address: "maya@example.com" }],
       },
     ]);
+  });
+
+  test("someone who signed up anew is offered their old entry, if the name is the same", async () => {
+    const id = await scan(ben, maya.token);
+    await maya.session.deleteAccount();
+    const again = await phoneOf("maya");
+    await again.account.card.setValue("displayName", "maya okafor");
+    await again.account.card.setShared("email", true);
+    await again.sync();
+    const { book, exchange } = ben.account;
+    const { card } = await exchange.lookUp(again.token);
+    expect(lookAlikesOf(book, card)).toMatchObject([{ id }]);
+    expect(lookAlikesOf(book, { ...card, displayName: "Sam Okafor" })).toEqual([]);
+
+    await book.remove([await scan(ben, again.token)]);
+    await scan(ben, again.token, { intoId: id });
+    expect(ben.people).toMatchObject([{ id, cardToken: again.token, city: "Leeds" }]);
+  });
+
+  test.each([
+    ["a scan", scan],
+    ["a queued scan", queue],
+  ])("the date suggestion of %s is only ever a first line", async (_kind, save) => {
+    const suggestion = { howMet: "Met on March 3, 2027", isSuggestion: true };
+    await save(maya, ben.token, suggestion);
+    await scan(ben, maya.token);
+    await save(ben, maya.token, suggestion);
+    await Promise.all([maya.sync(), ben.sync()]);
+    expect(maya.people).toMatchObject([{ howMet: suggestion.howMet }]);
+    expect(ben.people).toMatchObject([{ howMet: "Climbing gym", notes: "" }]);
+    expect([maya, ben].map((phone) => queued(phone).lastHowMet)).toEqual(["", "Climbing gym"]);
   });
 
   test("an entry with the same number is updated only when the user says so", async () => {
@@ -376,6 +409,23 @@ describe("a card sent back", () => {
     await ben.sync();
     await maya.sync();
     expect(inbox(maya)).toMatchObject([{ cardSnapshot: { phone: "+12125550199" } }]);
+  });
+
+  test("that was dismissed can be kept until it is forgotten", async () => {
+    await scan(ben, maya.token, { sendBack: true });
+    await ben.sync();
+    await maya.sync();
+    const [swap] = inbox(maya);
+    const { store } = maya.account.inbox;
+    await maya.account.inbox.dismiss(swap.id);
+    await maya.sync();
+    expect(store.getState()).toEqual({ swaps: [], dismissed: [swap] });
+
+    await maya.account.inbox.accept(swap, { howMet: "He scanned me" });
+    await maya.sync();
+    expect(store.getState()).toEqual({ swaps: [], dismissed: [] });
+    expect(maya.people.map(fullName)).toEqual(["Ben Adeyemi"]);
+    expect(await maya.account.countUnsent()).toBe(0);
   });
 
   test("stays dismissed when the sender retries after a lost reply", async () => {

@@ -1,0 +1,193 @@
+import { cardLink } from "@/utils/card/link";
+
+import { BEN, howMetField, MAYA, openTab, ownCode, toggle } from "./exchangeSteps";
+import { expect, expectAccessible, test } from "./support/fixtures";
+import { button, shown } from "./support/locators";
+
+const SMALL = { width: 360, height: 640 };
+
+const mayasCard = ({ page }) => page.getByRole("group", { name: "Card of Maya Okafor" });
+const openCardOf = async (account, phone) => phone.deliverLink(cardLink(await account.cardToken()));
+
+async function awaitFirstSync(phone) {
+  await openTab(phone, "My card");
+  await expect(ownCode(phone)).toBeVisible();
+}
+
+/** Holds back requests for cards until the result is called. */
+async function holdCards({ page }) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route("**/cards/*", (route) => released.then(() => route.continue()));
+  return release;
+}
+
+test("no switch moves when one is toggled, online or offline", async ({ newAccount, newPhone }) => {
+  const { email } = await newAccount(MAYA);
+  const phone = await newPhone({ email, ...SMALL });
+  const { page } = phone;
+  await awaitFirstSync(phone);
+  await button(page, "Card settings").click();
+  const places = () =>
+    page.getByRole("switch").evaluateAll((all) => all.map((one) => one.getBoundingClientRect().y));
+
+  async function expectSteady(name, on, notices) {
+    await toggle(phone, name).click({ trial: true });
+    const before = await places();
+    await toggle(phone, name).click();
+    await expect(toggle(phone, name)).toBeChecked({ checked: on });
+    await expect(page.getByRole("status")).toHaveText(notices);
+    expect(await places()).toEqual(before);
+  }
+
+  await phone.setOffline(true);
+  await expectSteady("Share phone", false, ["Phone is still shared until you're online."]);
+  await expect(mayasCard(phone)).not.toContainText("555 0132");
+  await expectAccessible(page);
+  await button(page, "Add a handle").evaluate((row) => row.scrollIntoView());
+  await expectSteady("Share city", false, [/^Phone and city are/]);
+  await expectSteady("Share city", true, [/^Phone is/]);
+  await expectSteady("Share phone", true, []);
+  await phone.setOffline(false);
+  await expectSteady("Share Instagram", true, []);
+});
+
+test("a slow card leaves the field being typed in where it is", async ({
+  newAccount,
+  newPhone,
+}) => {
+  const maya = await newAccount(MAYA);
+  const sam = {
+    firstName: "Sam",
+    lastName: "Lee",
+    phones: [{ label: "", number: MAYA.card.phone }],
+  };
+  const people = ["Gym", "Choir"].map((howMet) => ({ ...sam, howMet }));
+  const phone = await newPhone({ email: (await newAccount({ ...BEN, people })).email, ...SMALL });
+  const { page } = phone;
+  await awaitFirstSync(phone);
+  const release = await holdCards(phone);
+  await openCardOf(maya, phone);
+  await howMetField(phone).fill("Roof");
+  const before = await howMetField(phone).boundingBox();
+  release();
+
+  await expect(mayasCard(phone)).toBeVisible();
+  expect(await howMetField(phone).boundingBox()).toEqual(before);
+  await page.keyboard.type("top");
+  await expect(howMetField(phone)).toHaveValue("Rooftop");
+  await expect(page.getByRole("radio", { name: /Sam Lee Gym Same phone/ })).toBeVisible();
+  await expect(page.getByRole("radio", { name: /Sam Lee Choir Same phone/ })).toBeVisible();
+  await expectAccessible(page);
+});
+
+test("a rescan keeps the line, names its person while it waits, and says what a revocation stopped", async ({
+  newAccount,
+  newPhone,
+}) => {
+  const maya = await newAccount(MAYA);
+  const link = { linkedCardOwnerId: maya.user.id, cardToken: await maya.cardToken() };
+  const ben = await newAccount({ ...BEN, people: [{ firstName: "May", howMet: "Gym", ...link }] });
+  const phone = await newPhone({ email: ben.email });
+  const { page } = phone;
+  await awaitFirstSync(phone);
+  await openCardOf(maya, phone);
+  await expect(howMetField(phone)).toHaveValue("Gym");
+  await howMetField(phone).click();
+  await page.keyboard.type(" in Leeds");
+  await expect(howMetField(phone)).toHaveValue("Gym in Leeds");
+  await button(page, "Update").click();
+  await expect(button(page, "Edit")).toBeVisible();
+
+  await phone.setOffline(true);
+  await openCardOf(maya, phone);
+  await toggle(phone, "Send my card back").click();
+  await button(page, "Save").click();
+  const row = shown(page, "Will be updated when you're online.").locator("..");
+  await expect(row).toHaveText(/ at \d+:\d\d\s[AP]MMayWill be.*\sSends your card back\.$/);
+
+  await maya.request("POST", "/cards/regenerate");
+  await phone.setOffline(false);
+  await expect(
+    shown(page, "This scan didn't update May, and your card wasn't sent back."),
+  ).toBeVisible();
+  await expect(button(page, "Add by hand")).toHaveCount(0);
+});
+
+test("a waiting card back can be cancelled, and a suggested date is not offered again", async ({
+  newAccount,
+  newPhone,
+}) => {
+  const maya = await newAccount(MAYA);
+  const phone = await newPhone({ email: (await newAccount(BEN)).email });
+  const { page } = phone;
+  await page.route("**/swap", (route) => route.abort());
+  await openCardOf(maya, phone);
+  await expect(mayasCard(phone)).toBeVisible();
+  await toggle(phone, "Send my card back").click();
+  await button(page, "Save").click();
+  await expect(button(page, "Edit")).toBeVisible();
+  await button(page, "Back").click();
+  await expect(shown(page, "Your card goes to Maya Okafor")).toBeVisible();
+  await button(page, "Cancel").click();
+  await expect(shown(page, "Your card goes to")).toHaveCount(0);
+
+  await openCardOf(await newAccount(BEN), phone);
+  await howMetField(phone).fill("Ferry");
+  await expect(shown(page, "Use last")).toHaveCount(0);
+});
+
+test("a dismissed card can be kept until the inbox is left", async ({ newAccount, newPhone }) => {
+  const maya = await newAccount(MAYA);
+  for (const displayName of ["Ben", "Cher"]) {
+    const sender = await newAccount({ card: { displayName } });
+    await sender.request("POST", `/cards/${await maya.cardToken()}/swap`);
+  }
+  const { page } = await newPhone({ email: maya.email });
+  await button(page, "2 cards sent back").click();
+  await button(page, "Dismiss Ben").click();
+  await button(page, "Dismiss Cher").click();
+  await expect.poll(() => maya.request("GET", "/swaps")).toEqual({ swaps: [] });
+  await expectAccessible(page);
+
+  await button(page, /^Ben Dismissed.*Keep$/).click();
+  await button(page, "Save").click();
+  await expect.poll(() => maya.people()).toMatchObject([{ firstName: "Ben" }]);
+  await button(page, "Back").click();
+  await expect(button(page, /Dismissed/)).toHaveText([/^Cher/]);
+  await button(page, "Back").click();
+  await button(page, "Menu").click();
+  await button(page, /Swap inbox/).click();
+  await expect(shown(page, "No cards are waiting")).toBeVisible();
+});
+
+test("a dialog or a menu closes when a link opens another screen", async ({
+  newAccount,
+  newPhone,
+}) => {
+  const maya = await newAccount(MAYA);
+  const phone = await newPhone();
+  const { page } = phone;
+  async function expectClosedByLink() {
+    await expect(page.getByRole("dialog")).toBeVisible();
+    await openCardOf(maya, phone);
+    await expect(page.locator("[aria-modal]")).toHaveCount(0);
+    await button(page, "Back").click();
+  }
+
+  await button(page, "Menu").click();
+  await expectClosedByLink();
+  await button(page, /^Add/).click();
+  const firstName = page.getByRole("textbox", { name: "First name" });
+  await firstName.fill("Ana");
+  await button(page, "Back").click();
+  await expectClosedByLink();
+  await expect(firstName).toHaveValue("Ana");
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+
+  // The form underneath can still ask, when a step would close it too.
+  await phone.deliverLink(cardLink("A".repeat(22)));
+  await button(page, "Scan another code").click();
+  await button(page, "Discard").click();
+  await expect(button(page, "Paste a link")).toBeVisible();
+});
