@@ -8,7 +8,7 @@ import {
   PARTIAL_BIRTHDAY_MESSAGE,
   yearSchema,
 } from "./birthday";
-import { cardTokenSchema, SHARE_FIELDS, sharedCardSchema } from "./card";
+import { cardTokenSchema, sharedCardSchema } from "./card";
 import { handleSchema } from "./handle";
 import { LIMITS, MAX_UTF8_BYTES_PER_UNIT, TEXT_LIMITS } from "./limits";
 import { emailSchema, list, optional, phoneNumberSchema, text, timeSchema } from "./text";
@@ -62,7 +62,7 @@ const fieldsSchema = z.object({
   lastCard: optional(sharedCardSchema),
   lastCardAt: optional(timeSchema),
   /** Keys of the values on `lastCard` that the entry held before the card gave them. */
-  heldFirst: optional(list(text(LIMITS.personBytes), SHARE_FIELDS.length, "keys")),
+  heldFirst: optional(list(text(LIMITS.personBytes), LIMITS.listItems, "keys")),
   /** An entry that had the same phone or email when a queued scan added this one. */
   resemblesId: optional(z.guid()),
 });

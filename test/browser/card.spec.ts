@@ -111,7 +111,7 @@ test("a new card asks for a name, checks its values and starts with every switch
   await expectAccessible(page);
   await page.getByRole("radio", { name: "March" }).click();
   await button(page, "Save").click();
-  await expect(shown(page, "March 14")).toBeVisible();
+  await expect(button(page, "Birthday March 14")).toBeVisible();
   await button(phone.page, "Add a handle").click();
   await type("Handle", "https://twitter.com/sam_k?s=21");
   await expect(page.getByRole("switch", { checked: false })).toHaveCount(5);

@@ -3,7 +3,11 @@ import type { PersonFields } from "@/protocol/person";
 import { isSame } from "../same";
 import { birthdayFields, birthdayOf } from "./fields";
 
-function mergeListEdits(base: unknown[], edited: unknown[], current: unknown[]): unknown[] {
+function mergeListEdits(
+  base: unknown[] = [],
+  edited: unknown[],
+  current: unknown[] = [],
+): unknown[] {
   const has = (list: unknown[], item: unknown): boolean =>
     list.some((other) => isSame(other, item));
   return [

@@ -293,6 +293,23 @@ test("two phones that race leave two entries, which combine into one with both l
   expect(duplicates(ben)).toEqual([]);
 });
 
+test("an imported number outlasts a combine and a change of the card's", async () => {
+  const id = await addImportedMaya();
+  await queue(ben, maya.token);
+  await ben.sync();
+  const [{ kept, other }] = duplicates(ben);
+  await ben.account.book.edit(kept, combinePeople(kept, other, "en-US"), other.id);
+  await ben.sync();
+  await maya.account.card.setValue("phone", "+12125550199");
+  await maya.sync();
+
+  const tablet = await phoneOf("ben");
+  await tablet.account.exchange.refresh(id);
+  expect(tablet.people).toMatchObject([
+    { phones: [{ label: "Work", number: MAYAS_PHONE }, { number: "+12125550199" }] },
+  ]);
+});
+
 describe("a card sent back", () => {
   test("can be accepted offline, after a restart", async () => {
     await scan(ben, maya.token, { sendBack: true });
