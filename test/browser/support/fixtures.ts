@@ -28,6 +28,12 @@ interface WorkerFixtures {
   cameraFile: string;
 }
 
+/** Its end moves Book's buttons, which loses a tap, and a test may go offline at once. */
+async function expectFirstSyncOver(page: Page) {
+  await expect(page.getByRole("heading", { name: "Book", exact: true })).toBeVisible();
+  await expect(page.getByText(/^Fetching( your book)?…/)).toHaveCount(0);
+}
+
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   cameraFile: [
     async ({}, provide) => {
@@ -62,6 +68,8 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     await provide(async (options) => {
       const phone = { ...(await openPhone(browser, stack, options)), film };
       phones.push(phone);
+      const opensOnBook = options?.signedIn !== false && !options?.link;
+      if (opensOnBook) await expectFirstSyncOver(phone.page);
       return phone;
     });
     await Promise.all([film(), ...phones.map(({ context }) => context.close())]);
