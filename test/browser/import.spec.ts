@@ -1,9 +1,9 @@
-import type { Page } from "@playwright/test";
 import { Client } from "pg";
 
 import type { Contact } from "@/types/addressBook";
 
 import { contactRow, openImport } from "./importSteps";
+import { everyFile } from "./support/files";
 import { expect, expectAccessible, test } from "./support/fixtures";
 import { button } from "./support/locators";
 
@@ -38,21 +38,6 @@ async function everyServerRow(connectionString: string) {
   } finally {
     await client.end();
   }
-}
-
-/** The bytes of every file of the origin's, which is where SQLite lives, free pages included. */
-function everyFile(page: Page) {
-  return page.evaluate(async () => {
-    const texts: string[] = [];
-    const folders = [await navigator.storage.getDirectory()];
-    for (const folder of folders) {
-      for await (const entry of folder.values()) {
-        if (entry.kind === "directory") folders.push(entry);
-        else texts.push(await (await entry.getFile()).text());
-      }
-    }
-    return texts.join("\n");
-  });
 }
 
 test("Acceptance 9: Selective import", async ({ newAccount, newPhone, stack }) => {
@@ -213,6 +198,8 @@ test("ticks among 4,000 contacts survive searching, and a double tap imports onc
 
   await button(page, "Back").click();
   await button(page, "Keep editing").click();
+  // Until it has faded out, the question keeps the cursor to itself.
+  await expect(button(page, "Keep editing")).toHaveCount(0);
   await search.fill("guest");
   await button(page, "Select all").click();
   await button(page, "Import 200").dblclick();
