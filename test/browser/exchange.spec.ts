@@ -11,6 +11,7 @@ import {
 } from "./exchangeSteps";
 import { expect, expectAccessible, test as base } from "./support/fixtures";
 import { button, shown } from "./support/locators";
+import { expectToast } from "./support/toasts";
 
 const test = base.extend({
   async maya({ newAccount, newPhone }, provide) {
@@ -71,8 +72,7 @@ test("Acceptance 4: Field switches", async ({ maya, ben }) => {
 
 test("Acceptance 5: Regenerate", async ({ maya, ben }) => {
   const oldCode = await pictureOfCode(maya);
-  await regenerate(maya);
-  await expect(shown(maya.page, "You have a new code.")).toBeVisible();
+  await expectToast(maya.page, "You have a new code.", () => regenerate(maya));
 
   await scanToResult(ben, oldCode);
   await expect(shown(ben.page, "This code is no longer valid.")).toBeVisible();
@@ -176,8 +176,7 @@ test("an offline scan that was revoked leaves a notice, and can be added by hand
   await scanToResult(ben, await pictureOfCode(maya));
   await howMetField(ben).fill("Night train to Porto");
   await button(ben.page, "Save").click();
-  await regenerate(maya);
-  await expect(shown(maya.page, "You have a new code.")).toBeVisible();
+  await expectToast(maya.page, "You have a new code.", () => regenerate(maya));
 
   await ben.setOffline(false);
   await expect(shown(ben.page, "This code is no longer valid.")).toBeVisible();
@@ -215,6 +214,8 @@ test("a look-alike is offered at once, or in Book if the scan was saved while it
   await expect(shown(ben.page, "Will be added when you're online.")).toBeVisible();
   release();
 
+  // The waiting scan goes after the offer has come, which moves the offer.
+  await expect(shown(ben.page, "Will be added")).toHaveCount(0);
   await button(ben.page, "Combine").click();
   await button(ben.page, /^(Save|Combine)/).click();
   await expect

@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { expectSignedOut, openFromMenu, signOut } from "./settingsSteps";
 import { expect, test } from "./support/fixtures";
+import { expectToast } from "./support/toasts";
 
 async function addAuthenticator(page: Page) {
   const devTools = await page.context().newCDPSession(page);
@@ -34,8 +35,9 @@ async function addAuthenticator(page: Page) {
 }
 
 async function addPasskey(page: Page) {
-  await page.getByRole("button", { name: "Add a passkey" }).click();
-  await expect(page.getByText("Passkey added.")).toBeVisible();
+  await expectToast(page, "Passkey added.", () =>
+    page.getByRole("button", { name: "Add a passkey" }).click(),
+  );
 }
 
 test("a passkey is added and signs in, and cancelling either is quiet", async ({
@@ -68,7 +70,9 @@ test("signing out other phones shuts a lost one out, passkey and all", async ({ 
   const { page } = await newPhone({ email: lost.email });
   await openFromMenu(page, "Account");
   await page.getByRole("button", { name: "Sign out other phones" }).click();
-  await page.getByRole("button", { name: "Sign them out" }).click();
+  await expectToast(page, "Your other phones are signed out.", () =>
+    page.getByRole("button", { name: "Sign them out" }).click(),
+  );
   await expect(page.getByRole("dialog")).toHaveCount(0);
 
   await lost.launch();
@@ -76,6 +80,7 @@ test("signing out other phones shuts a lost one out, passkey and all", async ({ 
   await expect(lost.page.getByRole("alert")).toContainText("passkey");
   await expectSignedOut(lost.page);
 
-  await page.getByRole("button", { name: "Sync now" }).click();
-  await expect(page.getByText("Everything is synced.")).toBeVisible();
+  await expectToast(page, "Everything is synced.", () =>
+    page.getByRole("button", { name: "Sync now" }).click(),
+  );
 });

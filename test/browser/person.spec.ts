@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import { choose } from "./settingsSteps";
 import { expect, expectAccessible, test } from "./support/fixtures";
 import { button, shown } from "./support/locators";
+import { expectToast } from "./support/toasts";
 
 const field = (page: Page, name: string) => page.getByRole("textbox", { name, exact: true });
 
@@ -226,9 +227,10 @@ test("deleting asks first, and reaches the user's other phone", async ({
   await question.getByRole("button", { name: "Cancel" }).click();
   await expect(question).toBeHidden();
   await button(page, "Delete").click();
-  await question.getByRole("button", { name: "Delete" }).click();
+  await expectToast(page, "Deleted Ana", () =>
+    question.getByRole("button", { name: "Delete" }).click(),
+  );
 
-  await expect(page.getByRole("status")).toContainText("Deleted Ana");
   await expect(button(page, "Kofi")).toBeVisible();
   await expect(button(page, "Ana")).toBeHidden();
   await expect.poll(() => account.people()).toMatchObject([{ firstName: "Kofi" }]);

@@ -3,6 +3,7 @@ import { toBuffer as drawCode } from "qrcode";
 import { howMetField, MAYA, openTab, pictureOfCode, scan, toggle } from "./exchangeSteps";
 import { expect, expectAccessible, test } from "./support/fixtures";
 import { button, shown } from "./support/locators";
+import { expectToast } from "./support/toasts";
 
 test("Acceptance 12: Camera denied", async ({ newPhone }) => {
   const phone = await newPhone({ camera: "denied" });
@@ -47,8 +48,7 @@ test("a copied link can be pasted, and a waiting scan cancelled", async ({
   const maya = await newPhone({ email: (await newAccount(MAYA)).email });
   await pictureOfCode(maya);
   await button(maya.page, "Share").click();
-  await button(maya.page, /Copy link/).click();
-  await expect(shown(maya.page, "Link copied.")).toBeVisible();
+  await expectToast(maya.page, "Link copied.", () => button(maya.page, /Copy link/).click());
   const link = await maya.page.evaluate(() => navigator.clipboard.readText());
 
   const ben = await newPhone({ camera: "denied" });
