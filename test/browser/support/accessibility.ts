@@ -13,6 +13,11 @@ export async function accessibilityFaults(page: Page): Promise<string[]> {
           playState !== "running" || effect?.getTiming().iterations === Infinity,
       ),
   );
+  // The web's Modal gets its role only after it has faded in, and until then axe faults it.
+  await page
+    .locator("[aria-modal]:not([role], [aria-hidden=true])")
+    .first()
+    .waitFor({ state: "detached" });
   const { violations } = await page.evaluate<axe.AxeResults>(
     `axe.run({ resultTypes: ["violations"] })`,
   );
