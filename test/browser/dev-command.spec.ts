@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { createServer } from "node:net";
 
-import { findFreePort, LOOPBACK, portOf, readFreePort } from "@/dev/launcher/ports";
+import { LOOPBACK, portOf, readFreePort } from "@/dev/launcher/ports";
 import { ApiAccount } from "@/dev/samples/apiAccount";
 import { seedSamples } from "@/dev/samples/seed";
 import { createThrowawayDatabase } from "@/test/support/postgres";
@@ -9,14 +9,24 @@ import { createThrowawayDatabase } from "@/test/support/postgres";
 import { runDevCommand } from "./support/devCommand";
 import { test as base, expect } from "./support/fixtures";
 import { signInOnPage } from "./support/phone";
+import { reservePort } from "./support/reservedPorts";
 
 const test = base.extend({
+  async freePort({}, provide) {
+    const releases = [];
+    await provide(async () => {
+      const { port, release } = await reservePort();
+      releases.push(release);
+      return String(port);
+    });
+    for (const release of releases) release();
+  },
+
   /** Starts the command on free ports and a missing database. Afterwards, the ports must be free. */
-  async npmRunDev({}, provide) {
+  async npmRunDev({ freePort }, provide) {
     const database = await createThrowawayDatabase();
     await database.drop();
-    const [PORT, WEB_PORT] = (await Promise.all([findFreePort(), findFreePort()])).map(String);
-    const ports = { PORT, WEB_PORT };
+    const ports = { PORT: await freePort(), WEB_PORT: await freePort() };
     let command;
     await provide(
       (settings) =>
@@ -55,8 +65,9 @@ test("npm run dev serves two phones, and a sample account signs in on each", asy
 
 test("npm run dev stops with one message when PostgreSQL does not answer", async ({
   npmRunDev,
+  freePort,
 }) => {
-  const address = `${LOOPBACK}:${await findFreePort()}`;
+  const address = `${LOOPBACK}:${await freePort()}`;
   const command = npmRunDev({ DATABASE_URL: `postgres://postgres@${address}/evermet` });
   expect(await command.exitCode).toBe(1);
   expect(command.output()).toMatch(
