@@ -67,6 +67,7 @@ test("with notifications denied a banner explains, and allowing them later is en
     locale: "en-GB",
     colorScheme: "dark",
     standIns: { notificationAccess: "denied" },
+    beforeLoad: (page) => page.clock.setSystemTime("2027-01-07T12:00Z"),
   });
   const { page } = phone;
   await expect(page.getByText("Ana", { exact: true })).toBeVisible();
