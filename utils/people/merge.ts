@@ -102,8 +102,8 @@ function completeName({ firstName, lastName }: Name, whole: string): Name | unde
   if (firstName && lastName) return undefined;
   for (const { index } of whole.matchAll(/ /g)) {
     const [start, end] = [whole.slice(0, index), whole.slice(index + 1)];
-    if (fold(start) === fold(firstName)) return { firstName, lastName: end };
-    if (fold(end) === fold(lastName)) return { firstName: start, lastName };
+    if (firstName && fold(start) === fold(firstName)) return { firstName, lastName: end };
+    if (lastName && fold(end) === fold(lastName)) return { firstName: start, lastName };
   }
   return undefined;
 }

@@ -94,6 +94,8 @@ test.each([
   [["May", ""], "Maya Okafor", ["May", ""]],
   [["Maya (gym)", ""], "Maya Okafor", ["Maya (gym)", ""]],
   [["Maya", "O."], "Maya Okafor", ["Maya", "O."]],
+  [["Mum", ""], "Maya \u200e", ["Mum", ""]],
+  [["", "Mum"], "\u200e Maya", ["", "Mum"]],
   [["Room 132", ""], "Maya Okafor", ["Room 132", ""]],
 ])("%j updated from a first card of %s is %j", ([firstName, lastName], displayName, name) => {
   const phones = [{ label: "", number: "+14155550132", original: "(415) 555-0132" }];
