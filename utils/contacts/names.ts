@@ -1,4 +1,5 @@
 import type { Contact } from "@/types/addressBook";
+import { isEastAsian } from "@/utils/people/fields";
 
 import { joinParts, oneLine } from "./text";
 
@@ -8,9 +9,6 @@ export interface ContactName {
   /** The contact has no name, so its number or address stands in for one. */
   isMakeshift?: boolean;
 }
-
-// Chinese, Japanese and Korean names are written family name first.
-const EAST_ASIAN = /^[\u3005\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af\u{20000}-\u{3ffff}]+$/u;
 
 function standInName(contact: Contact): ContactName {
   const { fullName, nickname, extraNames, company, phones, emails } = contact;
@@ -29,7 +27,8 @@ export function nameOf(contact: Contact): ContactName {
   const given = joinParts([contact.givenName, contact.middleName], " ");
   const family = oneLine(contact.familyName);
   if (!given && !family) return standInName(contact);
-  if (EAST_ASIAN.test(family + given)) {
+  // Joined to such a family name, a suffix would turn the name's order round.
+  if (contact.suffix && isEastAsian(family + given)) {
     return { firstName: family + given, lastName: oneLine(contact.suffix) };
   }
   return {

@@ -26,7 +26,8 @@ describe("names", () => {
     [{ extraNames: [{ label: "default", name: "Coach" }] }, "Coach", ""],
     [{ prefix: "Mrs", familyName: "Okafor" }, "Mrs", "Okafor"],
     [{ givenName: "Robert", familyName: "Ellison", suffix: "Jr." }, "Robert", "Ellison Jr."],
-    [{ givenName: "娜", familyName: "李" }, "李娜", ""],
+    [{ givenName: "娜", familyName: "李" }, "娜", "李"],
+    [{ givenName: "娜", familyName: "李", suffix: "PhD" }, "李娜", "PhD"],
     [{ givenName: " Ana\n\0María " }, "Ana María", ""],
     [{}, "No name", ""],
   ])("%j is named %j %j, with nothing left over", (contact, firstName, lastName) => {
