@@ -57,7 +57,13 @@ export function Dialog({
   }
 
   return (
-    <Overlay visible={visible} label={title} onClose={cancel} onPressOutside={Keyboard.dismiss}>
+    <Overlay
+      visible={visible}
+      label={title}
+      onClose={cancel}
+      waits={!destructive}
+      onPressOutside={Keyboard.dismiss}
+    >
       <View style={[styles.dialog, margins, colors]}>
         <ScrollView
           alwaysBounceVertical={false}

@@ -19,6 +19,8 @@ interface Props {
   label: string;
   /** The system's back button or escape gesture, or another screen opening over this one. */
   onClose: () => void;
+  /** Under another screen it waits instead of closing, since it may hold typed text. */
+  waits?: boolean;
   onPressOutside: () => void;
   /** Called once it has faded out. Android never calls it. */
   onGone?: () => void;
@@ -36,17 +38,17 @@ function FadeCover({ visible }: { visible: boolean }): ReactElement | null {
 }
 
 /**
- * Closes an open layer when another screen covers its own, and tells whether to show it. A busy
- * dialog won't close, so it waits out of sight with its result.
+ * Closes an open layer when another screen covers its own, and tells whether to show it. One that
+ * doesn't close waits out of sight.
  */
-function useShownOnOwnScreen(isOpen: boolean, onClose: () => void): boolean {
+function useShownOnOwnScreen(isOpen: boolean, onClose?: () => void): boolean {
   // Absent for the screens that stand outside the navigator.
   const navigation = useContext(NavigationContext);
   const [isLeftBehind, setLeftBehind] = useState(false);
   if (isLeftBehind && !isOpen) setLeftBehind(false);
   const leave = useEffectEvent(() => {
     setLeftBehind(isOpen);
-    if (isOpen) onClose();
+    if (isOpen) onClose?.();
   });
   useEffect(() => navigation?.addListener("blur", () => leave()), [navigation]);
   useEffect(() => navigation?.addListener("focus", () => setLeftBehind(false)), [navigation]);
@@ -58,11 +60,12 @@ export function Overlay({
   visible: isOpen,
   label,
   onClose,
+  waits,
   onPressOutside,
   onGone,
   children,
 }: Props): ReactElement {
-  const visible = useShownOnOwnScreen(isOpen, onClose);
+  const visible = useShownOnOwnScreen(isOpen, waits ? undefined : onClose);
   const [isCovered, setCovered] = useState(false);
   const coverLayerBelow = useContext(CoverContext);
   useEffect(() => coverLayerBelow?.(visible), [coverLayerBelow, visible]);

@@ -191,3 +191,20 @@ test("a dialog or a menu closes when a link opens another screen", async ({
   await button(page, "Discard").click();
   await expect(button(page, "Paste a link")).toBeVisible();
 });
+
+test("a dialog with typed text waits under the screen that a link opens", async ({
+  newAccount,
+  newPhone,
+}) => {
+  const phone = await newPhone({ email: (await newAccount(BEN)).email });
+  const { page } = phone;
+  await awaitFirstSync(phone);
+  await button(page, "Card settings").click();
+  await button(page, /^City/).click();
+  const city = page.getByRole("textbox", { name: "City" });
+  await city.fill("Lisb");
+  await openCardOf(await newAccount(MAYA), phone);
+  await expect(city).toBeHidden();
+  await button(page, "Back").click();
+  await expect(city).toHaveValue("Lisb");
+});
