@@ -1,6 +1,7 @@
 import type { Person, PersonFields } from "@/protocol/person";
 import { tagKey } from "@/utils/forms/tagText";
-import { contactKeysOf } from "@/utils/people/match";
+import { fullName } from "@/utils/people/fields";
+import { canTakeCardOf, contactKeysOf } from "@/utils/people/match";
 import { searchableOf } from "@/utils/people/search";
 import { changeSorted } from "@/utils/sortedList";
 import { compareKeys, sortKeyOf } from "@/utils/text/alphabet";
@@ -102,7 +103,8 @@ export class BookIndex {
     }
     for (const other of this.resembling) {
       const kept = this.get(other.resemblesId ?? "");
-      if (kept && !kept.linkedCardOwnerId) pairs.push({ kept, other, sameCard: false });
+      if (kept && canTakeCardOf(kept, fullName(other)))
+        pairs.push({ kept, other, sameCard: false });
     }
     return pairs;
   }

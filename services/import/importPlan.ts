@@ -4,8 +4,7 @@ import { mayBeTwoPeople } from "@/utils/contacts/differences";
 import { importIdOf } from "@/utils/contacts/importIds";
 import type { Remark } from "@/utils/contacts/leftovers";
 import type { ReadContact } from "@/utils/contacts/read";
-import { nameKeyOf } from "@/utils/contacts/recognise";
-import { contactKeysOf } from "@/utils/people/match";
+import { contactKeysOf, nameKeyOf } from "@/utils/people/match";
 import { isSame } from "@/utils/same";
 
 import type { PersonWrite } from "../book/book";

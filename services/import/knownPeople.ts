@@ -1,10 +1,10 @@
 import type { Person } from "@/protocol/person";
 import { importIdOf, importIdsOf } from "@/utils/contacts/importIds";
 import { addressIn, type PhoneReader } from "@/utils/contacts/read";
-import { nameKeyOf, recognise, type Match, type PeopleLookup } from "@/utils/contacts/recognise";
+import { recognise, type Match, type PeopleLookup } from "@/utils/contacts/recognise";
 import type { ContactRow } from "@/utils/contacts/rows";
 import { oneLine } from "@/utils/contacts/text";
-import { emailKey } from "@/utils/people/match";
+import { emailKey, nameKeyOf } from "@/utils/people/match";
 import { phoneKey } from "@/utils/phones/phones";
 import { mapPaced } from "@/utils/slices";
 

@@ -1,6 +1,6 @@
 import type { PersonFields, PhoneEntry } from "@/protocol/person";
 import { withTypedTags } from "@/utils/forms/tagText";
-import { blankPerson } from "@/utils/people/fields";
+import { blankPerson, fullName } from "@/utils/people/fields";
 import { withMeeting } from "@/utils/people/meeting";
 import { mergeDetails } from "@/utils/people/merge";
 import { addToNotes } from "@/utils/people/notes";
@@ -39,7 +39,8 @@ export function applyContact(
   const phones = details.phones.filter(
     ({ original }) => !original || !held.phones.some((phone) => wasWritten(phone, original)),
   );
-  let { fields } = mergeDetails(held, { ...details, phones });
+  const realName = person && !name.isMakeshift ? fullName(name) : undefined;
+  let { fields } = mergeDetails(held, { ...details, phones, name: realName });
   if (howMet) fields = withMeeting(fields, { howMet });
   const displaced = person ? displacedLines(fields, read) : [];
   // Line by line, so that a note which has grown on the phone adds only what is new.

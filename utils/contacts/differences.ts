@@ -1,12 +1,12 @@
 import type { PersonFields } from "@/protocol/person";
 import { birthdayOf, fullName } from "@/utils/people/fields";
+import { nameWordsOf } from "@/utils/people/match";
 import type { Details } from "@/utils/people/merge";
 import { phoneKey } from "@/utils/phones/phones";
 import { fold } from "@/utils/text/fold";
 
 import { birthdaysAgree, describeDate } from "./dates";
 import type { ReadContact } from "./read";
-import { nameWordsOf } from "./recognise";
 
 function otherBirthday(person: PersonFields, { birthday }: Details): Details["birthday"] {
   const held = birthdayOf(person);

@@ -1,6 +1,6 @@
 import type { Person } from "@/protocol/person";
 import { fullName } from "@/utils/people/fields";
-import { fold } from "@/utils/text/fold";
+import { nameWordsOf } from "@/utils/people/match";
 
 /** What a contact is known by. The keys are those of `contactKeysOf`. */
 interface Identity {
@@ -20,20 +20,6 @@ export interface Match {
   person: Person;
   /** "sure" is already in the book. The others are possible matches, by what they have in common. */
   likeness: "sure" | "phone" | "email" | "name" | "id";
-}
-
-const NAME_WORD = /[\p{L}\p{M}\p{N}]+/gu;
-
-/** A name's words as they are compared. "Ruiz, Ana" is read as "Ana Ruiz". */
-export function nameWordsOf(name: string): string[] {
-  const folded = fold(name);
-  const inOrder = folded.includes(",") ? folded.split(",").reverse().join(" ") : folded;
-  return inOrder.match(NAME_WORD) ?? [folded];
-}
-
-/** Equal for names that differ only in case, accents or punctuation. Li Yang is not Yang Li. */
-export function nameKeyOf(name: string): string {
-  return nameWordsOf(name).join(" ");
 }
 
 function canBeCompared({ phoneKeys, emailKeys }: Identity, { phones, emails }: Person): boolean {

@@ -1,12 +1,26 @@
 import type { PersonFields } from "@/protocol/person";
 
-import { nameKeyOf } from "../contacts/recognise";
 import { phoneKey } from "../phones/phones";
+import { fold } from "../text/fold";
 import { fullName } from "./fields";
 
 interface Reachable {
   phones: readonly { number: string; original?: string }[];
   emails: readonly { address: string }[];
+}
+
+const NAME_WORD = /[\p{L}\p{M}\p{N}]+/gu;
+
+/** A name's words as they are compared. "Ruiz, Ana" is read as "Ana Ruiz". */
+export function nameWordsOf(name: string): string[] {
+  const folded = fold(name);
+  const inOrder = folded.includes(",") ? folded.split(",").reverse().join(" ") : folded;
+  return inOrder.match(NAME_WORD) ?? [folded];
+}
+
+/** Equal for names that differ only in case, accents or punctuation. Li Yang is not Yang Li. */
+export function nameKeyOf(name: string): string {
+  return nameWordsOf(name).join(" ");
 }
 
 export function emailKey(address: string): string {

@@ -106,7 +106,10 @@ describe("scanning", () => {
     expect(lookAlikesOf(book, card)).toMatchObject([{ id }]);
     expect(lookAlikesOf(book, { ...card, displayName: "Sam Okafor" })).toEqual([]);
 
-    await book.remove([await scan(ben, again.token)]);
+    await queue(ben, again.token);
+    await ben.sync();
+    expect(duplicates(ben)).toMatchObject([{ kept: { id }, sameCard: false }]);
+    await book.remove([duplicates(ben)[0].other.id]);
     await scan(ben, again.token, { intoId: id });
     expect(ben.people).toMatchObject([{ id, cardToken: again.token, city: "Leeds" }]);
   });
