@@ -10,7 +10,7 @@ import {
 } from "./birthday";
 import { cardTokenSchema, sharedCardSchema } from "./card";
 import { handleSchema } from "./handle";
-import { LIMITS, MAX_UTF8_BYTES_PER_UNIT, TEXT_LIMITS } from "./limits";
+import { bytesOf, LIMITS, TEXT_LIMITS } from "./limits";
 import { emailSchema, list, optional, phoneNumberSchema, text, timeSchema } from "./text";
 
 export const NO_NAME_MESSAGE = "Enter a first or last name.";
@@ -29,12 +29,16 @@ const phoneEntrySchema = z.object({
 
 const emailEntrySchema = z.object({ label: labelSchema, address: emailSchema });
 
-function isWithinSize(person: object): boolean {
-  const json = JSON.stringify(person);
-  return (
-    json.length * MAX_UTF8_BYTES_PER_UNIT <= LIMITS.personBytes ||
-    new TextEncoder().encode(json).length <= LIMITS.personBytes
-  );
+/** So many phones, emails, handles and tags fit, however long each text of the person is. */
+export const ITEMS_THAT_ALWAYS_FIT = 12;
+
+export function isWithinSize(person: PersonFields): boolean {
+  const { tags, phones, emails, handles, lastCard, heldFirst } = person;
+  const items = tags.length + phones.length + emails.length + handles.length;
+  const mayHoldLinks = lastCard || heldFirst || handles.some(({ url }) => url);
+  // Measuring is slow, and nearly everyone is far under the limit.
+  if (items <= ITEMS_THAT_ALWAYS_FIT && !mayHoldLinks) return true;
+  return bytesOf(person) <= LIMITS.personBytes;
 }
 
 const fieldsSchema = z.object({
@@ -83,11 +87,15 @@ function faultsOf(person: PersonFields): [message: string, ...field: string[]][]
   return faults;
 }
 
-export const personSchema = fieldsSchema.check(({ value: person, issues }) => {
+const checkedSchema = fieldsSchema.check(({ value: person, issues }) => {
   for (const [message, ...path] of faultsOf(person)) {
     issues.push({ code: "custom", input: person, message, path });
   }
 });
+
+// Compiled at its first use, so that a launch doesn't pay for it.
+export const personSchema = z.lazy(() => z.compile(checkedSchema));
+export const personFieldSchemas = fieldsSchema.shape;
 
 /** What is stored and synced of a person. */
 export type PersonFields = z.infer<typeof fieldsSchema>;

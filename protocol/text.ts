@@ -40,6 +40,7 @@ export function optional<T>(schema: z.ZodType<T>): z.ZodOptional<z.ZodType<T | u
 
 /** Refuses an overlong list before looking at its items, and any other at its first bad one. */
 export function list<T>(item: z.ZodType<T>, limit: number, noun: string): z.ZodType<T[]> {
+  let compiled: z.ZodType<T> | undefined;
   return z.unknown().transform((values, context) => {
     if (!Array.isArray(values) || values.length > limit) {
       context.addIssue(
@@ -49,7 +50,7 @@ export function list<T>(item: z.ZodType<T>, limit: number, noun: string): z.ZodT
     }
     const items: T[] = [];
     for (const value of values) {
-      const result = item.safeParse(value);
+      const result = (compiled ??= z.compile(item)).safeParse(value);
       if (!result.success) {
         for (const issue of result.error.issues) {
           context.addIssue({ ...issue, path: [items.length, ...issue.path] });

@@ -1,7 +1,7 @@
 import { get, type FieldErrors, type FieldPath } from "react-hook-form";
 import type { z } from "zod";
 
-import { personSchema, type PersonFields } from "@/protocol/person";
+import { personFieldSchemas, type PersonFields } from "@/protocol/person";
 import type { PersonText } from "@/utils/forms/personText";
 
 const LINE_LISTS = ["phones", "emails", "handles"] as const;
@@ -11,7 +11,7 @@ export type ListName = (typeof LINE_LISTS)[number];
 /** Files a list that is too long under that list, so that its error shows there. */
 export function checkLists(person: PersonFields, context: z.RefinementCtx): void {
   for (const name of [...LINE_LISTS, "tags"] as const) {
-    const message = personSchema.shape[name].safeParse(person[name]).error?.issues[0]?.message;
+    const message = personFieldSchemas[name].safeParse(person[name]).error?.issues[0]?.message;
     if (message) context.addIssue({ code: "custom", message, path: [name] });
   }
 }

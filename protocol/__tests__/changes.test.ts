@@ -1,4 +1,6 @@
 import { checkChange } from "../changes";
+import { bytesOf, LIMITS, TEXT_LIMITS } from "../limits";
+import { ITEMS_THAT_ALWAYS_FIT, personFieldSchemas } from "../person";
 
 const NOW = new Date("2027-01-07T12:00:00.000Z");
 const ANA = {
@@ -46,4 +48,21 @@ test("counts an emoji as one character, and drops nulls and unknown keys", () =>
     ...ANA,
     ...fields,
   });
+});
+
+test("the largest person who is not measured is within the limit", () => {
+  // In JSON, no character takes more bytes than a control character.
+  const longest = (limit: number) => "\u0001".repeat(limit);
+  const texts = Object.values(TEXT_LIMITS)
+    .sort((left, right) => right - left)
+    .map(longest);
+  const fields = Object.entries(personFieldSchemas).map(([name, schema]) => [
+    name,
+    texts.find((text) => schema.safeParse(text).success) ?? "x".repeat(40),
+  ]);
+  const email = { label: longest(TEXT_LIMITS.label), address: longest(TEXT_LIMITS.email) };
+  const emails = Array(ITEMS_THAT_ALWAYS_FIT).fill(email);
+  const bytes = bytesOf({ ...Object.fromEntries(fields), emails });
+  expect(bytes).toBeGreaterThan(50_000);
+  expect(bytes).toBeLessThanOrEqual(LIMITS.personBytes);
 });

@@ -150,9 +150,7 @@ export class ContactImport {
       const dates = datesOf.get(pick.row);
       if (!dates) plan.remark("datesUnread", name);
       try {
-        return [
-          { pick, read: readContact({ ...contact, dates }, this.target.readPhone, thisYear) },
-        ];
+        return [{ pick, read: readContact(contact, this.target.readPhone, thisYear, dates ?? []) }];
       } catch {
         plan.remark("failed", name);
         return [];

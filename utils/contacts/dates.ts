@@ -25,7 +25,7 @@ export function describeDate(date: ContactDate): string {
 
 /** The first birthday that can be true. Android holds birthdays among the other dates. */
 export function readBirthday(
-  { birthday: date, dates }: Contact,
+  { birthday: date, dates }: Pick<Contact, "birthday" | "dates">,
   thisYear: number,
   leftovers: Leftovers,
 ): Birthday | undefined {

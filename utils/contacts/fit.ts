@@ -1,5 +1,5 @@
-import { LIMITS, MAX_UTF8_BYTES_PER_UNIT, TEXT_LIMITS } from "@/protocol/limits";
-import type { PersonFields } from "@/protocol/person";
+import { bytesOf, LIMITS, TEXT_LIMITS } from "@/protocol/limits";
+import { isWithinSize, type PersonFields } from "@/protocol/person";
 import { countCharacters } from "@/protocol/text";
 
 import type { Remark } from "./leftovers";
@@ -11,13 +11,8 @@ export interface Fitted {
 }
 
 const LISTS = ["tags", "phones", "emails", "handles"] as const;
-const SURELY_FITS = LIMITS.personBytes / MAX_UTF8_BYTES_PER_UNIT;
 /** With less room than this, a cut line would say nothing. */
 const SHORTEST_CUT = 20;
-
-function bytesOf(value: unknown): number {
-  return new TextEncoder().encode(JSON.stringify(value)).length;
-}
 
 function fitNotes(held: string, grown: string): string {
   const notes = cutTo(grown, TEXT_LIMITS.notes);
@@ -27,7 +22,7 @@ function fitNotes(held: string, grown: string): string {
 
 function fitLists(held: PersonFields, grown: PersonFields): PersonFields {
   const areShort = LISTS.every((list) => grown[list].length <= LIMITS.listItems);
-  if (areShort && JSON.stringify(grown).length <= SURELY_FITS) return grown;
+  if (areShort && isWithinSize(grown)) return grown;
 
   const fields = { ...grown, ...Object.fromEntries(LISTS.map((list) => [list, [...held[list]]])) };
   let room = LIMITS.personBytes - bytesOf(fields);

@@ -96,24 +96,27 @@ function keepDescriptions(contact: Contact, name: ContactName, leftovers: Leftov
   }
 }
 
+function capped<T>(items: T[], leftovers: Leftovers): T[] {
+  if (items.length <= MOST_LIST_ITEMS) return items;
+  leftovers.remarks.add("noRoom");
+  return items.slice(0, MOST_LIST_ITEMS);
+}
+
 export function readContact(
   contact: Contact,
   readPhone: PhoneReader,
   thisYear: number,
+  dates: Contact["dates"] = contact.dates,
 ): ReadContact {
   const leftovers = new Leftovers();
-  const capped = <T>(items: T[]): T[] => {
-    if (items.length > MOST_LIST_ITEMS) leftovers.remarks.add("noRoom");
-    return items.slice(0, MOST_LIST_ITEMS);
-  };
   const whole = nameOf(contact);
   keepDescriptions(contact, whole, leftovers);
   const details = {
-    phones: capped(readPhones(contact, readPhone, leftovers)),
-    emails: capped(readEmails(contact, leftovers)),
+    phones: capped(readPhones(contact, readPhone, leftovers), leftovers),
+    emails: capped(readEmails(contact, leftovers), leftovers),
     city: readCity(contact, leftovers),
-    birthday: readBirthday(contact, thisYear, leftovers),
-    handles: capped(readHandles(contact, leftovers)),
+    birthday: readBirthday({ birthday: contact.birthday, dates }, thisYear, leftovers),
+    handles: capped(readHandles(contact, leftovers), leftovers),
   };
   const name = {
     firstName: leftovers.fit("First name", whole.firstName, "name"),

@@ -3,7 +3,7 @@ import { z } from "zod";
 import type { Handle } from "@/protocol/handle";
 import {
   NO_NAME_MESSAGE,
-  personSchema,
+  personFieldSchemas,
   type EmailEntry,
   type PersonFields,
   type PhoneEntry,
@@ -139,7 +139,7 @@ export function personTextSchema(
   const plain = <F extends PlainTextField>(field: F): z.ZodType<PersonFields[F], string> =>
     readBy((typed: string) => {
       const text = typed === shown[field] ? start[field] : cleanText(typed);
-      return parseInput<unknown>(personSchema.shape[field], text) as PersonFields[F];
+      return parseInput<unknown>(personFieldSchemas[field], text) as PersonFields[F];
     });
 
   return z
