@@ -146,6 +146,8 @@ test("a dismissed card can be kept until the inbox is left", async ({ newAccount
   const { page } = await newPhone({ email: maya.email });
   await button(page, "2 cards sent back").click();
   await button(page, "Dismiss Ben").click();
+  // Cher's card may move when Ben's goes.
+  await expect(button(page, "Dismiss Ben")).toHaveCount(0);
   await button(page, "Dismiss Cher").click();
   await expect.poll(() => maya.request("GET", "/swaps")).toEqual({ swaps: [] });
   await expectAccessible(page);
