@@ -13,6 +13,12 @@ export async function accessibilityFaults(page: Page): Promise<string[]> {
           playState !== "running" || effect?.getTiming().iterations === Infinity,
       ),
   );
+  // A script fades a toast in, so it is not among those animations.
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll("[style*=opacity]:has([role=status], [role=alert])")].every(
+      (layer) => getComputedStyle(layer).opacity === "1",
+    ),
+  );
   // The web's Modal gets its role only after it has faded in, and until then axe faults it.
   await page
     .locator("[aria-modal]:not([role], [aria-hidden=true])")
