@@ -211,7 +211,7 @@ export class Exchange {
     });
   }
 
-  private async sendBack({ id, token, fields = [] }: CardBack): Promise<void> {
+  private async sendBack({ id, token, fields }: CardBack): Promise<void> {
     // The server makes the snapshot, so it must first have every change that bears on it.
     const { card, unsent } = this.parts.card.store.getState();
     const bearsOnSnapshot = ({ type, id: field }: RecordKey): boolean =>

@@ -5,7 +5,7 @@ export interface Queued {
   id: string;
   token: string;
   /** What was switched on at Save. A card back carries the name and at most these. */
-  fields?: ShareField[];
+  fields: ShareField[];
   /** Why it can never be done. It then stays, as a notice, until the user dismisses it. */
   failure?: string;
 }
