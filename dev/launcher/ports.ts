@@ -7,17 +7,11 @@ export function portOf(server: Server): number {
   return (server.address() as AddressInfo).port;
 }
 
-/** Listens for a moment, and gives the port. Rejects if another program has it. */
-async function tryPort(port: number, host?: string): Promise<number> {
+/** Listens for a moment. Rejects if another program has the port. */
+async function tryPort(port: number, host?: string): Promise<void> {
   const probe = createServer().listen(port, host);
   await once(probe, "listening");
-  const bound = portOf(probe);
   await once(probe.close(), "close");
-  return bound;
-}
-
-export function findFreePort(): Promise<number> {
-  return tryPort(0);
 }
 
 /** The port that a setting names. Throws, with the fix, unless it is free. */
@@ -29,7 +23,8 @@ export async function readFreePort(setting: string, text: string): Promise<numbe
   try {
     // On macOS one program can hold a port on all addresses while another holds it on loopback.
     await tryPort(port);
-    return await tryPort(port, LOOPBACK);
+    await tryPort(port, LOOPBACK);
+    return port;
   } catch {
     throw new Error(
       `Port ${port} is taken. Stop what is using it, or set ${setting} to a free port.`,

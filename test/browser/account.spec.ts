@@ -1,22 +1,17 @@
 import type { Page } from "@playwright/test";
 
 import { addPerson, expectSignedOut, openFromMenu, signOut } from "./settingsSteps";
+import { everyFile } from "./support/files";
 import { expect, expectAccessible, test } from "./support/fixtures";
 
 const expectPending = (page: Page, count: number) =>
   expect(page.getByText("Pending changes").locator("..")).toHaveText(`Pending changes${count}`);
 
 /** Which of these words are anywhere in the phone's key-value store or database files. */
-function storedOf(page: Page, words: string[]) {
-  return page.evaluate(async (sought) => {
-    async function read(entry): Promise<string> {
-      if (entry.kind === "file") return (await entry.getFile()).text();
-      return (await Array.fromAsync(entry.values(), read)).join();
-    }
-    const stored =
-      JSON.stringify(localStorage) + (await read(await navigator.storage.getDirectory()));
-    return sought.filter((word) => stored.includes(word));
-  }, words);
+async function storedOf(page: Page, words: string[]) {
+  const stored =
+    (await page.evaluate(() => JSON.stringify(localStorage))) + (await everyFile(page));
+  return words.filter((word) => stored.includes(word));
 }
 
 test("Acceptance 3: Offline use", async ({ newPhone }) => {
