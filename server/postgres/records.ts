@@ -27,7 +27,9 @@ const PULL_PAGE = `
     FROM (
       SELECT type, id, updated_at, payload, seq,
         sum(coalesce(octet_length(payload), 0) + $5) OVER (ORDER BY seq ROWS UNBOUNDED PRECEDING) AS bytes
-      FROM records WHERE owner_id = $1 AND seq > $2 ORDER BY seq LIMIT $3
+      FROM records WHERE owner_id = $1 AND seq > $2 ORDER BY seq
+      -- Given the number, a planner that takes the book to be smaller would sort all of it.
+      LIMIT (SELECT $3::integer)
     ) AS next
     WHERE bytes <= $4
   ) AS page

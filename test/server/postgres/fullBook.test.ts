@@ -17,8 +17,7 @@ let costAt100: number;
 const write = ({ records }: Store, changes: ReturnType<typeof people>) =>
   records.push(ana.user.id, changes, (state) => planPush(state, changes));
 
-/** Rows that PostgreSQL reads to push one change, pull it, and resolve the card. */
-function cost(): Promise<number> {
+function rowsReadBy(job: (store: Store) => Promise<unknown>): Promise<number> {
   return connection.transaction(async (query) => {
     const store = createPostgresStore({ ...connection, query, transaction: (work) => work(query) });
     const rowsRead = async () => {
@@ -28,12 +27,18 @@ function cost(): Promise<number> {
       return Number(row?.count);
     };
     const before = await rowsRead();
-    const { counterBefore } = await write(store, [person({}, first.id)]);
-    const { cardToken } = await store.records.pull(ana.user.id, counterBefore);
-    await store.cards.findByToken(cardToken.token);
+    await job(store);
     return (await rowsRead()) - before;
   });
 }
+
+/** Of pushing one change, pulling it, and resolving the card. */
+const cost = () =>
+  rowsReadBy(async (store) => {
+    const { counterBefore } = await write(store, [person({}, first.id)]);
+    const { cardToken } = await store.records.pull(ana.user.id, counterBefore);
+    await store.cards.findByToken(cardToken.token);
+  });
 
 beforeAll(async () => {
   connection = openDatabase(server.databaseUrl, { max: 1, idleTimeoutMillis: 0 });
@@ -44,6 +49,12 @@ beforeAll(async () => {
   for (let i = 0; i < 10; i++) await write(server.store, people((LIMITS.people - 100) / 10));
 }, 180_000);
 afterAll(() => connection.close());
+
+test("a page of a book that PostgreSQL has no statistics for reads only its own rows", async () => {
+  const rows = await rowsReadBy(({ records }) => records.pull(ana.user.id, 1000));
+  expect(rows).toBeGreaterThanOrEqual(LIMITS.pullChanges);
+  expect(rows).toBeLessThan(2 * LIMITS.pullChanges);
+});
 
 test("one change and a scan read no more rows at 100,000 people than at 100", async () => {
   expect(costAt100).toBeGreaterThan(0);
