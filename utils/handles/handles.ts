@@ -17,6 +17,7 @@ type KnownPlatform = Exclude<HandlePlatform, "other">;
 
 const KNOWN_PLATFORMS = HANDLE_PLATFORMS.filter((platform) => platform !== "other");
 const LEADING_AT = /^[@＠\s]+/;
+const LABEL = /^([a-z]+)[:：](?!\/)/i;
 const NOT_LETTER_OR_DIGIT = /[^\p{L}\p{M}\p{N}]/gu;
 // Unlike a label, as in "WeChat:lina88", a scheme is in lower case or leads to more than a name.
 const ANY_SCHEME = /^[a-z][a-z\d+.-]*:\S|^[\w+.-]+:\S*[/(]/;
@@ -88,8 +89,13 @@ function parseOther(text: string): Handle {
 /** Also takes the name after the platform's label, or in the end of a link: "in/ana-ruiz". */
 function parseUsername(platform: KnownPlatform, text: string): Handle {
   const { name, labels, hosts } = SOCIAL_PLATFORMS[platform];
-  const label = new RegExp(`^(?:${labels.join("|")}|username)[:：](?!/)`, "i");
-  const typed = text.replaceAll(" ", "").replace(label, "").replace(LEADING_AT, "");
+  const ownLabels: string[] = [...labels, "username"];
+  const typed = text
+    .replaceAll(" ", "")
+    .replace(LABEL, (whole, label: string) =>
+      ownLabels.includes(label.toLowerCase()) ? "" : whole,
+    )
+    .replace(LEADING_AT, "");
   const link = typed.includes("/") && readLink(`${hosts[0]}/${typed.replace(/^\//, "")}`);
   const username = (link && usernameIn(link, platform)) || typed;
 

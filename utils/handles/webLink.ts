@@ -15,7 +15,7 @@ const SCHEME = /^[a-z][a-z\d+-]*:/i;
 const WITH_SCHEME = /\b(?=https?:\/\/\S)(?<![a-z]:\S+)[^\s<>"“”，。]+/i;
 // A dot alone makes no link: "ana.ruiz" is a username.
 const WITHOUT_SCHEME = /(?<=^|[\s(])(?:www\.\S+\.|(?:[\p{L}\p{N}-]+\.)+\p{L}{2,}(?::\d+)?\/)\S*/iu;
-const SENTENCE_END = /[.,;:!?'’»…]+$/;
+const SENTENCE_END = /[.,;:!?'’»…]{1,20}$/;
 // Any word could end a site's name, so only the usual endings that are no common surname count.
 const SITE_ENDINGS = `com org net edu gov info biz io ai co me tv dev app xyz blog site online social
   shop store tech design studio eu uk ie us ca au nz de at ch fr be nl es pt it pl cz se no dk fi

@@ -33,11 +33,11 @@ export function searchTextOf(
 }
 
 function wordsOfNumber(number: string): Word[] {
+  const whole = soughtNumber(number);
   return number.split(/\s+/).map((text) => {
-    const numbers = [...new Set([text, number])]
-      .map(soughtNumber)
-      // Digits that hold the word would find nothing that the word doesn't.
-      .filter(({ digits }) => digits && !digits.includes(text));
+    const readings = text === number ? [whole] : [soughtNumber(text), whole];
+    // Digits that hold the word would find nothing that the word doesn't.
+    const numbers = readings.filter(({ digits }) => digits && !digits.includes(text));
     return { text, numbers: numbers.length > 0 ? numbers : undefined };
   });
 }
