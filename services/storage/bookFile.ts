@@ -6,8 +6,10 @@ import { MIGRATIONS } from "./migrations";
 import { TaskQueue } from "./taskQueue";
 
 // Without secure_delete, a deleted person's details would linger in the file's free pages.
+// The cache is 16 MB at most, which holds a full book's indexes.
 const CONNECTION_SETTINGS = `
   PRAGMA busy_timeout = 5000;
+  PRAGMA cache_size = -16000;
   PRAGMA journal_mode = WAL;
   PRAGMA secure_delete = ON`;
 

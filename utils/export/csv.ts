@@ -55,5 +55,7 @@ export const CSV_HEADER = Papa.BYTE_ORDER_MARK + Object.keys(COLUMNS).join(",") 
 export function csvRows(people: readonly PersonFields[]): string {
   if (people.length === 0) return "";
   const rows = people.map((person) => CELLS.map((cell) => cell(person)));
-  return Papa.unparse(rows, { escapeFormulae: FORMULA_START, newline: ROW_END }) + ROW_END;
+  const text = Papa.unparse(rows, { escapeFormulae: FORMULA_START, newline: ROW_END });
+  // Unlike adding, joining lets go of the many small pieces that the text was built from.
+  return [text, ROW_END].join("");
 }
