@@ -16,14 +16,17 @@ function placeOf<T>(list: readonly T[], item: T, compare: Compare<T>, from: numb
 
 /** Only the given items are compared: the rest of the list is just copied. */
 export function insertSorted<T>(list: readonly T[], items: Iterable<T>, compare: Compare<T>): T[] {
-  const merged: T[] = [];
+  const sorted = [...items].sort(compare);
+  const merged = list.concat(sorted);
   let copied = 0;
-  for (const item of [...items].sort(compare)) {
+  let filled = 0;
+  for (const item of sorted) {
     const place = placeOf(list, item, compare, copied);
-    while (copied < place) merged.push(list[copied++] as T);
-    merged.push(item);
+    while (copied < place) merged[filled++] = list[copied++] as T;
+    merged[filled++] = item;
   }
-  return merged.concat(list.slice(copied));
+  while (copied < list.length) merged[filled++] = list[copied++] as T;
+  return merged;
 }
 
 /** Each removed item must be in the list. */

@@ -55,11 +55,10 @@ function hasNumber(foldedText: string, numbers: SoughtNumber[]): boolean {
   return false;
 }
 
-function hasEveryWord(foldedText: string, words: Word[]): boolean {
-  for (const { text, numbers } of words) {
-    if (!foldedText.includes(text) && !(numbers && hasNumber(foldedText, numbers))) return false;
-  }
-  return true;
+function withWord<T extends Searchable>(items: readonly T[], { text, numbers }: Word): T[] {
+  return items.filter(
+    ({ foldedText }) => foldedText.includes(text) || (numbers && hasNumber(foldedText, numbers)),
+  );
 }
 
 /**
@@ -70,8 +69,7 @@ export function search<T extends Searchable>(items: readonly T[], query: string)
   const words = wordsOf(query);
   if (words.length === 0) return items;
   const ranks = Array.from({ length: words.length + 1 }, (): T[] => []);
-  for (const item of items) {
-    if (!hasEveryWord(item.foldedText, words)) continue;
+  for (const item of words.reduce(withWord, items)) {
     let wordsOutsideName = 0;
     for (const { text } of words) if (!item.foldedName.includes(text)) wordsOutsideName += 1;
     ranks[wordsOutsideName]?.push(item);
