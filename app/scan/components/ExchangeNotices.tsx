@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
-import { Notice, useToastedAction } from "@/components";
+import { Notice, showToast, useToastedAction } from "@/components";
 import { useAccount } from "@/hooks/useServices";
 import type { DuplicatePair } from "@/services/book/bookIndex";
 import { isWaiting, type CardBack, type PendingScan } from "@/services/exchange/queues";
@@ -59,18 +59,31 @@ function FailedScan({ item, onRemove }: QueuedProps<PendingScan>): ReactElement 
 }
 
 function UnsentCard({ item, onRemove }: QueuedProps<CardBack>): ReactElement {
-  return item.failure ? (
-    <Notice
-      tone="warning"
-      title={`Your card didn't reach ${item.recipientName}`}
-      message={item.failure}
-      actions={[{ label: "Dismiss", onPress: onRemove }]}
-    />
-  ) : (
+  const { failure, recipientName } = item;
+  const { exchange, sync } = useAccount();
+  const cancel = useToastedAction(async () => {
+    await exchange.dismiss(item.id);
+    showToast("No more tries. A card that already got through stays theirs.", "info");
+  });
+  const isStalled = useStore(sync.store, ({ problem }) => problem !== null);
+  if (failure) {
+    return (
+      <Notice
+        tone="warning"
+        title={`Your card didn't reach ${recipientName}`}
+        message={failure}
+        actions={[{ label: "Dismiss", onPress: onRemove }]}
+      />
+    );
+  }
+  if (!isStalled) {
+    return <Notice icon="time-outline" message={`Sending your card to ${recipientName}…`} />;
+  }
+  return (
     <Notice
       icon="time-outline"
-      message={`Your card goes to ${item.recipientName} when you're online.`}
-      actions={[{ label: "Cancel", onPress: onRemove }]}
+      message={`Your card goes to ${recipientName} when you're online.`}
+      actions={[{ label: "Cancel", onPress: cancel }]}
     />
   );
 }
