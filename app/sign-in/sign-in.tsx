@@ -46,10 +46,7 @@ export function SignInScreen({ endedFor }: Props): ReactElement {
         </View>
         <View style={[styles.sheet, sheet]}>
           {!!endedFor && !sentTo && (
-            <Notice
-              tone="warning"
-              message="You were signed out. What you saved is kept: sign in again to carry on."
-            />
+            <Notice tone="warning" message="You were signed out. Sign in again to carry on." />
           )}
           {sentTo ? (
             <CodeStep email={sentTo} onChangeAddress={() => setSentTo(undefined)} />
