@@ -10,7 +10,7 @@ import {
 } from "@/protocol/person";
 import { cleanText } from "@/protocol/text";
 
-import { messageOf, parseInput } from "../errors";
+import { messageOf, parseInput, UserError } from "../errors";
 import { handleKey } from "../handles/handles";
 import { birthdayFields, birthdayOf } from "../people/fields";
 import { emailKey } from "../people/match";
@@ -49,20 +49,22 @@ function phoneText({ label, number, original }: PhoneEntry): LabelledText {
   return { label, text: original ?? formatPhone(number) };
 }
 
-/** A corrected number stays in its own country, wherever the phone is now, if it is valid there. */
+/** A changed number may be of its old country or of the phone's. If it fits both, the user must say. */
 function readPhoneLine(
   { label, text }: LabelledText,
   stored: PhoneEntry | undefined,
   region: string | undefined,
 ): PhoneEntry {
   if (stored && text === phoneText(stored).text) return { ...stored, label };
+  const here = readPhone(text, region);
   const atHome = stored && readPhone(text, regionWrittenIn(stored));
-  return { ...(atHome?.original ? atHome : readPhone(text, region)), label };
-}
-
-/** The same text is the same number, also if it was once read in another region. */
-function phoneKeys({ number, original }: PhoneEntry): string[] {
-  return [phoneKey(number), ...(original ? [`written ${phoneKey(original)}`] : [])];
+  if (!atHome?.original) return { ...here, label };
+  if (here.original && here.number !== atHome.number) {
+    throw new UserError(
+      `Add the country code: this could be ${formatPhone(atHome.number)} or ${formatPhone(here.number)}.`,
+    );
+  }
+  return { ...atHome, label };
 }
 
 function emailText({ label, address }: EmailEntry): LabelledText {
@@ -103,27 +105,22 @@ function readBy<Typed, Value>(
   });
 }
 
-function withoutRepeats<T>(items: T[], keysOf: (item: T) => string[]): T[] {
-  const seen = new Set<string>();
-  return items.filter((item) => {
-    const keys = keysOf(item);
-    if (keys.some((key) => seen.has(key))) return false;
-    for (const key of keys) seen.add(key);
-    return true;
-  });
+function withoutRepeats<T>(items: T[], keyOf: (item: T) => string): T[] {
+  const keys = items.map(keyOf);
+  return items.filter((item, index) => keys.indexOf(keyOf(item)) === index);
 }
 
 /** Lines that were left blank are dropped, and so are those that share a key with one above. */
 function linesReadBy<Typed extends { text: string }, Stored>(
   read: (typed: Typed, stored: Stored | undefined) => Stored,
-  keysOf: (stored: Stored) => string[],
+  keyOf: (stored: Stored) => string,
 ): z.ZodType<Stored[], Line<Typed, Stored>[]> {
   const line = readBy(
     ({ typed, stored }: Line<Typed, Stored>) =>
       cleanText(typed.text) ? [read(typed, stored)] : [],
     "typed",
   );
-  return z.array(line).transform((lines) => withoutRepeats(lines.flat(), keysOf));
+  return z.array(line).transform((lines) => withoutRepeats(lines.flat(), keyOf));
 }
 
 /**
@@ -159,19 +156,19 @@ export function personTextSchema(
       ),
       phones: linesReadBy<LabelledText, PhoneEntry>(
         (typed, stored) => readPhoneLine(typed, stored, region),
-        phoneKeys,
+        ({ number }) => phoneKey(number),
       ),
       emails: linesReadBy<LabelledText, EmailEntry>(
         ({ label, text }, stored) => ({
           label,
           address: text === stored?.address ? text : readEmail(text),
         }),
-        ({ address }) => [emailKey(address)],
+        ({ address }) => emailKey(address),
       ),
       handles: linesReadBy<HandleText, Handle>(
         (typed, stored) =>
           stored && isSame(typed, handleText(stored)) ? stored : readHandle(typed),
-        (handle) => [handleKey(handle)],
+        handleKey,
       ),
       tags: readBy(({ added, typing }: PersonText["tags"]) => withTypedTags(added, typing)),
     })
