@@ -12,8 +12,9 @@ const ROW_END = "\r\n";
 const FORMULA_START = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
 // In many countries a spreadsheet splits at semicolons, so a call after one would start a cell.
 const SEMICOLON_BEFORE_CALL = /;(?=["\s]*[=+\-@][^;]*?\w[(|])/g;
-// Prose has semicolons and dashes of its own, and must come back as the user wrote it.
-const OWN_PROSE = ["howMet", "notes"];
+// Prose has "; -" and ";-)" of its own, and must come back as written. But notes can quote a card.
+const SEMICOLON_AGAINST_CALL = /;(?="*[=+\-@](?!\))[^;]*?\w[(|])/g;
+const PROSE = ["howMet", "notes"];
 
 /** "1990-05-09", or "--05-09" without a year, which no spreadsheet takes for a day of this year. */
 function birthdayCell(person: PersonFields): string | undefined {
@@ -44,9 +45,10 @@ const COLUMNS: Record<string, Cell> = {
   notes: ({ notes }) => notes,
 };
 
-const CELLS = Object.entries(COLUMNS).map(([name, cell]): Cell =>
-  OWN_PROSE.includes(name) ? cell : (person) => cell(person)?.replace(SEMICOLON_BEFORE_CALL, ";'"),
-);
+const CELLS = Object.entries(COLUMNS).map(([name, cell]): Cell => {
+  const unsafe = PROSE.includes(name) ? SEMICOLON_AGAINST_CALL : SEMICOLON_BEFORE_CALL;
+  return (person) => cell(person)?.replace(unsafe, ";'");
+});
 
 /** Without the byte-order mark, Excel does not read the file as UTF-8. */
 export const CSV_HEADER = Papa.BYTE_ORDER_MARK + Object.keys(COLUMNS).join(",") + ROW_END;

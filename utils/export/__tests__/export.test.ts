@@ -131,7 +131,9 @@ describe("CSV, as csv-parse reads it", () => {
   test.each([
     ["- the new job;\n- her kid(s)", "'- the new job;\n- her kid(s)"],
     ["Ask about work; +1 for kid(s)", "Ask about work; +1 for kid(s)"],
-  ])("the user's own %j changes only at its start", (text, written) => {
+    ["Fun ;-) two kid(s)", "Fun ;-) two kid(s)"],
+    ["City: Leeds;=SUM(1+1);x", "City: Leeds;'=SUM(1+1);x"],
+  ])("the prose %j is written as %j", (text, written) => {
     const [row] = read(person({ howMet: text, notes: text }));
     expect(row).toMatchObject({ howMet: written, notes: written });
   });
