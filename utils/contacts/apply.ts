@@ -33,14 +33,14 @@ export function applyContact(
   { howMet, tags }: Batch,
 ): Fitted {
   const { name, details, lines, note } = read;
-  const { firstName, lastName } = name;
-  const held = person ?? Object.assign(blankPerson("import"), { firstName, lastName });
+  const nameParts = { firstName: name.firstName, lastName: name.lastName };
+  const held = person ?? Object.assign(blankPerson("import"), nameParts);
   // The same text, read in another region than last time, is not a new number.
   const phones = details.phones.filter(
     ({ original }) => !original || !held.phones.some((phone) => wasWritten(phone, original)),
   );
   const realName = person && !name.isMakeshift ? fullName(name) : undefined;
-  let { fields } = mergeDetails(held, { ...details, phones, name: realName });
+  let { fields } = mergeDetails(held, { ...details, phones, name: realName, nameParts });
   if (howMet) fields = withMeeting(fields, { howMet });
   const displaced = person ? displacedLines(fields, read) : [];
   // Line by line, so that a note which has grown on the phone adds only what is new.

@@ -9,13 +9,14 @@ interface Reachable {
   emails: readonly { address: string }[];
 }
 
+// After more than one word, a comma leads to a suffix: "John Smith, Jr."
+const SURNAME_FIRST = /^([^\s,]+),(.+)/;
 const NAME_WORD = /[\p{L}\p{M}\p{N}]+/gu;
 
 /** A name's words as they are compared. "Ruiz, Ana" is read as "Ana Ruiz". */
 export function nameWordsOf(name: string): string[] {
   const folded = fold(name);
-  const inOrder = folded.includes(",") ? folded.split(",").reverse().join(" ") : folded;
-  return inOrder.match(NAME_WORD) ?? [folded];
+  return folded.replace(SURNAME_FIRST, "$2 $1").match(NAME_WORD) ?? [folded];
 }
 
 /** Equal for names that differ only in case, accents or punctuation. Li Yang is not Yang Li. */

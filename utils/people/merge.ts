@@ -9,9 +9,13 @@ import { fold } from "../text/fold";
 import { birthdayFields, birthdayOf, fullName, splitName } from "./fields";
 import { contactKeysOf, emailKey, isStandInName } from "./match";
 
+type Name = ReturnType<typeof splitName>;
+
 /** What a card or an address-book contact says about someone. */
 export interface Details {
   name?: string;
+  /** How `name` is parted, where that is known. */
+  nameParts?: Name;
   phones: PhoneEntry[];
   emails: EmailEntry[];
   handles: Handle[];
@@ -95,26 +99,34 @@ function mergeValue<T>(held?: T, incoming?: T, previous?: T): Replacement<T> | u
   return isSame(held, previous) ? { from: held, to: incoming } : undefined;
 }
 
-type Name = ReturnType<typeof splitName>;
+/** Each way to part a name at a space, such that it is still shown as it was given. */
+function partingsOf(whole: string): Name[] {
+  return Array.from(whole.matchAll(/ /g), ({ index }) => ({
+    firstName: whole.slice(0, index),
+    lastName: whole.slice(index + 1),
+  })).filter((parts) => fullName(parts) === whole);
+}
 
-/** Fills a blank first or last name from a whole name that has the other one in its place. */
-function completeName({ firstName, lastName }: Name, whole: string): Name | undefined {
+/** Fills a blank first or last name from a name that has the other one in its place. */
+function completeName({ firstName, lastName }: Name, given: Name[]): Name | undefined {
   if (firstName && lastName) return undefined;
-  for (const { index } of whole.matchAll(/ /g)) {
-    const [start, end] = [whole.slice(0, index), whole.slice(index + 1)];
-    if (firstName && fold(start) === fold(firstName)) return { firstName, lastName: end };
-    if (lastName && fold(end) === fold(lastName)) return { firstName: start, lastName };
+  for (const parts of given) {
+    if (!parts.firstName || !parts.lastName) continue;
+    if (firstName && fold(parts.firstName) === fold(firstName)) return { ...parts, firstName };
+    if (lastName && fold(parts.lastName) === fold(lastName)) return { ...parts, lastName };
   }
   return undefined;
 }
 
 function mergeName(person: PersonFields, incoming: Details, previous?: Details): Name | undefined {
-  const { name } = incoming;
+  const { name, nameParts } = incoming;
   const held = fullName(person);
   if (!name || name === held) return undefined;
   if (previous || !held) return mergeValue(held, name, previous?.name) && splitName(name);
-  const isRealAtLast = isStandInName(held, person) && !isStandInName(name, incoming);
-  return isRealAtLast ? splitName(name) : completeName(person, name);
+  if (isStandInName(held, person) && !isStandInName(name, incoming)) {
+    return nameParts ?? splitName(name);
+  }
+  return completeName(person, nameParts ? [nameParts] : partingsOf(name));
 }
 
 /**

@@ -48,6 +48,12 @@ test.each([
   expect(marks(await openImport(phone))).toEqual([[name, likeness]]);
 });
 
+test("a suffix is the same with or without its comma", async () => {
+  const phone = await newPhone([{ ...ana(1), suffix: "MD" }]);
+  await phone.account.book.add({ ...SCANNED_ANA, lastName: "Ruiz, MD" });
+  expect(marks(await openImport(phone))).toEqual([["Ana Ruiz MD", "sure"]]);
+});
+
 test("a contact stays known after the user renames its entry", async () => {
   const phone = await newPhone([contact(1, "Mike plumber")]);
   await runImport(phone);

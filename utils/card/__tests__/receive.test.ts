@@ -96,6 +96,7 @@ test.each([
   [["Maya", "O."], "Maya Okafor", ["Maya", "O."]],
   [["Mum", ""], "Maya \u200e", ["Mum", ""]],
   [["", "Mum"], "\u200e Maya", ["", "Mum"]],
+  [["山田", ""], "山田 太郎", ["山田", ""]],
   [["Room 132", ""], "Maya Okafor", ["Room 132", ""]],
 ])("%j updated from a first card of %s is %j", ([firstName, lastName], displayName, name) => {
   const phones = [{ label: "", number: "+14155550132", original: "(415) 555-0132" }];

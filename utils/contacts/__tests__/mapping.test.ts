@@ -193,3 +193,13 @@ test("a note that has grown on the phone adds only its new line", () => {
   const before = imported({ note: "Bass\r\n\r\nTent" });
   expect(imported({ note: "Bass\n\nTent\nMoved" }, "US", before).notes).toBe("Bass\n\nTent\nMoved");
 });
+
+test.each<[string, Partial<Contact>, string[]]>([
+  ["Mike", { givenName: "Mike (do not answer)" }, ["Mike", ""]],
+  ["Ana", { givenName: "Ana", familyName: "de la Cruz" }, ["Ana", "de la Cruz"]],
+  ["555-0132", { givenName: "Mary Jane", familyName: "Watson" }, ["Mary Jane", "Watson"]],
+  ["555-0132", { givenName: "太郎", familyName: "山田" }, ["太郎", "山田"]],
+])("the entry %s, updated from %j, is named %j", (firstName, contact, name) => {
+  const updated = imported(contact, "US", { ...imported(phones("555-0132")), firstName });
+  expect([updated.firstName, updated.lastName]).toEqual(name);
+});
