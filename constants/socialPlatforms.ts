@@ -13,7 +13,7 @@ export const SOCIAL_PLATFORMS = {
     profile: "https://www.instagram.com/NAME/",
     hosts: ["instagram.com", "instagr.am"],
     profilePath:
-      /^\/(?:_u\/|stories\/)?@?([^/]+)(?:\/*$|\/(?:p|reels?|tagged|profilecard|\d{10,})(?:\/|$))/,
+      /^\/(?:_u\/|stories\/)?@?([^/]+)(?:\/*$|\/(?:p|reels?|tagged|follow(?:ers|ing)|profilecard|\d{10,})(?:\/|$))/,
     sitePages:
       /^(?:p|s|tv|reels?|stories|highlights|explore|accounts|direct|share|invites|about|legal|web)$/i,
     marks: "._",
@@ -37,7 +37,7 @@ export const SOCIAL_PLATFORMS = {
     profile: "https://x.com/NAME",
     hosts: ["x.com", "twitter.com"],
     profilePath:
-      /^\/@?([^/]+)(?:\/*$|\/(?:status|with_replies|media|photo|highlights|likes)(?:\/|$))/,
+      /^\/@?([^/]+)(?:\/*$|\/(?:status|with_replies|media|photo|highlights|likes|follow(?:ers|ing))(?:\/|$))/,
     sitePages:
       /^(?:i|home|search|explore|hashtag|intent|share|messages|notifications|settings|login|privacy|tos)$/i,
     marks: "_",
@@ -72,7 +72,7 @@ export const SOCIAL_PLATFORMS = {
     profile: "https://www.facebook.com/NAME",
     hosts: ["facebook.com", "fb.com"],
     profilePath:
-      /^\/(?:people\/[^/]+\/)?([^/]+)(?:\/*$|\/(?:about|posts|photos|videos|reels|friends)(?:\/|$))/,
+      /^\/(?:people\/[^/]+\/)?([^/]+)(?:\/*$|\/(?:about\w*|follow(?:ers|ing)|posts|photos|videos|reels|friends)(?:\/|$))/,
     sitePages:
       /^(?:p|pg|profile|messages|me|friends|help|settings|search|gaming|business|share|sharer|groups|events|pages|people|watch|reel|photo|stories|marketplace|login|.*\.php)$/i,
     marks: ".-",

@@ -17,13 +17,14 @@ type KnownPlatform = Exclude<HandlePlatform, "other">;
 
 const KNOWN_PLATFORMS = HANDLE_PLATFORMS.filter((platform) => platform !== "other");
 const LEADING_AT = /^[@＠\s]+/;
+const GAP_AFTER_HOST = /(\.com\/) /i;
 const LABEL = /^([a-z]+)[:：](?!\/)/i;
 const NOT_LETTER_OR_DIGIT = /[^\p{L}\p{M}\p{N}]/gu;
 // Unlike a label, as in "WeChat:lina88", a scheme is in lower case or leads to more than a name.
 const ANY_SCHEME = /^[a-z][a-z\d+.-]*:\S|^[\w+.-]+:\S*[/(]/;
 // Other subdomains, such as help.instagram.com, have pages and no profiles.
 const PROFILE_HOST =
-  /^(?:(?:www|web|m|mobile|mbasic|touch|[a-z]{2}(?:-[a-z]{2})?)\.)?[^.]+\.[^.]+$/;
+  /^(?:(?:www|web|m|mobile|mbasic|touch|story|[a-z]{2}(?:-[a-z]{2})?)\.)?[^.]+\.[^.]+$/;
 
 function platformOf({ host }: WebLink): KnownPlatform | undefined {
   return KNOWN_PLATFORMS.find((platform) =>
@@ -108,7 +109,9 @@ function parseUsername(platform: KnownPlatform, text: string): Handle {
 /** Reads a name, an @name or text with a link in it. A platform's short link becomes "other". */
 export function parseHandle(platform: HandlePlatform, text: string): Handle {
   const words = cleanText(withoutInvisibles(text)).replace(/\s+/g, " ");
-  const link = linkIn(words);
+  const link = linkIn(
+    platform === "other" ? words : words.replace(LEADING_AT, "").replace(GAP_AFTER_HOST, "$1"),
+  );
   if (link) return parseLink(platform, link);
   return platform === "other" ? parseOther(words) : parseUsername(platform, words);
 }

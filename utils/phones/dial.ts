@@ -12,8 +12,8 @@ const SPELLED_DIGITS = /\d[-.]?[A-Z][A-Z\d-]+\b/g;
 const KEYPAD = "22233344455566677778889999";
 // As in "2nd line" and "Office 2 - ".
 const DIGITS_OF_WORDS = /\s\d\d?\p{Ll}|\p{L} ?[1-9] [-–/] /gu;
-// With a space after it a comma parts a list, unless it leads to a code that ends in #.
-const LIST_COMMA = /(\d)[,;]\s(?!.*#)/g;
+// Before a space and a full number a comma parts a list, unless that is a code which ends in #.
+const LIST_COMMA = /(\d)[,;]\s(?=(?:\D*\d){7})(?!.*#)/g;
 const NUMBER_AND_PAUSES = new RegExp(
   `([+*#]*[ (]*\\d(?:[\\d*#]|${SEPARATORS.source})*)([,;][\\d*#,; -]*)?`,
   "gu",

@@ -1,5 +1,5 @@
 import { numberLine, soughtNumber, type SoughtNumber } from "../phones/search";
-import { SEPARATORS } from "../phones/written";
+import { SEPARATORS, SHORTEST_FULL_NUMBER } from "../phones/written";
 import { FIRST_EAST_ASIAN } from "./alphabet";
 import { fold } from "./fold";
 
@@ -15,6 +15,8 @@ interface Word {
   numbers: SoughtNumber[] | undefined;
 }
 
+const NOT_A_DIGIT = /\D/g;
+const ANYWHERE = /^/;
 const WORD = /[^\s,]+/g;
 const DIGIT_GROUP = `(?:[\\d+]|(?!\\s)${SEPARATORS.source})+(?![^\\s,])`;
 // A number is taken whole, with the spaces in it.
@@ -34,10 +36,14 @@ export function searchTextOf(
 
 function wordsOfNumber(number: string): Word[] {
   const whole = soughtNumber(number);
+  const isFull = number.replace(NOT_A_DIGIT, "").length >= SHORTEST_FULL_NUMBER;
   return number.split(/\s+/).map((text) => {
     const readings = text === number ? [whole] : [soughtNumber(text), whole];
     // Digits that hold the word would find nothing that the word doesn't.
     const numbers = readings.filter(({ digits }) => digits && !digits.includes(text));
+    const bare = text.replace(NOT_A_DIGIT, "");
+    // Notes and handles hold numbers too, punctuated in their own way.
+    if (isFull && bare !== text) numbers.push({ digits: bare, pattern: ANYWHERE });
     return { text, numbers: numbers.length > 0 ? numbers : undefined };
   });
 }

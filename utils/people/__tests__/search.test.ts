@@ -67,3 +67,11 @@ test.each([
 test("digits side by side may be found in different fields", () => {
   expect(finds("415-555 2019", { ...withNumber("+14155550132"), notes: "Since 2019" })).toBe(true);
 });
+
+test.each([
+  ["(415) 555-0132", "415-555-0132"],
+  ["415-555-0132", "4155550132"],
+  ["+14155550132", "wa.me/14155550132"],
+])("%s finds %s in notes", (query, notes) => {
+  expect(finds(query, { notes })).toBe(true);
+});
