@@ -59,10 +59,19 @@ test("a deleted person and an answered swap leave no content behind", async () =
   const id = randomUUID();
   await ana.sendCardTo(ben);
   await ana.sendCardTo(ben, id);
-  await ana.push(removal(entry), removal(city));
+  await ana.push(removal(entry), cardValue("city", "Leeds"));
   expect(await tablesMentioning(server.database, "Fleeting")).toEqual(["swaps"]);
   await ben.push(answer(id, "dismissed"));
   expect(await tablesMentioning(server.database, "Fleeting")).toEqual([]);
+});
+
+test("a removed card value leaves a waiting swap too", async () => {
+  const city = cardValue("city", "Passing");
+  const ana = await signUp(server, "Ana", city, share("city", true));
+  await ana.sendCardTo(await signUp(server, "Ben"));
+  expect(await tablesMentioning(server.database, "Passing")).toContain("swaps");
+  await ana.push(removal(city));
+  expect(await tablesMentioning(server.database, "Passing")).toEqual([]);
 });
 
 test("neither a session token nor a sign-in code is stored as it is", async () => {
