@@ -106,8 +106,12 @@ function readBy<Typed, Value>(
 }
 
 function withoutRepeats<T>(items: T[], keyOf: (item: T) => string): T[] {
-  const keys = items.map(keyOf);
-  return items.filter((item, index) => keys.indexOf(keyOf(item)) === index);
+  const firstByKey = new Map<string, T>();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!firstByKey.has(key)) firstByKey.set(key, item);
+  }
+  return [...firstByKey.values()];
 }
 
 /** Lines that were left blank are dropped, and so are those that share a key with one above. */
