@@ -73,6 +73,7 @@ export function Input({
         styles.input,
         { color: palette.text, backgroundColor: palette.card },
         { borderColor: edge, outlineColor: edge, outlineWidth: focused ? 1 : 0 },
+        styles.withItsError,
         rest.multiline && styles.multiline,
         wraps && styles.growing,
         style,
@@ -92,6 +93,8 @@ const styles = StyleSheet.create({
     fontSize: TYPE_SCALE.body.fontSize,
     outlineStyle: "solid",
   },
+  // Brings the lines under the box into view with it. On a phone the screen's scroller does.
+  withItsError: Platform.select<object>({ web: { scrollMarginBottom: 80 }, default: {} }),
   multiline: { minHeight: 120, textAlignVertical: "top" },
   // On a phone the box grows by itself.
   growing: Platform.select<object>({ web: { fieldSizing: "content" }, default: {} }),

@@ -259,3 +259,20 @@ test("combining keeps what a sync brought the second entry", async ({ newAccount
     .poll(() => account.people())
     .toMatchObject([{ ...first, lastName: "Ruiz", city: "Lisbon", tags: ["synced"] }]);
 });
+
+test("an error comes into view with a field at the foot of the screen", async ({ newPhone }) => {
+  const { page } = await newPhone({ width: 320, height: 640 });
+  await page.getByRole("button", { name: "Add person" }).click();
+  await page.getByRole("textbox", { name: "First name" }).fill("Ana");
+  await page.getByRole("button", { name: "Add phone" }).click();
+  const phone = page.getByRole("textbox", { name: /^Phone/ });
+  await phone.fill("none");
+  await phone.evaluate((box) => {
+    let scroller = box.parentElement!;
+    while (getComputedStyle(scroller).overflowY !== "auto") scroller = scroller.parentElement!;
+    scroller.scrollTop +=
+      box.getBoundingClientRect().bottom - scroller.getBoundingClientRect().bottom;
+  });
+  await page.getByRole("button", { name: "Save" }).click();
+  await expect(page.getByText("A phone number needs digits.")).toBeInViewport({ ratio: 1 });
+});
