@@ -14,6 +14,7 @@ import { cardRoutes } from "./routes/cards";
 import { healthRoutes } from "./routes/health";
 import { otpRoutes } from "./routes/otp";
 import { passkeyRoutes } from "./routes/passkeys";
+import { swapRoutes } from "./routes/swaps";
 import { syncRoutes } from "./routes/sync";
 import { wellKnownRoutes } from "./routes/wellKnown";
 
@@ -23,6 +24,7 @@ const ROUTES = [
   accountRoutes,
   syncRoutes,
   cardRoutes,
+  swapRoutes,
   healthRoutes,
   wellKnownRoutes,
 ];

@@ -2,7 +2,7 @@ import type { z } from "zod";
 
 import { CODE_INVALID_MESSAGE } from "@/protocol/card";
 import { describeIssue } from "@/protocol/changes";
-import type { ErrorCode } from "@/protocol/replies";
+import type { ErrorCode } from "@/protocol/errors";
 
 const MESSAGES: Record<ErrorCode, string> = {
   bad_request: "The request could not be read.",

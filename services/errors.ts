@@ -1,4 +1,4 @@
-import type { ErrorCode, ErrorReply } from "@/protocol/replies";
+import type { ErrorCode, ErrorReply } from "@/protocol/errors";
 import { UserError } from "@/utils/errors";
 
 /** A failure that may pass. Queued work stays queued. */

@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { ComponentType } from "react";
 
-import type { Swap } from "@/protocol/replies";
+import type { Swap } from "@/protocol/swaps";
 
 export type TabRoutes = {
   Book: undefined;

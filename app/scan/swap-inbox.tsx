@@ -19,7 +19,7 @@ import {
 } from "@/components";
 import { useNow } from "@/hooks/useNow";
 import { useAccount, useDevice } from "@/hooks/useServices";
-import type { Swap } from "@/protocol/replies";
+import type { Swap } from "@/protocol/swaps";
 import { formatMoment } from "@/utils/dates/dates";
 import { compareKeys } from "@/utils/text/alphabet";
 

@@ -5,7 +5,7 @@ import type { CardValues, ShareField } from "@/protocol/card";
 import type { Change } from "@/protocol/changes";
 import { LIMITS } from "@/protocol/limits";
 import type { Person, PersonFields } from "@/protocol/person";
-import type { PullReply, PushReply } from "@/protocol/replies";
+import type { PullReply, PushReply } from "@/protocol/sync";
 import { blankPerson } from "@/utils/people/fields";
 
 import type { MailCatcher } from "../launcher/mailCatcher";

@@ -3,7 +3,7 @@ import type { Socket } from "node:net";
 
 import type { ConnectionError, FastifyReply, FastifyRequest } from "fastify";
 
-import { ERROR_STATUS, type ErrorReply } from "@/protocol/replies";
+import { ERROR_STATUS, type ErrorReply } from "@/protocol/errors";
 
 import { ApiError } from "../errors";
 

@@ -4,7 +4,7 @@ import type { FastifyInstance, FastifyRequest } from "fastify";
 import type { Context } from "../context";
 import { ApiError } from "../errors";
 import { hashSessionToken } from "../secrets";
-import type { Session } from "../store";
+import type { Session } from "../store/accounts";
 
 declare module "fastify" {
   interface FastifyRequest {

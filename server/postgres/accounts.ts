@@ -1,6 +1,6 @@
 import type { User } from "@/protocol/auth";
 
-import type { AccountStore, NewAccount, RestoreGap, Session } from "../store";
+import type { AccountStore, NewAccount, RestoreGap, Session } from "../store/accounts";
 import { ANY_KEY, batched } from "./batched";
 import type { Database, Query } from "./database";
 import { writeRecords } from "./records";

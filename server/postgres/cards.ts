@@ -2,7 +2,7 @@ import type { Card, LiveToken } from "@/protocol/card";
 import type { Change } from "@/protocol/changes";
 import { assembleCard } from "@/protocol/sharing";
 
-import type { CardStore } from "../store";
+import type { CardStore } from "../store/cards";
 import { ANY_KEY, batched } from "./batched";
 import type { Database, Query } from "./database";
 import { ownRow, toLiveToken, type TokenRow } from "./users";

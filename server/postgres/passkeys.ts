@@ -1,4 +1,5 @@
-import type { Challenge, Passkey, PasskeyStore, Session } from "../store";
+import type { Session } from "../store/accounts";
+import type { Challenge, Passkey, PasskeyStore } from "../store/passkeys";
 import { startSession } from "./accounts";
 import type { Database } from "./database";
 import { lockUser } from "./users";

@@ -2,7 +2,7 @@ import type { Change } from "@/protocol/changes";
 import { LIMITS } from "@/protocol/limits";
 
 import type { PushPlan, PushState, RecordStamp } from "../rules/push";
-import type { PullPage, RecordStore } from "../store";
+import type { PullPage, RecordStore } from "../store/records";
 import type { Database, Query } from "./database";
 import { answerSwaps, eraseFromSnapshots, lockPendingSwaps } from "./swaps";
 import { lockUser, ownRow, toLiveToken, type TokenRow } from "./users";

@@ -1,15 +1,15 @@
 import type { Store } from "../store";
 import { accountStore } from "./accounts";
 import { cardStore } from "./cards";
-import { codeStore } from "./codes";
 import type { Database } from "./database";
 import { passkeyStore } from "./passkeys";
 import { recordStore } from "./records";
+import { signInCodeStore } from "./signInCodes";
 import { swapStore } from "./swaps";
 
 export function createPostgresStore(database: Database): Store {
   return {
-    codes: codeStore(database),
+    signInCodes: signInCodeStore(database),
     accounts: accountStore(database),
     passkeys: passkeyStore(database),
     records: recordStore(database),

@@ -2,7 +2,7 @@ import type { Card, CardValues, ShareField } from "@/protocol/card";
 
 import { ApiError } from "../errors";
 import type { PushPlan } from "../rules/push";
-import type { NewSwap, PendingSwap, SwapStore } from "../store";
+import type { NewSwap, PendingSwap, SwapStore } from "../store/swaps";
 import { readCard } from "./cards";
 import type { Database, Query } from "./database";
 import { lockUser } from "./users";

@@ -1,69 +1,20 @@
-import { randomUUID } from "node:crypto";
-
 import type { FastifyInstance } from "fastify";
-import { z } from "zod";
 
-import { cardTokenSchema, SHARE_FIELDS, type LiveToken, type SharedCard } from "@/protocol/card";
-import { ALL_ON, shareCard, sharedValues } from "@/protocol/sharing";
-import { list, optional } from "@/protocol/text";
+import type { LiveToken } from "@/protocol/card";
 
 import type { Context } from "../context";
-import { ApiError, parseRequest } from "../errors";
 import { sessionOf } from "../http/guard";
 import { newCardToken } from "../secrets";
-
-interface TokenRoute {
-  Params: { token: string };
-}
-
-const swapRequestSchema = z.object({
-  id: z.guid().toLowerCase().default(randomUUID),
-  fields: optional(list(z.enum(SHARE_FIELDS), SHARE_FIELDS.length, "fields")),
-});
+import { resolveToken, type TokenRoute } from "./resolveToken";
 
 export async function cardRoutes(app: FastifyInstance, { store, now }: Context): Promise<void> {
-  async function resolve(token: string): Promise<SharedCard> {
-    const found =
-      cardTokenSchema.safeParse(token).success && (await store.cards.findByToken(token));
-    const shared = found && shareCard(found.ownerId, found.card);
-    if (!shared) throw new ApiError("card_not_found");
-    return shared;
-  }
-
   app.get<TokenRoute>("/cards/:token", (request, reply) => {
     // By the clock that dates swaps: the app works out from it which of two cards is the newer.
     reply.header("date", new Date(now()).toUTCString());
-    return resolve(request.params.token);
+    return resolveToken(store, request.params.token);
   });
 
   app.post("/cards/regenerate", (request): Promise<LiveToken> => {
     return store.cards.replaceToken(sessionOf(request).userId, newCardToken(), new Date(now()));
-  });
-
-  app.post<TokenRoute>("/cards/:token/swap", async (request, reply) => {
-    const { id, fields } = parseRequest(swapRequestSchema, request.body);
-    const senderId = sessionOf(request).userId;
-    const recipientToken = request.params.token;
-    const recipient = await resolve(recipientToken);
-    if (recipient.ownerId === senderId) throw new ApiError("own_card");
-
-    await store.swaps.send({ id, senderId, recipientToken, createdAt: new Date(now()) }, (card) => {
-      const shared = shareCard(senderId, card, fields);
-      if (!shared) throw new ApiError("name_needed");
-      return sharedValues(shared);
-    });
-    return reply.code(204).send();
-  });
-
-  app.get("/swaps", async (request) => {
-    const pending = await store.swaps.pendingFor(sessionOf(request).userId);
-    return {
-      swaps: pending.map(({ id, createdAt, senderId, snapshot }) => ({
-        id,
-        createdAt: createdAt.toISOString(),
-        // A snapshot holds only what may be shown: a switch-off erases its field from it at once.
-        cardSnapshot: shareCard(senderId, { values: snapshot, switches: ALL_ON }),
-      })),
-    };
   });
 }

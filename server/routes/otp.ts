@@ -34,26 +34,28 @@ export async function otpRoutes(
   app.post("/auth/otp/request", OPEN, async (request, reply) => {
     const { email } = parseRequest(requestSchema, request.body);
     const askedAt = now();
-    const { waitMs } = await store.codes.update(email, (state) => reserveMail(state, askedAt));
+    const { waitMs } = await store.signInCodes.update(email, (state) =>
+      reserveMail(state, askedAt),
+    );
     if (waitMs > 0) throw tooManyCodes(waitMs);
 
     const code = newSignInCode();
     try {
       await mailer.sendSignInCode(email, code);
     } catch (cause) {
-      await store.codes.update(email, (state) => releaseMail(state, askedAt));
+      await store.signInCodes.update(email, (state) => releaseMail(state, askedAt));
       throw new ApiError("mail_not_sent", { cause });
     }
     // Only now, so that a failed mail neither ends the old code nor buys five more guesses.
     const hash = hashSignInCode(settings.authSecret, email, code);
-    await store.codes.update(email, (state) => replaceCode(state, hash, now()));
+    await store.signInCodes.update(email, (state) => replaceCode(state, hash, now()));
     return reply.code(204).send();
   });
 
   app.post("/auth/otp/verify", OPEN, async (request): Promise<SignedIn> => {
     const { email, code } = parseRequest(verifySchema, request.body);
     const hash = hashSignInCode(settings.authSecret, email, code);
-    const outcome = await store.codes.update(email, (state) => tryCode(state, hash, now()));
+    const outcome = await store.signInCodes.update(email, (state) => tryCode(state, hash, now()));
     if (outcome !== "accepted") throw new ApiError(outcome);
 
     const { token, tokenHash } = newSessionToken();

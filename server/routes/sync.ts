@@ -6,7 +6,7 @@ import { z } from "zod";
 
 import { checkChange, type Change } from "@/protocol/changes";
 import { LIMITS } from "@/protocol/limits";
-import type { PushReply, PushResult } from "@/protocol/replies";
+import type { PushReply, PushResult } from "@/protocol/sync";
 
 import type { Context } from "../context";
 import { ApiError, parseRequest } from "../errors";

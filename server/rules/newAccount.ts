@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { newCardToken } from "../secrets";
-import type { NewAccount } from "../store";
+import type { NewAccount } from "../store/accounts";
 
 /** An empty book, and a card that holds the email, dated so that any edit beats it. */
 export function newAccount(email: string, now: number): NewAccount {

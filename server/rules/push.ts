@@ -1,7 +1,7 @@
 import { SHARE_FIELDS, type ShareField } from "@/protocol/card";
 import type { Change, SwapAnswer } from "@/protocol/changes";
 import { BOOK_FULL_MESSAGE, LIMITS } from "@/protocol/limits";
-import type { PushResult } from "@/protocol/replies";
+import type { PushResult } from "@/protocol/sync";
 
 export type RecordStamp = Omit<Change, "payload">;
 

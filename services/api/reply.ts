@@ -1,6 +1,6 @@
 import type { z } from "zod";
 
-import { ERROR_STATUS, errorReplySchema } from "@/protocol/replies";
+import { ERROR_STATUS, errorReplySchema } from "@/protocol/errors";
 import type { HttpReply } from "@/types/system";
 
 import { Refusal, TryLater, Unreachable } from "../errors";

@@ -60,7 +60,7 @@ export class CardCode {
       "You need a connection to regenerate. Your current code still works.",
     );
     await this.saved.update({ inDoubt: true });
-    const after = await this.api
+    const after = await this.api.cards
       .regenerate()
       .catch(() =>
         this.askServer("The connection dropped. Your code is hidden until Evermet can check it."),
@@ -73,7 +73,7 @@ export class CardCode {
 
   private async askServer(ifUnreachable: string): Promise<LiveToken> {
     try {
-      return (await this.api.pull(this.outbox.cursor)).cardToken;
+      return (await this.api.sync.pull(this.outbox.cursor)).cardToken;
     } catch (error) {
       throw error instanceof Unreachable ? new UserError(ifUnreachable) : error;
     }

@@ -94,7 +94,7 @@ export class Exchange {
   async lookUp(token: string): Promise<ScannedCard> {
     const { api, inbox, userId } = this.parts;
     this.refuseOwnCode(token);
-    const receipt = await api.resolveCard(token);
+    const receipt = await api.cards.resolveCard(token);
     if (receipt.card.ownerId === userId) throw new UserError(OWN_CODE_MESSAGE);
     return { ...receipt, token, overtakesSwap: inbox.holdsCardOf(receipt.card.ownerId) };
   }
@@ -217,7 +217,7 @@ export class Exchange {
     const bearsOnSnapshot = ({ type, id: field }: RecordKey): boolean =>
       type === "share" || field === "displayName" || card.switches[field as ShareField] === true;
     if (unsent.some(bearsOnSnapshot)) return;
-    await this.parts.api.sendCardBack(token, id, fields);
+    await this.parts.api.swaps.send(token, id, fields);
     await this.dismiss(id);
   }
 }

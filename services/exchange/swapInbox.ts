@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
 import type { SwapAnswer } from "@/protocol/changes";
-import type { Swap } from "@/protocol/replies";
+import type { Swap } from "@/protocol/swaps";
 import type { CardReceipt } from "@/utils/card/receive";
 import { localIsoDate } from "@/utils/dates/dates";
 
@@ -59,7 +59,7 @@ export class SwapInbox {
 
   /** A sync round's step. */
   async refresh(): Promise<void> {
-    await this.fetched.update({ swaps: await this.parts.api.listSwaps() });
+    await this.fetched.update({ swaps: await this.parts.api.swaps.list() });
   }
 
   /** Adds or updates the sender, and gives their entry's id. */

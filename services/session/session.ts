@@ -53,30 +53,32 @@ export class Session {
   /** Mails a code, and gives the address as the server knows it. */
   async requestCode(typedEmail: string): Promise<string> {
     const email = parseInput(signInEmailSchema, typedEmail);
-    await this.visitor.requestCode(email);
+    await this.visitor.auth.requestCode(email);
     return email;
   }
 
   async signInWithCode(email: string, code: string): Promise<void> {
-    await this.begin(await this.visitor.verifyCode(email, code));
+    await this.begin(await this.visitor.auth.verifyCode(email, code));
   }
 
   /** Does nothing if the user cancels. */
   async signInWithPasskey(): Promise<void> {
-    const credential = await this.device.passkeys.get(await this.visitor.passkeyOptions("login"));
-    if (credential) await this.begin(await this.visitor.signInWithPasskey(credential));
+    const credential = await this.device.passkeys.get(
+      await this.visitor.auth.passkeyOptions("login"),
+    );
+    if (credential) await this.begin(await this.visitor.auth.signInWithPasskey(credential));
   }
 
   /** False if the user cancels. */
   async addPasskey(): Promise<boolean> {
     const { api } = this.signedIn();
-    const credential = await this.device.passkeys.create(await api.passkeyOptions("register"));
-    if (credential) await api.registerPasskey(credential);
+    const credential = await this.device.passkeys.create(await api.auth.passkeyOptions("register"));
+    if (credential) await api.auth.registerPasskey(credential);
     return credential !== null;
   }
 
   async signOutOthers(): Promise<void> {
-    await this.signedIn().api.signOut({ others: true });
+    await this.signedIn().api.auth.signOut({ others: true });
   }
 
   /** Removes the local book, unless it holds something unsent or could not be read. */
@@ -89,14 +91,14 @@ export class Session {
       await this.leave({ removeBook: unsent === 0 });
     });
     // Without a connection the server's half lives on, but its token is gone from this phone.
-    if (token) await new Api(this.device, { token }).signOut().catch(() => undefined);
+    if (token) await new Api(this.device, { token }).auth.signOut().catch(() => undefined);
   }
 
   async deleteAccount(): Promise<void> {
     const { api, sync } = this.signedIn();
-    await api.deleteAccount().catch((error: unknown) => {
+    await api.auth.deleteAccount().catch((error: unknown) => {
       // Another request may have heard it first.
-      if (api.ending instanceof AccountDeleted) return;
+      if (api.connection.ending instanceof AccountDeleted) return;
       // If only the reply was lost, this round hears so, which finishes the job.
       void sync.now();
       throw error instanceof Unreachable ? new TryLater(DELETION_UNANSWERED_MESSAGE) : error;
@@ -112,7 +114,7 @@ export class Session {
     this.screenKeepers += 1;
     return () => {
       this.screenKeepers -= 1;
-      if (this.account?.api.ending) this.leaveEnded(this.account.api);
+      if (this.account?.api.connection.ending) this.leaveEnded(this.account.api);
     };
   }
 
@@ -162,7 +164,7 @@ export class Session {
 
   private leaveEnded(api: Api): void {
     this.handle(api, async () => {
-      if (api.ending instanceof AccountDeleted) await this.leave({ removeBook: true });
+      if (api.connection.ending instanceof AccountDeleted) await this.leave({ removeBook: true });
       else if (this.screenKeepers === 0) {
         await this.leave({ removeBook: false, endedFor: this.signedIn().user.email });
       }

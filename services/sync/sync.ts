@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { LiveToken } from "@/protocol/card";
-import type { PullReply } from "@/protocol/replies";
+import type { PullReply } from "@/protocol/sync";
 import type { ServiceDevice } from "@/types/device";
 import type { Unsubscribe } from "@/types/system";
 import { messageOf } from "@/utils/errors";
@@ -102,7 +102,7 @@ export class Sync {
 
   stop(): Promise<void> {
     for (const unsubscribe of this.subscriptions) unsubscribe();
-    this.parts.api.close();
+    this.parts.api.connection.close();
     return this.scheduler.stop();
   }
 
@@ -179,7 +179,7 @@ export class Sync {
 
   private askForPage(since: number): AskedPage {
     const takeToken = this.parts.code.expectToken();
-    const reply = this.parts.api.pull(since);
+    const reply = this.parts.api.sync.pull(since);
     // It may fail before it is awaited, or never be.
     reply.catch(() => undefined);
     return { reply, takeToken };

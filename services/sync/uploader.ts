@@ -1,5 +1,5 @@
 import { LIMITS, MAX_UTF8_BYTES_PER_UNIT } from "@/protocol/limits";
-import type { PushReply } from "@/protocol/replies";
+import type { PushReply } from "@/protocol/sync";
 
 import type { Api } from "../api/api";
 import { isFinal, Unreachable } from "../errors";
@@ -70,7 +70,7 @@ export class Uploader {
 
   private async push(batch: UnsentRow[]): Promise<PushReply> {
     try {
-      const reply = await this.api.push(batch.map(changeJson), this.outbox.cursor);
+      const reply = await this.api.sync.push(batch.map(changeJson), this.outbox.cursor);
       this.batchLength = Math.min(LARGEST_BATCH, this.batchLength * 1.25);
       return reply;
     } catch (error) {

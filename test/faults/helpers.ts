@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 
 import type { Change } from "@/protocol/changes";
 import type { PersonFields } from "@/protocol/person";
-import { ERROR_STATUS, type ErrorCode } from "@/protocol/replies";
+import { ERROR_STATUS, type ErrorCode } from "@/protocol/errors";
 import { startMemoryServer, type MemoryServer } from "@/test/server/memoryServer";
 import { TestPhone } from "@/test/support/phone";
 import type { ServiceDevice } from "@/types/device";

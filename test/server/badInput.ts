@@ -1,5 +1,5 @@
 import { LIMITS } from "@/protocol/limits";
-import type { ErrorCode } from "@/protocol/replies";
+import type { ErrorCode } from "@/protocol/errors";
 
 import { answer, cardValue, people, person, share, times } from "./changes";
 

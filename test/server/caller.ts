@@ -2,14 +2,9 @@ import { strictEqual } from "node:assert";
 
 import { signedInSchema, type SignedIn, type User } from "@/protocol/auth";
 import type { Change } from "@/protocol/changes";
-import {
-  ERROR_STATUS,
-  errorReplySchema,
-  pullReplySchema,
-  pushReplySchema,
-  swapsReplySchema,
-  type ErrorCode,
-} from "@/protocol/replies";
+import { ERROR_STATUS, errorReplySchema, type ErrorCode } from "@/protocol/errors";
+import { swapsReplySchema } from "@/protocol/swaps";
+import { pullReplySchema, pushReplySchema } from "@/protocol/sync";
 import type { HttpReply, HttpRequest, Transport } from "@/types/system";
 
 import { cardValue } from "./changes";

@@ -24,7 +24,7 @@ async function furnish(world: World) {
   const { phone: sender, model } = world.seats.at(-1)!;
   const token = model.friend.liveToken!;
   model.sawCardBackOffered(token);
-  void sender.account!.api.sendCardBack(token, sender.hardware.newId(), [...FIELDS]);
+  void sender.account!.api.swaps.send(token, sender.hardware.newId(), [...FIELDS]);
   for (const phone of [...OWNERS.keys()].reverse()) await sync(phone);
 }
 

@@ -21,7 +21,7 @@ test.each([
 ])("a request is given up after ten seconds when %s", async (_name, answer) => {
   const { api, clock, transport } = apiAnswering(answer);
   const failed = jest.fn();
-  api.pull(0).catch(failed);
+  api.sync.pull(0).catch(failed);
   clock.advance(9999);
   await nextTurn();
   expect(failed).not.toHaveBeenCalled();
@@ -33,16 +33,16 @@ test.each([
 
 test("closing gives up what is in flight, and sends nothing more", async () => {
   const { api, transport } = apiAnswering(never);
-  const inFlight = api.pull(0);
-  api.close();
+  const inFlight = api.sync.pull(0);
+  api.connection.close();
   await expect(inFlight).rejects.toThrow(Unreachable);
-  await expect(api.pull(0)).rejects.toThrow(Unreachable);
+  await expect(api.sync.pull(0)).rejects.toThrow(Unreachable);
   expect(transport).toHaveBeenCalledTimes(1);
 });
 
 test("a POST with nothing to say carries the session and no body", async () => {
   const { api, transport } = apiAnswering(async () => reply(204, ""));
-  await api.signOut();
+  await api.auth.signOut();
   const { headers, body } = transport.mock.calls[0]![1];
   expect({ headers, body }).toEqual({ headers: { Authorization: "Bearer secret" } });
 });
@@ -53,7 +53,7 @@ test.each([
 ])("a card whose reply is dated %j was taken at %s", async (date, takenAt) => {
   const card = { ownerId: "maya", displayName: "Maya", handles: [] };
   const { api } = apiAnswering(async () => Response.json(card, { headers: { date } }));
-  expect(await api.resolveCard("token")).toEqual({ card, takenAt });
+  expect(await api.cards.resolveCard("token")).toEqual({ card, takenAt });
 });
 
 test.each([
@@ -61,6 +61,6 @@ test.each([
   ["passkey_refused", 0],
 ] as const)("our 401 %s ends the session %d times", async (code, times) => {
   const { api, onEnded } = apiAnswering(async () => ourError(code));
-  await expect(api.registerPasskey({})).rejects.toThrow(`The server says ${code}.`);
+  await expect(api.auth.registerPasskey({})).rejects.toThrow(`The server says ${code}.`);
   expect(onEnded).toHaveBeenCalledTimes(times);
 });

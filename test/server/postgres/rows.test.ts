@@ -89,7 +89,9 @@ test("codes and challenges are cleared once expired, and an address after a day"
   const email = newAddress();
   await server.visitor.call("POST /auth/otp/request", { email });
   const { challenge } = (await server.visitor.call("POST /auth/passkey/login")).body;
-  const hash = await server.store.codes.update(email, ({ code }) => ({ outcome: code?.hash }));
+  const hash = await server.store.signInCodes.update(email, ({ code }) => ({
+    outcome: code?.hash,
+  }));
   async function keptAfter(delay: number) {
     await clearExpired(server.database, new Date(server.clock.now + delay));
     const rows = JSON.stringify(await everyRow(server.database));

@@ -1,5 +1,5 @@
 import type { CodeState, CodeStep } from "../rules/signInCodes";
-import type { CodeStore } from "../store";
+import type { SignInCodeStore } from "../store/signInCodes";
 import type { Database } from "./database";
 
 type CodeRow = { mailed_at: Date[] } & (
@@ -15,7 +15,7 @@ function toState(row: CodeRow): CodeState {
   };
 }
 
-export function codeStore(database: Database): CodeStore {
+export function signInCodeStore(database: Database): SignInCodeStore {
   return {
     update<T>(email: string, step: (state: CodeState) => CodeStep<T>): Promise<T> {
       return database.transaction(async (query) => {

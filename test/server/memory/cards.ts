@@ -1,0 +1,19 @@
+import type { Store } from "@/server/store";
+
+import type { Tables } from "./tables";
+
+export function cardStore(tables: Tables): Store["cards"] {
+  const { accountOf, cardOf, holderOf } = tables;
+  return {
+    async findByToken(token) {
+      const owner = holderOf(token)?.user;
+      return owner && { ownerId: owner.id, card: cardOf(owner.id) };
+    },
+    async replaceToken(userId, token, now) {
+      const account = accountOf(userId);
+      const createdAt = Math.max(now.getTime(), Date.parse(account.cardToken.createdAt) + 1);
+      account.cardToken = { token, createdAt: new Date(createdAt).toISOString() };
+      return account.cardToken;
+    },
+  };
+}
