@@ -1,5 +1,7 @@
 const expo = require("eslint-config-expo/flat");
 const { defineConfig, globalIgnores } = require("eslint/config");
+const { readdirSync } = require("node:fs");
+const path = require("node:path");
 
 /** The app's folders. Each imports only from those after it. */
 const LAYERS = [
@@ -14,18 +16,60 @@ const LAYERS = [
   "constants",
   "protocol",
 ];
+/** The same rule one level down. */
+const TOPICS = {
+  services: [
+    "import",
+    "session",
+    "export",
+    "sync",
+    "exchange",
+    "reminders",
+    "card",
+    "book",
+    "api",
+    "storage",
+  ],
+  utils: [
+    "combine",
+    "export",
+    "contacts",
+    "card",
+    "forms",
+    "reminders",
+    "people",
+    "search",
+    "birthdays",
+    "handles",
+    "phones",
+    "dates",
+    "text",
+  ],
+};
 const PLAIN_TYPESCRIPT = ["services", "utils", "protocol", "server"];
 const TESTS = ["test/**", "**/__tests__/**", "playwright.config.ts"];
 
 const filesIn = (folders) => folders.map((folder) => `${folder}/**`);
 const layersBut = (name) => LAYERS.filter((layer) => layer !== name);
 
+const oneWayZones = (folders) =>
+  folders.slice(1).map((folder, index) => ({
+    target: folder,
+    from: folders.slice(0, index + 1),
+    message: `Imports point one way: ${folders.join(" > ")}.`,
+  }));
+
+function topicFolders([layer, topics]) {
+  for (const entry of readdirSync(path.join(__dirname, layer), { withFileTypes: true })) {
+    if (entry.isDirectory() && entry.name !== "__tests__" && !topics.includes(entry.name)) {
+      throw new Error(`Give ${layer}/${entry.name} its place among TOPICS.`);
+    }
+  }
+  return topics.map((topic) => `${layer}/${topic}`);
+}
+
 const IMPORT_ZONES = [
-  ...LAYERS.slice(1).map((layer, index) => ({
-    target: layer,
-    from: LAYERS.slice(0, index + 1),
-    message: `Imports point one way: ${LAYERS.join(" > ")}.`,
-  })),
+  ...[LAYERS, ...Object.entries(TOPICS).map(topicFolders)].flatMap(oneWayZones),
   { target: layersBut("device"), from: "device", message: "Only entry points import adapters." },
   { target: "server", from: layersBut("protocol"), message: "The server shares only protocol/." },
   { target: [...LAYERS, "index.ts"], from: "server", message: "The app shares only protocol/." },

@@ -5,7 +5,7 @@ import { useAccount } from "@/hooks/useServices";
 import { useTrailing } from "@/hooks/useTrailing";
 import type { BookEntry } from "@/services/book/bookIndex";
 import { localDate } from "@/utils/dates/dates";
-import { tagKey } from "@/utils/forms/tagText";
+import { tagKey } from "@/utils/people/tags";
 
 export interface Filter {
   query: string;

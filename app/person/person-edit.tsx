@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import type { PersonFields } from "@/protocol/person";
 import type { Account } from "@/services/session/account";
-import { combinePeople } from "@/utils/people/combine";
+import { combinePeople } from "@/utils/combine/combine";
 import { applyEdits } from "@/utils/people/edits";
 import { blankPerson, fullName } from "@/utils/people/fields";
 

@@ -4,11 +4,11 @@ import { BOOK_FULL_MESSAGE, LIMITS } from "@/protocol/limits";
 import { personSchema, type Person, type PersonFields } from "@/protocol/person";
 import type { SqlValue } from "@/types/storage";
 import { parseInput, UserError } from "@/utils/errors";
-import { tagKey } from "@/utils/forms/tagText";
+import { tagKey } from "@/utils/people/tags";
 import { applyEdits } from "@/utils/people/edits";
 import { isSame } from "@/utils/same";
 import { inSlices, yieldToScreen } from "@/utils/slices";
-import { search } from "@/utils/text/search";
+import { search } from "@/utils/search/search";
 
 import type { LocalRecord, Records } from "../storage/records";
 import { BookIndex, type BookEntry, type DuplicatePair } from "./bookIndex";

@@ -1,11 +1,11 @@
 import type { Person, PersonFields } from "@/protocol/person";
-import { tagKey } from "@/utils/forms/tagText";
+import { tagKey } from "@/utils/people/tags";
 import { fullName } from "@/utils/people/fields";
 import { canTakeCardOf, contactKeysOf } from "@/utils/people/match";
 import { searchableOf } from "@/utils/people/search";
 import { changeSorted } from "@/utils/sortedList";
 import { compareKeys, sortKeyOf } from "@/utils/text/alphabet";
-import type { Searchable } from "@/utils/text/search";
+import type { Searchable } from "@/utils/search/search";
 
 import { Groups } from "./groups";
 

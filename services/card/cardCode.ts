@@ -7,7 +7,6 @@ import type { Api } from "../api/api";
 import { Unreachable } from "../errors";
 import type { BookFile } from "../storage/bookFile";
 import { StoredValue } from "../storage/storedValue";
-import type { Outbox } from "../sync/outbox";
 
 interface CardCodeState {
   /** Null until this phone has fetched the whole card. */
@@ -25,12 +24,12 @@ export class CardCode {
   private constructor(
     private readonly saved: StoredValue<CardCodeState>,
     private readonly api: Api,
-    private readonly outbox: Outbox,
+    private readonly outbox: { cursor: number },
   ) {
     this.store = saved.store;
   }
 
-  static async open(file: BookFile, api: Api, outbox: Outbox): Promise<CardCode> {
+  static async open(file: BookFile, api: Api, outbox: { cursor: number }): Promise<CardCode> {
     const saved = await StoredValue.load<CardCodeState>(file, "code", {
       live: null,
       inDoubt: false,

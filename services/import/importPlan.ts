@@ -1,7 +1,7 @@
 import type { PersonFields } from "@/protocol/person";
 import { applyContact, type Batch } from "@/utils/contacts/apply";
 import { mayBeTwoPeople } from "@/utils/contacts/differences";
-import { importIdOf } from "@/utils/contacts/importIds";
+import { importIdOf } from "@/utils/people/importIds";
 import type { Remark } from "@/utils/contacts/leftovers";
 import type { ReadContact } from "@/utils/contacts/read";
 import { contactKeysOf, nameKeyOf } from "@/utils/people/match";

@@ -1,5 +1,5 @@
 import type { Person } from "@/protocol/person";
-import { importIdOf, importIdsOf } from "@/utils/contacts/importIds";
+import { importIdOf, importIdsOf } from "@/utils/people/importIds";
 import { addressIn, type PhoneReader } from "@/utils/contacts/read";
 import { recognise, type Match, type PeopleLookup } from "@/utils/contacts/recognise";
 import type { ContactRow } from "@/utils/contacts/rows";

@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
 import type { ContactRow } from "@/utils/contacts/rows";
-import { search } from "@/utils/text/search";
+import { search } from "@/utils/search/search";
 
 import type { ContactList } from "./contactList";
 

@@ -1,7 +1,7 @@
+import type { SignedIn } from "@/protocol/auth";
 import type { Change, RecordType } from "@/protocol/changes";
 import type { Database } from "@/types/storage";
 
-import type { SavedSession } from "../session/savedSession";
 import { inTransaction, writeMeta } from "../storage/bookFile";
 import {
   insertRecords,
@@ -76,7 +76,7 @@ export class Outbox {
    */
   static async open(
     records: Records,
-    { signInId, restoreGaps = [] }: SavedSession,
+    { signInId, restoreGaps = [] }: SignedIn & { signInId: string },
   ): Promise<Outbox> {
     const { file } = records;
     if ((await file.get("signIn")) !== signInId) {

@@ -1,5 +1,5 @@
 import type { PersonFields, PhoneEntry } from "@/protocol/person";
-import { withTypedTags } from "@/utils/forms/tagText";
+import { withTypedTags } from "@/utils/people/tags";
 import { blankPerson, fullName } from "@/utils/people/fields";
 import { withMeeting } from "@/utils/people/meeting";
 import { mergeDetails } from "@/utils/people/merge";
@@ -8,7 +8,7 @@ import { phoneKey } from "@/utils/phones/phones";
 
 import { displacedLines } from "./differences";
 import { fitToLimits, type Fitted } from "./fit";
-import { withImportIds } from "./importIds";
+import { withImportIds } from "../people/importIds";
 import type { ReadContact } from "./read";
 
 /** What the user says of everyone in one import. Either may be empty. */

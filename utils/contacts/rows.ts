@@ -1,7 +1,7 @@
 import type { Contact } from "@/types/addressBook";
 import { fullName } from "@/utils/people/fields";
 import { compareKeys, sortKeyOf } from "@/utils/text/alphabet";
-import { searchTextOf, type Searchable } from "@/utils/text/search";
+import { searchTextOf, type Searchable } from "@/utils/search/search";
 
 import { nameOf } from "./names";
 import type { Match } from "./recognise";

@@ -18,7 +18,7 @@ import { formatPhone, phoneKey, regionWrittenIn } from "../phones/phones";
 import { isSame } from "../same";
 import { handleText, readEmail, readHandle, readPhone, type HandleText } from "./contactText";
 import { birthdayText, dateText, readBirthday, readPastDate, type DateText } from "./dateText";
-import { withTypedTags } from "./tagText";
+import { withTypedTags } from "../people/tags";
 
 export type PlainTextField = "firstName" | "lastName" | "howMet" | "metPlace" | "city" | "notes";
 

@@ -1,6 +1,6 @@
 import type { PersonFields } from "@/protocol/person";
 
-import { searchTextOf, type Searchable } from "../text/search";
+import { searchTextOf, type Searchable } from "../search/search";
 import { fullName } from "./fields";
 
 export function searchableOf(person: PersonFields): Searchable {

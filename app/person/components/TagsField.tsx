@@ -6,7 +6,7 @@ import { Chip, Field } from "@/components";
 import { SPACE } from "@/constants/theme";
 import { useAction } from "@/hooks/useAction";
 import { useAccount } from "@/hooks/useServices";
-import { tagKey, withTypedTags } from "@/utils/forms/tagText";
+import { tagKey, withTypedTags } from "@/utils/people/tags";
 import { fold } from "@/utils/text/fold";
 
 import { usePersonField } from "../usePersonField";

@@ -1,6 +1,6 @@
 import { DAY_MS } from "@/test/faults/helpers";
 import { loseReplies, MAYAS_PHONE, twoFriends } from "@/test/support/friends";
-import { combinePeople } from "@/utils/people/combine";
+import { combinePeople } from "@/utils/combine/combine";
 import { blankPerson, fullName } from "@/utils/people/fields";
 
 import { lookAlikesOf } from "../placement";

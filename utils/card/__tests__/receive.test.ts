@@ -2,7 +2,7 @@ import fc from "fast-check";
 
 import { personSchema } from "@/protocol/person";
 
-import { combinePeople } from "../../people/combine";
+import { combinePeople } from "../../combine/combine";
 import { blankPerson } from "../../people/fields";
 import { receiveCard } from "../receive";
 

@@ -1,4 +1,4 @@
-import { combinePeople } from "../combine";
+import { combinePeople } from "../../combine/combine";
 import { applyEdits } from "../edits";
 import { birthdayOf, blankPerson } from "../fields";
 

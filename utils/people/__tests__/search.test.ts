@@ -1,6 +1,6 @@
 import type { PersonFields } from "@/protocol/person";
 import { parsePhone } from "@/utils/phones/phones";
-import { search } from "@/utils/text/search";
+import { search } from "@/utils/search/search";
 
 import { blankPerson } from "../fields";
 import { searchableOf } from "../search";

@@ -2,13 +2,13 @@ import type { PersonFields } from "@/protocol/person";
 
 import { formatBirthday } from "../birthdays/birthdays";
 import { receiveCard } from "../card/receive";
-import { importIdsOf, withImportIds } from "../contacts/importIds";
+import { importIdsOf, withImportIds } from "../people/importIds";
 import { formatIsoDate } from "../dates/dates";
-import { withTypedTags } from "../forms/tagText";
-import { birthdayOf, fullName } from "./fields";
-import { dateSuggestion, withMeeting } from "./meeting";
-import { mergeDetails } from "./merge";
-import { addToNotes } from "./notes";
+import { withTypedTags } from "../people/tags";
+import { birthdayOf, fullName } from "../people/fields";
+import { dateSuggestion, withMeeting } from "../people/meeting";
+import { mergeDetails } from "../people/merge";
+import { addToNotes } from "../people/notes";
 
 /** The values that an entry has only one of, written as lines of notes. */
 function singleValues(person: PersonFields, languageTag: string): string[] {

@@ -1,7 +1,7 @@
 import { numberLine, soughtNumber, type SoughtNumber } from "../phones/search";
 import { SEPARATORS, SHORTEST_FULL_NUMBER } from "../phones/written";
-import { FIRST_EAST_ASIAN } from "./alphabet";
-import { fold } from "./fold";
+import { FIRST_EAST_ASIAN } from "../text/alphabet";
+import { fold } from "../text/fold";
 
 export interface Searchable {
   foldedName: string;

@@ -1,4 +1,4 @@
-import { withTypedTags } from "../tagText";
+import { withTypedTags } from "../tags";
 
 test.each([
   ["chú", "chủ"],
