@@ -10,7 +10,7 @@ import { isSame } from "@/utils/same";
 import { inSlices, yieldToScreen } from "@/utils/slices";
 import { search } from "@/utils/search/search";
 
-import type { LocalRecord, Records } from "../storage/records";
+import type { LocalRecord, Records, WriteOptions } from "../storage/records";
 import { BookIndex, type BookEntry, type DuplicatePair } from "./bookIndex";
 
 const FIRST_SCREENFUL = 30;
@@ -137,10 +137,10 @@ export class Book {
    */
   async write(
     plan: () => PersonWrite[] | Promise<PersonWrite[]>,
-    onProgress?: (done: number, total: number) => void,
+    options?: WriteOptions,
   ): Promise<void> {
     await this.loading;
-    await this.records.write(async () => this.checkWrites(await plan()), onProgress);
+    await this.records.write(async () => this.checkWrites(await plan()), options);
   }
 
   private async checkWrites(writes: PersonWrite[]): Promise<LocalRecord[]> {

@@ -129,7 +129,7 @@ export class ContactImport {
         await yieldToScreen();
         return plan.writes();
       },
-      (done, total) => this.report("write", done / total),
+      { onProgress: (done, total) => this.report("write", done / total) },
     );
   }
 

@@ -52,11 +52,10 @@ export async function openAccount(
     const card = await OwnCard.open(records);
     const code = await CardCode.open(file, api, outbox);
     const book = await Book.open(records, device.newId);
-    const inbox = await SwapInbox.open({ api, book, records, newId: device.newId });
-    const exchange = await Exchange.open(
-      { device, userId: user.id, api, book, card, code, inbox },
-      storage,
-    );
+    const parts = { device, userId: user.id, api, records, book, card, code, newId: device.newId };
+    const inbox = await SwapInbox.open(parts);
+    const exchangeParts = { ...parts, inbox };
+    const exchange = await Exchange.open(exchangeParts, storage);
     const reminders = await Reminders.open({ book, storage, device });
     const sync = new Sync({ device, api, records, outbox, log, card, code, exchange, inbox });
     return {

@@ -26,6 +26,14 @@ export type RecordEvent =
 /** Called inside the database's queue, so that what it keeps in memory never lags the file. */
 type Observer = (event: RecordEvent, sql: Database) => void | Promise<void>;
 
+export interface WriteOptions {
+  onProgress?: (done: number, total: number) => void;
+  /** When the user acted, by `Records.clock`, for a write that the app makes later on their behalf. */
+  madeAt?: number;
+  /** More work for the same transaction. What it returns is called once that has committed. */
+  alongside?: (sql: Database) => Promise<void | (() => void)>;
+}
+
 interface Insertion<Stored> {
   unsent: boolean;
   stampOf: (record: Stored) => number;
@@ -80,7 +88,7 @@ export class Records {
 
   constructor(
     readonly file: BookFile,
-    private readonly clock: Clock,
+    readonly clock: Pick<Clock, "now">,
   ) {}
 
   observe(observer: Observer): void {
@@ -97,22 +105,24 @@ export class Records {
    */
   write(
     plan: () => LocalRecord[] | Promise<LocalRecord[]>,
-    onProgress?: (done: number, total: number) => void,
+    { onProgress, madeAt = Infinity, alongside }: WriteOptions = {},
   ): Promise<void> {
     return this.file.use(async (sql) => {
       const records = await plan();
-      if (records.length === 0) return;
-      const now = this.clock.now();
-      await inTransaction(sql, () =>
-        inSlices(records, async (slice, done) => {
+      if (records.length === 0 && !alongside) return;
+      const stamp = Math.min(madeAt, this.clock.now());
+      const onCommit = await inTransaction(sql, async () => {
+        await inSlices(records, async (slice, done) => {
           await insertRecords(sql, slice, {
             unsent: true,
-            stampOf: () => now,
+            stampOf: () => stamp,
             onConflict: OVERWRITE,
           });
           onProgress?.(done, records.length);
-        }),
-      );
+        });
+        return alongside?.(sql);
+      });
+      onCommit?.();
       await this.announce({ cause: "written", records }, sql);
     });
   }
