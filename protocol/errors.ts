@@ -12,6 +12,7 @@ export const ERROR_STATUS = {
   route_not_found: 404,
   own_card: 409,
   name_needed: 409,
+  cursor_ahead: 409,
   too_large: 413,
   rate_limited: 429,
   server_error: 500,

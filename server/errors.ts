@@ -15,6 +15,7 @@ const MESSAGES: Record<ErrorCode, string> = {
   route_not_found: "The server doesn't know this request.",
   own_card: "This is your own card.",
   name_needed: "Add your name to your card before you send it.",
+  cursor_ahead: "The server has gone back to an earlier copy. Sync again.",
   too_large: "That is too much to send at once.",
   rate_limited: "Too many requests. Try again in a minute.",
   server_error: "Something went wrong on our side. Try again.",
