@@ -68,6 +68,14 @@ export const liveTokenSchema = z.object({ token: cardTokenSchema, createdAt: tim
 
 export type LiveToken = z.infer<typeof liveTokenSchema>;
 
+/** A later version may know more platforms. Its cards are read without those handles. */
+function withoutUnknownPlatforms(handles: unknown): unknown {
+  if (!Array.isArray(handles)) return handles;
+  return handles.filter(
+    (handle) => typeof handle?.platform !== "string" || HANDLE_PLATFORMS.includes(handle.platform),
+  );
+}
+
 export const sharedCardSchema = z.object({
   ownerId: text(TEXT_LIMITS.label),
   displayName: displayNameSchema,
@@ -75,7 +83,10 @@ export const sharedCardSchema = z.object({
   email: emailSchema.optional(),
   city: citySchema.optional(),
   birthday: birthdaySchema.optional(),
-  handles: list(handleSchema, HANDLE_PLATFORMS.length, "handles"),
+  handles: z.preprocess(
+    withoutUnknownPlatforms,
+    list(handleSchema, HANDLE_PLATFORMS.length, "handles"),
+  ),
 });
 
 /** A card as someone else receives it. */
