@@ -80,6 +80,20 @@ export class Exchange {
     return waitingIn(this.saved.value).length;
   }
 
+  /** How many scans and swaps can still be sent. */
+  countUnsent(): number {
+    return waitingIn(this.saved.value).length;
+  }
+
+  /** Failed scans can never be sent, but what the user typed for them is only on this phone. */
+  countFailedScansWithText(): number {
+    return this.saved.value.scans.filter((scan) => !isWaiting(scan) && !scan.isSuggestion).length;
+  }
+
+  discardUnsent(): Promise<void> {
+    return this.saved.update({ scans: [], cardsBack: [] });
+  }
+
   refuseOwnCode(token: string): void {
     if (token === this.parts.code.store.getState().live?.token) {
       throw new UserError(OWN_CODE_MESSAGE);
