@@ -7,6 +7,7 @@ import { addressBook } from "@/device/addressBook";
 import { createDisplay } from "@/device/display";
 import { haptics } from "@/device/haptics";
 import { links } from "@/device/links";
+import { log } from "@/device/log";
 import { notifier } from "@/device/notifier";
 import { createPortableAdapters } from "@/device/portable";
 import { secrets } from "@/device/secrets";
@@ -21,6 +22,7 @@ const device: Device = {
   display: createDisplay(portable.foreground),
   haptics,
   links,
+  log,
   notifier,
   secrets,
   shareSheet,

@@ -10,6 +10,7 @@ import { addressBook } from "./standIns/addressBook";
 import { display } from "./standIns/display";
 import { haptics } from "./standIns/haptics";
 import { links } from "./standIns/links";
+import { log } from "./standIns/log";
 import { notifier } from "./standIns/notifier";
 import { secrets } from "./standIns/secrets";
 import { shareSheet } from "./standIns/shareSheet";
@@ -35,6 +36,7 @@ async function start(): Promise<void> {
     display,
     haptics,
     links,
+    log,
     notifier,
     secrets,
     shareSheet,

@@ -12,7 +12,7 @@ import { watchConnection, watchForeground } from "./signals";
 import { storage } from "./storage";
 
 type PhoneOnly =
-  "addressBook" | "display" | "haptics" | "links" | "notifier" | "secrets" | "shareSheet";
+  "addressBook" | "display" | "haptics" | "links" | "log" | "notifier" | "secrets" | "shareSheet";
 
 /** The adapters whose libraries work wherever Expo runs. An entry point adds the rest. */
 export function createPortableAdapters(serverUrl: string): Omit<Device, PhoneOnly> {
@@ -27,6 +27,7 @@ export function createPortableAdapters(serverUrl: string): Omit<Device, PhoneOnl
     locale: readLocale(),
     newId: randomUUID,
     passkeys,
+    serverUrl,
     storage,
     transport: (path, request) => fetch(serverUrl + path, request),
   };

@@ -11,13 +11,17 @@ import type {
   Haptics,
   Links,
   Locale,
+  Logger,
   Signal,
   Transport,
 } from "./system";
 
 /** What the services need of a phone. */
 export interface ServiceDevice {
+  /** The server's public address, with no slash at its end. */
+  serverUrl: string;
   transport: Transport;
+  log: Logger;
   clock: Clock;
   /** A random UUID. */
   newId: () => string;

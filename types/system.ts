@@ -3,9 +3,20 @@ export type Unsubscribe = () => void;
 export interface Clock {
   /** Milliseconds since 1970. */
   now(): number;
+  /** Milliseconds since the launch. Setting the clock doesn't move it, but sleep may pause it. */
+  elapsed(): number;
   /** Runs `task` once after `delayMs`, unless the returned function is called first. */
   after(delayMs: number, task: () => void): Unsubscribe;
 }
+
+export interface LoggedError {
+  name: string;
+  code?: string;
+  frames: string[];
+}
+
+/** Takes what failed, then the error and each of its causes. An entry holds no personal data. */
+export type Logger = (entry: { task: string; errors: LoggedError[] }) => void;
 
 export interface HttpRequest {
   method: "GET" | "POST" | "DELETE";

@@ -1,3 +1,4 @@
+import type { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { KeyValueStore } from "@/types/storage";
@@ -27,6 +28,20 @@ export class StoredValue<T extends object> {
       storage,
       key,
       createStore<T>(() => ({ ...defaults, ...saved })),
+    );
+  }
+
+  /** With nothing saved, `schema` is given `{}`, so it must have a default for each key. */
+  static async open<T extends object>(
+    storage: ValueStore,
+    key: string,
+    schema: z.ZodType<T>,
+  ): Promise<StoredValue<T>> {
+    const value = schema.parse(JSON.parse((await storage.get(key)) ?? "{}"));
+    return new StoredValue(
+      storage,
+      key,
+      createStore<T>(() => value),
     );
   }
 

@@ -88,6 +88,11 @@ export class Sync {
     return this.scheduler.now();
   }
 
+  /** Asks for a round, and doesn't wait for it. */
+  soon(): void {
+    this.scheduler.soon();
+  }
+
   /** Syncs every few seconds until the returned function is called. */
   watch(): Unsubscribe {
     return this.scheduler.watch();

@@ -1,4 +1,5 @@
 import type { TextFile } from "@/types/sharing";
+import type { Logger } from "@/types/system";
 
 export function createFakeStore() {
   const values = new Map<string, string>();
@@ -33,6 +34,7 @@ export function createFakeClock(startMs: number) {
   const timers = new Set<{ due: number; task: () => void }>();
   return {
     now: () => startMs + elapsed,
+    elapsed: () => elapsed,
     after(delayMs: number, task: () => void) {
       const timer = { due: elapsed + delayMs, task };
       timers.add(timer);
@@ -49,6 +51,12 @@ export function createFakeClock(startMs: number) {
       startMs = nowMs - elapsed;
     },
   };
+}
+
+export function createFakeLogger() {
+  const entries: Parameters<Logger>[0][] = [];
+  const log: Logger = (entry) => void entries.push(entry);
+  return Object.assign(log, { entries });
 }
 
 export function createFakeShareSheet() {

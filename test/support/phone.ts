@@ -6,6 +6,7 @@ import { createMemoryDatabases } from "@/test/fakes/databases";
 import { createFakeNotifier } from "@/test/fakes/notifier";
 import {
   createFakeClock,
+  createFakeLogger,
   createFakeShareSheet,
   createFakeSignal,
   createFakeStore,
@@ -27,7 +28,9 @@ export type Interceptor = (
 
 export function createFakeDevice(transport: Transport) {
   return {
+    serverUrl: "https://evermet.example.com",
     transport,
+    log: createFakeLogger(),
     clock: createFakeClock(Date.now()),
     newId: (): string => randomUUID(),
     databases: createMemoryDatabases(),
