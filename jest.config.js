@@ -31,8 +31,8 @@ module.exports = {
         ],
         "\\.js$": ["babel-jest", { presets: ["babel-preset-expo"] }],
       },
-      // Jest loads only CommonJS, so this ES module is compiled to it.
-      transformIgnorePatterns: ["/node_modules/(?!node-pg-migrate/)"],
+      // Jest loads only CommonJS, so these ES modules are compiled to it.
+      transformIgnorePatterns: ["/node_modules/(?!node-pg-migrate/|@exodus/bytes/)"],
       moduleNameMapper,
     },
     phoneProject("ios"),

@@ -10,7 +10,7 @@ export function yieldToScreen(): Promise<void> {
  * A long job's hold on the thread. It goes by the time taken, since a count that is quick on one
  * phone freezes another, and each pause costs up to a frame.
  */
-class Turn {
+export class Turn {
   private startedAt = performance.now();
 
   get isOver(): boolean {

@@ -30,6 +30,11 @@ export type StackRoutes = {
   CardSettings: undefined;
   FullScreenCode: undefined;
   ScanResult: { token: string };
+  ContactResult: { code: string };
+  Occasion: undefined;
+  WaitingScans: undefined;
+  EditScan: { scanId: string };
+  AddByHand: { scanId: string };
   SwapInbox: undefined;
   SwapAccept: { swap: Swap };
   Import: undefined;

@@ -6,7 +6,6 @@ import { Book } from "../book/book";
 import { CardCode } from "../card/cardCode";
 import { OwnCard } from "../card/ownCard";
 import { Exchange } from "../exchange/exchange";
-import { isWaiting } from "../exchange/queues";
 import { SwapInbox } from "../exchange/swapInbox";
 import { Reminders } from "../reminders/reminders";
 import { Records } from "../storage/records";
@@ -70,9 +69,7 @@ export async function openAccount(
       reminders,
       sync,
       async countUnsent() {
-        const { scans, cardsBack } = exchange.store.getState();
-        // A card that can never be delivered holds nothing of the user's to keep the book for.
-        return scans.length + cardsBack.filter(isWaiting).length + (await outbox.count());
+        return exchange.countUnsent() + (await outbox.count());
       },
       async close() {
         await sync.stop();

@@ -88,7 +88,8 @@ export class Session {
       // The screens go first, so that nothing is saved between the count and the removal.
       this.show({ status: "starting" });
       const unsent = await this.account?.countUnsent().catch(() => undefined);
-      await this.leave({ removeBook: unsent === 0 });
+      const hasTypedLines = this.account?.exchange.countFailedScansWithText() !== 0;
+      await this.leave({ removeBook: unsent === 0 && !hasTypedLines });
     });
     // Without a connection the server's half lives on, but its token is gone from this phone.
     if (token) await new Api(this.device, { token }).auth.signOut().catch(() => undefined);

@@ -125,7 +125,7 @@ export class Sync {
     const unsent = await outbox.count();
     const { failed } = log;
     this.store.setState((state) => ({
-      pending: Math.max(0, unsent - failed.length) + exchange.waitingCount,
+      pending: Math.max(0, unsent - failed.length) + exchange.countUnsent(),
       failed: isSame(state.failed, failed) ? state.failed : failed,
     }));
   }

@@ -1,3 +1,5 @@
+import { EXCHANGE_TABLE } from "./exchange";
+
 /** A file's `user_version` counts the scripts that it has had. Add to the list; never edit it. */
 export const MIGRATIONS: readonly string[] = [
   `CREATE TABLE records (
@@ -13,4 +15,5 @@ export const MIGRATIONS: readonly string[] = [
    CREATE INDEX records_unsent ON records (type) WHERE unsent;
    CREATE INDEX records_by_name ON records (sort_key) WHERE sort_key IS NOT NULL;
    CREATE TABLE meta (key TEXT PRIMARY KEY, value TEXT NOT NULL);`,
+  EXCHANGE_TABLE,
 ];
