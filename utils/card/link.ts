@@ -1,24 +1,49 @@
 import { cardTokenSchema } from "@/protocol/card";
-
-const PREFIX = "evermet://card/";
-const LINK_IN_TEXT = new RegExp(`${PREFIX}([\\w-]+)`, "i");
+import { CARD_PAGE_PATH, CARD_SCHEME_PREFIX } from "@/protocol/links";
 
 export const NOT_A_CARD_MESSAGE = "Not a card from this app.";
 
+/** What a code holds. */
 export function cardLink(token: string): string {
-  return PREFIX + token;
+  return CARD_SCHEME_PREFIX + token;
 }
 
-export function isCardLink(url: string): boolean {
-  return url.trimStart().toLowerCase().startsWith(PREFIX);
+/** The page that says where to get the app. */
+export function cardPageUrl(serverUrl: string): string {
+  return serverUrl + CARD_PAGE_PATH;
+}
+
+/** What Share and Copy give. The token is in the fragment, which a browser never sends. */
+export function shareLink(token: string, serverUrl: string): string {
+  return `${cardPageUrl(serverUrl)}#${token}`;
+}
+
+function escapeRegExp(text: string): string {
+  return text.replace(/[^\w]/g, "\\$&");
+}
+
+/**
+ * The first card link of either kind in `text`. Messaging apps show a link without its scheme, and
+ * add a slash or a tracking query to it.
+ */
+function findCardLink(text: string, serverUrl: string): RegExpExecArray | null {
+  const page = escapeRegExp(cardPageUrl(serverUrl).replace(/^https?:\/\//, ""));
+  const webLink = `(?:https?://|(?<![\\w.@/\\\\-]))${page}/?(?:\\?[^\\s#]{0,1000})?#`;
+  return new RegExp(`(?:${CARD_SCHEME_PREFIX}|${webLink})([\\w-]*)`, "i").exec(text);
+}
+
+/** Whether `url` is meant as a link to a card on this server, even if its token is cut short. */
+export function isCardLink(url: string, serverUrl = ""): boolean {
+  return findCardLink(url.trimStart(), serverUrl)?.index === 0;
 }
 
 /** The token in pasted text, which may be a whole message. */
-export function tokenInText(text: string): string | undefined {
-  return cardTokenSchema.safeParse(LINK_IN_TEXT.exec(text)?.[1]).data;
+export function tokenInText(text: string, serverUrl = ""): string | undefined {
+  return cardTokenSchema.safeParse(findCardLink(text, serverUrl)?.[1]).data;
 }
 
 /** The token of a scanned code. A code that only mentions a card link is not ours. */
-export function tokenInCode(content: string): string | undefined {
-  return isCardLink(content) ? tokenInText(content) : undefined;
+export function tokenInCode(content: string, server: string | number = ""): string | undefined {
+  const serverUrl = String(server);
+  return isCardLink(content, serverUrl) ? tokenInText(content, serverUrl) : undefined;
 }
