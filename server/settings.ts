@@ -1,3 +1,4 @@
+import parseAddresses from "nodemailer/lib/addressparser";
 import { z } from "zod";
 
 export interface Settings {
@@ -15,6 +16,10 @@ export interface Settings {
   appleAppIds: string[];
   androidPackage: string | undefined;
   androidCertFingerprints: string[];
+  appStoreUrl: string | undefined;
+  playStoreUrl: string | undefined;
+  /** Where users can write to whoever runs this server. */
+  contactEmail: string;
 }
 
 export type Environment = Record<string, string | undefined>;
@@ -64,6 +69,12 @@ const variables = z.object({
     z.string().regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/i),
     "must be SHA-256 fingerprints: 32 pairs of hex digits with colons between",
   ).default([]),
+  APP_STORE_URL: url(/^https$/, "https://apps.apple.com/app/id1234567890").optional(),
+  PLAY_STORE_URL: url(
+    /^https$/,
+    "https://play.google.com/store/apps/details?id=com.example.evermet",
+  ).optional(),
+  CONTACT_EMAIL: z.email("must be an address like privacy@example.com").optional(),
 });
 
 const environmentSchema = variables.refine(
@@ -81,6 +92,10 @@ function parse<T>(schema: z.ZodType<T>, environment: Environment): T {
   );
 }
 
+function addressIn(sender: string): string {
+  return parseAddresses(sender)[0]?.address ?? sender;
+}
+
 export function readSettings(environment: Environment): Settings {
   const env = parse(environmentSchema, environment);
   return {
@@ -96,6 +111,9 @@ export function readSettings(environment: Environment): Settings {
     appleAppIds: env.APPLE_APP_IDS,
     androidPackage: env.ANDROID_PACKAGE,
     androidCertFingerprints: env.ANDROID_CERT_FINGERPRINTS.map((print) => print.toUpperCase()),
+    appStoreUrl: env.APP_STORE_URL,
+    playStoreUrl: env.PLAY_STORE_URL,
+    contactEmail: env.CONTACT_EMAIL ?? addressIn(env.MAIL_FROM),
   };
 }
 

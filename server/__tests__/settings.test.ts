@@ -20,6 +20,9 @@ test.each([
   ["APPLE_APP_IDS", "org.example.evermet"],
   ["ANDROID_PACKAGE", "org.example.evermet"],
   ["ANDROID_CERT_FINGERPRINTS", "AB:CD"],
+  ["APP_STORE_URL", "javascript:alert(1)"],
+  ["PLAY_STORE_URL", "http://play.example.org"],
+  ["CONTACT_EMAIL", "the front desk"],
 ])("%s=%s is refused by name, without its value", (name, value) => {
   const read = () => readSettings(testEnvironment({ [name]: value }));
   expect(read).toThrow(new RegExp(`^${name} .*must .*$`));
@@ -34,6 +37,12 @@ test("the optional settings have cautious defaults", () => {
     trustProxy: false,
     rateLimitPerMinute: 600,
   });
+});
+
+test("the contact address is the sender's, unless it is set", () => {
+  expect(readSettings(testEnvironment()).contactEmail).toBe("hello@evermet.example");
+  const environment = testEnvironment({ CONTACT_EMAIL: "privacy@example.org" });
+  expect(readSettings(environment).contactEmail).toBe("privacy@example.org");
 });
 
 test.each([
