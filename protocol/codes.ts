@@ -6,7 +6,8 @@ import { SHARE_FIELDS, type ShareField } from "./card";
 export const MAIN_CODE_ID = "main";
 
 /** Any code but Main is named by a UUID in lower case, which the phone picks. */
-const addedCodeIdSchema = z.guid().lowercase();
+export const addedCodeIdSchema = z.guid().lowercase();
+export const codeIdSchema = z.union([z.literal(MAIN_CODE_ID), addedCodeIdSchema]);
 
 /** One field's switch on one code. */
 export interface SwitchKey {

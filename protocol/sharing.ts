@@ -7,20 +7,23 @@ import {
   type SharedCard,
   type ShareField,
 } from "./card";
+import { MAIN_CODE_ID, parseSwitchId } from "./codes";
 import { HANDLE_PLATFORMS } from "./handle";
 
 export const ALL_ON: CardSwitches = Object.fromEntries(SHARE_FIELDS.map((field) => [field, true]));
 
-/** Gathers stored `card` and `share` records into a card. Others are passed over. */
+/** Gathers stored `card` records, and one code's `share` records, into a card. */
 export function assembleCard(
   records: Iterable<{ type: string; id: string; payload?: unknown }>,
+  codeId: string = MAIN_CODE_ID,
 ): Card {
   const values: Record<string, unknown> = {};
-  const switches: Record<string, boolean> = {};
+  const switches: CardSwitches = {};
   for (const { type, id, payload } of records) {
     if (!payload) continue;
     if (type === "card") values[id] = (payload as { value: unknown }).value;
-    if (type === "share") switches[id] = (payload as { on: boolean }).on;
+    const key = type === "share" ? parseSwitchId(id) : undefined;
+    if (key?.codeId === codeId) switches[key.field] = (payload as { on: boolean }).on;
   }
   return { values, switches };
 }

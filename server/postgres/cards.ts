@@ -1,5 +1,6 @@
 import type { Card, LiveToken } from "@/protocol/card";
 import type { Change } from "@/protocol/changes";
+import { MAIN_CODE_ID } from "@/protocol/codes";
 import { assembleCard } from "@/protocol/sharing";
 
 import type { CardStore } from "../store/cards";
@@ -23,6 +24,24 @@ const CARDS = `
 
 export async function readCard(query: Query, ownerId: string): Promise<Card> {
   return assembleCard(ownRow(await query<CardRow>(`${CARDS} WHERE id = $1`, [ownerId])).records);
+}
+
+/** The owner's card with one code's switches, or nothing if they have no such code. */
+export async function readCardOfCode(
+  query: Query,
+  ownerId: string,
+  codeId: string,
+): Promise<Card | undefined> {
+  return codeId === MAIN_CODE_ID ? readCard(query, ownerId) : undefined;
+}
+
+/** Gives the id of a live token's owner, and holds back its revocation until the transaction ends. */
+export async function lockToken(query: Query, token: string): Promise<string | undefined> {
+  const [row] = await query<{ id: string }>(
+    "SELECT id FROM users WHERE card_token = $1 FOR KEY SHARE",
+    [token],
+  );
+  return row?.id;
 }
 
 export function replaceTokens(

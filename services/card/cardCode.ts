@@ -46,6 +46,10 @@ export class CardCode {
     return (answer) => this.accept(answer, askedAfter === this.regenerateAttempts);
   }
 
+  isOwnToken(token: string): boolean {
+    return token === this.saved.value.live?.token;
+  }
+
   /** Resolves only when the old code is known to be dead. */
   regenerate(): Promise<void> {
     this.regenerateAttempts += 1;

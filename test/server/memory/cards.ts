@@ -1,6 +1,11 @@
+import { MAIN_CODE_ID } from "@/protocol/codes";
 import type { Store } from "@/server/store";
 
 import type { Tables } from "./tables";
+
+export function readCardOfCode(tables: Tables, ownerId: string, codeId: string) {
+  return codeId === MAIN_CODE_ID ? tables.cardOf(ownerId) : undefined;
+}
 
 export function cardStore(tables: Tables): Store["cards"] {
   const { accountOf, cardOf, holderOf } = tables;
