@@ -1,6 +1,10 @@
 import { useRef, useState } from "react";
 
+import { isFinal } from "@/services/errors";
 import { messageOf } from "@/utils/errors";
+import { logError } from "@/utils/logError";
+
+import { useDevice } from "./useServices";
 
 export interface Action<Args extends unknown[]> {
   /** Does nothing while an earlier run is under way, and never rejects. */
@@ -8,6 +12,8 @@ export interface Action<Args extends unknown[]> {
   busy: boolean;
   /** Why the last run failed, in words for the user. */
   error: string | undefined;
+  /** What it threw, for a screen that branches on the kind. */
+  failure: unknown;
   clearError: () => void;
 }
 
@@ -23,22 +29,25 @@ export function useAction<Args extends unknown[]>(
   // State alone would let two taps in one frame through.
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
-  const [error, setError] = useState<string>();
+  const [failure, setFailure] = useState<unknown>();
+  const { log } = useDevice();
 
   async function run(...args: Args): Promise<void> {
     if (running.current) return;
     running.current = true;
     setBusy(true);
-    setError(undefined);
+    setFailure(undefined);
     try {
       await perform(...args);
       if (leavesScreen) return;
-    } catch (failure) {
-      setError(messageOf(failure));
+    } catch (thrown) {
+      if (!isFinal(thrown)) logError(log, "action", thrown);
+      setFailure(thrown ?? null);
     }
     running.current = false;
     setBusy(false);
   }
 
-  return { run, busy, error, clearError: () => setError(undefined) };
+  const error = failure === undefined ? undefined : messageOf(failure);
+  return { run, busy, error, failure, clearError: () => setFailure(undefined) };
 }

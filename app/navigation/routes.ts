@@ -27,6 +27,7 @@ export type StackRoutes = {
         focusHowMet?: boolean;
       }
     | undefined;
+  CombineWith: { personId: string };
   CardSettings: undefined;
   FullScreenCode: undefined;
   ScanResult: { token: string };

@@ -30,6 +30,8 @@ export interface WriteOptions {
   onProgress?: (done: number, total: number) => void;
   /** When the user acted, by `Records.clock`, for a write that the app makes later on their behalf. */
   madeAt?: number;
+  /** Records of other types, planned after the rest and saved with them. */
+  withRecords?: () => LocalRecord[];
   /** More work for the same transaction. What it returns is called once that has committed. */
   alongside?: (sql: Database) => Promise<void | (() => void)>;
 }
@@ -105,10 +107,10 @@ export class Records {
    */
   write(
     plan: () => LocalRecord[] | Promise<LocalRecord[]>,
-    { onProgress, madeAt = Infinity, alongside }: WriteOptions = {},
+    { onProgress, madeAt = Infinity, withRecords, alongside }: WriteOptions = {},
   ): Promise<void> {
     return this.file.use(async (sql) => {
-      const records = await plan();
+      const records = (await plan()).concat(withRecords?.() ?? []);
       if (records.length === 0 && !alongside) return;
       const stamp = Math.min(madeAt, this.clock.now());
       const onCommit = await inTransaction(sql, async () => {
