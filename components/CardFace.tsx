@@ -6,7 +6,7 @@ import { CARD_GRADIENT, RADIUS, SPACE } from "@/constants/theme";
 import { useDevice } from "@/hooks/useServices";
 import type { SharedCard } from "@/protocol/card";
 import { sharedValues } from "@/protocol/sharing";
-import { fieldsOf, lookOf, valueText } from "@/utils/card/describe";
+import { fieldsOf, labelOf, valueText } from "@/utils/card/describe";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -33,7 +33,7 @@ export function CardFace({ card, style }: Props): ReactElement {
         {card.displayName}
       </Text>
       {fieldsOf(card).map((field) => {
-        const { name, icon } = lookOf(field);
+        const { name, icon } = labelOf(field);
         return (
           <View key={field} accessible style={styles.line}>
             <View role="img" aria-label={name}>

@@ -9,7 +9,11 @@ export interface TokenRoute {
 }
 
 /** What a token gives now. Every kind of dead token gets the same refusal. */
-export async function resolveToken(store: Store, token: string): Promise<SharedCard> {
+export async function resolveToken(
+  store: Store,
+  token: string,
+  _now?: number,
+): Promise<SharedCard> {
   const found = cardTokenSchema.safeParse(token).success && (await store.cards.findByToken(token));
   const shared = found && shareCard(found.ownerId, found.card);
   if (!shared) throw new ApiError("card_not_found");

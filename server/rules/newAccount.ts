@@ -1,7 +1,15 @@
 import { randomUUID } from "node:crypto";
 
+import type { User } from "@/protocol/auth";
+import type { Change } from "@/protocol/changes";
+
 import { newCardToken } from "../secrets";
-import type { NewAccount } from "../store/accounts";
+
+export interface NewAccount {
+  user: User;
+  cardToken: string;
+  firstRecord: Change;
+}
 
 /** An empty book, and a card that holds the email, dated so that any edit beats it. */
 export function newAccount(email: string, now: number): NewAccount {

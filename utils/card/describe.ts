@@ -26,7 +26,7 @@ const PLAIN_FIELDS = {
 
 const OTHER_HANDLE = { ...SOCIAL_PLATFORMS.other, name: "Link" } as const;
 
-type FieldLook =
+type FieldLabel =
   | (typeof PLAIN_FIELDS)[keyof typeof PLAIN_FIELDS]
   | (typeof SOCIAL_PLATFORMS)[HandlePlatform]
   | typeof OTHER_HANDLE;
@@ -40,10 +40,12 @@ export function platformOfField(field: HandleField): HandlePlatform {
 }
 
 /** A field's name and icon. */
-export function lookOf(field: CardField): FieldLook {
+export function labelOf(field: CardField): FieldLabel {
   if (field === "handle:other") return OTHER_HANDLE;
   return isHandleField(field) ? SOCIAL_PLATFORMS[platformOfField(field)] : PLAIN_FIELDS[field];
 }
+
+export const lookOf = labelOf;
 
 export function valueText(
   values: CardValues,
@@ -67,7 +69,7 @@ export function fieldsOf(card: SharedCard): ShareField[] {
 export function fieldsInWords(fields: readonly CardField[]): string {
   const words = fields.map((field) => {
     const isBrand = isHandleField(field) && field !== "handle:other";
-    return isBrand ? lookOf(field).name : lookOf(field).name.toLowerCase();
+    return isBrand ? labelOf(field).name : labelOf(field).name.toLowerCase();
   });
   return [words.slice(0, -1).join(", "), words.at(-1)].filter(Boolean).join(" and ");
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Badge, Button, Panel, Tappable, Text } from "@/components";
 import { SPACE } from "@/constants/theme";
 import type { SharedCard } from "@/protocol/card";
-import { fieldsOf, lookOf, stillSharedMessage } from "@/utils/card/describe";
+import { fieldsOf, labelOf, stillSharedMessage } from "@/utils/card/describe";
 
 import type { CodeView } from "../useCodeView";
 import { useBrightScreen } from "../useShowingCode";
@@ -73,7 +73,7 @@ function SharedFields({ card }: { card: SharedCard }): ReactElement {
         {fields.length > 0 ? "A scan shares your name and" : "A scan shares only your name"}
       </Text>
       {fields.map((field) => (
-        <Badge key={field} label={lookOf(field).name} icon={lookOf(field).icon} />
+        <Badge key={field} label={labelOf(field).name} icon={labelOf(field).icon} />
       ))}
     </View>
   );

@@ -4,7 +4,7 @@ import { DateField, Field, HandleField, KEYPADS } from "@/components";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import { handleField, type CardField } from "@/protocol/card";
 import { HANDLE_PLATFORMS, type HandlePlatform } from "@/protocol/handle";
-import { isHandleField, lookOf, platformOfField, valueText } from "@/utils/card/describe";
+import { isHandleField, labelOf, platformOfField, valueText } from "@/utils/card/describe";
 import { UserError } from "@/utils/errors";
 import { handleText, readEmail, readHandle, readPhone, readWords } from "@/utils/forms/contactText";
 import { birthdayText, readBirthday } from "@/utils/forms/dateText";
@@ -37,7 +37,7 @@ function TextDialog({ field, onClose }: Props<keyof typeof TEXT_FIELDS>): ReactE
       {(state, clearError) => (
         <Field
           autoFocus
-          label={lookOf(field).name}
+          label={labelOf(field).name}
           value={text}
           onChange={clearError}
           onChangeText={setText}

@@ -6,7 +6,7 @@ import { useAction } from "@/hooks/useAction";
 import { useOpenForm } from "@/hooks/useOpenForm";
 import { useAccount } from "@/hooks/useServices";
 import type { CardField } from "@/protocol/card";
-import { fieldsInWords, lookOf } from "@/utils/card/describe";
+import { fieldsInWords, labelOf } from "@/utils/card/describe";
 
 /** What the frame hands to the field inside it. */
 interface FieldState {
@@ -36,7 +36,7 @@ export function ValueFrame({ field, title, save, onClose, children }: Props): Re
   return (
     <Dialog
       visible
-      icon={lookOf(field).icon}
+      icon={labelOf(field).icon}
       title={title ?? `Your ${fieldsInWords([field])}`}
       confirmLabel="Save"
       busy={change.busy}

@@ -5,7 +5,7 @@ import { Row, Switch, useToastedAction } from "@/components";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import type { CardField, ShareField } from "@/protocol/card";
-import { fieldsInWords, lookOf, valueText } from "@/utils/card/describe";
+import { fieldsInWords, labelOf, valueText } from "@/utils/card/describe";
 
 function ShareSwitch({ field, isSet }: { field: ShareField; isSet: boolean }): ReactElement {
   const { card } = useAccount();
@@ -25,7 +25,7 @@ export function ValueRow({ field, onEdit }: Props): ReactElement {
   const text = useStore(useAccount().card.store, ({ card }) =>
     valueText(card.values, field, languageTag),
   );
-  const { name, icon } = lookOf(field);
+  const { name, icon } = labelOf(field);
   const isNarrow = useIsNarrow();
   const isName = field === "displayName";
   return (
