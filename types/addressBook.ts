@@ -1,3 +1,5 @@
+import type { Handle } from "@/protocol/handle";
+
 import type { Permission } from "./system";
 
 /** "limited" is iOS showing the app only the contacts that the user chose for it. */
@@ -20,7 +22,7 @@ type ContactAddress = Labelled<
 >;
 export type ContactProfile = Labelled<Record<"service" | "username" | "url", string>>;
 
-/** An entry of the phone's address book, in the shape of expo-contacts' `ContactDetails`. */
+/** Someone in the address book, a file or a code, in the shape of expo-contacts' `ContactDetails`. */
 export type Contact = { id: string } & Sparse<{
   fullName: string;
   prefix: string;
@@ -47,6 +49,15 @@ export type Contact = { id: string } & Sparse<{
   urlAddresses: Labelled<{ url: string }>[];
   socialProfiles: ContactProfile[];
   imAddresses: ContactProfile[];
+  // Only files and codes give the rest.
+  isCompany: boolean;
+  /** Valid as they are. */
+  handles: Handle[];
+  tags: string[];
+  howMet: string;
+  /** A real day, as YYYY-MM-DD. */
+  metDate: string;
+  metPlace: string;
 }>;
 
 /** The phone's address book, which the app only reads. */
