@@ -13,6 +13,8 @@ export const ERROR_STATUS = {
   own_card: 409,
   name_needed: 409,
   cursor_ahead: 409,
+  code_removed: 409,
+  too_many_codes: 409,
   too_large: 413,
   rate_limited: 429,
   server_error: 500,

@@ -16,6 +16,8 @@ const MESSAGES: Record<ErrorCode, string> = {
   own_card: "This is your own card.",
   name_needed: "Add your name to your card before you send it.",
   cursor_ahead: "The server has gone back to an earlier copy. Sync again.",
+  code_removed: "The code that you picked for this card has been removed.",
+  too_many_codes: "You have ten codes, which is the most. Remove one first.",
   too_large: "That is too much to send at once.",
   rate_limited: "Too many requests. Try again in a minute.",
   server_error: "Something went wrong on our side. Try again.",
