@@ -5,7 +5,6 @@ import { useAction } from "@/hooks/useAction";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useNow } from "@/hooks/useNow";
 import { useAccount } from "@/hooks/useServices";
-import { OWN_CODE_MESSAGE } from "@/services/exchange/exchange";
 import { localIsoDate } from "@/utils/dates/dates";
 
 import type { ScreenProps } from "../navigation/routes";
@@ -48,7 +47,7 @@ export function ScanResultScreen({ navigation, route }: ScreenProps<"ScanResult"
   );
 
   if (lookup.status === "refused") {
-    const isOwn = lookup.message === OWN_CODE_MESSAGE;
+    const isOwn = lookup.kind === "ownCode";
     const howMet = draft.isEdited ? draft.choices.howMet : undefined;
     return (
       <Screen back title="Scan result" subtitle="Nothing was added">

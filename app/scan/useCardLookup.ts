@@ -2,14 +2,16 @@ import { useEffect, useState } from "react";
 
 import { useAccount, useDevice } from "@/hooks/useServices";
 import { isFinal, TryLater } from "@/services/errors";
-import type { ScannedCard } from "@/services/exchange/exchange";
+import type { ScannedCard } from "@/services/exchange/cardLookup";
+import type { Failure } from "@/services/exchange/exchangeState";
+import { failureOf } from "@/services/exchange/failures";
 
 const RETRY_MS = 4000;
 
 type Lookup =
   | { status: "fetching" | "unreachable" }
   | { status: "found"; scanned: ScannedCard }
-  | { status: "refused"; message: string };
+  | ({ status: "refused" } & Failure);
 
 /** Fetches a code's card, and keeps trying while the server can't be reached. */
 export function useCardLookup(token: string): Lookup {
@@ -24,7 +26,7 @@ export function useCardLookup(token: string): Lookup {
       try {
         setLookup({ status: "found", scanned: await exchange.lookUp(token) });
       } catch (error) {
-        if (isFinal(error)) return setLookup({ status: "refused", message: error.message });
+        if (isFinal(error)) return setLookup({ status: "refused", ...failureOf(error) });
         setLookup({ status: "unreachable" });
         clock.after(
           Math.max(RETRY_MS, error instanceof TryLater ? error.retryAfterMs : 0),

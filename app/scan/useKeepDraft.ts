@@ -50,7 +50,7 @@ export function useKeepDraft(
   const offered: KeepChoices =
     earlierLine && earlierLine !== suggestion
       ? { howMet: earlierLine }
-      : { howMet: target?.howMet || suggestion, replaces: target?.howMet };
+      : { howMet: target?.howMet || suggestion };
   const line = typed ?? offered;
   return {
     lookAlikes,

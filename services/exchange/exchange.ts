@@ -1,237 +1,238 @@
 import type { StoreApi } from "zustand/vanilla";
 
-import { CODE_INVALID_MESSAGE, type ShareField } from "@/protocol/card";
+import { CODE_INVALID_MESSAGE } from "@/protocol/card";
+import { MAIN_CODE_ID } from "@/protocol/codes";
+import { personFieldSchemas } from "@/protocol/person";
 import { shareCard } from "@/protocol/sharing";
-import type { ServiceDevice } from "@/types/device";
 import type { KeyValueStore } from "@/types/storage";
 import { fieldsOf } from "@/utils/card/describe";
-import { receiveCard, type CardReceipt } from "@/utils/card/receive";
 import { localIsoDate } from "@/utils/dates/dates";
-import { UserError } from "@/utils/errors";
+import { readText, readWords } from "@/utils/forms/contactText";
 import type { DetailChange } from "@/utils/people/merge";
 
-import type { Api } from "../api/api";
-import type { Book } from "../book/book";
-import type { CardCode } from "../card/cardCode";
-import type { OwnCard } from "../card/ownCard";
-import { isFinal } from "../errors";
-import type { RecordKey } from "../storage/records";
-import { StoredValue } from "../storage/storedValue";
-import { checkHowMet, placeCard, type KeepChoices } from "./placement";
+import { lookUpCard, refreshFromCard, refuseOwnCode, swapTo, type ScannedCard } from "./cardLookup";
+import { Delivery } from "./delivery";
 import {
   isWaiting,
+  upsert,
   waitingIn,
-  withCardBack,
-  withFailure,
-  without,
-  type CardBack,
+  withoutIds,
+  withSwap,
+  type ExchangeState,
+  type OutgoingSwap,
   type PendingScan,
-  type Queued,
-  type Queues,
-} from "./queues";
-import type { SwapInbox } from "./swapInbox";
+} from "./exchangeState";
+import { ExchangeTable } from "./exchangeTable";
+import { migrateQueues } from "./migrateQueues";
+import { Occasions } from "./occasions";
+import type { ExchangeParts } from "./parts";
+import {
+  answersIn,
+  joinAnswers,
+  resumableIn,
+  withoutCarriedLines,
+  type ScanAnswers,
+} from "./pendingScans";
+import {
+  checkHowMet,
+  entryWithCard,
+  withAnswers,
+  type KeepChoices,
+  type PlannedEntry,
+} from "./placement";
 
-interface ExchangeState extends Queues {
-  lastHowMet: string;
+/** What the user answers on Scan result. */
+export interface ScanChoices extends KeepChoices {
+  name?: string;
+  /** A failed scan of the same person, whose text this one takes over. */
+  failedScanId?: string;
+  sendBack?: boolean;
+  /** The user's code to send back. Main, unless they have picked another. */
+  codeId?: string;
 }
 
-export type ScannedCard = Required<CardReceipt>;
+type SwapChoice = Pick<PendingScan, "sendBack" | "codeId" | "fields">;
 
-interface ScanChoices extends KeepChoices {
-  sendBack: boolean;
+export function checkName(name: string): string {
+  return readText(personFieldSchemas.firstName, readWords(name));
 }
 
-interface ExchangeParts {
-  device: Pick<ServiceDevice, "clock" | "newId">;
-  userId: string;
-  api: Api;
-  book: Book;
-  card: OwnCard;
-  code: CardCode;
-  inbox: SwapInbox;
-}
-
-export const OWN_CODE_MESSAGE = "This is your own code.";
-
-/** Only a line that the user wrote is offered for the next scan. */
-function lineToOffer({ howMet, replaces, isSuggestion }: KeepChoices): Partial<ExchangeState> {
-  return isSuggestion || howMet === replaces ? {} : { lastHowMet: checkHowMet(howMet) };
-}
-
-/** The scanner's side of an exchange: fetching a card, keeping it, and sending one back. */
+/** The scanner's side of an exchange: fetching a card, keeping it, and sending a swap. */
 export class Exchange {
   readonly store: StoreApi<ExchangeState>;
-  /** How often each token's request has failed since the launch. */
-  private readonly setbacks = new Map<string, number>();
+  readonly occasion: Occasions;
+  private readonly delivery: Delivery;
 
   private constructor(
     private readonly parts: ExchangeParts,
-    private readonly saved: StoredValue<ExchangeState>,
+    private readonly table: ExchangeTable,
   ) {
-    this.store = saved.store;
+    this.store = table.store;
+    this.occasion = new Occasions(table, parts.book, parts.device);
+    this.delivery = new Delivery(parts, table, this.occasion);
   }
 
   static async open(parts: ExchangeParts, storage: KeyValueStore): Promise<Exchange> {
-    const empty: ExchangeState = { scans: [], cardsBack: [], lastHowMet: "" };
-    return new Exchange(parts, await StoredValue.load(storage, "exchange", empty));
-  }
-
-  get waitingCount(): number {
-    return waitingIn(this.saved.value).length;
+    const table = await ExchangeTable.open(parts.records.file);
+    await migrateQueues(storage, table);
+    return new Exchange(parts, table);
   }
 
   /** How many scans and swaps can still be sent. */
   countUnsent(): number {
-    return waitingIn(this.saved.value).length;
+    return waitingIn(this.table.state).length;
   }
 
   /** Failed scans can never be sent, but what the user typed for them is only on this phone. */
   countFailedScansWithText(): number {
-    return this.saved.value.scans.filter((scan) => !isWaiting(scan) && !scan.isSuggestion).length;
+    return resumableIn(this.table.state.scans).length;
   }
 
   discardUnsent(): Promise<void> {
-    return this.saved.update({ scans: [], cardsBack: [] });
+    return this.table.update(({ scans, swaps }) => ({
+      scans: scans.filter((scan) => !isWaiting(scan)),
+      swaps: swaps.filter((swap) => !isWaiting(swap)),
+    }));
   }
 
   refuseOwnCode(token: string): void {
-    if (token === this.parts.code.store.getState().live?.token) {
-      throw new UserError(OWN_CODE_MESSAGE);
-    }
+    refuseOwnCode(this.parts, token);
   }
 
   waitingScanOf(token: string): PendingScan | undefined {
-    return this.saved.value.scans.find((scan) => scan.token === token && isWaiting(scan));
+    return this.table.state.scans.find((scan) => scan.token === token && isWaiting(scan));
   }
 
   /** Fetches a code's card and saves nothing. If the error is not final, the scan can be queued. */
-  async lookUp(token: string): Promise<ScannedCard> {
-    const { api, inbox, userId } = this.parts;
-    this.refuseOwnCode(token);
-    const receipt = await api.cards.resolveCard(token);
-    if (receipt.card.ownerId === userId) throw new UserError(OWN_CODE_MESSAGE);
-    return { ...receipt, token, overtakesSwap: inbox.holdsCardOf(receipt.card.ownerId) };
+  lookUp(token: string): Promise<ScannedCard> {
+    return lookUpCard(this.parts, token);
   }
 
-  /**
-   * Adds or updates the card's owner, and gives their entry's id. These answers take the place of
-   * those in a waiting scan of the same code.
-   */
-  async keep(scanned: ScannedCard, { sendBack, ...choices }: ScanChoices): Promise<string> {
+  /** Updates an entry by the codes that were scanned for it, and tells what changed. */
+  refresh(personId: string): Promise<DetailChange[]> {
+    return refreshFromCard(this.parts, personId);
+  }
+
+  /** Adds or updates the card's owner, and gives their entry's id. */
+  keep(scanned: ScannedCard, choices: ScanChoices): Promise<string> {
     const { book, device } = this.parts;
-    const fields = this.sharedFields();
-    const earlier = this.waitingScanOf(scanned.token);
-    const metDate = earlier?.metDate ?? localIsoDate(device.clock.now());
-    const personId = await placeCard(book, scanned, { ...choices, metDate, newId: device.newId() });
-    await this.saved.update((state) => {
-      const rest = without(state, earlier?.id);
-      return {
-        ...(sendBack ? withCardBack(rest, scanned, { id: device.newId(), fields }) : rest),
-        ...lineToOffer(choices),
-      };
+    const { sendBack, ...swap } = this.swapChoiceOf(choices);
+    return this.saveEntry(choices, {
+      token: scanned.token,
+      entryOf: (newId) => entryWithCard(book, scanned, { intoId: choices.intoId, newId }),
+      swapOn: (metDate) => sendBack && swapTo(scanned, { ...swap, id: device.newId(), metDate }),
     });
+  }
+
+  /** Keeps a scan until its card can be fetched. A code that is queued again stays one scan. */
+  queue(token: string, choices: ScanChoices): Promise<void> {
+    return this.saveScan(token, choices, {});
+  }
+
+  /** Keeps what was typed for a code that turned out to be revoked, for the next scan to take. */
+  keepForNextScan(token: string, choices: ScanChoices): Promise<void> {
+    const failure = { kind: "revoked", message: CODE_INVALID_MESSAGE } as const;
+    return this.saveScan(token, choices, { failure, lineKeptFor: "nextScan" });
+  }
+
+  /** Puts a failed scan back in the queue. It may then add again someone who was deleted. */
+  retry(scanId: string): Promise<void> {
+    const fresh = {
+      failure: undefined,
+      personId: undefined,
+      savedAt: this.parts.records.clock.now(),
+    };
+    return this.table.update(({ scans }) => ({
+      scans: scans.map((scan) => (scan.id === scanId ? { ...scan, ...fresh } : scan)),
+    }));
+  }
+
+  /** Cancels a waiting scan or swap, or dismisses one that failed. */
+  dismiss(id: string): Promise<void> {
+    return this.table.update(({ scans, swaps }) => ({
+      scans: withoutIds(scans, [id]),
+      swaps: withoutIds(swaps, [id]),
+    }));
+  }
+
+  /** A sync round's step: resolves waiting scans, then sends swaps. */
+  deliver(): Promise<void> {
+    return this.delivery.run();
+  }
+
+  private swapChoiceOf({ sendBack = false, codeId = MAIN_CODE_ID }: ScanChoices): SwapChoice {
+    const shared = shareCard(this.parts.userId, this.parts.card.store.getState().card);
+    return { sendBack, codeId, fields: shared ? fieldsOf(shared) : [] };
+  }
+
+  /** The saved scans that a new one takes the place of, and their answers joined with its own. */
+  private takeOver(
+    token: string | undefined,
+    { failedScanId, name = "", howMet, isSuggestion, metPlace, tags }: ScanChoices,
+  ): { earlier: PendingScan[]; answers: ScanAnswers } {
+    const earlier = this.table.state.scans.filter(
+      (scan) => scan.id === failedScanId || scan.token === token,
+    );
+    const metDate = localIsoDate(this.parts.device.clock.now());
+    const latest: ScanAnswers = {
+      name: checkName(name),
+      meetings: [{ howMet: checkHowMet(howMet), isSuggestion, metDate, metPlace, tags }],
+    };
+    return { earlier, answers: joinAnswers([...earlier.map(answersIn), latest]) };
+  }
+
+  private saveScan(token: string, choices: ScanChoices, more: Partial<PendingScan>): Promise<void> {
+    const { book, device, records } = this.parts;
+    const swap = this.swapChoiceOf(choices);
+    return this.table.update((state) => {
+      const { earlier, answers } = this.takeOver(token, choices);
+      const [meeting, ...alsoMet] = answers.meetings;
+      const scan: PendingScan = {
+        id: earlier[0]?.id ?? device.newId(),
+        token,
+        scannedAt: earlier[0]?.scannedAt ?? new Date(device.clock.now()).toISOString(),
+        savedAt: records.clock.now(),
+        personId: book.store.getState().entries.find(({ person }) => person.cardToken === token)
+          ?.person.id,
+        name: answers.name,
+        alsoMet,
+        ...meeting,
+        ...swap,
+        ...more,
+      };
+      const others = state.scans.filter((held) => held.id === scan.id || !earlier.includes(held));
+      return { ...this.occasion.renewal(state), scans: upsert(withoutCarriedLines(others), scan) };
+    });
+  }
+
+  /** Saves an entry, takes its scans off the list and queues its swap, in one transaction. */
+  private async saveEntry(choices: ScanChoices, plan: EntryPlan): Promise<string> {
+    const { book, device } = this.parts;
+    const { table } = this;
+    let personId = device.newId();
+    let next: Partial<ExchangeState> = {};
+    await book.write(
+      () => {
+        const { earlier, answers } = this.takeOver(plan.token, choices);
+        const { id, fields } = plan.entryOf(personId);
+        const swap = plan.swapOn?.(answers.meetings[0].metDate);
+        const { scans, swaps } = table.state;
+        personId = id;
+        next = {
+          ...this.occasion.renewal(table.state),
+          scans: withoutCarriedLines(scans.filter((scan) => !earlier.includes(scan))),
+          swaps: swap ? withSwap(swaps, swap) : swaps,
+        };
+        return [{ id, fields: withAnswers(fields, answers) }];
+      },
+      { alongside: (sql) => table.stage(sql, () => next) },
+    );
     return personId;
   }
+}
 
-  /** Keeps a scan until its card can be fetched. Queueing a code again rewrites its scan. */
-  async queue(token: string, choices: ScanChoices): Promise<void> {
-    const { clock, newId } = this.parts.device;
-    const howMet = checkHowMet(choices.howMet);
-    const { isSuggestion, sendBack } = choices;
-    const answers = { howMet, isSuggestion, sendBack, fields: this.sharedFields() };
-    await this.saved.update((state) => {
-      const scan = this.waitingScanOf(token) ?? {
-        id: newId(),
-        token,
-        scannedAt: new Date(clock.now()).toISOString(),
-        metDate: localIsoDate(clock.now()),
-      };
-      return {
-        scans: [...without(state, scan.id).scans, { ...scan, ...answers }],
-        ...lineToOffer(choices),
-      };
-    });
-  }
-
-  /** Cancels a waiting scan or card, or dismisses one that failed. */
-  dismiss(id: string): Promise<void> {
-    return this.saved.update((state) => without(state, id));
-  }
-
-  /** Updates an entry by the code that was scanned for it, and tells what changed. */
-  async refresh(personId: string): Promise<DetailChange[]> {
-    const { book } = this.parts;
-    const token = book.get(personId)?.cardToken;
-    if (!token) throw new UserError(CODE_INVALID_MESSAGE);
-    const scanned = await this.lookUp(token);
-    let changes: DetailChange[] = [];
-    await book.write(() => {
-      const person = book.get(personId);
-      if (!person) return [];
-      const merged = receiveCard(person, scanned);
-      ({ changes } = merged);
-      return [{ id: personId, fields: merged.fields }];
-    });
-    return changes;
-  }
-
-  /** A sync round's step: resolves waiting scans, then sends cards back. */
-  async deliver(): Promise<void> {
-    const tried = new Set<Queued>();
-    for (let item = this.nextBut(tried); item; item = this.nextBut(tried)) {
-      const { id, token } = item;
-      tried.add(item);
-      try {
-        await ("howMet" in item ? this.resolve(item) : this.sendBack(item));
-      } catch (error) {
-        this.setbacks.set(token, this.setbacksOf(item) + 1);
-        if (!isFinal(error)) throw error;
-        await this.saved.update((state) => withFailure(state, id, error.message));
-      }
-    }
-  }
-
-  private sharedFields(): ShareField[] {
-    const shared = shareCard(this.parts.userId, this.parts.card.store.getState().card);
-    return shared ? fieldsOf(shared) : [];
-  }
-
-  /** What keeps failing goes last, so that it can't hold the others back for good. */
-  private nextBut(tried: ReadonlySet<Queued>): PendingScan | CardBack | undefined {
-    return waitingIn(this.saved.value)
-      .filter((item) => !tried.has(item))
-      .sort((left, right) => this.setbacksOf(left) - this.setbacksOf(right))[0];
-  }
-
-  private setbacksOf({ token }: Queued): number {
-    return this.setbacks.get(token) ?? 0;
-  }
-
-  private async resolve({ id, token }: PendingScan): Promise<void> {
-    const { book, device } = this.parts;
-    // Read afresh at each step, since the user can cancel or rewrite the scan at any moment.
-    const current = (): PendingScan | undefined =>
-      this.saved.value.scans.find((scan) => scan.id === id);
-    const scanned = await this.lookUp(token);
-    const scan = current();
-    if (!scan) return;
-    const meeting = { howMet: scan.howMet, metDate: scan.metDate, isSuggestion: scan.isSuggestion };
-    await placeCard(book, scanned, { ...meeting, newId: device.newId(), unattended: true });
-    // Last, so that a crash repeats the scan, which changes nothing, and never loses it.
-    await this.saved.update((state) => {
-      const rest = without(state, id);
-      const latest = current();
-      return latest?.sendBack ? withCardBack(rest, scanned, latest) : rest;
-    });
-  }
-
-  private async sendBack({ id, token, fields }: CardBack): Promise<void> {
-    // The server makes the snapshot, so it must first have every change that bears on it.
-    const { card, unsent } = this.parts.card.store.getState();
-    const bearsOnSnapshot = ({ type, id: field }: RecordKey): boolean =>
-      type === "share" || field === "displayName" || card.switches[field as ShareField] === true;
-    if (unsent.some(bearsOnSnapshot)) return;
-    await this.parts.api.swaps.send(token, id, fields);
-    await this.dismiss(id);
-  }
+interface EntryPlan {
+  token?: string;
+  entryOf: (newId: string) => PlannedEntry;
+  swapOn?: (metDate: string) => OutgoingSwap | false;
 }

@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 import { Notice, showToast, useToastedAction } from "@/components";
 import { useAccount } from "@/hooks/useServices";
 import type { DuplicatePair } from "@/services/book/bookIndex";
-import { isWaiting, type CardBack, type PendingScan } from "@/services/exchange/queues";
+import { isWaiting, type OutgoingSwap, type PendingScan } from "@/services/exchange/exchangeState";
 import { fullName } from "@/utils/people/fields";
 
 import { useNameUnderCode } from "../useNameUnderCode";
@@ -52,13 +52,13 @@ function FailedScan({ item, onRemove }: QueuedProps<PendingScan>): ReactElement 
     <Notice
       tone="warning"
       title={item.howMet}
-      message={`This scan ${result}${cardBack}. ${item.failure}`}
+      message={`This scan ${result}${cardBack}. ${item.failure?.message}`}
       actions={name ? [dismiss] : [addByHand, dismiss]}
     />
   );
 }
 
-function UnsentCard({ item, onRemove }: QueuedProps<CardBack>): ReactElement {
+function UnsentCard({ item, onRemove }: QueuedProps<OutgoingSwap>): ReactElement {
   const { failure, recipientName } = item;
   const { exchange, sync } = useAccount();
   const cancel = useToastedAction(async () => {
@@ -71,7 +71,7 @@ function UnsentCard({ item, onRemove }: QueuedProps<CardBack>): ReactElement {
       <Notice
         tone="warning"
         title={`Your card didn't reach ${recipientName}`}
-        message={failure}
+        message={failure.message}
         actions={[{ label: "Dismiss", onPress: onRemove }]}
       />
     );
@@ -91,7 +91,7 @@ function UnsentCard({ item, onRemove }: QueuedProps<CardBack>): ReactElement {
 /** What exchanges have left for the user to see in Book. */
 export function ExchangeNotices(): ReactElement {
   const { book, exchange } = useAccount();
-  const { scans, cardsBack } = useStore(exchange.store);
+  const { scans, swaps } = useStore(exchange.store);
   const duplicate = useStore(book.store, ({ duplicates }) => duplicates[0]);
   const remove = useToastedAction((id: string) => exchange.dismiss(id));
   const waiting = scans.filter(isWaiting);
@@ -102,7 +102,7 @@ export function ExchangeNotices(): ReactElement {
       {failed.map((item) => (
         <FailedScan key={item.id} item={item} onRemove={() => remove(item.id)} />
       ))}
-      {cardsBack.map((item) => (
+      {swaps.map((item) => (
         <UnsentCard key={item.id} item={item} onRemove={() => remove(item.id)} />
       ))}
       {duplicate && <CombineOffer {...duplicate} />}

@@ -1,16 +1,13 @@
 import { useEffect, useEffectEvent, type ReactElement } from "react";
 import { Keyboard } from "react-native";
-import { useStore } from "zustand";
 
-import { Chip, Field, Notice } from "@/components";
-import { useAccount } from "@/hooks/useServices";
+import { Field, Notice } from "@/components";
 import { TEXT_LIMITS } from "@/protocol/limits";
 import { withMeeting } from "@/utils/people/meeting";
 
 import type { KeepDraft } from "../useKeepDraft";
 
 export function HowMetField({ draft }: { draft: KeepDraft }): ReactElement {
-  const lastHowMet = useStore(useAccount().exchange.store, (state) => state.lastHowMet);
   const { target, choices, setHowMet } = draft;
 
   // When the card turns out to need reading, the keyboard makes room, unless it is in use.
@@ -31,13 +28,6 @@ export function HowMetField({ draft }: { draft: KeepDraft }): ReactElement {
         value={choices.howMet}
         error={draft.howMetError}
         onChangeText={setHowMet}
-        below={
-          !!lastHowMet &&
-          !target?.howMet &&
-          lastHowMet !== choices.howMet && (
-            <Chip label={`Use last: ${lastHowMet}`} onPress={() => setHowMet(lastHowMet)} />
-          )
-        }
       />
       {target && withMeeting(target, choices).notes !== target.notes && (
         <Notice message={`Your book says “${target.howMet}”. The new line goes to their notes.`} />

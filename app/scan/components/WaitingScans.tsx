@@ -5,7 +5,7 @@ import { useConfirmation } from "@/hooks/useConfirmation";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useNow } from "@/hooks/useNow";
 import { useAccount, useDevice } from "@/hooks/useServices";
-import type { PendingScan } from "@/services/exchange/queues";
+import type { PendingScan } from "@/services/exchange/exchangeState";
 import { formatMoment } from "@/utils/dates/dates";
 
 import { useNameUnderCode } from "../useNameUnderCode";
