@@ -17,7 +17,7 @@ const SAME_CODE_PAUSE_MS = 3000;
 export function ScannerScreen(): ReactElement {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const { camera, clock, haptics } = useDevice();
+  const { camera, clock, haptics, serverUrl } = useDevice();
   const { exchange } = useAccount();
   // Without icons the buttons still share a line, and leave the camera its room.
   const isNarrow = useIsNarrow();
@@ -44,14 +44,14 @@ export function ScannerScreen(): ReactElement {
     const last = lastRead.current;
     if (isPasting || last.isOpen) return;
     if (content === last.content && clock.now() < last.pausedUntil) return;
-    openCard(tokenInCode(content));
+    openCard(tokenInCode(content, serverUrl));
     lastRead.current = { ...last, content, isOpen: true };
   }
 
   const readFromPhoto = useToastedAction(async () => {
     const codes = await camera.readPhoto();
     if (codes?.length === 0) throw new UserError("No code was found in this photo.");
-    if (codes) openCard(codes.map(tokenInCode).find(Boolean));
+    if (codes) openCard(codes.map((code) => tokenInCode(code, serverUrl)).find(Boolean));
   });
 
   return (
@@ -73,7 +73,7 @@ export function ScannerScreen(): ReactElement {
       </ButtonRow>
       {isPasting && (
         <PasteLinkDialog
-          onText={(text) => openCard(tokenInText(text))}
+          onText={(text) => openCard(tokenInText(text, serverUrl))}
           onClose={() => setPasting(false)}
         />
       )}

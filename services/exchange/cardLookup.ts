@@ -10,7 +10,7 @@ import type { ExchangeParts } from "./parts";
 export type ScannedCard = Required<CardReceipt>;
 
 export function refuseOwnCode({ code }: ExchangeParts, token: string): void {
-  if (token === code.store.getState().live?.token) throw new OwnCodeError();
+  if (code.isOwnToken(token)) throw new OwnCodeError();
 }
 
 export async function lookUpCard(parts: ExchangeParts, token: string): Promise<ScannedCard> {
@@ -18,7 +18,7 @@ export async function lookUpCard(parts: ExchangeParts, token: string): Promise<S
   refuseOwnCode(parts, token);
   const receipt = await api.cards.resolveCard(token);
   if (receipt.card.ownerId === userId) throw new OwnCodeError();
-  return { ...receipt, token, overtakesSwap: inbox.holdsCardOf(receipt.card.ownerId) };
+  return { ...receipt, token, overtakesSwap: await inbox.holdsCardOf(receipt.card.ownerId) };
 }
 
 export async function refreshFromCard(

@@ -1,7 +1,4 @@
-import type { ShareField } from "@/protocol/card";
-
 import { isFinal } from "../errors";
-import type { RecordKey } from "../storage/records";
 import { lookUpCard, swapTo } from "./cardLookup";
 import {
   upsert,
@@ -128,13 +125,10 @@ export class Delivery {
     );
   }
 
-  private async sendSwap({ id, token, fields }: OutgoingSwap): Promise<void> {
+  private async sendSwap({ id, token, codeId, fields, metDate }: OutgoingSwap): Promise<void> {
     // The server makes the snapshot, so it must first have every change that bears on it.
-    const { card, unsent } = this.parts.card.store.getState();
-    const bearsOnSnapshot = ({ type, id: field }: RecordKey): boolean =>
-      type === "share" || field === "displayName" || card.switches[field as ShareField] === true;
-    if (unsent.some(bearsOnSnapshot)) return;
-    await this.parts.api.swaps.send(token, id, fields);
+    if (this.parts.card.hasUnsentFor(codeId)) return;
+    await this.parts.api.swaps.send(token, id, fields, { codeId, metDate });
     await this.table.update(({ swaps }) => ({ swaps: withoutIds(swaps, [id]) }));
   }
 

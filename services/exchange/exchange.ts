@@ -161,7 +161,7 @@ export class Exchange {
   }
 
   private swapChoiceOf({ sendBack = false, codeId = MAIN_CODE_ID }: ScanChoices): SwapChoice {
-    const shared = shareCard(this.parts.userId, this.parts.card.store.getState().card);
+    const shared = shareCard(this.parts.userId, this.parts.card.forCode(codeId).card);
     return { sendBack, codeId, fields: shared ? fieldsOf(shared) : [] };
   }
 

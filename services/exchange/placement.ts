@@ -2,7 +2,6 @@ import type { SharedCard } from "@/protocol/card";
 import { TEXT_LIMITS } from "@/protocol/limits";
 import { howMetSchema, type Person, type PersonFields } from "@/protocol/person";
 import { countCharacters } from "@/protocol/text";
-import type { Database } from "@/types/storage";
 import { detailsOf, receiveCard, type CardReceipt } from "@/utils/card/receive";
 import { UserError } from "@/utils/errors";
 import { readText } from "@/utils/forms/contactText";
@@ -11,7 +10,6 @@ import { canTakeCardOf, contactKeysOf, nameWordsOf } from "@/utils/people/match"
 import { withMeeting } from "@/utils/people/meeting";
 import { addToNotes } from "@/utils/people/notes";
 import { withTypedTags } from "@/utils/people/tags";
-import { mapPaced } from "@/utils/slices";
 
 import type { Book } from "../book/book";
 import type { WriteOptions } from "../storage/records";
@@ -35,11 +33,6 @@ interface Target {
 }
 
 export type Placement = Target & DatedMeeting;
-
-export interface CardToPlace {
-  receipt: CardReceipt;
-  placement: Placement;
-}
 
 export interface PlannedEntry {
   id: string;
@@ -101,7 +94,12 @@ export function entryWithCard(
   return { id: held?.id ?? newId, fields: receiveCard(person, receipt).fields };
 }
 
-function planPlacement(book: Book, { receipt, placement }: CardToPlace): PlannedEntry {
+/** What keeping a card writes. Call it inside `Book.write`. */
+export function planPlacement(
+  book: Book,
+  receipt: CardReceipt,
+  placement: Placement,
+): PlannedEntry {
   const { id, fields } = entryWithCard(book, receipt, placement);
   return { id, fields: withAnswers(fields, { name: "", meetings: [placement] }) };
 }
@@ -115,40 +113,9 @@ export async function placeCard(
 ): Promise<string> {
   let id = placement.newId;
   await book.write(() => {
-    const entry = planPlacement(book, { receipt, placement });
+    const entry = planPlacement(book, receipt, placement);
     ({ id } = entry);
     return [entry];
   }, options);
   return id;
-}
-
-/**
- * Saves many cards in one write, and gives those that it placed. It leaves for the user any card
- * that has a possible match, that finds no room in the notes, or whose owner came earlier in the list.
- */
-export async function placeCards<Card extends CardToPlace>(
-  book: Book,
-  cards: readonly Card[],
-  alongside: (sql: Database, placed: Card[]) => Promise<void | (() => void)>,
-): Promise<Card[]> {
-  const placedByOwner = new Map<string, Card>();
-
-  function plan(card: Card): PlannedEntry[] {
-    const shared = card.receipt.card;
-    const needsChoice = !book.withCardOwner(shared.ownerId) && lookAlikesOf(book, shared).length > 0;
-    if (needsChoice || placedByOwner.has(shared.ownerId)) return [];
-    try {
-      const entry = planPlacement(book, card);
-      placedByOwner.set(shared.ownerId, card);
-      return [entry];
-    } catch (error) {
-      if (error instanceof NotesFullError) return [];
-      throw error;
-    }
-  }
-
-  await book.write(async () => (await mapPaced(cards, plan)).flat(), {
-    alongside: (sql) => alongside(sql, [...placedByOwner.values()]),
-  });
-  return [...placedByOwner.values()];
 }
