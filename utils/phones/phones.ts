@@ -1,4 +1,9 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from "libphonenumber-js";
+import {
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+  validatePhoneNumberLength,
+  type CountryCode,
+} from "libphonenumber-js";
 
 import type { PhoneEntry } from "@/protocol/person";
 import { cleanText } from "@/protocol/text";
@@ -18,17 +23,34 @@ export function couldBePhone(text: string): boolean {
   return ANY_DIGIT.test(text);
 }
 
+function countryOf(region: string | undefined): CountryCode | undefined {
+  return region && isSupportedCountry(region) ? region : undefined;
+}
+
+/** The digits of text that is one number and nothing else. */
+function bareNumberIn(written: string): string | undefined {
+  const keys = plainKeys(written);
+  const bare = keys.replace(SEPARATORS, "");
+  return BARE_NUMBER.test(bare) && firstNumberIn(keys) === keys ? bare : undefined;
+}
+
+/** Whether the text is one number that lacks digits. */
+export function looksIncomplete(text: string, region: string | undefined): boolean {
+  const bare = bareNumberIn(cleanText(withoutInvisibles(text)));
+  const fault = bare && validatePhoneNumberLength(bare, countryOf(region));
+  return fault === "TOO_SHORT" || fault === "INVALID_LENGTH";
+}
+
 /**
  * Gives E.164 where the text is one valid number and nothing would be lost, and otherwise the text
  * as written. Where the country came from `region`, it is a guess, so the text is kept beside it.
  */
 export function parsePhone(text: string, region: string | undefined): StoredPhone {
   const written = cleanText(withoutInvisibles(text));
-  const keys = plainKeys(written);
-  const bare = keys.replace(SEPARATORS, "");
-  if (!BARE_NUMBER.test(bare) || firstNumberIn(keys) !== keys) return { number: written };
+  const bare = bareNumberIn(written);
+  if (!bare) return { number: written };
 
-  const defaultCountry = region && isSupportedCountry(region) ? region : undefined;
+  const defaultCountry = countryOf(region);
   const parsed = parsePhoneNumberFromString(bare, { defaultCountry, extract: false });
   if (!parsed?.isValid() || parsed.number.slice(1).length > MOST_DIGITS) return { number: written };
   return bare.startsWith("+")

@@ -1,6 +1,6 @@
 import { getCountries, getCountryCallingCode } from "libphonenumber-js";
 
-import { formatPhone, parsePhone, phoneKey } from "../phones";
+import { formatPhone, looksIncomplete, parsePhone, phoneKey } from "../phones";
 import { COUNTRY_CODE } from "../written";
 
 describe("parsePhone", () => {
@@ -111,4 +111,15 @@ test("every country's code is told from the digits after it", () => {
     const starts = [1, 2, 3].map((length) => `${code}55`.slice(0, length));
     expect(starts.filter((start) => new RegExp(`^${COUNTRY_CODE}$`).test(start))).toEqual([code]);
   }
+});
+
+test.each([
+  ["415 555 017", true],
+  ["+33 6 62 65", true],
+  ["415 555 0170", false],
+  ["415 555 0170 x12", false],
+  ["555 (desk)", false],
+  ["", false],
+])("whether %j looks incomplete is %s", (text, expected) => {
+  expect(looksIncomplete(text, "US")).toBe(expected);
 });
