@@ -61,3 +61,27 @@ export function headingOf(sortKey: string): string {
   if (HIRAGANA.test(letter)) return KANA_ROWS.findLast((row) => row <= letter) ?? "あ";
   return HANGUL_INITIALS[code - FIRST_HANGUL_INITIAL] ?? letter.toUpperCase();
 }
+
+export interface Section {
+  heading: string;
+  /** Of its first item. */
+  index: number;
+}
+
+/** The headings of an alphabetical list. Each is found by halving, so few items are looked at. */
+export function sectionsOf(items: readonly { sortKey: string }[]): Section[] {
+  const headingAt = (index: number): string => headingOf(items[index]?.sortKey ?? "");
+  const sections: Section[] = [];
+  let index = 0;
+  while (index < items.length) {
+    const heading = headingAt(index);
+    sections.push({ heading, index });
+    let end = items.length;
+    while (index < end) {
+      const middle = (index + end) >>> 1;
+      if (headingAt(middle) === heading) index = middle + 1;
+      else end = middle;
+    }
+  }
+  return sections;
+}

@@ -1,9 +1,10 @@
 import { useNavigation, useScrollToTop } from "@react-navigation/native";
 import { type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
 import { useCallback, useEffect, useRef, type ReactElement } from "react";
-import { RefreshControl, StyleSheet } from "react-native";
+import { RefreshControl, StyleSheet, View } from "react-native";
 
 import { LongList, showToast } from "@/components";
+import { AlphabetRail } from "@/components/AlphabetRail";
 import { SPACE } from "@/constants/theme";
 import { useAction } from "@/hooks/useAction";
 import { usePalette } from "@/hooks/usePalette";
@@ -71,29 +72,33 @@ export function PeopleList({ entries, filter, now, header, whenEmpty }: Props): 
   );
 
   return (
-    <LongList
-      ref={list}
-      data={entries}
-      keyExtractor={idOf}
-      renderItem={renderRow}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={whenEmpty}
-      contentContainerStyle={styles.content}
-      refreshControl={
-        <RefreshControl
-          refreshing={refresh.busy}
-          onRefresh={refresh.run}
-          tintColor={palette.muted}
-          colors={[palette.primary]}
-          progressBackgroundColor={palette.card}
-        />
-      }
-    />
+    <View style={styles.frame}>
+      <LongList
+        ref={list}
+        data={entries}
+        keyExtractor={idOf}
+        renderItem={renderRow}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={whenEmpty}
+        contentContainerStyle={styles.content}
+        refreshControl={
+          <RefreshControl
+            refreshing={refresh.busy}
+            onRefresh={refresh.run}
+            tintColor={palette.muted}
+            colors={[palette.primary]}
+            progressBackgroundColor={palette.card}
+          />
+        }
+      />
+      {lettered && <AlphabetRail items={entries} list={list} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
   header: { gap: SPACE.sm, paddingVertical: SPACE.xs },
 });

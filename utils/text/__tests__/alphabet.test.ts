@@ -1,4 +1,4 @@
-import { compareKeys, headingOf, sortKeyOf } from "../alphabet";
+import { compareKeys, headingOf, sectionsOf, sortKeyOf } from "../alphabet";
 import { fold } from "../fold";
 
 test.each([
@@ -45,4 +45,15 @@ test.each([
   ["🎉", "#"],
 ])("%s is listed under %s", (name, heading) => {
   expect(headingOf(sortKeyOf(name))).toBe(heading);
+});
+
+test("each heading is found with the place of its first name", () => {
+  const names = ["Ana", "Ángel", "Arjun", "Ben", "Zoe", "Zora", "Оксана", "007"];
+  expect(sectionsOf(names.map((name) => ({ sortKey: sortKeyOf(name) })))).toEqual([
+    { heading: "A", index: 0 },
+    { heading: "B", index: 3 },
+    { heading: "Z", index: 4 },
+    { heading: "О", index: 6 },
+    { heading: "#", index: 7 },
+  ]);
 });
