@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { signIn, signUp, type Member } from "../caller";
-import { answer, cardValue, person, share, times } from "../changes";
+import { answer, cardValue, person, removal, share, times } from "../changes";
 import { MINUTE, onBothStores } from "../servers";
 
 onBothStores((server) => {
@@ -105,6 +105,65 @@ onBothStores((server) => {
     expect(await ana.push(answer(randomUUID(), "accepted"))).toEqual(["stale"]);
     expect(await ben.push(answer(id, "dismissed"))).toEqual(["stale"]);
     expect(await waitingIds()).toEqual([id]);
+  });
+
+  test.each([
+    ["2027-01-03", "2027-01-03"],
+    ["2027-01-08", "2027-01-08"],
+    ["2027-01-10", undefined],
+    ["1970-01-01", undefined],
+  ])("on 7 January, a scan's day of %s reaches the recipient as %s", async (metDate, shown) => {
+    await ben.call(`POST /cards/${await ana.cardToken()}/swap`, { metDate });
+    expect((await ana.swaps()).map((swap) => swap.metDate)).toEqual([shown]);
+  });
+
+  test.each([{ metDate: "2027-02-30" }, { metDate: 3 }, { codeId: "Work" }])(
+    "a swap with %j is refused",
+    async (body) => {
+      const route = `POST /cards/${await ana.cardToken()}/swap`;
+      expect(await ben.outcome(route, body)).toBe("bad_request");
+    },
+  );
+
+  describe("a dismissed sender", () => {
+    async function sendAndAnswer(...states: ("accepted" | "dismissed")[]) {
+      const id = randomUUID();
+      await ben.sendCardTo(ana, id);
+      expect(await waitingIds()).toEqual([id]);
+      for (const state of states) await ana.push(answer(id, state));
+    }
+
+    test("can't return through the same token after the second time, but can through a new one", async () => {
+      await sendAndAnswer("dismissed", "dismissed");
+      await sendAndAnswer("dismissed");
+      expect(await ben.sendCardTo(ana)).toBe(204);
+      expect(await waitingIds()).toEqual([]);
+
+      await ana.call("POST /cards/regenerate");
+      await sendAndAnswer();
+    });
+
+    test("gets the replies that anyone would, and stops nobody else", async () => {
+      await sendAndAnswer("dismissed");
+      await sendAndAnswer("dismissed");
+      const cy = await signUp(server, "Cy");
+      async function repliesTo(sender: Member) {
+        const id = randomUUID();
+        const first = await sender.sendCardTo(ana, id);
+        await sender.push(removal(cardValue("displayName", "Gone")));
+        const [retry, another] = [await sender.sendCardTo(ana, id), await sender.sendCardTo(ana)];
+        return [first, retry, another, (await sender.scan(ana)).outcome];
+      }
+      expect(await repliesTo(ben)).toEqual([204, 204, "name_needed", 200]);
+      expect(await repliesTo(cy)).toEqual([204, 204, "name_needed", 200]);
+      expect(await ana.swaps()).toMatchObject([{ cardSnapshot: { displayName: "Cy" } }]);
+    });
+
+    test("is not counted as one if the card was kept after all", async () => {
+      await sendAndAnswer("dismissed", "accepted");
+      await sendAndAnswer("dismissed");
+      await sendAndAnswer();
+    });
   });
 
   test("a deleted account takes its swaps and code along, and its address starts afresh", async () => {
