@@ -5,6 +5,7 @@ import { createElement } from "react";
 import { App } from "@/app/App";
 import { addressBook } from "@/device/addressBook";
 import { createDisplay } from "@/device/display";
+import { filePicker } from "@/device/filePicker";
 import { haptics } from "@/device/haptics";
 import { links } from "@/device/links";
 import { log } from "@/device/log";
@@ -20,6 +21,7 @@ const device: Device = {
   ...portable,
   addressBook,
   display: createDisplay(portable.foreground),
+  filePicker,
   haptics,
   links,
   log,

@@ -8,6 +8,7 @@ import type { Device } from "@/types/device";
 
 import { addressBook } from "./standIns/addressBook";
 import { display } from "./standIns/display";
+import { filePicker } from "./standIns/filePicker";
 import { haptics } from "./standIns/haptics";
 import { links } from "./standIns/links";
 import { log } from "./standIns/log";
@@ -34,6 +35,7 @@ async function start(): Promise<void> {
     ...createPortableAdapters(serverUrl),
     addressBook,
     display,
+    filePicker,
     haptics,
     links,
     log,

@@ -10,9 +10,18 @@ import { readLocale } from "./locale";
 import { passkeys } from "./passkeys";
 import { watchConnection, watchForeground } from "./signals";
 import { storage } from "./storage";
+import { viewCapture } from "./viewCapture";
 
 type PhoneOnly =
-  "addressBook" | "display" | "haptics" | "links" | "log" | "notifier" | "secrets" | "shareSheet";
+  | "addressBook"
+  | "display"
+  | "filePicker"
+  | "haptics"
+  | "links"
+  | "log"
+  | "notifier"
+  | "secrets"
+  | "shareSheet";
 
 /** The adapters whose libraries work wherever Expo runs. An entry point adds the rest. */
 export function createPortableAdapters(serverUrl: string): Omit<Device, PhoneOnly> {
@@ -30,5 +39,6 @@ export function createPortableAdapters(serverUrl: string): Omit<Device, PhoneOnl
     serverUrl,
     storage,
     transport: (path, request) => fetch(serverUrl + path, request),
+    viewCapture,
   };
 }

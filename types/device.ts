@@ -1,5 +1,6 @@
 import type { AddressBook } from "./addressBook";
 import type { Camera } from "./camera";
+import type { FilePicker } from "./filePicker";
 import type { Notifier } from "./notifier";
 import type { Passkeys } from "./passkeys";
 import type { ShareSheet } from "./sharing";
@@ -14,6 +15,7 @@ import type {
   Logger,
   Signal,
   Transport,
+  ViewCapture,
 } from "./system";
 
 /** What the services need of a phone. */
@@ -33,6 +35,7 @@ export interface ServiceDevice {
   foreground: Signal<boolean>;
   locale: Locale;
   addressBook: AddressBook;
+  filePicker: FilePicker;
   notifier: Notifier;
   passkeys: Passkeys;
   shareSheet: ShareSheet;
@@ -45,4 +48,5 @@ export interface Device extends ServiceDevice {
   display: Display;
   haptics: Haptics;
   links: Links;
+  viewCapture: ViewCapture;
 }

@@ -72,6 +72,11 @@ export interface Clipboard {
   paste(): Promise<string>;
 }
 
+export interface ViewCapture {
+  /** A drawn view as a PNG, in base64. */
+  toPng(view: { current: unknown }): Promise<string>;
+}
+
 export interface Haptics {
   success(): void;
 }

@@ -28,8 +28,10 @@ export type StackRoutes = {
       }
     | undefined;
   CombineWith: { personId: string };
-  CardSettings: undefined;
-  FullScreenCode: undefined;
+  CardSetup: undefined;
+  CardSettings: { codeId: string } | undefined;
+  FullScreenCode: { token: string } | undefined;
+  PlainCode: undefined;
   ScanResult: { token: string };
   ContactResult: { code: string };
   Occasion: undefined;

@@ -20,6 +20,7 @@ export interface Account {
   user: User;
   installationId: string;
   api: Api;
+  records: Records;
   book: Book;
   card: OwnCard;
   code: CardCode;
@@ -61,6 +62,7 @@ export async function openAccount(
       user,
       installationId,
       api,
+      records,
       book,
       card,
       code,

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { Session } from "@/services/session/session";
 import { createFakeAddressBook } from "@/test/fakes/addressBook";
 import { createMemoryDatabases } from "@/test/fakes/databases";
+import { createFakeFilePicker } from "@/test/fakes/filePicker";
 import { createFakeNotifier } from "@/test/fakes/notifier";
 import {
   createFakeClock,
@@ -40,6 +41,7 @@ export function createFakeDevice(transport: Transport) {
     foreground: createFakeSignal(true),
     locale: { languageTag: "en-US", region: "US" },
     addressBook: createFakeAddressBook(),
+    filePicker: createFakeFilePicker(),
     notifier: createFakeNotifier(),
     passkeys: { isSupported: () => false, create: async () => null, get: async () => null },
     shareSheet: createFakeShareSheet(),

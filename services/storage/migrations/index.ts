@@ -1,4 +1,6 @@
 import { EXCHANGE_TABLE } from "./exchange";
+import { IMPORT_UNDO } from "./importUndo";
+import { SWAPS } from "./swaps";
 
 /** A file's `user_version` counts the scripts that it has had. Add to the list; never edit it. */
 export const MIGRATIONS: readonly string[] = [
@@ -16,4 +18,6 @@ export const MIGRATIONS: readonly string[] = [
    CREATE INDEX records_by_name ON records (sort_key) WHERE sort_key IS NOT NULL;
    CREATE TABLE meta (key TEXT PRIMARY KEY, value TEXT NOT NULL);`,
   EXCHANGE_TABLE,
+  SWAPS,
+  IMPORT_UNDO,
 ];
