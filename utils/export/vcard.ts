@@ -14,11 +14,14 @@ import {
   fullName,
   splitName,
 } from "@/utils/people/fields";
-
-import { escapeText, foldLine, onOneLine } from "./vcardText";
+import { MEETING_PROPERTIES, meetingText } from "@/utils/vcard/meeting";
+import { escapeText, foldLine, LINE_END, onOneLine, parameterValue } from "@/utils/vcard/text";
 
 /** The type that Android's contacts apps answer to. */
 export const VCARD_MIME_TYPE = "text/x-vcard";
+
+/** A content line, or nothing where the person lacks its value. */
+type Line = string | false | undefined;
 
 const PLACE_TYPES: [label: string, type: string][] = [
   ["home", "HOME"],
@@ -34,7 +37,7 @@ const FITS_IN_PARAMETER = /^[\p{L}\p{M}\p{N}._/-]+$/u;
 const NOT_FOR_FILE_NAMES = /[^\p{L}\p{M}\p{N}-]+/gu;
 const MAX_FILE_NAME_CHARACTERS = 50;
 
-/** A label of the user's own is tied to its line by a group name, as Apple and Google write it. */
+/** A label of the user's own is written twice: as a type for Android, and in a group for Apple. */
 function labelledLines(
   name: "TEL" | "EMAIL",
   value: string,
@@ -45,7 +48,10 @@ function labelledLines(
   const type = STANDARD_TYPES[name].get(label.toLowerCase());
   if (type) return [`${name};TYPE=${type}:${value}`];
   const group = `item${position + 1}`;
-  return [`${group}.${name}:${value}`, `${group}.X-ABLabel:${escapeText(label)}`];
+  return [
+    `${group}.${name};TYPE=${parameterValue(`X-${label}`)}:${value}`,
+    `${group}.X-ABLabel:${escapeText(label)}`,
+  ];
 }
 
 /** Version 3.0 has no date without a year. */
@@ -54,24 +60,24 @@ function birthdayLine({ day, month, year }: Birthday): string {
   return year ? `BDAY:${date}` : `BDAY;X-APPLE-OMIT-YEAR=${NO_YEAR}:${date}`;
 }
 
-function handleLine(handle: Handle): string {
+function profileLine(handle: Handle): string {
   const { platform, username } = handle;
   const user = FITS_IN_PARAMETER.test(username) ? `;X-USER=${username}` : "";
   return `X-SOCIALPROFILE;TYPE=${platform}${user}:${escapeText(profileLink(handle) ?? username)}`;
 }
 
-function noteOf({ howMet, metDate, metPlace, notes }: PersonFields): string {
-  const whenAndWhere = [metDate, metPlace].filter(Boolean).join(", ");
-  return [howMet, whenAndWhere && `Met: ${whenAndWhere}`, notes].filter(Boolean).join("\n");
+/** Android drops profile lines, and keeps links. */
+function linkLines(handle: Handle): string[] {
+  const link = profileLink(handle);
+  return link ? [`URL:${link.replaceAll("\\", "\\\\")}`] : [];
 }
 
-function vcard(person: PersonFields): string {
-  const { firstName, lastName, phones, emails, city, handles, tags } = person;
+/** What every contacts app reads. */
+function commonLines(person: PersonFields): Line[] {
+  const { firstName, lastName, phones, emails, city, handles, tags, notes } = person;
   const birthday = birthdayOf(person);
-  const note = noteOf(person);
-  const lines = [
-    "BEGIN:VCARD",
-    "VERSION:3.0",
+  const note = [meetingText(person), notes].filter(Boolean).join("\n");
+  return [
     `N:${escapeText(lastName)};${escapeText(firstName)};;;`,
     `FN:${escapeText(fullName(person))}`,
     ...phones.flatMap(({ label, number }, index) =>
@@ -82,34 +88,66 @@ function vcard(person: PersonFields): string {
     ),
     city && `ADR;TYPE=HOME:;;;${escapeText(city)};;;`,
     birthday && birthdayLine(birthday),
-    ...handles.map(handleLine),
+    ...handles.flatMap(linkLines),
     tags.length > 0 && `CATEGORIES:${tags.map(escapeText).join(",")}`,
     note && `NOTE:${escapeText(note)}`,
-    "END:VCARD",
   ];
-  return lines.map((line) => (line ? foldLine(line) : "")).join("");
+}
+
+function enclose(lines: Line[]): string[] {
+  return ["BEGIN:VCARD", "VERSION:3.0", ...lines, "END:VCARD"].filter((line): line is string =>
+    Boolean(line),
+  );
+}
+
+function vcard(person: PersonFields, ownLines: Line[] = []): string {
+  const lines = [...commonLines(person), ...person.handles.map(profileLine), ...ownLines];
+  return enclose(lines).map(foldLine).join("");
+}
+
+function exportedVcard(person: PersonFields): string {
+  const meeting = MEETING_PROPERTIES.map(([field, name]) => {
+    const text = person[field];
+    return text && `${name}:${escapeText(text)}`;
+  });
+  return vcard(person, [...meeting, "PRODID:-//Evermet//EN"]);
 }
 
 /** One vCard 3.0 (RFC 2426) a person. */
 export function vcards(people: readonly PersonFields[]): string {
-  return people.map(vcard).join("");
+  return people.map(exportedVcard).join("");
 }
 
-/** A card for someone without the app: what a scan would give them, and nothing more. */
-export function contactFileOf(card: SharedCard): TextFile {
+/** What a scan would give. A handle with no link is also the note, where every phone shows it. */
+function personOf(card: SharedCard): PersonFields {
   const { name = "", birthday, ...details } = detailsOf(card);
-  const plainName = Array.from(name.replace(NOT_FOR_FILE_NAMES, " "))
+  const unlinked = card.handles.filter((handle) => !profileLink(handle));
+  return {
+    ...blankPerson("manual"),
+    ...splitName(name),
+    ...birthdayFields(birthday),
+    ...details,
+    notes: unlinked.map(({ username }) => username).join("\n"),
+  };
+}
+
+/** A card for someone without the app, as a file. */
+export function contactFileOf(card: SharedCard): TextFile {
+  const plainName = Array.from(card.displayName.replace(NOT_FOR_FILE_NAMES, " ").trim())
     .slice(0, MAX_FILE_NAME_CHARACTERS)
     .join("")
     .trim();
   return {
     name: `${plainName || "Contact"}.vcf`,
     mimeType: VCARD_MIME_TYPE,
-    text: vcard({
-      ...blankPerson("manual"),
-      ...splitName(name),
-      ...birthdayFields(birthday),
-      ...details,
-    }),
+    text: vcard(personOf(card)),
   };
+}
+
+/**
+ * A card as the text of a code that any camera reads. Each byte makes the code denser, so a handle
+ * is only a link. Lines are not folded, which not every scanner undoes.
+ */
+export function plainCodeOf(card: SharedCard): string {
+  return enclose(commonLines(personOf(card))).join(LINE_END);
 }

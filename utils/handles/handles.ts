@@ -65,6 +65,12 @@ export function handleFromLink(url: string): Handle | undefined {
   return platform && link.path.length > 1 ? handleOf(link, platform) : undefined;
 }
 
+/** Any web link as an "other" handle. */
+export function otherHandleFromLink(url: string): Handle | undefined {
+  const link = readLink(cleanText(url));
+  return link && otherHandleOf(link);
+}
+
 function parseLink(platform: HandlePlatform, text: string): Handle {
   const link = readLink(text);
   if (!link) {

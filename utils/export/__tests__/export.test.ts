@@ -2,12 +2,13 @@ import { parse } from "csv-parse/sync";
 import fc from "fast-check";
 import ICAL from "ical.js";
 
+import type { SharedCard } from "@/protocol/card";
 import type { PersonFields } from "@/protocol/person";
 import { shareCard } from "@/protocol/sharing";
 import { blankPerson } from "@/utils/people/fields";
 
 import { CSV_HEADER, csvRows } from "../csv";
-import { contactFileOf, vcards } from "../vcard";
+import { contactFileOf, plainCodeOf, vcards } from "../vcard";
 
 const RUNS = { seed: 2426, numRuns: 300 };
 const AWKWARD_NOTES = `a;b,c\\d "e"\nsecond line ${"🧗".repeat(60)}`;
@@ -16,7 +17,7 @@ const AWKWARD_NOTES = `a;b,c\\d "e"\nsecond line ${"🧗".repeat(60)}`;
 // text by version 4's rule, and leaves an X- property raw, until it is told otherwise.
 const values = ICAL.design.vcard3.value as { text: object };
 values.text = (ICAL.design.icalendar.value as typeof values).text;
-for (const name of ["x-socialprofile", "x-ablabel"]) {
+for (const name of ["x-socialprofile", "x-ablabel", "x-evermet-met-place"]) {
   (ICAL.design.vcard3.property as Record<string, object>)[name] = { defaultType: "text" };
 }
 
@@ -173,21 +174,27 @@ describe("vCard, as ical.js reads it", () => {
       ["n", {}, ["Ruiz", "Ana", "", "", ""]],
       ["fn", {}, "Ana Ruiz"],
       ["tel", { type: "CELL" }, "+14155550132"],
-      ["tel", { group: "item2" }, "555-0132,204"],
+      ["tel", { group: "item2", type: "X-Studio" }, "555-0132,204"],
       ["x-ablabel", { group: "item2" }, "Studio"],
       ["email", { type: "WORK" }, "ana@example.com"],
-      ["email", { group: "item4" }, "ana@example.org"],
+      ["email", { group: "item4", type: "X-Club" }, "ana@example.org"],
       ["x-ablabel", { group: "item4" }, "Club"],
       ["adr", { type: "HOME" }, ["", "", "", "Valencia", "", "", ""]],
       ["bday", {}, "1995-01-10"],
-      ["x-socialprofile", { type: "x", "x-user": "ana_r" }, "https://x.com/ana_r"],
-      ["x-socialprofile", { type: "other", "x-user": "blog" }, "https://example.org/a,b"],
+      ["url", {}, "https://x.com/ana_r"],
+      ["url", {}, "https://example.org/a,b"],
       ["categories", {}, "climbing", "Lisbon, 2025"],
       [
         "note",
         {},
         "Met at a climbing gym\nMet: 2025-05-12, Vertigo, Lisbon\nLent me her chalk bag.",
       ],
+      ["x-socialprofile", { type: "x", "x-user": "ana_r" }, "https://x.com/ana_r"],
+      ["x-socialprofile", { type: "other", "x-user": "blog" }, "https://example.org/a,b"],
+      ["x-evermet-how-met", {}, "Met at a climbing gym"],
+      ["x-evermet-met-date", {}, "2025-05-12"],
+      ["x-evermet-met-place", {}, "Vertigo, Lisbon"],
+      ["prodid", {}, "-//Evermet//EN"],
     ]);
   });
 
@@ -240,6 +247,42 @@ describe("vCard, as ical.js reads it", () => {
       ["fn", {}, "Maya Okafor"],
       ["email", {}, "maya@example.com"],
     ]);
+  });
+
+  const MAYA: SharedCard = {
+    ownerId: "owner-id",
+    displayName: "Maya Okafor",
+    phone: "+14155550132",
+    email: "maya@example.com",
+    city: "Leeds",
+    birthday: { day: 9, month: 5, year: 1990 },
+    handles: [
+      { platform: "instagram", username: "maya.o" },
+      { platform: "other", username: "discord:maya" },
+    ],
+  };
+
+  test("a plain code holds each shared value once, and no account id", () => {
+    expect(propertiesOf(plainCodeOf(MAYA))).toEqual([
+      ["version", {}, "3.0"],
+      ["n", {}, ["Okafor", "Maya", "", "", ""]],
+      ["fn", {}, "Maya Okafor"],
+      ["tel", { type: "CELL" }, "+14155550132"],
+      ["email", {}, "maya@example.com"],
+      ["adr", { type: "HOME" }, ["", "", "", "Leeds", "", "", ""]],
+      ["bday", {}, "1990-05-09"],
+      ["url", {}, "https://www.instagram.com/maya.o/"],
+      ["note", {}, "discord:maya"],
+    ]);
+  });
+
+  test.each([
+    ["plain code", plainCodeOf(MAYA)],
+    ["contact file", contactFileOf(MAYA).text],
+  ])("Android, which drops X- lines, finds the handles in a %s", (_kind, text) => {
+    const kept = propertiesOf(text).filter(([name]) => !name.startsWith("x-"));
+    expect(kept).toContainEqual(["url", {}, "https://www.instagram.com/maya.o/"]);
+    expect(kept).toContainEqual(["note", {}, "discord:maya"]);
   });
 
   test.each([

@@ -1,0 +1,69 @@
+import { LIMITS } from "@/protocol/limits";
+import { MAX_LINE_LENGTH } from "@/utils/lines";
+
+import { parseProperty, type Property } from "./property";
+
+// Files that were joined may have no line break between two cards.
+const BEGIN = /^\s*(?:END:VCARD\s*)?BEGIN: ?VCARD\s*$/i;
+const END = /^END: ?VCARD/i;
+const QUOTED_PRINTABLE = /^[^:]*QUOTED-PRINTABLE/i;
+const ATTACHMENT = /^(?:PHOTO|LOGO|SOUND|KEY)[;:]/i;
+/** More than the fullest entry exports. */
+const MAX_PROPERTIES = 10 * LIMITS.listItems;
+
+export function beginsVcard(line: string): boolean {
+  return BEGIN.test(line);
+}
+
+/**
+ * Gathers the lines of vCard 2.1, 3.0 or 4.0 into cards. It is our own since ical.js refuses
+ * version 2.1, vcf loses the continued lines of Android's text, and both stop at one bad card.
+ */
+export class VcardReader {
+  /** Cards that lack their first line, or their last before the next card begins. */
+  brokenCards = 0;
+  private properties: Property[] | undefined;
+  private unfolded = "";
+  private isQuotedPrintable = false;
+  private hasSoftBreak = false;
+
+  constructor(private readonly onCard: (properties: Property[]) => void) {}
+
+  addLine(line: string): void {
+    let text = line;
+    if (!this.hasSoftBreak || END.test(line)) {
+      if (line[0] === " " || line[0] === "\t") text = line.slice(1);
+      else {
+        this.endProperty();
+        this.isQuotedPrintable = QUOTED_PRINTABLE.test(line);
+      }
+    }
+    // Quoted-printable text goes on after a closing "=", with no space to start the next line.
+    this.hasSoftBreak = this.isQuotedPrintable && text.endsWith("=");
+    if (this.hasSoftBreak) text = text.slice(0, -1);
+    if (this.unfolded.length < MAX_LINE_LENGTH) this.unfolded += text;
+  }
+
+  /** Gives what there is of a last card that has no end. */
+  finish(): Property[] | undefined {
+    this.endProperty();
+    return this.properties;
+  }
+
+  private endProperty(): void {
+    const line = this.unfolded;
+    this.unfolded = "";
+    if (END.test(line)) {
+      if (this.properties) this.onCard(this.properties);
+      else this.brokenCards += 1;
+      this.properties = undefined;
+    }
+    if (beginsVcard(line)) {
+      if (this.properties) this.brokenCards += 1;
+      this.properties = [];
+    } else if (this.properties && this.properties.length < MAX_PROPERTIES) {
+      const property = ATTACHMENT.test(line) ? undefined : parseProperty(line);
+      if (property) this.properties.push(property);
+    }
+  }
+}
