@@ -14,6 +14,7 @@ import { bytesOf, LIMITS, TEXT_LIMITS } from "./limits";
 import { emailSchema, list, optional, phoneNumberSchema, text, timeSchema } from "./text";
 
 export const NO_NAME_MESSAGE = "Enter a first or last name.";
+export const TOO_LARGE_MESSAGE = "This entry is over 64 kB. Remove some of its details.";
 
 const labelSchema = text(TEXT_LIMITS.label);
 
@@ -29,15 +30,38 @@ const phoneEntrySchema = z.object({
 
 const emailEntrySchema = z.object({ label: labelSchema, address: emailSchema });
 
-/** So many phones, emails, handles and tags fit, however long each text of the person is. */
+export const PERSON_SOURCES = ["manual", "import", "scan", "swap"] as const;
+
+/** Twice the codes that a card can have, since a dead token is found out only by a Refresh. */
+export const MOST_CARD_TOKENS = 20;
+export const MOST_FINGERPRINT_CHARACTERS = 12_000;
+
+const fingerprintsSchema = z
+  .string()
+  .max(MOST_FINGERPRINT_CHARACTERS)
+  .regex(/^[\w ]*$/);
+
+const lastContactSchema = z.object({
+  /** The fingerprint of the contact's import id. */
+  id: z.string().regex(/^\w{1,20}$/),
+  /** The fingerprints of its values, with spaces between them. */
+  gave: fingerprintsSchema,
+});
+
+/** So many list items fit, however long each text of the person is. */
 export const ITEMS_THAT_ALWAYS_FIT = 12;
 
 export function isWithinSize(person: PersonFields): boolean {
-  const { tags, phones, emails, handles, lastCard, heldFirst } = person;
-  const items = tags.length + phones.length + emails.length + handles.length;
-  const mayHoldLinks = lastCard || heldFirst || handles.some(({ url }) => url);
+  const { tags, phones, emails, handles, lastContacts = [] } = person;
+  const items = tags.length + phones.length + emails.length + handles.length + lastContacts.length;
+  const mayHoldLongParts =
+    person.lastCard ||
+    person.heldFirst ||
+    person.distinctFromIds ||
+    handles.some(({ url }) => url) ||
+    lastContacts.some(({ gave }) => gave.length > TEXT_LIMITS.url);
   // Measuring is slow, and nearly everyone is far under the limit.
-  if (items <= ITEMS_THAT_ALWAYS_FIT && !mayHoldLinks) return true;
+  if (items <= ITEMS_THAT_ALWAYS_FIT && !mayHoldLongParts) return true;
   return bytesOf(person) <= LIMITS.personBytes;
 }
 
@@ -45,6 +69,8 @@ const fieldsSchema = z.object({
   firstName: text(TEXT_LIMITS.name),
   lastName: text(TEXT_LIMITS.name),
   howMet: howMetSchema,
+  /** `howMet` is the line that the app suggested, not one that the user wrote. */
+  howMetSuggested: optional(z.boolean()),
   metDate: optional(z.iso.date("Enter a real date.")),
   metPlace: optional(text(TEXT_LIMITS.place)),
   city: optional(text(TEXT_LIMITS.place)),
@@ -57,18 +83,24 @@ const fieldsSchema = z.object({
   emails: list(emailEntrySchema, LIMITS.listItems, "email addresses"),
   handles: list(handleSchema, LIMITS.listItems, "handles"),
   remindersOn: z.boolean(),
-  source: z.enum(["manual", "import", "scan", "swap"]),
+  source: z.enum(PERSON_SOURCES),
   importedContactId: optional(text(TEXT_LIMITS.url)),
+  /** What each imported contact last gave, oldest first, which tells its changes from the user's. */
+  lastContacts: optional(list(lastContactSchema, LIMITS.listItems, "contacts")),
   linkedCardOwnerId: optional(text(TEXT_LIMITS.label)),
-  /** The token that was scanned: the only way back to the card. */
+  /** The token of the newest code that was scanned. A token is the only way back to the card. */
   cardToken: optional(cardTokenSchema),
+  /** The tokens of the card's other codes that were scanned, newest first. */
+  otherCardTokens: optional(list(cardTokenSchema, MOST_CARD_TOKENS - 1, "tokens")),
   /** Each field of their card as last received, which tells their changes from the user's. */
   lastCard: optional(sharedCardSchema),
   lastCardAt: optional(timeSchema),
   /** Keys of the values on `lastCard` that the entry held before the card gave them. */
   heldFirst: optional(list(text(LIMITS.personBytes), LIMITS.listItems, "keys")),
-  /** An entry that had the same phone or email when a queued scan added this one. */
+  /** An entry that may be the same person. Book offers to combine the two. */
   resemblesId: optional(z.guid()),
+  /** Entries that the user said are someone else, so that Book never offers to combine them. */
+  distinctFromIds: optional(list(z.guid(), LIMITS.listItems, "ids")),
 });
 
 /** What is wrong across fields, each with the field to show it beside. */
@@ -83,7 +115,7 @@ function faultsOf(person: PersonFields): [message: string, ...field: string[]][]
   } else if (day || month || year) {
     faults.push([PARTIAL_BIRTHDAY_MESSAGE, "birthdayDay"]);
   }
-  if (!isWithinSize(person)) faults.push(["This entry is over 64 kB. Remove some of its details."]);
+  if (!isWithinSize(person)) faults.push([TOO_LARGE_MESSAGE]);
   return faults;
 }
 
@@ -97,8 +129,19 @@ const checkedSchema = fieldsSchema.check(({ value: person, issues }) => {
 export const personSchema = z.lazy(() => z.compile(checkedSchema));
 export const personFieldSchemas = fieldsSchema.shape;
 
+/** A piece of a stored person that only a later version of the app understands. */
+export interface UnknownPart {
+  /** Names the object or list that holds it. */
+  place: string;
+  key: string;
+  value: unknown;
+}
+
 /** What is stored and synced of a person. */
-export type PersonFields = z.infer<typeof fieldsSchema>;
+export type PersonFields = z.infer<typeof fieldsSchema> & {
+  /** Set aside when the person is read, and put back in place when they are stored. */
+  unknownParts?: UnknownPart[];
+};
 export type Person = PersonFields & { id: string };
 export type PersonSource = PersonFields["source"];
 export type PhoneEntry = z.infer<typeof phoneEntrySchema>;

@@ -1,11 +1,13 @@
 import { createStore } from "zustand/vanilla";
 
 import { BOOK_FULL_MESSAGE, LIMITS } from "@/protocol/limits";
-import { personSchema, type Person, type PersonFields } from "@/protocol/person";
+import type { Person, PersonFields } from "@/protocol/person";
 import type { SqlValue } from "@/types/storage";
-import { parseInput, UserError } from "@/utils/errors";
+import { combinePeople } from "@/utils/combine/combine";
+import { UserError } from "@/utils/errors";
+import { fromPayload, toPayload } from "@/utils/people/payload";
 import { tagKey } from "@/utils/people/tags";
-import { applyEdits } from "@/utils/people/edits";
+import { mergeWithinLimits } from "@/utils/people/threeWayMerge";
 import { isSame } from "@/utils/same";
 import { inSlices, yieldToScreen } from "@/utils/slices";
 import { search } from "@/utils/search/search";
@@ -117,14 +119,26 @@ export class Book {
   }
 
   /**
-   * Saves what changed from `base` to `edited`, and brings back a person who was deleted meanwhile.
-   * `absorbedId` is an entry that was combined into this one: it goes in the same write.
+   * Saves what changed from `base` to `edited`, together with whatever a sync brought meanwhile.
+   * It brings back a person who was deleted meanwhile.
    */
-  edit(base: Person, edited: PersonFields, absorbedId?: string): Promise<void> {
-    return this.write(() => [
-      { id: base.id, fields: applyEdits(base, edited, this.get(base.id) ?? base) },
-      ...(absorbedId ? [{ id: absorbedId, fields: null }] : []),
-    ]);
+  edit(base: Person, edited: PersonFields): Promise<void> {
+    return this.write(() => this.planEdit(base, edited));
+  }
+
+  /** Makes two entries into one. `edited` is their `combinePeople`, with the user's changes. */
+  combine(kept: Person, other: Person, edited: PersonFields): Promise<void> {
+    return this.write(() => {
+      // The second entry goes with this write, so what a sync has since brought it comes along.
+      const { merged, overflow } = mergeWithinLimits(kept.id, {
+        base: combinePeople(kept, other),
+        earlier: combinePeople(kept, this.get(other.id) ?? other),
+        later: edited,
+      });
+      const writes = this.planEdit(kept, merged);
+      // If there is no room for that, the second entry stays.
+      return overflow ? writes : [...writes, { id: other.id, fields: null }];
+    });
   }
 
   remove(ids: readonly string[]): Promise<void> {
@@ -143,14 +157,23 @@ export class Book {
     await this.records.write(async () => this.checkWrites(await plan()), options);
   }
 
+  private planEdit(base: Person, edited: PersonFields): PersonWrite[] {
+    const { id } = base;
+    const versions = { base, earlier: this.get(id) ?? base, later: edited };
+    const { merged, overflow } = mergeWithinLimits(id, versions);
+    return [{ id, fields: merged }, ...(overflow ? [{ id: this.newId(), fields: overflow }] : [])];
+  }
+
   private async checkWrites(writes: PersonWrite[]): Promise<LocalRecord[]> {
     const changed: LocalRecord[] = [];
     let growth = 0;
     await inSlices(writes, (slice) => {
       for (const { id, fields } of slice) {
         const held = this.get(id);
-        const payload = fields && parseInput(personSchema, fields);
-        if (held ? isSame(held, { ...payload, id }) : !payload) continue;
+        // A plan that builds its person afresh doesn't know of the parts that were set aside.
+        const unknownParts = fields?.unknownParts ?? held?.unknownParts;
+        const payload = fields && toPayload(unknownParts ? { ...fields, unknownParts } : fields);
+        if (held ? isSame(held, { ...fromPayload(payload), id }) : !payload) continue;
         growth += (payload ? 1 : 0) - (held ? 1 : 0);
         changed.push({ type: "person", id, payload });
       }
@@ -164,7 +187,7 @@ export class Book {
   private async take(records: LocalRecord[]): Promise<void> {
     const people = records.filter(({ type }) => type === "person");
     await inSlices(people, (slice) => {
-      for (const { id, payload } of slice) this.index.put(id, payload as PersonFields | null);
+      for (const { id, payload } of slice) this.index.put(id, fromPayload(payload) ?? null);
     });
     if (people.length > 0 && this.store.getState().loaded) this.publish(true);
   }
@@ -173,7 +196,7 @@ export class Book {
     return this.records.file.use(async (sql) => {
       const rows = await sql.query<PersonRow>(statement, parameters);
       for (const { id, payload } of rows) {
-        if (!this.get(id)) this.index.put(id, JSON.parse(payload) as PersonFields);
+        if (!this.get(id)) this.index.put(id, fromPayload(JSON.parse(payload)) ?? null);
       }
       return rows;
     });

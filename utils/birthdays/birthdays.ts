@@ -15,6 +15,12 @@ export function birthdayIn(year: number, { day, month }: Birthday): CalendarDate
   return { year, month, day: Math.min(day, daysInMonth(month, year)) };
 }
 
+/** Whether two birthdays can be the same one: a missing year agrees with any. */
+export function birthdaysAgree(left: Birthday, right: Birthday): boolean {
+  const yearsAgree = !left.year || !right.year || left.year === right.year;
+  return left.day === right.day && left.month === right.month && yearsAgree;
+}
+
 /** Zero on the day itself. */
 export function daysUntilBirthday(birthday: Birthday, nowMs: number): number {
   const today = localDate(nowMs);

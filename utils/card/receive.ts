@@ -1,15 +1,24 @@
 import type { SharedCard } from "@/protocol/card";
-import { HANDLE_PLATFORMS } from "@/protocol/handle";
 import type { PersonFields } from "@/protocol/person";
 
-import { listKeysOf, mergeDetails, type Details, type Merged } from "../people/merge";
+import {
+  cardTokenFields,
+  cardTokensOf,
+  heldFirstField,
+  NO_CARD_LINK,
+  overlayCards,
+} from "../people/cardLink";
+import { asPerson, type Details } from "../people/details";
+import type { Merged, SourceMemory } from "../people/fieldRules";
+import { DEFAULT_PHONE_LABEL } from "../people/fields";
+import { heldFirstOf, keysToRemember, NO_MEMORY, receiveValues } from "../people/sourceMemory";
 import { isSame } from "../same";
 
 export interface CardReceipt {
   card: SharedCard;
   /** When the card was as it is here, by the server's clock. */
   takenAt: string;
-  /** The code that gave it. A card sent back has none: it is a snapshot, and may be old. */
+  /** The token of the code that gave it. A swap has none: it is a snapshot, and may be old. */
   token?: string;
   /** An older snapshot of this card is still waiting to be accepted. */
   overtakesSwap?: boolean;
@@ -18,7 +27,7 @@ export interface CardReceipt {
 export function detailsOf(card: SharedCard): Details {
   return {
     name: card.displayName.trim(),
-    phones: card.phone ? [{ label: "Mobile", number: card.phone }] : [],
+    phones: card.phone ? [{ label: DEFAULT_PHONE_LABEL, number: card.phone }] : [],
     emails: card.email ? [{ label: "", address: card.email }] : [],
     handles: card.handles,
     city: card.city,
@@ -26,52 +35,37 @@ export function detailsOf(card: SharedCard): Details {
   };
 }
 
-/** The newer card, with the older one's values where it has none. */
-function overlay(older: SharedCard, newer: SharedCard): SharedCard {
-  const handles = [...newer.handles, ...older.handles];
-  return {
-    ...older,
-    ...newer,
-    handles: HANDLE_PLATFORMS.flatMap(
-      (platform) => handles.find((handle) => handle.platform === platform) ?? [],
-    ),
-  };
+function memoryOf(lastCard: SharedCard, heldFirst: string[] = []): SourceMemory {
+  const keys = new Set(keysToRemember(asPerson(detailsOf(lastCard)), heldFirst));
+  return { gave: (key) => keys.has(key), brought: ({ slotKey }) => keys.has(slotKey) };
 }
 
-function heldFirstOf(
-  person: PersonFields,
-  given: Details,
-  previous?: Details,
-): string[] | undefined {
-  const givenBefore = previous ? listKeysOf(previous) : [];
-  const held = listKeysOf(person);
-  const keys = listKeysOf(given).filter((key) =>
-    givenBefore.includes(key) ? person.heldFirst?.includes(key) : held.includes(key),
-  );
-  return keys.length > 0 ? keys.sort() : undefined;
-}
-
-/** Merges a card into an entry, links the two, and remembers the card for the next merge. */
-export function receiveCard(person: PersonFields, receipt: CardReceipt): Merged {
+/**
+ * Merges a card into an entry, links the two, and remembers the card for the next merge. What
+ * differs from the user's own values stays out of notes, since the person's page shows it.
+ */
+export function receiveCard(person: PersonFields, receipt: CardReceipt): Omit<Merged, "displaced"> {
   const { card, takenAt, token, overtakesSwap } = receipt;
-  // Another owner's card is no earlier self of this one: its values stay, and its code goes.
-  const link = person.linkedCardOwnerId === card.ownerId ? person : undefined;
-  const last = link?.lastCard;
-  const isOutdated = !token && takenAt < (link?.lastCardAt ?? "");
-  const known = last && isOutdated ? overlay(card, last) : overlay(last ?? card, card);
-  const [given, previous] = [detailsOf(known), last && detailsOf(last)];
-  const { fields, changes } = mergeDetails(person, given, previous);
-  // A new date is a write, which could beat another phone's edit, so it needs a reason.
+  // An entry that was linked to another owner keeps that card's values, and forgets its codes.
+  const link = person.linkedCardOwnerId === card.ownerId ? person : NO_CARD_LINK;
+  const last = link.lastCard;
+  const isOutdated = !token && takenAt < (link.lastCardAt ?? "");
+  const known = last && isOutdated ? overlayCards(card, last) : overlayCards(last ?? card, card);
+  const given = asPerson(detailsOf(known));
+  const memory = last ? memoryOf(last, link.heldFirst) : NO_MEMORY;
+  const { fields, changes } = receiveValues(person, given, memory);
+  // A card with nothing new changes nothing, not even the date, so that there is nothing to sync.
   const needsDate = !isOutdated && (overtakesSwap || !isSame(known, last));
+  const tokens = cardTokensOf(link);
   return {
     changes,
     fields: {
       ...fields,
+      ...cardTokenFields(!token || tokens.includes(token) ? tokens : [token, ...tokens]),
       linkedCardOwnerId: card.ownerId,
-      cardToken: token ?? link?.cardToken,
       lastCard: known,
-      lastCardAt: needsDate ? takenAt : link?.lastCardAt,
-      heldFirst: heldFirstOf(person, given, previous),
+      lastCardAt: needsDate ? takenAt : link.lastCardAt,
+      heldFirst: heldFirstField(heldFirstOf(person, given, memory)),
     },
   };
 }

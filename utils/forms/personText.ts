@@ -182,5 +182,10 @@ export function personTextSchema(
       // Also when another field is wrong, so that every error shows at once.
       when: () => true,
     })
-    .transform(({ birthday, ...fields }) => ({ ...start, ...fields, ...birthdayFields(birthday) }));
+    .transform(({ birthday, ...fields }) => ({
+      ...start,
+      ...fields,
+      ...birthdayFields(birthday),
+      ...(fields.howMet !== start.howMet && { howMetSuggested: undefined }),
+    }));
 }

@@ -3,12 +3,15 @@ import type { PersonFields, PersonSource } from "@/protocol/person";
 
 import { FIRST_EAST_ASIAN } from "../text/alphabet";
 
-type NameFields = Pick<PersonFields, "firstName" | "lastName">;
+export type NameFields = Pick<PersonFields, "firstName" | "lastName">;
 type BirthdayFields = Pick<PersonFields, "birthdayDay" | "birthdayMonth" | "birthdayYear">;
 
 // Kana, Han with its variant forms, and Hangul.
 const EAST_ASIAN =
   /^(?:[\u3005-\u3007\u3041-\u30ff\u3400-\u9fff\uac00-\ud7af\uf900-\ufaff\uff66-\uff9f\u{20000}-\u{3ffff}][\u{e0100}-\u{e01ef}]?)+$/u;
+
+/** The label that a card's number and a new line of the form are given. */
+export const DEFAULT_PHONE_LABEL = "Mobile";
 
 /** What every new person starts from. It needs a name before it can be saved. */
 export function blankPerson(source: PersonSource): PersonFields {

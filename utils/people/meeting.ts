@@ -1,28 +1,40 @@
 import type { PersonFields } from "@/protocol/person";
 
-import { formatIsoDate } from "../dates/dates";
-import { addToNotes } from "./notes";
+import { formatIsoDate, fromIsoDate } from "../dates/dates";
+import { fold } from "../text/fold";
+import { addToNotes, dateForNotes } from "./notes";
 
 export interface Meeting {
   howMet: string;
-  metDate?: string;
-  /** The entry's line as the user saw it, if `howMet` was written over it. */
-  replaces?: string;
   /** `howMet` is the date suggestion, which is worth keeping only where there is no other line. */
   isSuggestion?: boolean;
+  metDate?: string;
+  metPlace?: string;
 }
 
 export function dateSuggestion(metDate: string, languageTag: string): string {
   return `Met on ${formatIsoDate(metDate, languageTag)}`;
 }
 
-/** Records a meeting. Where the entry has a line that the user did not see, this one goes to notes. */
-export function withMeeting(
-  person: PersonFields,
-  { howMet, metDate, replaces, isSuggestion }: Meeting,
-): PersonFields {
-  if (!person.howMet) return { ...person, howMet, metDate: person.metDate ?? metDate };
-  if (person.howMet === replaces) return { ...person, howMet };
-  if (!howMet || isSuggestion || howMet === person.howMet || howMet === replaces) return person;
-  return { ...person, notes: addToNotes(person.notes, [`Also met: ${howMet}`]) };
+function lineForNotes({ howMet, metDate, metPlace }: Meeting): string {
+  const date = metDate && dateForNotes(fromIsoDate(metDate));
+  const whenAndWhere = [date, metPlace].filter(Boolean).join(", ");
+  return `Also met: ${howMet}${whenAndWhere && ` (${whenAndWhere})`}`;
+}
+
+/** Records a meeting. A second line never replaces the first: it goes to notes, with its date. */
+export function withMeeting(person: PersonFields, meeting: Meeting): PersonFields {
+  const { howMet, isSuggestion, metDate, metPlace } = meeting;
+  const addsNothing = person.howMet && (isSuggestion || fold(howMet) === fold(person.howMet));
+  if (!howMet || addsNothing) return person;
+  // The suggestion for this very day stands for the same meeting, and the user didn't write it.
+  const isFirst = !person.howMet || (person.howMetSuggested && person.metDate === metDate);
+  if (!isFirst) return { ...person, notes: addToNotes(person.notes, [lineForNotes(meeting)]) };
+  return {
+    ...person,
+    howMet,
+    howMetSuggested: isSuggestion || undefined,
+    metDate: person.metDate ?? metDate,
+    metPlace: person.metPlace || metPlace || undefined,
+  };
 }

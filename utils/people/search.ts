@@ -2,6 +2,9 @@ import type { PersonFields } from "@/protocol/person";
 
 import { searchTextOf, type Searchable } from "../search/search";
 import { fullName } from "./fields";
+import { FIELD_RULES } from "./fieldTable";
+
+const SEARCH_TEXTS = FIELD_RULES.flatMap(({ searchText }) => searchText ?? []);
 
 export function searchableOf(person: PersonFields): Searchable {
   const numbers: string[] = [];
@@ -9,17 +12,6 @@ export function searchableOf(person: PersonFields): Searchable {
     numbers.push(number);
     if (original) numbers.push(original);
   }
-  return searchTextOf(
-    fullName(person),
-    [
-      person.howMet,
-      person.metPlace,
-      person.city,
-      ...person.tags,
-      ...person.handles.map(({ username }) => `@${username}`),
-      ...person.emails.map(({ address }) => address),
-      person.notes,
-    ],
-    numbers,
-  );
+  const texts = SEARCH_TEXTS.map((searchText) => searchText(person));
+  return searchTextOf(fullName(person), texts, numbers);
 }

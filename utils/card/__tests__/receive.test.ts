@@ -79,7 +79,7 @@ describe.each([
   });
 
   test("stays if the two met by combining", () => {
-    const combined = combinePeople(typed, met(card(1)), "en-GB");
+    const combined = combinePeople(typed, met(card(1)));
     expect(after(combined, 2)[list]).toMatchObject([item(1), item(2)]);
   });
 });
@@ -133,7 +133,7 @@ test.each(["older", "newer"])(
     const card = { city: "Lisbon", phone: "+12125550199" };
     const newer = scan(blankPerson("scan"), card, 6);
     const [kept, other] = keep === "older" ? [older, newer] : [newer, older];
-    const combined = combinePeople(kept, other, "en-GB");
+    const combined = combinePeople(kept, other);
     expect(combined).toMatchObject({ city: "Lisbon", phones: [{ number: card.phone }], notes: "" });
     expect(scan(combined, card, 7)).toEqual(combined);
     expect(scan(combined, { email: "new@example.com" }, 7).emails).toMatchObject([
@@ -144,7 +144,9 @@ test.each(["older", "newer"])(
 
 test("combining writes no date suggestion to notes", () => {
   const kept = { ...met({}), howMet: "Gym", metDate: "2027-03-05" };
-  expect(combinePeople(kept, { ...kept, howMet: "Met on 5 March 2027" }, "en-GB").notes).toBe("");
+  expect(
+    combinePeople(kept, { ...kept, howMet: "Met on 5. März 2027", howMetSuggested: true }).notes,
+  ).toBe("");
 });
 
 test("a card sent back before the last scan adds to it and undoes nothing", () => {
@@ -160,7 +162,7 @@ test("a card sent back before the last scan adds to it and undoes nothing", () =
 test("combining keeps the link, and puts what differs in notes", () => {
   const typed = { ...blankPerson("manual"), firstName: "May", city: "York", tags: ["gym"] };
   const scanned = { ...met({ city: "Leeds" }), howMet: "Train", notes: "Tall", tags: ["gym", "a"] };
-  expect(combinePeople(typed, scanned, "en-GB")).toMatchObject({
+  expect(combinePeople(typed, scanned)).toMatchObject({
     firstName: "May",
     howMet: "Train",
     tags: ["gym", "a"],

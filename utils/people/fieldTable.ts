@@ -1,0 +1,187 @@
+import type { Birthday } from "@/protocol/birthday";
+import type { Handle } from "@/protocol/handle";
+import { LIMITS } from "@/protocol/limits";
+import type { EmailEntry, PersonFields, PhoneEntry } from "@/protocol/person";
+
+import { birthdaysAgree } from "../birthdays/birthdays";
+import { fromIsoDate } from "../dates/dates";
+import { handleKey } from "../handles/handles";
+import { phoneKey } from "../phones/phones";
+import { fold } from "../text/fold";
+import { CARD_LINK } from "./cardLink";
+import {
+  bookkeepingList,
+  laterWins,
+  listField,
+  NOTES,
+  singleField,
+  type FieldRule,
+  type ListField,
+  type SingleField,
+} from "./fieldRules";
+import { birthdayFields, birthdayOf, blankPerson, DEFAULT_PHONE_LABEL } from "./fields";
+import { importIdsOf, withImportIds } from "./importIds";
+import { lastContactsField } from "./lastContacts";
+import { emailKey } from "./match";
+import { NAME_FIELD } from "./nameField";
+import { dateForNotes } from "./notes";
+import { tagKey } from "./tags";
+
+function isSameText(left: string, right: string): boolean {
+  return fold(left) === fold(right);
+}
+
+function unlessEmpty<T>(items: T[]): T[] | undefined {
+  return items.length > 0 ? items : undefined;
+}
+
+function textField(name: "metDate" | "metPlace" | "city", label: string): SingleField<string> {
+  return {
+    label,
+    read: (person) => person[name] || undefined,
+    write: (value) => ({ [name]: value }),
+    show: String,
+    reconcile: (kept, other) => (isSameText(kept, other) ? kept : undefined),
+  };
+}
+
+/** What phones and emails have in common: each has a label, which is the user's to choose. */
+function labelled<T extends { label: string }>(
+  show: (item: T) => string,
+): Pick<ListField<T>, "slotOf" | "replace" | "reconcile"> {
+  return {
+    slotOf: ({ label }) => label,
+    replace: ({ label }, incoming) => ({ ...incoming, label }),
+    reconcile(kept, other, base) {
+      const label = kept.label || other.label;
+      const wasChosen = other.label && (base || other.label !== DEFAULT_PHONE_LABEL);
+      const agree = !wasChosen || isSameText(label, other.label);
+      return {
+        item: { ...kept, label },
+        displaced: agree ? undefined : `${other.label}: ${show(other)}`,
+      };
+    },
+  };
+}
+
+export const CITY_FIELD: SingleField<string> = {
+  ...textField("city", "City"),
+  change: (replacement) => ({ field: "city", ...replacement }),
+  searchText: ({ city }) => city,
+};
+
+// One value, since one side's day with the other's month would be a date that nobody gave.
+export const BIRTHDAY_FIELD: SingleField<Birthday> = {
+  label: "Birthday",
+  read: birthdayOf,
+  write: birthdayFields,
+  show: dateForNotes,
+  reconcile: (kept, other) =>
+    birthdaysAgree(kept, other) ? { ...kept, year: kept.year ?? other.year } : undefined,
+  change: (replacement) => ({ field: "birthday", ...replacement }),
+};
+
+const NAME = singleField(NAME_FIELD);
+const BIRTHDAY = singleField(BIRTHDAY_FIELD);
+
+const HOW_MET = singleField<Pick<PersonFields, "howMet" | "howMetSuggested">>({
+  label: "Also met",
+  read: ({ howMet, howMetSuggested }) => (howMet ? { howMet, howMetSuggested } : undefined),
+  write: (line) => ({ howMet: line?.howMet ?? "", howMetSuggested: line?.howMetSuggested }),
+  show: ({ howMet }) => howMet,
+  reconcile(kept, other) {
+    // A suggested line says only the date, which has a field of its own.
+    if (other.howMetSuggested) return kept;
+    if (kept.howMetSuggested) return other;
+    return isSameText(kept.howMet, other.howMet) ? kept : undefined;
+  },
+  searchText: ({ howMet }) => howMet,
+});
+
+/**
+ * How each of a person's fields is compared, merged, shown in notes and searched. Edit, Combine,
+ * import, a card and sync all go by it. Keys that make up one value share a rule. The name and the
+ * phones have no `searchText`, since search ranks by the one and matches the others by their digits.
+ */
+const PERSON_FIELDS: Record<keyof PersonFields, FieldRule> = {
+  firstName: NAME,
+  lastName: NAME,
+  howMet: HOW_MET,
+  howMetSuggested: HOW_MET,
+  metDate: singleField({
+    ...textField("metDate", "Met on"),
+    show: (date) => dateForNotes(fromIsoDate(date)),
+  }),
+  metPlace: singleField({
+    ...textField("metPlace", "Met at"),
+    searchText: ({ metPlace }) => metPlace,
+  }),
+  phones: listField<PhoneEntry>({
+    ...labelled<PhoneEntry>(({ number }) => number),
+    read: ({ phones }) => phones,
+    write: (phones) => ({ phones }),
+    keyOf: ({ number }) => phoneKey(number),
+    // The same text, read on a phone in another region, is not a new number.
+    aliasOf: ({ original }) => original && phoneKey(original),
+    change: (replacement) => ({ field: "phone", ...replacement }),
+  }),
+  emails: listField<EmailEntry>({
+    ...labelled<EmailEntry>(({ address }) => address),
+    read: ({ emails }) => emails,
+    write: (emails) => ({ emails }),
+    keyOf: ({ address }) => emailKey(address),
+    change: (replacement) => ({ field: "email", ...replacement }),
+    searchText: ({ address }) => address,
+  }),
+  city: singleField(CITY_FIELD),
+  birthdayDay: BIRTHDAY,
+  birthdayMonth: BIRTHDAY,
+  birthdayYear: BIRTHDAY,
+  handles: listField<Handle>({
+    read: ({ handles }) => handles,
+    write: (handles) => ({ handles }),
+    keyOf: handleKey,
+    slotOf: ({ platform }) => platform,
+    change: (replacement) => ({ field: "handle", ...replacement }),
+    searchText: ({ username }) => `@${username}`,
+  }),
+  tags: listField<string>({
+    read: ({ tags }) => tags,
+    write: (tags) => ({ tags }),
+    keyOf: (tag) => `Tag: ${tagKey(tag)}`,
+    searchText: String,
+  }),
+  notes: NOTES,
+  remindersOn: laterWins("remindersOn"),
+
+  source: laterWins("source"),
+  importedContactId: bookkeepingList({
+    read: importIdsOf,
+    write: (ids) => ({ importedContactId: withImportIds(blankPerson("import"), ids) || undefined }),
+    keyOf: String,
+  }),
+  lastContacts: bookkeepingList({
+    read: ({ lastContacts = [] }) => lastContacts,
+    write: (contacts) => ({ lastContacts: lastContactsField(contacts) }),
+    keyOf: ({ id }) => id,
+  }),
+  linkedCardOwnerId: CARD_LINK,
+  cardToken: CARD_LINK,
+  otherCardTokens: CARD_LINK,
+  lastCard: CARD_LINK,
+  lastCardAt: CARD_LINK,
+  heldFirst: CARD_LINK,
+  resemblesId: laterWins("resemblesId"),
+  distinctFromIds: bookkeepingList({
+    read: ({ distinctFromIds = [] }) => distinctFromIds,
+    write: (ids) => ({ distinctFromIds: unlessEmpty(ids.slice(-LIMITS.listItems)) }),
+    keyOf: String,
+  }),
+  unknownParts: bookkeepingList({
+    read: ({ unknownParts = [] }) => unknownParts,
+    write: (parts) => ({ unknownParts: unlessEmpty(parts) }),
+    keyOf: ({ place, key }) => `${place}\n${key}`,
+  }),
+};
+
+export const FIELD_RULES: readonly FieldRule[] = [...new Set(Object.values(PERSON_FIELDS))];
