@@ -9,7 +9,7 @@ import { Chip } from "./Chip";
 
 /** Such as "2 cards", or nothing while the swap inbox is empty. */
 export function useSwapCountLabel(): string | undefined {
-  const count = useStore(useAccount().inbox.store, ({ swaps }) => swaps.length);
+  const count = useStore(useAccount().inbox.store, (state) => state.count);
   const { languageTag } = useDevice().locale;
   return count > 0 ? formatCount(count, "card", languageTag) : undefined;
 }

@@ -75,7 +75,7 @@ export function SwapInboxScreen(): ReactElement {
   const listed = [...swaps, ...dismissed].sort(byArrival);
   const offline = useStore(sync.store, (state) => state.offline);
   useFocusEffect(useCallback(() => sync.watch(), [sync]));
-  useEffect(() => () => inbox.forgetDismissed(), [inbox]);
+  useEffect(() => () => inbox.resetList(), [inbox]);
   const dismiss = useToastedAction(async (id: string) => {
     await inbox.dismiss(id);
     showToast("Card dismissed.");

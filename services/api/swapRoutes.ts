@@ -1,5 +1,5 @@
 import type { ShareField } from "@/protocol/card";
-import { swapsReplySchema, type Swap } from "@/protocol/swaps";
+import { inboxPageSchema, type InboxPage } from "@/protocol/swaps";
 
 import { noContent, type Connection } from "./connection";
 
@@ -10,7 +10,7 @@ interface SwapOptions {
   codeId?: string;
 }
 
-/** Sending a card back, and listing those that wait. */
+/** Sending a swap, and fetching those that wait. */
 export class SwapRoutes {
   constructor(private readonly connection: Connection) {}
 
@@ -19,7 +19,7 @@ export class SwapRoutes {
     return this.connection.post(path, noContent, { id, fields, ...options });
   }
 
-  async list(): Promise<Swap[]> {
-    return (await this.connection.send("GET", "/swaps", swapsReplySchema)).swaps;
+  inboxPage(since: number): Promise<InboxPage> {
+    return this.connection.send("GET", `/swaps?since=${since}`, inboxPageSchema);
   }
 }

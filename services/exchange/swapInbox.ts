@@ -2,22 +2,39 @@ import { createStore } from "zustand/vanilla";
 
 import type { SwapAnswer } from "@/protocol/changes";
 import type { Swap } from "@/protocol/swaps";
+import type { Database } from "@/types/storage";
+import type { Unsubscribe } from "@/types/system";
 import type { CardReceipt } from "@/utils/card/receive";
 import { localIsoDate } from "@/utils/dates/dates";
+import { UserError } from "@/utils/errors";
+import { mapPaced } from "@/utils/slices";
 
 import type { Api } from "../api/api";
-import type { Book } from "../book/book";
-import type { Records } from "../storage/records";
-import { StoredValue } from "../storage/storedValue";
-import { placeCard, type KeepChoices } from "./placement";
+import type { Book, PersonWrite } from "../book/book";
+import { inTransaction, writeMeta } from "../storage/bookFile";
+import type { Records, WriteOptions } from "../storage/records";
+import { checkHowMet, lookAlikesOf, planPlacement, type KeepChoices } from "./placement";
+import {
+  deleteSwaps,
+  hasSwapFrom,
+  readSwapIds,
+  readSwaps,
+  readTotals,
+  savePage,
+  type InboxTotals,
+} from "./swapTable";
 
-interface Fetched {
+const VERSION_KEY = "inboxVersion";
+const LISTED_AT_A_TIME = 20;
+const ACCEPTED_AT_A_TIME = 200;
+
+interface SwapInboxState extends InboxTotals {
+  /** The oldest of those that wait. `listMore` adds to them. */
   swaps: Swap[];
-}
-
-interface SwapInboxState extends Fetched {
   /** Held only in memory, so that a mis-tap can be mended: these can still be accepted. */
   dismissed: Swap[];
+  /** The server has more pages. */
+  downloading: boolean;
 }
 
 interface SwapInboxParts {
@@ -31,75 +48,173 @@ export function receiptOf(swap: Swap): CardReceipt {
   return { card: swap.cardSnapshot, takenAt: swap.createdAt };
 }
 
-/** Cards that were sent back to the user. The list is kept, so that answering works offline. */
-export class SwapInbox {
-  readonly store = createStore<SwapInboxState>(() => ({ swaps: [], dismissed: [] }));
+export function metDateOf(swap: Swap): string {
+  return swap.metDate ?? localIsoDate(Date.parse(swap.createdAt));
+}
 
-  private constructor(
-    private readonly parts: SwapInboxParts,
-    private readonly fetched: StoredValue<Fetched>,
-    private readonly answered: Set<string>,
-  ) {
-    fetched.store.subscribe(() => this.publish());
-    this.publish();
-  }
+/** Whether the sender is in the book for certain, perhaps, or not at all. */
+export function bookMatchOf(book: Book, { cardSnapshot }: Swap): "known" | "possible" | undefined {
+  if (book.withCardOwner(cardSnapshot.ownerId)) return "known";
+  return lookAlikesOf(book, cardSnapshot).length > 0 ? "possible" : undefined;
+}
+
+/** The swaps that wait for the user's answer. The phone keeps them, so that it works offline. */
+export class SwapInbox {
+  readonly store = createStore<SwapInboxState>(() => ({
+    count: 0,
+    newestAt: "",
+    swaps: [],
+    dismissed: [],
+    downloading: false,
+  }));
+  private readonly arrivalListeners = new Set<(swap: Swap) => void>();
+  private listLimit = LISTED_AT_A_TIME;
+
+  private constructor(private readonly parts: SwapInboxParts) {}
 
   static async open(parts: SwapInboxParts): Promise<SwapInbox> {
-    const { file } = parts.records;
-    const fetched = await StoredValue.load<Fetched>(file, "inbox", { swaps: [] });
-    const answers = await file.use((sql) =>
-      sql.query<{ id: string }>("SELECT id FROM records WHERE type = 'swap'"),
-    );
-    return new SwapInbox(parts, fetched, new Set(answers.map(({ id }) => id)));
+    const inbox = new SwapInbox(parts);
+    await parts.records.file.use(async (sql) => inbox.store.setState(await inbox.readList(sql)));
+    return inbox;
   }
 
-  holdsCardOf(ownerId: string): boolean {
-    return this.store.getState().swaps.some(({ cardSnapshot }) => cardSnapshot.ownerId === ownerId);
+  holdsCardOf(ownerId: string): Promise<boolean> {
+    return this.parts.records.file.use((sql) => hasSwapFrom(sql, ownerId));
   }
 
-  /** A sync round's step. */
+  /** Of several swaps that arrive together, the listener hears of the last. */
+  onArrival(listener: (swap: Swap) => void): Unsubscribe {
+    this.arrivalListeners.add(listener);
+    return () => this.arrivalListeners.delete(listener);
+  }
+
   async refresh(): Promise<void> {
-    await this.fetched.update({ swaps: await this.parts.api.swaps.list() });
+    while (await this.catchUp(-1));
+  }
+
+  /**
+   * A sync round's step. Unless the phone has the server's `version` of the inbox, it fetches one
+   * page of what changed, and says whether there is more.
+   */
+  async catchUp(version: number): Promise<boolean> {
+    const { file } = this.parts.records;
+    const held = await file.get(VERSION_KEY);
+    if (held === String(version)) return false;
+    const page = await this.parts.api.swaps.inboxPage(Number(held));
+    const downloading = !page.waiting;
+    await file.use(async (sql) => {
+      const arrived = await inTransaction(sql, async () => {
+        await writeMeta(sql, VERSION_KEY, String(page.cursor));
+        return savePage(sql, page);
+      });
+      this.store.setState({ ...(await this.readList(sql)), downloading });
+      const last = arrived.at(-1);
+      if (last && !downloading) this.arrivalListeners.forEach((listener) => listener(last));
+    });
+    return downloading;
+  }
+
+  listMore(): Promise<void> {
+    return this.parts.records.file.use(async (sql) => {
+      const { swaps, count } = this.store.getState();
+      if (swaps.length === count) return;
+      this.listLimit += LISTED_AT_A_TIME;
+      this.store.setState(await this.readList(sql, swaps));
+    });
+  }
+
+  /** For when the user leaves the list: lets go of what it grew by, and of the dismissed swaps. */
+  resetList(): void {
+    this.listLimit = LISTED_AT_A_TIME;
+    this.store.setState(({ swaps }) => ({ swaps: swaps.slice(0, this.listLimit), dismissed: [] }));
   }
 
   /** Adds or updates the sender, and gives their entry's id. */
   async accept(swap: Swap, choices: KeepChoices): Promise<string> {
-    const { book, newId } = this.parts;
-    const metDate = localIsoDate(Date.parse(swap.createdAt));
-    const personId = await placeCard(book, receiptOf(swap), {
-      ...choices,
-      metDate,
-      newId: newId(),
-    });
-    await this.answer(swap.id, "accepted");
+    let personId = "";
+    const plan = (): PersonWrite[] => {
+      const write = this.place(swap, choices);
+      personId = write.id;
+      return [write];
+    };
+    await this.parts.book.write(plan, this.answering([swap.id], "accepted"));
     return personId;
   }
 
-  dismiss(id: string): Promise<void> {
-    return this.answer(id, "dismissed");
-  }
-
-  forgetDismissed(): void {
-    this.store.setState({ dismissed: [] });
-  }
-
-  private async answer(id: string, state: SwapAnswer): Promise<void> {
-    await this.parts.records.write(() => [{ type: "swap", id, payload: { state } }]);
-    this.answered.add(id);
-    this.store.setState(({ swaps, dismissed }) => {
-      const isOther = (swap: Swap): boolean => swap.id !== id;
-      return {
-        swaps: swaps.filter(isOther),
-        dismissed:
-          state === "dismissed"
-            ? [...dismissed, ...swaps.filter((swap) => swap.id === id)]
-            : dismissed.filter(isOther),
+  /** Accepts every swap that needs no choice of the user's, and says how many those were. */
+  async acceptAll(choices: KeepChoices): Promise<number> {
+    const { book, records } = this.parts;
+    checkHowMet(choices.howMet);
+    let total = 0;
+    let batch: Swap[] = [];
+    do {
+      const after = batch.at(-1);
+      const swaps = await records.file.use((sql) => readSwaps(sql, after, ACCEPTED_AT_A_TIME));
+      const acceptedIds: string[] = [];
+      const placeOne = (swap: Swap): PersonWrite[] => {
+        const write = this.placeUnasked(swap, choices);
+        if (write) acceptedIds.push(swap.id);
+        return write ? [write] : [];
       };
-    });
+      const plan = async (): Promise<PersonWrite[]> => (await mapPaced(swaps, placeOne)).flat();
+      await book.write(plan, this.answering(acceptedIds, "accepted"));
+      total += acceptedIds.length;
+      batch = swaps;
+    } while (batch.length === ACCEPTED_AT_A_TIME);
+    return total;
   }
 
-  private publish(): void {
-    const swaps = this.fetched.value.swaps.filter(({ id }) => !this.answered.has(id));
-    this.store.setState({ swaps });
+  dismiss(id: string): Promise<void> {
+    const keepable = this.store.getState().swaps.filter((swap) => swap.id === id);
+    return this.parts.records.write(() => [], this.answering([id], "dismissed", keepable));
+  }
+
+  /** Spares the swaps that came after `newestAt`, which the user was not asked about. */
+  async dismissAll(newestAt: string): Promise<void> {
+    const { records } = this.parts;
+    const ids = await records.file.use((sql) => readSwapIds(sql, newestAt));
+    await records.write(() => [], this.answering(ids, "dismissed"));
+  }
+
+  private place(swap: Swap, choices: KeepChoices): PersonWrite {
+    const { book, newId } = this.parts;
+    const placement = { ...choices, metDate: metDateOf(swap), newId: newId() };
+    return planPlacement(book, receiptOf(swap), placement);
+  }
+
+  /** Gives nothing for a possible match, or for an entry whose notes are full. */
+  private placeUnasked(swap: Swap, choices: KeepChoices): PersonWrite | undefined {
+    if (bookMatchOf(this.parts.book, swap) === "possible") return undefined;
+    try {
+      return this.place(swap, choices);
+    } catch (error) {
+      if (error instanceof UserError) return undefined;
+      throw error;
+    }
+  }
+
+  /** Makes a write answer these swaps in its own transaction. Its plan may still add to `ids`. */
+  private answering(ids: string[], state: SwapAnswer, keepable: Swap[] = []): WriteOptions {
+    return {
+      withRecords: () => ids.map((id) => ({ type: "swap", id, payload: { state } })),
+      alongside: async (sql) => {
+        const answered = new Set(ids);
+        const others = (swaps: Swap[]): Swap[] => swaps.filter(({ id }) => !answered.has(id));
+        await deleteSwaps(sql, ids);
+        const list = await this.readList(sql, others(this.store.getState().swaps));
+        return () =>
+          this.store.setState(({ dismissed }) => ({
+            ...list,
+            dismissed: [...others(dismissed), ...keepable],
+          }));
+      },
+    };
+  }
+
+  /** Reads only the swaps that follow `listed`, so that an answer costs the same at any length. */
+  private async readList(sql: Database, listed: Swap[] = []): Promise<Partial<SwapInboxState>> {
+    const room = Math.max(0, this.listLimit - listed.length);
+    const swaps = [...listed, ...(await readSwaps(sql, listed.at(-1), room))];
+    return { swaps, ...(await readTotals(sql)) };
   }
 }
