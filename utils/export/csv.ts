@@ -5,16 +5,10 @@ import type { PersonFields } from "@/protocol/person";
 import { padNumber } from "@/utils/dates/dates";
 import { birthdayOf } from "@/utils/people/fields";
 
+import { FORMULA_START, guardSemicolons } from "./formulaGuard";
+
 const LIST_SEPARATOR = ";";
 const ROW_END = "\r\n";
-
-// Papa's own pattern lets through a formula that has a second line, or a space before it.
-const FORMULA_START = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
-// In many countries a spreadsheet splits at semicolons, so a call after one would start a cell.
-const SEMICOLON_BEFORE_CALL = /;(?=["\s]*[=+\-@][^;]*?\w[(|])/g;
-// Prose has "; -" and ";-)" of its own, and must come back as written. But notes can quote a card.
-const SEMICOLON_AGAINST_CALL = /;(?="*[=+\-@](?!\))[^;]*?\w[(|])/g;
-const PROSE = ["howMet", "notes"];
 
 /** "1990-05-09", or "--05-09" without a year, which no spreadsheet takes for a day of this year. */
 function birthdayCell(person: PersonFields): string | undefined {
@@ -46,8 +40,7 @@ const COLUMNS: Record<string, Cell> = {
 };
 
 const CELLS = Object.entries(COLUMNS).map(([name, cell]): Cell => {
-  const unsafe = PROSE.includes(name) ? SEMICOLON_AGAINST_CALL : SEMICOLON_BEFORE_CALL;
-  return (person) => cell(person)?.replace(unsafe, ";'");
+  return (person) => guardSemicolons(cell(person) ?? "", name);
 });
 
 /** Without the byte-order mark, Excel does not read the file as UTF-8. */

@@ -3,7 +3,7 @@ import type { Contact } from "@/types/addressBook";
 import { certainDate, readWrittenDate } from "@/utils/dates/writtenDate";
 import { otherHandleFromLink, profileLink } from "@/utils/handles/handles";
 
-import { addDate, addItem, addNote, type TextField } from "./draft";
+import { addDate, addItem, addNote, setText, type TextField } from "./draft";
 import { labelOfTypes } from "./labels";
 import { MEETING_PROPERTIES, removeMeetingFromNote } from "./meeting";
 import { partsOf, textOf, type Property } from "./property";
@@ -31,13 +31,6 @@ function uidOf(property: Property): string {
 
 function addWrittenDate(contact: Contact, label: string, text: string): void {
   addDate(contact, label, certainDate(readWrittenDate(text)), text);
-}
-
-/** A contact has one of each of these, so a second goes to the note. */
-function setText(contact: Contact, field: TextField, label: string, text: string): void {
-  if (!text) return;
-  contact[field] ??= text;
-  if (contact[field] !== text) addNote(contact, text, label);
 }
 
 function textReader(field: TextField, label: string): Reader {

@@ -28,6 +28,13 @@ export function addNote(contact: Contact, text: string, label?: string): void {
   contact.note = contact.note ? `${contact.note}\n${line}` : line;
 }
 
+/** A contact has one of each of these, so a second goes to the note. */
+export function setText(contact: Contact, field: TextField, label: string, text: string): void {
+  if (!text) return;
+  contact[field] ??= text;
+  if (contact[field] !== text) addNote(contact, text, label);
+}
+
 /** Text that could not be read as a date is kept in the note. */
 export function addDate(
   contact: Contact,

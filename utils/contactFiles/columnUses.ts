@@ -1,0 +1,41 @@
+import { SOCIAL_PLATFORMS } from "@/constants/socialPlatforms";
+
+/** What a table's column can be taken for, in the order that the user picks from. */
+export const COLUMN_USES = {
+  skip: "Leave out",
+  fullName: "Name",
+  firstName: "First name",
+  lastName: "Last name",
+  phone: "Phone",
+  email: "Email",
+  howMet: "How you met",
+  metDate: "Date met",
+  metPlace: "Place met",
+  birthday: "Birthday",
+  city: "City",
+  tags: "Tags",
+  notes: "Notes",
+  link: "Link or handle",
+  instagram: SOCIAL_PLATFORMS.instagram.name,
+  snapchat: SOCIAL_PLATFORMS.snapchat.name,
+  x: SOCIAL_PLATFORMS.x.name,
+  tiktok: SOCIAL_PLATFORMS.tiktok.name,
+  linkedin: SOCIAL_PLATFORMS.linkedin.name,
+  facebook: SOCIAL_PLATFORMS.facebook.name,
+  company: "Company",
+  jobTitle: "Job title",
+  middleName: "Middle name",
+  nickname: "Nickname",
+  prefix: "Title, such as Dr.",
+  suffix: "Suffix, such as Jr.",
+  address: "Whole address",
+  street: "Street",
+  region: "State or region",
+  postcode: "Postcode",
+  country: "Country",
+  birthMonth: "Month of birth",
+  birthYear: "Year of birth",
+  date: "Another date",
+} as const;
+
+export type ColumnUse = keyof typeof COLUMN_USES;
