@@ -41,6 +41,10 @@ function readServerUrl(): URL {
 }
 
 const server = readServerUrl();
+const serverPath = server.pathname.replace(/\/+$/, "");
+// Both systems check the app's claim to a host with that host, and only over https.
+const canClaimHost = server.protocol === "https:";
+const sharedLinks = { scheme: "https", host: server.hostname, path: `${serverPath}/c` };
 
 const config: ExpoConfig = {
   name: "Evermet",
@@ -54,8 +58,9 @@ const config: ExpoConfig = {
   icon: "./assets/images/icon.png",
   ios: {
     bundleIdentifier: APP_ID,
-    associatedDomains:
-      server.protocol === "https:" ? [`webcredentials:${server.hostname}`] : undefined,
+    associatedDomains: canClaimHost
+      ? [`applinks:${server.hostname}`, `webcredentials:${server.hostname}`]
+      : undefined,
     config: { usesNonExemptEncryption: false },
     infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: isDevelopment } },
   },
@@ -68,6 +73,16 @@ const config: ExpoConfig = {
     },
     allowBackup: false,
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+    intentFilters: canClaimHost
+      ? [
+          {
+            action: "VIEW",
+            autoVerify: true,
+            category: ["BROWSABLE", "DEFAULT"],
+            data: sharedLinks,
+          },
+        ]
+      : undefined,
   },
   plugins: [
     "./plugins/withoutPush.ts",
@@ -87,7 +102,7 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  extra: { serverUrl: (server.origin + server.pathname).replace(/\/+$/, "") },
+  extra: { serverUrl: server.origin + serverPath },
 };
 
 export default config;

@@ -3,6 +3,7 @@ import path from "node:path";
 
 import { ROOT, runExpo } from "@/dev/launcher/expo";
 import { packages } from "@/package-lock.json";
+import { shareLink } from "@/utils/card/link";
 
 import { settingsOf } from "./profiles";
 
@@ -22,6 +23,15 @@ function permissionsOfLibraries() {
       ...readFileSync(file, "utf8").matchAll(/<uses-permission[^>]*:name="(.+?)"/g),
     ])
     .map(([, name]) => name);
+}
+
+/** The links that a browser or a message may hand to the app. */
+function androidLinksIn(manifest) {
+  return manifest.application[0].activity[0]["intent-filter"]
+    .filter(({ category }) => JSON.stringify(category).includes("BROWSABLE"))
+    .flatMap(({ $: filter, data }) =>
+      data.map(({ $ }) => ({ ...$, "android:autoVerify": filter?.["android:autoVerify"] })),
+    );
 }
 
 describe("a production build", () => {
@@ -55,9 +65,12 @@ describe("a production build", () => {
     expect(manifest.application[0].$["android:allowBackup"]).toBe("false");
   });
 
-  test("is entitled on iOS to its passkey domain alone, and does not run in the background", () => {
+  test("is entitled on iOS to its server's domain alone, and does not run in the background", () => {
     expect(ios.entitlements).toEqual({
-      "com.apple.developer.associated-domains": ["webcredentials:evermet.example.com"],
+      "com.apple.developer.associated-domains": [
+        "applinks:evermet.example.com",
+        "webcredentials:evermet.example.com",
+      ],
     });
     expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
   });
@@ -77,10 +90,15 @@ describe("a production build", () => {
   });
 
   test("opens card links, and talks to its server over https only", () => {
-    const androidSchemes = manifest.application[0].activity[0]["intent-filter"]
-      .flatMap(({ data = [] }) => data)
-      .map(({ $ }) => $["android:scheme"]);
-    expect(androidSchemes).toEqual(["evermet"]);
+    expect(androidLinksIn(manifest)).toEqual([
+      { "android:scheme": "evermet" },
+      {
+        "android:autoVerify": "true",
+        "android:scheme": "https",
+        "android:host": "evermet.example.com",
+        "android:path": "/c",
+      },
+    ]);
     expect(ios.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain("evermet");
     expect(config.extra.serverUrl).toBe("https://evermet.example.com");
     expect(ios.infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsLocalNetworking: false });
@@ -103,8 +121,20 @@ test.each([
   );
 });
 
+test("a server under a path has the links that it shares claimed there", async () => {
+  const { config, manifest } = await introspect(
+    settingsOf("preview", "https://example.com/evermet/"),
+  );
+  const shared = new URL(shareLink("token", config.extra.serverUrl));
+  expect(shared.pathname).toBe("/evermet/c");
+  expect(androidLinksIn(manifest)[1]["android:path"]).toBe(shared.pathname);
+});
+
 test("a development build may use a server on the local network", async () => {
-  const { config, ios } = await introspect(settingsOf("development", "http://192.168.1.20:3000"));
+  const { config, ios, manifest } = await introspect(
+    settingsOf("development", "http://192.168.1.20:3000"),
+  );
   expect(config.extra.serverUrl).toBe("http://192.168.1.20:3000");
   expect(ios.entitlements).toEqual({});
+  expect(JSON.stringify(androidLinksIn(manifest))).not.toContain("android:host");
 });

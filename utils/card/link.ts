@@ -33,17 +33,16 @@ function findCardLink(text: string, serverUrl: string): RegExpExecArray | null {
 }
 
 /** Whether `url` is meant as a link to a card on this server, even if its token is cut short. */
-export function isCardLink(url: string, serverUrl = ""): boolean {
+export function isCardLink(url: string, serverUrl: string): boolean {
   return findCardLink(url.trimStart(), serverUrl)?.index === 0;
 }
 
 /** The token in pasted text, which may be a whole message. */
-export function tokenInText(text: string, serverUrl = ""): string | undefined {
+export function tokenInText(text: string, serverUrl: string): string | undefined {
   return cardTokenSchema.safeParse(findCardLink(text, serverUrl)?.[1]).data;
 }
 
 /** The token of a scanned code. A code that only mentions a card link is not ours. */
-export function tokenInCode(content: string, server: string | number = ""): string | undefined {
-  const serverUrl = String(server);
+export function tokenInCode(content: string, serverUrl: string): string | undefined {
   return isCardLink(content, serverUrl) ? tokenInText(content, serverUrl) : undefined;
 }

@@ -1,24 +1,47 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation, type NavigationState } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useStore } from "zustand";
 
 import { showToast } from "@/components";
 import { useServices } from "@/hooks/useServices";
-import { NOT_A_CARD_MESSAGE, tokenInCode } from "@/utils/card/link";
+import { NOT_A_CARD_MESSAGE } from "@/utils/card/link";
 
-/** Leads a card link to Scan result, where nothing is saved or sent without a tap. */
+function tokensOnStack(stack: NavigationState | undefined): string[] {
+  return (stack?.routes ?? []).flatMap(({ name, params = {} }) =>
+    name === "ScanResult" && "token" in params ? String(params.token) : [],
+  );
+}
+
+/**
+ * Gives each opened card link one Scan result, where nothing is saved or sent without a tap, and
+ * forgets the link once the user has left that screen.
+ */
 export function CardLinkOpener(): null {
   const navigation = useNavigation();
-  const { openedLink } = useServices();
-  const url = useStore(openedLink, (state) => state.url);
+  const { openedLinks } = useServices();
+  const { tokens, hasBrokenLink } = useStore(openedLinks.store);
 
   useEffect(() => {
-    if (!url) return;
-    openedLink.setState({ url: null });
-    const token = tokenInCode(url);
-    if (token) navigation.dispatch(StackActions.push("ScanResult", { token }));
-    else showToast(NOT_A_CARD_MESSAGE, "danger");
-  }, [navigation, openedLink, url]);
+    let shown = tokensOnStack(navigation.getState());
+    return navigation.addListener("state", () => {
+      const before = shown;
+      shown = tokensOnStack(navigation.getState());
+      for (const token of before) if (!shown.includes(token)) void openedLinks.forget(token);
+    });
+  }, [navigation, openedLinks]);
+
+  useEffect(() => {
+    for (const token of tokens) {
+      if (tokensOnStack(navigation.getState()).includes(token)) continue;
+      navigation.dispatch(StackActions.push("ScanResult", { token }));
+    }
+  }, [navigation, tokens]);
+
+  useEffect(() => {
+    if (!hasBrokenLink) return;
+    openedLinks.forgetBrokenLink();
+    showToast(NOT_A_CARD_MESSAGE, "danger");
+  }, [hasBrokenLink, openedLinks]);
 
   return null;
 }
