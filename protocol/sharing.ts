@@ -10,7 +10,11 @@ import {
 import { MAIN_CODE_ID, parseSwitchId } from "./codes";
 import { HANDLE_PLATFORMS } from "./handle";
 
-export const ALL_ON: CardSwitches = Object.fromEntries(SHARE_FIELDS.map((field) => [field, true]));
+export function switchesOn(fields: readonly ShareField[]): CardSwitches {
+  return Object.fromEntries(fields.map((field) => [field, true]));
+}
+
+export const ALL_ON = switchesOn(SHARE_FIELDS);
 
 /** Gathers stored `card` records, and one code's `share` records, into a card. */
 export function assembleCard(

@@ -7,6 +7,7 @@ import { Text, useToastsAbove } from "@/components";
 import { FIXED_COLORS } from "@/constants/theme";
 import { SchemeContext } from "@/context/SchemeContext";
 import { useAccount } from "@/hooks/useServices";
+import { cardLink } from "@/utils/card/link";
 
 import type { ScreenProps } from "../navigation/routes";
 import { CodePlate } from "./components/CodePlate";
@@ -27,7 +28,7 @@ export function FullScreenCodeScreen({ navigation }: ScreenProps<"FullScreenCode
       style={styles.screen}
     >
       <StatusBar style="dark" />
-      {!!token && <Square>{(side) => <CodePlate token={token} width={side} />}</Square>}
+      {!!token && <Square>{(side) => <CodePlate content={cardLink(token)} width={side} />}</Square>}
       <SchemeContext value="light">
         <Text variant="secondary" color="muted">
           Tap to close

@@ -3,15 +3,17 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import { FirstSync, Notice, Screen, SwapCount } from "@/components";
+import { FirstSync, Icon, Notice, Panel, Row, Screen, SwapCount } from "@/components";
 import { SPACE } from "@/constants/theme";
+import { useCodes } from "@/hooks/useCodes";
 import { useAccount } from "@/hooks/useServices";
 import { shareCard } from "@/protocol/sharing";
 import { isSame } from "@/utils/same";
 
 import { CodePanel } from "./components/CodePanel";
-import { NameFirst } from "./components/NameFirst";
+import { LiveCode } from "./components/LiveCode";
 import { RegenerateTile } from "./components/RegenerateTile";
+import { SetupForm } from "./components/SetupForm";
 import { ShareTile } from "./components/ShareTile";
 import { Tile } from "./components/Tile";
 import { useCodeView } from "./useCodeView";
@@ -27,12 +29,13 @@ function MyCard(): ReactElement {
   const wanted = shareCard(account.user.id, card);
   const shared = shareCard(account.user.id, onServer);
 
-  if (!isFetched) return <FirstSync awaited="card" />;
-  if (!wanted) return <NameFirst />;
+  if (!isFetched || !wanted) return <FirstSync awaited="card" />;
   const isLive = view.status === "live";
   return (
     <>
-      <CodePanel name={wanted.displayName} view={view} shared={shared} />
+      <CodePanel name={wanted.displayName} shared={shared} lead="A scan shares">
+        <LiveCode view={view} />
+      </CodePanel>
       {isLive && offline && (
         <Notice
           tone="warning"
@@ -43,6 +46,15 @@ function MyCard(): ReactElement {
       {isLive && !isSame(wanted, shared) && (
         <Notice icon="time-outline" message="Your latest changes haven't reached your code yet." />
       )}
+      <Panel>
+        <Row
+          icon="camera-outline"
+          title="For any camera"
+          subtitle="If they don't have Evermet"
+          accessory={<Icon name="chevron-forward" color="muted" />}
+          onPress={() => navigation.navigate("PlainCode")}
+        />
+      </Panel>
       <View style={styles.tiles}>
         <Tile
           icon="options-outline"
@@ -59,6 +71,7 @@ function MyCard(): ReactElement {
 
 export function MyCardScreen(): ReactElement {
   useWatchForCards();
+  if (useCodes().needsSetup) return <SetupForm title="My card" />;
   return (
     <Screen title="My card" subtitle="Let someone scan this with Evermet" actions={<SwapCount />}>
       <MyCard />

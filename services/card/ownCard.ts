@@ -10,9 +10,9 @@ import {
   type ShareField,
 } from "@/protocol/card";
 import { MAIN_CODE_ID, parseSwitchId, switchId } from "@/protocol/codes";
-import { assembleCard } from "@/protocol/sharing";
+import { assembleCard, switchesOn } from "@/protocol/sharing";
 import type { Database } from "@/types/storage";
-import { parseInput } from "@/utils/errors";
+import { parseInput, UserError } from "@/utils/errors";
 import { isSame } from "@/utils/same";
 
 import { readRecords } from "../storage/readRecords";
@@ -110,42 +110,56 @@ export class OwnCard {
   }
 
   /** Saves these values and these switches of one code, all or none. What is left out stays. */
-  save(
-    { values = {}, switches = {} }: Partial<Card>,
-    codeId: string = MAIN_CODE_ID,
-  ): Promise<void> {
+  save(changes: Partial<Card>, codeId: string = MAIN_CODE_ID): Promise<void> {
+    return this.records.write(() => this.recordsOf(changes, codeId));
+  }
+
+  /** Fills in a card that has no name yet. A value that is left out, such as the email, is removed. */
+  setUp(values: CardValues, shared: readonly ShareField[]): Promise<void> {
     return this.records.write(() => {
-      const writes: LocalRecord[] = [];
-      const switchWrites = new Map<string, LocalRecord>();
-      for (const field of CARD_FIELDS.filter((field) => values[field] !== undefined)) {
-        const value = parseInput(cardValueSchema(field), values[field]);
-        if (isSame(this.values[field], value)) continue;
-        writes.push({ type: "card", id: field, payload: { value } });
-        // Two phones can leave a switch on with no value. A new value must not go out unasked.
-        if (field === "displayName" || this.values[field]) continue;
-        for (const record of this.switchOffs(field)) switchWrites.set(record.id, record);
+      if (this.values.displayName) {
+        throw new UserError("Your card was set up on another phone. Change it in Card settings.");
       }
-      for (const field of SHARE_FIELDS) {
-        const on = switches[field];
-        if (on !== undefined)
-          switchWrites.set(switchId(codeId, field), switchRecord(codeId, field, on));
-      }
-      return [...writes, ...switchWrites.values()];
+      const cleared = SHARE_FIELDS.filter((field) => this.values[field] && !values[field]);
+      return [
+        ...cleared.flatMap((field) => this.removalOf(field)),
+        ...this.recordsOf({ values, switches: switchesOn(shared) }, MAIN_CODE_ID),
+      ];
     });
   }
 
   /** Takes the value off every code. The server adds the switch-offs that this phone can't know of. */
   removeValue(field: ShareField): Promise<void> {
-    return this.records.write(() => [
-      { type: "card", id: field, payload: null },
-      ...this.switchOffs(field),
-    ]);
+    return this.records.write(() => this.removalOf(field));
   }
 
-  private switchOffs(field: ShareField): LocalRecord[] {
-    return this.store
-      .getState()
-      .codeIds.filter((codeId) => this.forCode(codeId).card.switches[field])
-      .map((codeId) => switchRecord(codeId, field, false));
+  private removalOf(field: ShareField): LocalRecord[] {
+    const { codeIds } = this.store.getState();
+    return [
+      { type: "card", id: field, payload: null },
+      ...codeIds.map((id) => switchRecord(id, field, false)),
+    ];
+  }
+
+  private recordsOf({ values = {}, switches = {} }: Partial<Card>, codeId: string): LocalRecord[] {
+    const valueRecords = CARD_FIELDS.filter((field) => field in values).flatMap(
+      (field): LocalRecord[] => {
+        const value = parseInput(cardValueSchema(field), values[field]);
+        return isSame(this.values[field], value)
+          ? []
+          : [{ type: "card", id: field, payload: { value } }];
+      },
+    );
+    const switchRecords = [...new Set([codeId, ...this.store.getState().codeIds])].flatMap((id) => {
+      const held = this.forCode(id).card;
+      return SHARE_FIELDS.flatMap((field) => {
+        const on = id === codeId ? switches[field] : undefined;
+        if (on !== undefined) return [switchRecord(id, field, on)];
+        // Two phones can leave a switch on with no value. A new value must not go out unasked.
+        const isLeftOn = held.switches[field] && !held.values[field];
+        return isLeftOn && values[field] ? [switchRecord(id, field, false)] : [];
+      });
+    });
+    return [...valueRecords, ...switchRecords];
   }
 }

@@ -13,7 +13,7 @@ import { sharedValues } from "@/protocol/sharing";
 
 import { formatBirthday } from "../birthdays/birthdays";
 import { formatHandle } from "../handles/handles";
-import type { DetailChange, Replacement } from "../people/merge";
+import type { DetailChange, Replacement } from "../people/details";
 import { formatPhone } from "../phones/phones";
 
 const PLAIN_FIELDS = {

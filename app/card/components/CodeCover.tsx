@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: SPACE.md,
+    marginHorizontal: SPACE.md,
     padding: SPACE.lg,
     borderRadius: RADIUS.card,
   },

@@ -4,6 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { Mark, Text } from "@/components";
 import { PALETTES, SPACE } from "@/constants/theme";
 import { SchemeContext } from "@/context/SchemeContext";
+import { useDevice } from "@/hooks/useServices";
+import { cardLink, cardPageUrl } from "@/utils/card/link";
 
 import { CodePlate } from "./CodePlate";
 
@@ -17,6 +19,7 @@ interface Props {
 
 /** The picture that is shared. It shows no details, since a picture can't be switched off. */
 export function CodePoster({ name, token, ref }: Props): ReactElement {
+  const appPage = cardPageUrl(useDevice().serverUrl).replace("https://", "");
   return (
     <View aria-hidden style={styles.offScreen}>
       <SchemeContext value="light">
@@ -27,7 +30,7 @@ export function CodePoster({ name, token, ref }: Props): ReactElement {
               Evermet
             </Text>
           </View>
-          <CodePlate token={token} width={PLATE_WIDTH} />
+          <CodePlate content={cardLink(token)} width={PLATE_WIDTH} />
           <View>
             <Text variant="headline" centered allowFontScaling={false}>
               {name}
@@ -36,6 +39,9 @@ export function CodePoster({ name, token, ref }: Props): ReactElement {
               Scan with Evermet to save my card
             </Text>
           </View>
+          <Text variant="secondaryStrong" color="primary" centered allowFontScaling={false}>
+            {`Get the app at ${appPage}`}
+          </Text>
         </View>
       </SchemeContext>
     </View>

@@ -1,11 +1,10 @@
 import { useRef, useState, type ReactElement } from "react";
 import type { View } from "react-native";
-import { captureRef } from "react-native-view-shot";
 
 import { Menu, showToast, useToastedAction, type MenuItem } from "@/components";
 import { useDevice } from "@/hooks/useServices";
 import type { SharedCard } from "@/protocol/card";
-import { cardLink } from "@/utils/card/link";
+import { shareLink } from "@/utils/card/link";
 import { contactFileOf } from "@/utils/export/vcard";
 
 import { CodePoster } from "./CodePoster";
@@ -18,17 +17,17 @@ interface Props {
 }
 
 export function ShareTile({ card, token }: Props): ReactElement {
-  const { shareSheet, clipboard } = useDevice();
+  const { shareSheet, clipboard, viewCapture, serverUrl } = useDevice();
   const poster = useRef<View>(null);
   const [menu, setMenu] = useState<"unopened" | "open" | "closed">("unopened");
-  const link = cardLink(token ?? "");
+  const link = shareLink(token ?? "", serverUrl);
 
   const sharePicture = useToastedAction(async () => {
-    const png = await captureRef(poster, { format: "png", result: "base64" });
+    const png = await viewCapture.toPng(poster);
     await shareSheet.sharePicture("evermet-card.png", png);
   });
-  const shareLink = useToastedAction(() =>
-    shareSheet.shareText(`Open this in Evermet to save my card: ${link}`),
+  const sendLink = useToastedAction(() =>
+    shareSheet.shareText(`Save my card with Evermet: ${link}`),
   );
   const copyLink = useToastedAction(async () => {
     await clipboard.copy(link);
@@ -47,7 +46,7 @@ export function ShareTile({ card, token }: Props): ReactElement {
       icon: "link-outline",
       label: "As a link",
       description: "Opens your card in Evermet",
-      onPress: shareLink,
+      onPress: sendLink,
     },
     {
       icon: "copy-outline",

@@ -6,6 +6,7 @@ import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import type { CardField, ShareField } from "@/protocol/card";
 import { fieldsInWords, labelOf, valueText } from "@/utils/card/describe";
+import { looksIncomplete } from "@/utils/phones/phones";
 
 function ShareSwitch({ field, isSet }: { field: ShareField; isSet: boolean }): ReactElement {
   const { card } = useAccount();
@@ -21,7 +22,7 @@ interface Props {
 }
 
 export function ValueRow({ field, onEdit }: Props): ReactElement {
-  const { languageTag } = useDevice().locale;
+  const { languageTag, region } = useDevice().locale;
   const text = useStore(useAccount().card.store, ({ card }) =>
     valueText(card.values, field, languageTag),
   );
@@ -34,6 +35,11 @@ export function ValueRow({ field, onEdit }: Props): ReactElement {
       overline={isName ? "Name, always shared" : name}
       title={text ?? `Add your ${fieldsInWords([field])}`}
       titleColor={text ? "text" : "primary"}
+      subtitle={
+        field === "phone" && looksIncomplete(text ?? "", region)
+          ? "Doesn't look complete"
+          : undefined
+      }
       control={!isName && <ShareSwitch field={field} isSet={text !== undefined} />}
       onPress={() => onEdit(field)}
     />
