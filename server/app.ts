@@ -31,7 +31,10 @@ const ROUTES = [
 
 /** For every body but a push. */
 const BODY_LIMIT_BYTES = 64_000;
-const REQUEST_TIMEOUT_MS = 60_000;
+/** Enough for the largest push at 64 kbit/s. */
+const REQUEST_TIMEOUT_MS = 300_000;
+/** Ends a request on which no byte moves, as when a phone has lost its signal. */
+const SILENCE_TIMEOUT_MS = 30_000;
 const PREFLIGHT_CACHE_SECONDS = 86_400;
 
 export async function buildApp(context: Context): Promise<FastifyInstance> {
@@ -41,6 +44,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     trustProxy: context.settings.trustProxy,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: SILENCE_TIMEOUT_MS,
     return503OnClosing: false,
     // An overlong card token must get the same answer as any other dead one.
     routerOptions: { maxParamLength: maxHeaderSize },

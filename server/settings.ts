@@ -13,6 +13,7 @@ export interface Settings {
   /** Whether to believe X-Forwarded-For, or the proxy addresses to believe it from. */
   trustProxy: boolean | string[];
   rateLimitPerMinute: number;
+  requestsInFlightPerUser: number;
   appleAppIds: string[];
   androidPackage: string | undefined;
   androidCertFingerprints: string[];
@@ -43,6 +44,7 @@ function commaList(item: z.ZodType, error: string): z.ZodType<string[]> {
 }
 
 const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const LOOPBACK_ADDRESSES = ["127.0.0.0/8", "::1"];
 const PROXY_ERROR = "must be true, false, or addresses like 127.0.0.1,10.0.0.0/8";
 
 const variables = z.object({
@@ -58,8 +60,10 @@ const variables = z.object({
   HOST: z.string().default("localhost"),
   TRUST_PROXY: z
     .union([z.stringbool(), commaList(proxyAddress, PROXY_ERROR)], PROXY_ERROR)
-    .default(false),
+    .default(LOOPBACK_ADDRESSES),
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(600),
+  // Three phones with three requests each, and fewer than a process has database connections.
+  REQUESTS_IN_FLIGHT_PER_USER: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(9),
   APPLE_APP_IDS: commaList(
     z.string().regex(/^[A-Z\d]{10}\.[\w.-]+$/),
     "must be like TEAMID1234.com.example.evermet",
@@ -108,6 +112,7 @@ export function readSettings(environment: Environment): Settings {
     host: env.HOST,
     trustProxy: env.TRUST_PROXY,
     rateLimitPerMinute: env.RATE_LIMIT_PER_MINUTE,
+    requestsInFlightPerUser: env.REQUESTS_IN_FLIGHT_PER_USER,
     appleAppIds: env.APPLE_APP_IDS,
     androidPackage: env.ANDROID_PACKAGE,
     androidCertFingerprints: env.ANDROID_CERT_FINGERPRINTS.map((print) => print.toUpperCase()),

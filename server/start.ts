@@ -18,6 +18,8 @@ export interface RunningServer {
 const CLEARING_INTERVAL_MS = 10 * 60_000;
 /** Frees a connection from a database that hangs, and a user's lock from a process that does. */
 const STALL_TIMEOUT_MS = 20_000;
+/** Once to connect and once to ask, so that /health answers within 3 seconds. */
+const PROBE_TIMEOUT_MS = 1400;
 
 /** Migrates the database and listens. Without `log`, nothing is logged. */
 export async function startServer(
@@ -34,7 +36,13 @@ export async function startServer(
     query_timeout: STALL_TIMEOUT_MS,
     idle_in_transaction_session_timeout: STALL_TIMEOUT_MS,
   });
-  const store = createPostgresStore(database);
+  const probe = openDatabase(settings.databaseUrl, {
+    max: 1,
+    idleTimeoutMillis: 0,
+    connectionTimeoutMillis: PROBE_TIMEOUT_MS,
+    query_timeout: PROBE_TIMEOUT_MS,
+  });
+  const store = createPostgresStore(database, probe);
   const app = await buildApp({ store, mailer, now, settings, allowedOrigins, log });
   if (migrations.length > 0) app.log.info({ migrations }, "Database migrated");
 
@@ -50,7 +58,7 @@ export async function startServer(
   });
   app.addHook("onClose", async () => {
     clearInterval(clearing);
-    await database.close();
+    await Promise.all([database.close(), probe.close()]);
   });
 
   try {

@@ -1,4 +1,4 @@
-import { testEnvironment } from "@/test/server/environment";
+import { DEFAULT_LIMITS, testEnvironment } from "@/test/server/environment";
 
 import { readSettings } from "../settings";
 
@@ -17,6 +17,7 @@ test.each([
   ["PORT", "eighty"],
   ["TRUST_PROXY", "my proxy"],
   ["RATE_LIMIT_PER_MINUTE", "-5"],
+  ["REQUESTS_IN_FLIGHT_PER_USER", "a few"],
   ["APPLE_APP_IDS", "org.example.evermet"],
   ["ANDROID_PACKAGE", "org.example.evermet"],
   ["ANDROID_CERT_FINGERPRINTS", "AB:CD"],
@@ -30,12 +31,13 @@ test.each([
 });
 
 test("the optional settings have cautious defaults", () => {
-  const environment = testEnvironment({ PORT: "", HOST: "", RATE_LIMIT_PER_MINUTE: "" });
+  const environment = testEnvironment({ PORT: "", HOST: "", ...DEFAULT_LIMITS });
   expect(readSettings(environment)).toMatchObject({
     port: 3000,
     host: "localhost",
-    trustProxy: false,
+    trustProxy: ["127.0.0.0/8", "::1"],
     rateLimitPerMinute: 600,
+    requestsInFlightPerUser: 9,
   });
 });
 

@@ -1,10 +1,12 @@
-import rateLimit, { normalizeIP } from "@fastify/rate-limit";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 
 import type { Context } from "../context";
 import { ApiError } from "../errors";
 import { hashSessionToken } from "../secrets";
 import type { Session } from "../store/accounts";
+import { createRateLimit } from "./rateLimit";
+import { limitRequestsInFlight } from "./requestsInFlight";
+import { limitUploadMemory } from "./uploads";
 
 declare module "fastify" {
   interface FastifyRequest {
@@ -19,7 +21,6 @@ declare module "fastify" {
 export const OPEN = { config: { open: true } };
 
 const BEARER = /^Bearer (\S+)$/i;
-const CALLERS_REMEMBERED = 50_000;
 
 export function sessionOf({ session }: FastifyRequest): Session {
   if (!session) throw new ApiError("signed_out");
@@ -31,7 +32,7 @@ function tokenHashOf({ headers }: FastifyRequest): string | undefined {
   return token && hashSessionToken(token);
 }
 
-/** Tells the session that deleted its account so, even in a request that the deletion overtook. */
+/** Tells a session that its account was deleted, even in a request that the deletion overtook. */
 export async function explainSignedOut(
   error: Error,
   request: FastifyRequest,
@@ -39,35 +40,26 @@ export async function explainSignedOut(
 ): Promise<Error> {
   const tokenHash =
     error instanceof ApiError && error.code === "signed_out" && tokenHashOf(request);
-  const hasDeleted = tokenHash && (await store.accounts.hasDeletionReceipt(tokenHash));
-  return hasDeleted ? new ApiError("account_deleted") : error;
+  const wasDeleted = tokenHash && (await store.accounts.hasDeletionReceipt(tokenHash));
+  return wasDeleted ? new ApiError("account_deleted") : error;
 }
 
-/** Finds the caller's session, counts the request, and refuses it before its body is read. */
+/** Finds the caller's session, and applies every limit that can refuse a request unread. */
 export async function guardRequests(
   app: FastifyInstance,
   { store, settings }: Context,
 ): Promise<void> {
-  await app.register(rateLimit, {
-    global: false,
-    max: settings.rateLimitPerMinute,
-    timeWindow: "1 minute",
-    cache: CALLERS_REMEMBERED,
-    keyGenerator: (request) => request.session?.userId ?? normalizeIP(request.ip),
-  });
-  const count = app.createRateLimit();
+  const countRequest = await createRateLimit(app, settings.rateLimitPerMinute);
 
   app.decorateRequest("session");
   app.addHook("onRequest", async (request) => {
     const tokenHash = tokenHashOf(request);
     if (tokenHash) request.session = await store.accounts.findSession(tokenHash);
-
-    const usage = await count(request);
-    if (!usage.isAllowed && usage.isExceeded) {
-      throw new ApiError("rate_limited", { retryAfterSeconds: usage.ttlInSeconds });
-    }
+    await countRequest(request);
     if (!request.session && !request.is404 && !request.routeOptions.config.open) {
       throw new ApiError("signed_out");
     }
   });
+  limitRequestsInFlight(app, settings.requestsInFlightPerUser);
+  limitUploadMemory(app);
 }

@@ -7,7 +7,8 @@ import { recordStore } from "./records";
 import { signInCodeStore } from "./signInCodes";
 import { swapStore } from "./swaps";
 
-export function createPostgresStore(database: Database): Store {
+/** `probe` is for pings alone, so that they wait behind nobody's requests. */
+export function createPostgresStore(database: Database, probe: Database = database): Store {
   return {
     signInCodes: signInCodeStore(database),
     accounts: accountStore(database),
@@ -16,7 +17,7 @@ export function createPostgresStore(database: Database): Store {
     cards: cardStore(database),
     swaps: swapStore(database),
     async ping(): Promise<void> {
-      await database.query("SELECT 1");
+      await probe.query("SELECT 1");
     },
   };
 }

@@ -1,11 +1,13 @@
 import type { FastifyInstance } from "fastify";
 
 import type { Context } from "../context";
-import { OPEN } from "../http/guard";
 
 export async function healthRoutes(app: FastifyInstance, { store }: Context): Promise<void> {
-  app.get("/health", OPEN, async () => {
-    await store.ping();
+  let ping: Promise<void> | undefined;
+
+  // A refusal would take the server out of its load balancer. Instead, a flood shares one ping.
+  app.get("/health", { config: { open: true, rateLimitFactor: Infinity } }, async () => {
+    await (ping ??= store.ping().finally(() => (ping = undefined)));
     return { status: "ok" };
   });
 }

@@ -1,5 +1,6 @@
 import { LIMITS } from "@/protocol/limits";
 import type { ErrorCode } from "@/protocol/errors";
+import { MAX_JSON_VALUES } from "@/server/http/jsonBodies";
 
 import { answer, cardValue, people, person, share, times } from "./changes";
 
@@ -70,9 +71,16 @@ export const BAD_REQUESTS: BadRequest[] = [
     { email: "a@example.com", code: "\0" },
     "code_expired",
   ],
+  [
+    "an attempt that is no UUID",
+    "POST /auth/otp/verify",
+    { email: "a@example.com", code: "1", attemptId: "1" },
+    "bad_request",
+  ],
   ["a huge body", "POST /auth/otp/verify", { code: "1".repeat(100_000) }, "too_large"],
   ["noise", "POST /auth/passkey/register", credential("AAAA"), "passkey_refused"],
   ["NUL in an id", "POST /auth/passkey/login", credential("\0"), "bad_request"],
+  ["NUL for an id", "DELETE /auth/passkeys/%00", undefined, "bad_request"],
   ["a word for a flag", "POST /auth/sign-out", { others: "yes" }, "bad_request"],
   ["an id that is no UUID", SWAP, { id: "1" }, "bad_request"],
   ["no body", PUSH, undefined, "bad_request"],
@@ -80,6 +88,7 @@ export const BAD_REQUESTS: BadRequest[] = [
   ["text for a cursor", PUSH, { changes: [], since: "1" }, "bad_request"],
   ["501 changes", PUSH, { changes: people(LIMITS.pushChanges + 1) }, "too_large"],
   ["over 2 MB", PUSH, { changes: people(400, { notes: "李".repeat(2000) }) }, "too_large"],
+  ["too many values", PUSH, { changes: [times(MAX_JSON_VALUES, () => 0)] }, "too_large"],
   ["no such route", "GET /users", undefined, "route_not_found"],
   ["a path that can't be decoded", "GET /%E0%A4", undefined, "bad_request"],
 ];

@@ -1,4 +1,4 @@
-import { Caller, signIn } from "./caller";
+import { Caller, newAddress, signIn } from "./caller";
 import { times } from "./changes";
 import { startMemoryServer } from "./memoryServer";
 import { serverForSuite } from "./servers";
@@ -12,9 +12,9 @@ async function allowedOf(count: number, request: (index: number) => Promise<unkn
 
 describe("the rate limit", () => {
   const limit = { RATE_LIMIT_PER_MINUTE: "10" };
-  const direct = serverForSuite(startMemoryServer, { environment: limit });
-  const proxied = serverForSuite(startMemoryServer, {
-    environment: { ...limit, TRUST_PROXY: "127.0.0.1" },
+  const proxied = serverForSuite(startMemoryServer, { environment: limit });
+  const direct = serverForSuite(startMemoryServer, {
+    environment: { ...limit, TRUST_PROXY: "10.0.0.0/8" },
   });
 
   test("counts a user's phones together, and other users apart", async () => {
@@ -35,12 +35,23 @@ describe("the rate limit", () => {
         from("192.0.2.1"),
       );
     expect(await allowedOf(12, guess)).toBe(10);
-    expect(await proxied.visitor.outcome("GET /health", undefined, from("192.0.2.2"))).toBe(200);
+    const neighbour = proxied.visitor.outcome("GET /1", undefined, from("192.0.2.2"));
+    expect(await neighbour).toBe("route_not_found");
   });
 
-  test("believes no forwarded address unless it is told to", async () => {
+  test("gives an address an allowance for each step of signing in, and never refuses /health", async () => {
+    const allowedAt = (route: string, body: () => object | undefined) =>
+      allowedOf(25, () => proxied.visitor.outcome(route, body(), from("192.0.2.3")));
+    const guess = () => ({ email: newAddress(), code: "000000" });
+    expect(await allowedAt("POST /auth/otp/request", guess)).toBe(10);
+    expect(await allowedAt("POST /auth/otp/verify", guess)).toBe(20);
+    expect(await allowedAt("POST /auth/passkey/login", () => ({}))).toBe(20);
+    expect(await allowedAt("GET /health", () => undefined)).toBe(25);
+  });
+
+  test("believes no forwarded address from a caller who is not the proxy", async () => {
     const pose = (index: number) =>
-      direct.visitor.outcome("GET /health", undefined, from(`192.0.2.${index}`));
+      direct.visitor.outcome("GET /swaps", undefined, from(`192.0.2.${index}`));
     expect(await allowedOf(12, pose)).toBe(10);
   });
 });

@@ -4,7 +4,7 @@ import { createServer, type Socket } from "node:net";
 import { LOOPBACK, portOf } from "@/dev/launcher/ports";
 
 import { Authenticator } from "../authenticator";
-import { BAD_CHANGES, BAD_REQUESTS, nested } from "../badInput";
+import { BAD_CHANGES, BAD_REQUESTS } from "../badInput";
 import { newAddress, signIn, signUp } from "../caller";
 import { answer, cardValue, people, person, share, times } from "../changes";
 import { testEnvironment } from "../environment";
@@ -92,15 +92,15 @@ test("a 256 MB heap is enough for many of the worst bodies at once", async () =>
   const ana = await signIn(server);
   const junk = times(200, () => ({}));
   const floods = [
-    [8, `{"changes":[${nested(999_000)}]}`],
-    [8, `{"changes":[[${"{},".repeat(660_000)}{}]]}`],
-    [8, { changes: people(30, { tags: times(200, () => "李".repeat(100)) }) }],
-    [1, { changes: [person({ tags: times(900_000, () => 0) })] }],
-    [1, { changes: people(500, { tags: junk, phones: junk, emails: junk, handles: junk }) }],
+    [8, `{"changes":[[${"{},".repeat(660_000)}{}]]}`, "too_large"],
+    [8, `{"changes":[[${"{},".repeat(199_000)}{}]]}`, 200],
+    [8, { changes: people(30, { tags: times(200, () => "李".repeat(100)) }) }, 200],
+    [1, { changes: [person({ tags: times(399_000, () => 0) })] }, 200],
+    [1, { changes: people(240, { tags: junk, phones: junk, emails: junk, handles: junk }) }, 200],
   ] as const;
-  for (const [count, body] of floods) {
+  for (const [count, body, outcome] of floods) {
     const outcomes = await Promise.all(times(count, () => ana.outcome("POST /sync/push", body)));
-    expect(outcomes).toEqual(times(count, () => 200));
+    expect(outcomes).toEqual(times(count, () => outcome));
   }
   for (const [, route, body, code] of BAD_REQUESTS)
     expect(await ana.outcome(route, body)).toBe(code);
