@@ -3,10 +3,14 @@ import { z } from "zod";
 import { emailSchema, timeSchema } from "./text";
 
 export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_MINUTES = 10;
 
 export const signInEmailSchema = z.string().trim().toLowerCase().pipe(emailSchema);
 
-const userSchema = z.object({ id: z.guid(), email: z.string(), createdAt: timeSchema });
+/** Has a body only if the mail server did not confirm the mail. Its code works all the same. */
+export const codeRequestReplySchema = z.object({ message: z.string() }).optional();
+
+export const userSchema = z.object({ id: z.guid(), email: z.string(), createdAt: timeSchema });
 
 export const signedInSchema = z.object({
   token: z.string(),
@@ -18,5 +22,15 @@ export const signedInSchema = z.object({
   restoreGaps: z.array(z.object({ from: timeSchema, to: timeSchema })).optional(),
 });
 
+const listedPasskeySchema = z.object({
+  id: z.string(),
+  /** Unknown for a passkey that was added before 1.1. */
+  createdAt: timeSchema.optional(),
+  lastUsedAt: timeSchema.optional(),
+});
+
+export const passkeysReplySchema = z.object({ passkeys: z.array(listedPasskeySchema) });
+
+export type ListedPasskey = z.infer<typeof listedPasskeySchema>;
 export type User = z.infer<typeof userSchema>;
 export type SignedIn = z.infer<typeof signedInSchema>;

@@ -21,7 +21,7 @@ const MESSAGES: Record<ErrorCode, string> = {
   too_large: "That is too much to send at once.",
   rate_limited: "Too many requests. Try again in a minute.",
   server_error: "Something went wrong on our side. Try again.",
-  mail_not_sent: "We couldn't send the email. Check the address and try again.",
+  mail_not_sent: "We couldn't send the email just now. Try again soon.",
   unavailable: "Evermet isn't available right now. Try again soon.",
 };
 

@@ -1,16 +1,15 @@
 import type { User } from "@/protocol/auth";
 
-import type { AccountStore, NewAccount, RestoreGap, Session } from "../store/accounts";
+import { ApiError } from "../errors";
+import type { NewAccount } from "../rules/newAccount";
+import type { CodeRefusal, CodeRule } from "../rules/signInCodes";
+import type { AccountStore, RestoreGap, Session } from "../store/accounts";
 import { ANY_KEY, batched } from "./batched";
 import type { Database, Query } from "./database";
-import { writeRecords } from "./records";
+import { findOrCreateUser, type UserRow } from "./newAccount";
+import { updateCodes } from "./signInCodes";
+import { withdrawSwapsOf } from "./swaps";
 import { lockUser, ownRow } from "./users";
-
-interface UserRow {
-  id: string;
-  email: string;
-  created_at: Date;
-}
 
 const FIND_SESSIONS = {
   name: "find_sessions",
@@ -31,19 +30,15 @@ export function accountStore(database: Database): AccountStore {
   );
 
   return {
-    signIn({ user, cardToken, firstRecord }: NewAccount, tokenHash: string): Promise<User> {
+    signIn(
+      account: NewAccount,
+      tokenHash: string,
+      tryCode: CodeRule<"accepted" | CodeRefusal>,
+    ): Promise<User | CodeRefusal> {
       return database.transaction(async (query) => {
-        // The update changes nothing: it is there to lock and return an existing row.
-        const row = ownRow(
-          await query<UserRow>(
-            `INSERT INTO users (id, email, created_at, card_token, card_token_created_at)
-             VALUES ($1, $2, $3, $4, $3)
-             ON CONFLICT (email) DO UPDATE SET counter = users.counter
-             RETURNING id, email, created_at`,
-            [user.id, user.email, user.createdAt, cardToken],
-          ),
-        );
-        if (row.id === user.id) await writeRecords(query, user.id, [firstRecord], 0);
+        const outcome = await updateCodes(query, account.user.email, tryCode);
+        if (outcome !== "accepted") return outcome;
+        const row = await findOrCreateUser(query, account);
         await startSession(query, { userId: row.id, tokenHash });
         return toUser(row);
       });
@@ -56,7 +51,7 @@ export function accountStore(database: Database): AccountStore {
 
     async user(userId: string): Promise<User> {
       const rows = await database.query<UserRow>(
-        "SELECT id, email, created_at FROM users WHERE id = $1",
+        "SELECT id, email, created_at FROM users WHERE id = $1 FOR SHARE",
         [userId],
       );
       return toUser(ownRow(rows));
@@ -70,8 +65,15 @@ export function accountStore(database: Database): AccountStore {
       return database.transaction(async (query) => {
         await lockUser(query, userId);
         await query(
-          `WITH removed AS (DELETE FROM passkeys WHERE user_id = $1)
-           DELETE FROM sessions WHERE user_id = $1 AND token_hash <> $2`,
+          `WITH removed_passkeys AS (
+             DELETE FROM passkeys WHERE user_id = $1
+           ), used_code AS (
+             UPDATE sign_in_codes SET expires_at = 'epoch'
+             WHERE used_by IS NOT NULL AND email = (SELECT email FROM users WHERE id = $1)
+           ), revoked AS (
+             DELETE FROM sessions WHERE user_id = $1 AND token_hash <> $2 RETURNING token_hash
+           )
+           INSERT INTO revoked_sessions (token_hash, user_id) SELECT token_hash, $1 FROM revoked`,
           [userId, tokenHash],
         );
       });
@@ -79,16 +81,21 @@ export function accountStore(database: Database): AccountStore {
 
     remove({ userId, tokenHash }: Session, receiptExpiresAt: Date): Promise<void> {
       return database.transaction(async (query) => {
+        // This locks the user, so from here on no session starts or is revoked.
+        await withdrawSwapsOf(query, userId);
+        const [live] = await query("SELECT FROM sessions WHERE token_hash = $1", [tokenHash]);
+        if (!live) throw new ApiError("signed_out");
+        await query(
+          `INSERT INTO deletion_receipts (token_hash, expires_at)
+           SELECT token_hash, $2::timestamptz FROM sessions WHERE user_id = $1
+           UNION SELECT token_hash, $2 FROM revoked_sessions WHERE user_id = $1`,
+          [userId, receiptExpiresAt],
+        );
         // Every other table follows by its foreign key.
         await query(
           `WITH removed AS (DELETE FROM users WHERE id = $1 RETURNING email)
            DELETE FROM sign_in_codes WHERE email IN (SELECT email FROM removed)`,
           [userId],
-        );
-        await query(
-          `INSERT INTO deletion_receipts (token_hash, expires_at) VALUES ($1, $2)
-           ON CONFLICT DO NOTHING`,
-          [tokenHash, receiptExpiresAt],
         );
       });
     },

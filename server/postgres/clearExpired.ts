@@ -6,7 +6,7 @@ export async function clearExpired({ query }: Database, now: Date): Promise<void
   await query("DELETE FROM passkey_challenges WHERE expires_at <= $1", [now]);
   await query("DELETE FROM deletion_receipts WHERE expires_at <= $1", [now]);
   await query(
-    `UPDATE sign_in_codes SET code_hash = NULL, expires_at = NULL, tries_left = NULL
+    `UPDATE sign_in_codes SET code_hash = NULL, expires_at = NULL, tries_left = NULL, used_by = NULL
      WHERE expires_at <= $1`,
     [now],
   );

@@ -5,7 +5,8 @@ import type { Context } from "../context";
 import { parseRequest } from "../errors";
 import { sessionOf } from "../http/guard";
 
-const DELETION_RECEIPT_MS = 30 * 24 * 60 * 60_000;
+/** Ten years, so that a phone left in a drawer still learns that it must erase its book. */
+const DELETION_RECEIPT_MS = 3650 * 24 * 60 * 60_000;
 
 const signOutSchema = z.object({ others: z.boolean().optional() });
 
@@ -16,6 +17,8 @@ export async function accountRoutes(app: FastifyInstance, { store, now }: Contex
     else await store.accounts.endSession(sessionOf(request));
     return reply.code(204).send();
   });
+
+  app.get("/account", (request) => store.accounts.user(sessionOf(request).userId));
 
   app.delete("/account", async (request, reply) => {
     await store.accounts.remove(sessionOf(request), new Date(now() + DELETION_RECEIPT_MS));

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import type { FastifyInstance } from "fastify";
 import { z } from "zod";
 
@@ -6,15 +8,43 @@ import { signInEmailSchema, type SignedIn } from "@/protocol/auth";
 import type { Context } from "../context";
 import { ApiError, parseRequest } from "../errors";
 import { OPEN } from "../http/guard";
+import { isAddressRefused } from "../mailer";
 import { newAccount } from "../rules/newAccount";
-import { MINUTE_MS, releaseMail, replaceCode, reserveMail, tryCode } from "../rules/signInCodes";
-import { hashSignInCode, newSessionToken, newSignInCode } from "../secrets";
+import {
+  MINUTE_MS,
+  releaseMail,
+  replaceCode,
+  reserveMail,
+  tryCode,
+  type CodeRefusal,
+} from "../rules/signInCodes";
+import { hashSignInCode, newSignInCode } from "../secrets";
 import { signedIn } from "./signedIn";
 
 const requestSchema = z.object({ email: signInEmailSchema });
 const verifySchema = requestSchema.extend({
   code: z.string().transform((code) => code.replace(/[\s-]/g, "")),
+  attemptId: z.guid().toLowerCase().default(randomUUID),
 });
+
+const UNCONFIRMED_MESSAGE =
+  "The email is taking longer than usual. If it arrives, its code will work.";
+
+function refusalOf(refusal: CodeRefusal): ApiError {
+  switch (refusal) {
+    case "wrong":
+      return new ApiError("code_wrong");
+    case "expired":
+      return new ApiError("code_expired");
+    case "outOfTries":
+      return new ApiError("code_expired", { message: "Too many wrong tries. Ask for a new code." });
+  }
+}
+
+function mailNotSent(cause: Error): ApiError {
+  const message = "We couldn't send email to this address. Check it and try again.";
+  return new ApiError("mail_not_sent", { cause, ...(isAddressRefused(cause) && { message }) });
+}
 
 function tooManyCodes(waitMs: number): ApiError {
   const minutes = Math.ceil(waitMs / MINUTE_MS);
@@ -40,25 +70,30 @@ export async function otpRoutes(
     if (waitMs > 0) throw tooManyCodes(waitMs);
 
     const code = newSignInCode();
-    try {
-      await mailer.sendSignInCode(email, code);
-    } catch (cause) {
+    const delivery = await mailer.sendSignInCode(email, code).catch(async (error: Error) => {
       await store.signInCodes.update(email, (state) => releaseMail(state, askedAt));
-      throw new ApiError("mail_not_sent", { cause });
-    }
+      throw mailNotSent(error);
+    });
     // Only now, so that a failed mail neither ends the old code nor buys five more guesses.
     const hash = hashSignInCode(settings.authSecret, email, code);
     await store.signInCodes.update(email, (state) => replaceCode(state, hash, now()));
-    return reply.code(204).send();
+    if (delivery === "accepted") return reply.code(204).send();
+
+    request.log.warn("The SMTP server did not confirm a mail");
+    return reply.code(202).send({ message: UNCONFIRMED_MESSAGE });
   });
 
-  app.post("/auth/otp/verify", OPEN, async (request): Promise<SignedIn> => {
-    const { email, code } = parseRequest(verifySchema, request.body);
+  // Twice the codes that one IP address can ask for, since people mistype them.
+  const verifyOptions = { config: { open: true, rateLimitFactor: 2 } };
+  app.post("/auth/otp/verify", verifyOptions, (request): Promise<SignedIn> => {
+    const { email, code, attemptId } = parseRequest(verifySchema, request.body);
     const hash = hashSignInCode(settings.authSecret, email, code);
-    const outcome = await store.signInCodes.update(email, (state) => tryCode(state, hash, now()));
-    if (outcome !== "accepted") throw new ApiError(outcome);
-
-    const { token, tokenHash } = newSessionToken();
-    return signedIn(store, token, await store.accounts.signIn(newAccount(email, now()), tokenHash));
+    return signedIn(store, async (tokenHash) => {
+      const outcome = await store.accounts.signIn(newAccount(email, now()), tokenHash, (state) =>
+        tryCode(state, { hash, attemptId }, now()),
+      );
+      if (typeof outcome === "string") throw refusalOf(outcome);
+      return outcome;
+    });
   });
 }

@@ -9,15 +9,19 @@ import { z } from "zod";
 
 import type { Context } from "../context";
 import { ApiError, parseRequest } from "../errors";
-import { OPEN, sessionOf } from "../http/guard";
-import { newSessionToken } from "../secrets";
+import { sessionOf } from "../http/guard";
 import { signedIn } from "./signedIn";
 
+const MAX_PASSKEYS = 20;
 const CHALLENGE_LIFETIME_MS = 5 * 60_000;
 /** WebAuthn allows a credential id 1,023 bytes. */
 const MAX_ID_LENGTH = 1364;
 
+const REMOVED_MESSAGE =
+  "That passkey was removed from Evermet and no longer works. Sign in with an email code.";
+
 const idSchema = z.base64url().max(MAX_ID_LENGTH);
+const pathSchema = z.object({ id: idSchema });
 const credentialSchema = z.object({
   id: idSchema,
   rawId: idSchema,
@@ -76,6 +80,11 @@ export async function passkeyRoutes(
   app.post("/auth/passkey/register", async (request, reply) => {
     const { credential } = parseRequest(registerSchema, request.body);
     const session = sessionOf(request);
+    const held = await store.passkeys.listOf(session.userId);
+    if (held.length >= MAX_PASSKEYS) {
+      const message = `An account holds up to ${MAX_PASSKEYS} passkeys. Remove one first.`;
+      throw new ApiError("passkey_refused", { message });
+    }
     if (!credential) {
       const { id, email } = await store.accounts.user(session.userId);
       const options = await generateRegistrationOptions({
@@ -84,7 +93,7 @@ export async function passkeyRoutes(
         userID: new TextEncoder().encode(id),
         userName: email,
         userDisplayName: email,
-        excludeCredentials: await store.passkeys.idsOf(id),
+        excludeCredentials: held.map((passkey) => ({ id: passkey.id })),
         timeout: CHALLENGE_LIFETIME_MS,
         authenticatorSelection: { residentKey: "required", userVerification: "required" },
       });
@@ -98,12 +107,26 @@ export async function passkeyRoutes(
       expectedChallenge: (value) => spendChallenge(value, session.userId),
     }).catch(refuse);
     const passkey = registrationInfo?.credential;
-    const added = passkey?.id === credential.id && (await store.passkeys.add(session, passkey));
+    const added =
+      passkey?.id === credential.id &&
+      (await store.passkeys.add(session, passkey, new Date(now())));
     if (!added) throw new ApiError("passkey_refused");
     return reply.code(204).send();
   });
 
-  app.post("/auth/passkey/login", OPEN, async (request) => {
+  app.get("/auth/passkeys", async (request) => ({
+    passkeys: await store.passkeys.listOf(sessionOf(request).userId),
+  }));
+
+  app.delete("/auth/passkeys/:id", async (request, reply) => {
+    const { id } = parseRequest(pathSchema, request.params);
+    await store.passkeys.remove(sessionOf(request).userId, id);
+    return reply.code(204).send();
+  });
+
+  // A sign-in calls this route twice.
+  const loginOptions = { config: { open: true, rateLimitFactor: 2 } };
+  app.post("/auth/passkey/login", loginOptions, async (request) => {
     const { credential } = parseRequest(loginSchema, request.body);
     if (!credential) {
       const options = await generateAuthenticationOptions({
@@ -116,19 +139,21 @@ export async function passkeyRoutes(
     }
 
     const passkey = await store.passkeys.find(credential.id);
-    if (!passkey) throw new ApiError("passkey_refused");
+    if (!passkey) throw new ApiError("passkey_refused", { message: REMOVED_MESSAGE });
     const { verified, authenticationInfo } = await verifyAuthenticationResponse({
       ...expected,
       response: credential,
       credential: passkey,
       expectedChallenge: (value) => spendChallenge(value, null),
     }).catch(refuse);
+    if (!verified) throw new ApiError("passkey_refused");
 
-    const { token, tokenHash } = newSessionToken();
     const { userId } = passkey;
     const used = { ...passkey, counter: authenticationInfo.newCounter };
-    const accepted = verified && (await store.passkeys.signIn(used, { userId, tokenHash }));
-    if (!accepted) throw new ApiError("passkey_refused");
-    return signedIn(store, token, await store.accounts.user(userId));
+    return signedIn(store, async (tokenHash) => {
+      const isHeld = await store.passkeys.signIn(used, { userId, tokenHash }, new Date(now()));
+      if (!isHeld) throw new ApiError("passkey_refused", { message: REMOVED_MESSAGE });
+      return store.accounts.user(userId);
+    });
   });
 }

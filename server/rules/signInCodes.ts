@@ -1,9 +1,10 @@
 import { timingSafeEqual } from "node:crypto";
 
+import { SIGN_IN_CODE_MINUTES } from "@/protocol/auth";
+
 export const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 
-export const CODE_LIFETIME_MINUTES = 10;
 const CODE_TRIES = 5;
 
 /** How long a mailed code counts against its address. */
@@ -16,14 +17,24 @@ const MAIL_LIMITS = [
 /** What is known of one email address. Times are milliseconds since 1970. */
 export interface CodeState {
   mailedAt: number[];
-  code?: { hash: string; expiresAt: number; triesLeft: number };
+  code?: {
+    hash: string;
+    expiresAt: number;
+    triesLeft: number;
+    /** The attempt that signed in with it, which may do so again in case its reply was lost. */
+    usedBy: string | null;
+  };
 }
 
-export interface CodeStep<T> {
+interface CodeStep<T> {
   /** Left out when nothing changes. */
   next?: CodeState;
   outcome: T;
 }
+
+export type CodeRule<T> = (state: CodeState) => CodeStep<T>;
+
+export type CodeRefusal = "wrong" | "outOfTries" | "expired";
 
 /** Counts one more mail, or gives the time until the limits allow one. */
 export function reserveMail(state: CodeState, now: number): CodeStep<{ waitMs: number }> {
@@ -43,19 +54,23 @@ export function releaseMail(state: CodeState, reservedAt: number): CodeStep<void
 }
 
 export function replaceCode(state: CodeState, hash: string, now: number): CodeStep<void> {
-  const code = { hash, expiresAt: now + CODE_LIFETIME_MINUTES * MINUTE_MS, triesLeft: CODE_TRIES };
+  const expiresAt = now + SIGN_IN_CODE_MINUTES * MINUTE_MS;
+  const code = { hash, expiresAt, triesLeft: CODE_TRIES, usedBy: null };
   return { next: { ...state, code }, outcome: undefined };
 }
 
 export function tryCode(
   { mailedAt, code }: CodeState,
-  hash: string,
+  { hash, attemptId }: { hash: string; attemptId: string },
   now: number,
-): CodeStep<"accepted" | "code_wrong" | "code_expired"> {
-  if (!code || code.expiresAt <= now || code.triesLeft === 0) return { outcome: "code_expired" };
+): CodeStep<"accepted" | CodeRefusal> {
+  if (!code || code.expiresAt <= now) return { outcome: "expired" };
+  if (code.usedBy && code.usedBy !== attemptId) return { outcome: "expired" };
+  if (code.triesLeft === 0) return { outcome: "outOfTries" };
   if (timingSafeEqual(Buffer.from(code.hash), Buffer.from(hash))) {
-    return { next: { mailedAt }, outcome: "accepted" };
+    return { next: { mailedAt, code: { ...code, usedBy: attemptId } }, outcome: "accepted" };
   }
-  const next = { mailedAt, code: { ...code, triesLeft: code.triesLeft - 1 } };
-  return { next, outcome: "code_wrong" };
+  const triesLeft = code.triesLeft - 1;
+  const next = { mailedAt, code: { ...code, triesLeft } };
+  return { next, outcome: triesLeft > 0 ? "wrong" : "outOfTries" };
 }

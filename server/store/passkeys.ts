@@ -1,3 +1,5 @@
+import type { ListedPasskey } from "@/protocol/auth";
+
 import type { Session } from "./accounts";
 
 export interface Passkey {
@@ -18,9 +20,12 @@ export interface PasskeyStore {
   /** Gives each challenge out once. */
   takeChallenge(value: string): Promise<Challenge | undefined>;
   /** False if the id is taken or the session has ended. */
-  add(session: Session, passkey: Passkey): Promise<boolean>;
-  idsOf(userId: string): Promise<{ id: string }[]>;
+  add(session: Session, passkey: Passkey, now: Date): Promise<boolean>;
+  /** Oldest first. */
+  listOf(userId: string): Promise<ListedPasskey[]>;
+  /** Does nothing unless the passkey is this user's. */
+  remove(userId: string, id: string): Promise<void>;
   find(id: string): Promise<(Passkey & { userId: string }) | undefined>;
   /** Saves the passkey's counter and starts the session. False if the passkey is gone. */
-  signIn(passkey: Passkey, session: Session): Promise<boolean>;
+  signIn(passkey: Passkey, session: Session, now: Date): Promise<boolean>;
 }

@@ -1,5 +1,5 @@
-import type { CodeState, CodeStep } from "../rules/signInCodes";
+import type { CodeRule } from "../rules/signInCodes";
 
 export interface SignInCodeStore {
-  update<T>(email: string, step: (state: CodeState) => CodeStep<T>): Promise<T>;
+  update<T>(email: string, rule: CodeRule<T>): Promise<T>;
 }

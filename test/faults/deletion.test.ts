@@ -94,12 +94,20 @@ test("a session that had ended already does not pass for a deletion", async () =
   expect(namesOn(phone)).toEqual(["Ana", "Kofi"]);
 });
 
-describe("an account deleted elsewhere, whose address signs up again", () => {
+test("an account that is deleted on another phone is erased from this one", async () => {
+  await (await phoneOf(MAYA)).session.deleteAccount();
+  await phone.sync();
+  await expectAllGone();
+});
+
+describe("an account deleted while this phone is signed out, whose address signs up again", () => {
   beforeEach(async () => {
     await queueScan(phone, UNKNOWN_TOKEN);
-    await (await phoneOf(MAYA)).session.deleteAccount();
+    const other = await phoneOf(MAYA);
+    await other.session.signOutOthers();
     await phone.sync();
     await signedOut();
+    await other.session.deleteAccount();
   });
 
   function expectFreshStart() {

@@ -1,5 +1,5 @@
 import { Authenticator } from "../authenticator";
-import { Member, signIn } from "../caller";
+import { Member, signIn, type Caller } from "../caller";
 import { times } from "../changes";
 import { MINUTE, onBothStores } from "../servers";
 
@@ -15,6 +15,12 @@ const options = {
     ANDROID_CERT_FINGERPRINTS: FINGERPRINT.toLowerCase(),
   },
 };
+
+const idOf = (passkey: Authenticator) => passkey.id.toString("base64url");
+const passkeysOf = async (member: Member) =>
+  (await member.call("GET /auth/passkeys")).body.passkeys;
+const remove = (caller: Caller, passkey: Authenticator) =>
+  caller.outcome(`DELETE /auth/passkeys/${idOf(passkey)}`);
 
 onBothStores((server) => {
   async function withPasskey(traits: Partial<Authenticator> = {}) {
@@ -67,7 +73,7 @@ onBothStores((server) => {
 
   test("an unknown passkey is refused, also under a known one's id", async () => {
     const { passkey } = await withPasskey();
-    const id = passkey.id.toString("base64url");
+    const id = idOf(passkey);
     const forged = new Authenticator().get(await loginOptions());
     expect(await present(forged)).toBe("passkey_refused");
     expect(await present({ ...forged, id, rawId: id })).toBe("passkey_refused");
@@ -117,6 +123,51 @@ onBothStores((server) => {
     const { ana, passkey } = await withPasskey();
     await ana.call(route, body);
     expect(await logIn(passkey)).toBe(outcome);
+  });
+
+  test("passkeys are listed, oldest first, with when each was added and last used", async () => {
+    const nowAsText = () => new Date(server.clock.now).toISOString();
+    const { ana, passkey: older } = await withPasskey();
+    const createdAt = nowAsText();
+    server.clock.now += MINUTE;
+    const newer = new Authenticator();
+    await newer.register(ana);
+    await logIn(older);
+    expect(await passkeysOf(ana)).toEqual([
+      { id: idOf(older), createdAt, lastUsedAt: nowAsText() },
+      { id: idOf(newer), createdAt: nowAsText() },
+    ]);
+  });
+
+  test("one is removed alone, and then says so", async () => {
+    const { ana, passkey } = await withPasskey();
+    const kept = new Authenticator();
+    await kept.register(ana);
+    expect([await remove(ana, passkey), await remove(ana, passkey)]).toEqual([204, 204]);
+    expect(await passkeysOf(ana)).toMatchObject([{ id: idOf(kept) }]);
+    expect((await passkey.logIn(server.visitor)).body).toEqual({
+      code: "passkey_refused",
+      message:
+        "That passkey was removed from Evermet and no longer works. Sign in with an email code.",
+    });
+    expect(await logIn(kept)).toBe(200);
+  });
+
+  test("another user neither sees nor removes it", async () => {
+    const { passkey } = await withPasskey();
+    const ben = await signIn(server);
+    expect(await passkeysOf(ben)).toEqual([]);
+    await remove(ben, passkey);
+    expect(await remove(server.visitor, passkey)).toBe("signed_out");
+    expect(await logIn(passkey)).toBe(200);
+  });
+
+  test("an account holds 20", async () => {
+    const { ana, passkey } = await withPasskey();
+    for (let held = 1; held < 20; held++) expect(await new Authenticator().register(ana)).toBe(204);
+    expect((await ana.call(REGISTER, {})).body.message).toContain("Remove one first.");
+    await remove(ana, passkey);
+    expect(await new Authenticator().register(ana)).toBe(204);
   });
 
   test("the well-known files name the phone apps", async () => {

@@ -1,4 +1,6 @@
-import { newAddress, otherCodeThan, signIn, type Caller } from "../caller";
+import { randomUUID } from "node:crypto";
+
+import { Member, newAddress, otherCodeThan, signIn, type Caller } from "../caller";
 import { cardValue, times } from "../changes";
 import { createMemoryMailer } from "../memoryMailer";
 import { MINUTE, onBothStores } from "../servers";
@@ -64,13 +66,62 @@ onBothStores((server) => {
     expect(await late.enter()).toBe("code_expired");
   });
 
-  test.each([
-    [4, 200],
-    [5, "code_expired"],
-  ])("after %i wrong tries the right code gets %s", async (tries, outcome) => {
-    const { code, enter } = await mailedCode();
-    for (let i = 0; i < tries; i++) expect(await enter(otherCodeThan(code))).toBe("code_wrong");
-    expect(await enter()).toBe(outcome);
+  async function afterFourWrongTries() {
+    const mailed = await mailedCode();
+    const wrong = otherCodeThan(mailed.code);
+    for (let i = 0; i < 4; i++) expect(await mailed.enter(wrong)).toBe("code_wrong");
+    return { ...mailed, wrong };
+  }
+
+  test("the fifth try can still be right", async () => {
+    expect(await (await afterFourWrongTries()).enter()).toBe(200);
+  });
+
+  test("the fifth wrong try says that a new code is needed, as does the right one after it", async () => {
+    const { email, code: right, wrong } = await afterFourWrongTries();
+    for (const code of [wrong, right]) {
+      expect((await server.visitor.call("POST /auth/otp/verify", { email, code })).body).toEqual({
+        code: "code_expired",
+        message: "Too many wrong tries. Ask for a new code.",
+      });
+    }
+    expect(await (await mailedCode(email)).enter()).toBe(200);
+  });
+
+  test("the code in hand still works when asking again is refused", async () => {
+    const email = newAddress();
+    for (let i = 0; i < 5; i++) await ask(server.visitor, email);
+    expect((await ask(server.visitor, email)).outcome).toBe("rate_limited");
+    expect(await verify(server.visitor, email, server.lastCodeFor(email))).toBe(200);
+  });
+
+  describe("a sign-in whose reply was lost", () => {
+    async function usedCode() {
+      const { email, code } = await mailedCode();
+      const own = randomUUID();
+      const retry = (attemptId = own) =>
+        server.visitor.call("POST /auth/otp/verify", { email, code, attemptId });
+      return { email, code, retry, first: new Member(server.transport, (await retry()).body) };
+    }
+
+    test("can be made again by the same attempt, and by no other", async () => {
+      const { email, code, retry, first } = await usedCode();
+      expect((await retry(randomUUID())).outcome).toBe("code_expired");
+      expect(await verify(server.visitor, email, code)).toBe("code_expired");
+      expect((await retry()).body.user).toEqual(first.user);
+    });
+
+    test("can't be made again once its code is ten minutes old", async () => {
+      const { retry } = await usedCode();
+      server.clock.now += 10 * MINUTE;
+      expect((await retry()).outcome).toBe("code_expired");
+    });
+
+    test("is no way back in once other phones have been signed out", async () => {
+      const { retry, first } = await usedCode();
+      await first.call("POST /auth/sign-out", { others: true });
+      expect((await retry()).outcome).toBe("code_expired");
+    });
   });
 
   test("a new code replaces the old", async () => {
@@ -118,6 +169,7 @@ onBothStores((server) => {
 
 describe("mail that is not accepted", () => {
   const { mailer, lastCodeFor } = createMemoryMailer();
+  const deliver = mailer.sendSignInCode;
   const send = jest.spyOn(mailer, "sendSignInCode");
 
   onBothStores(
@@ -131,6 +183,16 @@ describe("mail that is not accepted", () => {
         }
         expect(await verify(server.visitor, email, lastCodeFor(email))).toBe(200);
         expect((await ask(server.visitor, email)).outcome).toBe(204);
+      });
+
+      test("has a code that works, and is counted, if it may have left all the same", async () => {
+        const email = newAddress();
+        for (let i = 0; i < 5; i++) {
+          send.mockImplementationOnce((...mail) => deliver(...mail).then(() => "unconfirmed"));
+          expect((await ask(server.visitor, email)).outcome).toBe(202);
+        }
+        expect((await ask(server.visitor, email)).outcome).toBe("rate_limited");
+        expect(await verify(server.visitor, email, lastCodeFor(email))).toBe(200);
       });
     },
     { mailer },

@@ -1,5 +1,10 @@
+import { ApiError } from "@/server/errors";
 import type { Store } from "@/server/store";
+import type { Session } from "@/server/store/accounts";
 
+import { createAccount } from "./cards";
+import { updateCodes } from "./signInCodes";
+import { withdrawSwapsOf } from "./swaps";
 import type { Tables } from "./tables";
 
 function deleteWhere<V>(map: Map<string, V>, matches: (value: V) => boolean) {
@@ -7,26 +12,16 @@ function deleteWhere<V>(map: Map<string, V>, matches: (value: V) => boolean) {
 }
 
 export function accountStore(tables: Tables): Store["accounts"] {
-  const {
-    accounts,
-    codes,
-    sessions,
-    deletionReceipts,
-    passkeys,
-    challenges,
-    partiesBySwapId,
-    accountOf,
-    write,
-  } = tables;
+  const { accounts, codes, sessions, deletionReceipts, passkeys, challenges, accountOf } = tables;
+  const revokedSessions = new Map<string, Session>();
   return {
-    async signIn({ user, cardToken: token, firstRecord }, tokenHash) {
-      let account = [...accounts.values()].find((held) => held.user.email === user.email);
-      if (!account) {
-        const cardToken = { token, createdAt: user.createdAt };
-        account = { user, cardToken, counter: 0, livingPeople: 0, records: new Map(), inbox: [] };
-        accounts.set(user.id, account);
-        write(account, firstRecord);
-      }
+    async signIn(fresh, tokenHash, tryCode) {
+      const { email } = fresh.user;
+      const outcome = updateCodes(tables, email, tryCode);
+      if (outcome !== "accepted") return outcome;
+      const account =
+        [...accounts.values()].find(({ user }) => user.email === email) ??
+        createAccount(tables, fresh);
       sessions.set(tokenHash, { userId: account.user.id, tokenHash });
       return account.user;
     },
@@ -37,21 +32,27 @@ export function accountStore(tables: Tables): Store["accounts"] {
       sessions.delete(tokenHash);
     },
     async endOtherSessions({ userId, tokenHash }) {
-      deleteWhere(sessions, (other) => other.userId === userId && other.tokenHash !== tokenHash);
+      for (const other of sessions.values()) {
+        if (other.userId !== userId || other.tokenHash === tokenHash) continue;
+        sessions.delete(other.tokenHash);
+        revokedSessions.set(other.tokenHash, other);
+      }
+      const mailed = codes.get(accountOf(userId).user.email);
+      if (mailed?.code?.usedBy) delete mailed.code;
       deleteWhere(passkeys, (passkey) => passkey.userId === userId);
     },
     hasDeletionReceipt: async (tokenHash) => deletionReceipts.has(tokenHash),
     async remove({ userId, tokenHash }) {
+      if (revokedSessions.has(tokenHash)) throw new ApiError("signed_out");
       codes.delete(accountOf(userId).user.email);
       accounts.delete(userId);
-      deletionReceipts.add(tokenHash);
-      for (const owned of [sessions, passkeys, challenges]) {
+      for (const session of [...sessions.values(), ...revokedSessions.values()]) {
+        if (session.userId === userId) deletionReceipts.add(session.tokenHash);
+      }
+      for (const owned of [sessions, revokedSessions, passkeys, challenges]) {
         deleteWhere<{ userId: string | null }>(owned, (row) => row.userId === userId);
       }
-      deleteWhere(partiesBySwapId, (parties) => parties.includes(userId));
-      for (const account of accounts.values()) {
-        account.inbox = account.inbox.filter(({ senderId }) => senderId !== userId);
-      }
+      withdrawSwapsOf(tables, userId);
     },
   };
 }

@@ -1,9 +1,11 @@
+import type { ListedPasskey } from "@/protocol/auth";
 import type { Store } from "@/server/store";
 
 import type { Tables } from "./tables";
 
 export function passkeyStore(tables: Tables): Store["passkeys"] {
   const { sessions, passkeys, challenges } = tables;
+  const datesById = new Map<string, Omit<ListedPasskey, "id">>();
   return {
     async addChallenge(challenge) {
       challenges.set(challenge.value, challenge);
@@ -13,18 +15,25 @@ export function passkeyStore(tables: Tables): Store["passkeys"] {
       challenges.delete(value);
       return challenge;
     },
-    async add({ userId, tokenHash }, passkey) {
+    async add({ userId, tokenHash }, passkey, now) {
       if (!sessions.has(tokenHash) || passkeys.has(passkey.id)) return false;
       passkeys.set(passkey.id, { ...passkey, userId });
+      datesById.set(passkey.id, { createdAt: now.toISOString() });
       return true;
     },
-    idsOf: async (userId) =>
-      [...passkeys.values()].filter((held) => held.userId === userId).map(({ id }) => ({ id })),
+    listOf: async (userId) =>
+      [...passkeys.values()]
+        .filter((held) => held.userId === userId)
+        .map(({ id }) => ({ id, ...datesById.get(id) })),
+    async remove(userId, id) {
+      if (passkeys.get(id)?.userId === userId) passkeys.delete(id);
+    },
     find: async (id) => passkeys.get(id),
-    async signIn({ id, counter }, session) {
+    async signIn({ id, counter }, session, now) {
       const passkey = passkeys.get(id);
       if (!passkey) return false;
       passkey.counter = counter;
+      datesById.set(id, { ...datesById.get(id), lastUsedAt: now.toISOString() });
       sessions.set(session.tokenHash, session);
       return true;
     },
