@@ -13,6 +13,7 @@ import { accountRoutes } from "./routes/account";
 import { cardRoutes } from "./routes/cards";
 import { healthRoutes } from "./routes/health";
 import { otpRoutes } from "./routes/otp";
+import { pageRoutes } from "./routes/pages";
 import { passkeyRoutes } from "./routes/passkeys";
 import { swapRoutes } from "./routes/swaps";
 import { syncRoutes } from "./routes/sync";
@@ -27,6 +28,7 @@ const ROUTES = [
   swapRoutes,
   healthRoutes,
   wellKnownRoutes,
+  pageRoutes,
 ];
 
 /** For every body but a push. */
