@@ -10,6 +10,7 @@ import { ServerProcess } from "../serverProcess";
 export interface Instance extends Reachable {
   /** What its database connections call themselves. */
   name: string;
+  url: string;
   process: ServerProcess;
   visitor: Caller;
 }
@@ -29,16 +30,19 @@ export class Deployment {
     mail.events.on("code", (caught) => this.codes.unshift(caught));
   }
 
+  get databaseUrl() {
+    return this.throwaway.url;
+  }
+
   static async create() {
     return new Deployment(await createThrowawayDatabase(), await startMailCatcher());
   }
 
   async start(environment: Environment = {}, command?: string[]): Promise<Instance> {
     const name = `instance${this.processes.length}`;
-    const DATABASE_URL = this.throwaway.url;
     const process = new ServerProcess(
       testEnvironment({
-        DATABASE_URL,
+        DATABASE_URL: this.databaseUrl,
         SMTP_URL: this.mail.smtpUrl,
         PGAPPNAME: name,
         ...environment,
@@ -49,7 +53,7 @@ export class Deployment {
     const url = await process.url();
     const visitor = new Caller((path, request) => fetch(url + path, request));
     const lastCodeFor = (to: string) => this.codes.find(({ email }) => email === to)!.code;
-    return { name, process, visitor, transport: visitor.transport, lastCodeFor };
+    return { name, url, process, visitor, transport: visitor.transport, lastCodeFor };
   }
 
   dropDatabase() {
