@@ -1,6 +1,8 @@
 import { ANY_LEAP_YEAR } from "@/protocol/birthday";
 import type { Locale } from "@/types/system";
 
+import { plainDigits } from "../text/digits";
+
 /** A day of the Gregorian calendar, in no time zone. Months run from 1 to 12. */
 export interface CalendarDate {
   year: number;
@@ -22,16 +24,27 @@ const STYLES = {
   timeTo24: { hour: "numeric", minute: "2-digit", hourCycle: "h23" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+const GREGORIAN_IN_UTC = { calendar: "gregory", timeZone: "UTC" };
+
+/** Hermes drops the `calendar` option, so a Persian or Thai phone may still count its own way. */
+function writesGregorianYears(languageTag: string): boolean {
+  const years = new Intl.DateTimeFormat(languageTag, { ...GREGORIAN_IN_UTC, year: "numeric" });
+  return plainDigits(years.format(0)).includes("1970");
+}
+
+/** A date that the locale would write in another calendar is written in English. */
+function newFormatter(style: Intl.DateTimeFormatOptions, languageTag: string): Intl.DateTimeFormat {
+  const locale = !style.month || writesGregorianYears(languageTag) ? languageTag : "en-GB";
+  return new Intl.DateTimeFormat(locale, { ...GREGORIAN_IN_UTC, ...style });
+}
+
 // Building a formatter is slow on phones. Each works in UTC, so none goes stale on a journey.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
 function format(style: keyof typeof STYLES, utcMs: number, languageTag: string): string {
   const key = `${style} ${languageTag}`;
   let formatter = formatters.get(key);
-  if (!formatter) {
-    const options = { ...STYLES[style], calendar: "gregory", timeZone: "UTC" };
-    formatters.set(key, (formatter = new Intl.DateTimeFormat(languageTag, options)));
-  }
+  if (!formatter) formatters.set(key, (formatter = newFormatter(STYLES[style], languageTag)));
   return formatter.format(utcMs);
 }
 

@@ -28,6 +28,16 @@ test("months are Gregorian also where the locale prefers another calendar", () =
   expect(monthNames("fr-FR")[11]).toBe("décembre");
 });
 
+test("dates are Gregorian on an engine that ignores the calendar option", () => {
+  const Real = Intl.DateTimeFormat;
+  const engine = jest
+    .spyOn(Intl, "DateTimeFormat")
+    .mockImplementation((locale, { calendar, ...options }) => new Real(locale, options));
+  const written = ["fa-IR", "th-TH", "es-ES"].map((tag) => formatIsoDate("1990-05-09", tag));
+  engine.mockRestore();
+  expect(written).toEqual(["9 May 1990", "9 May 1990", "9 de mayo de 1990"]);
+});
+
 test.each([
   ["en-US", ["AM", "PM"]],
   ["ar-EG", ["ص", "م"]],
