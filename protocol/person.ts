@@ -16,6 +16,8 @@ import { emailSchema, list, optional, phoneNumberSchema, text, timeSchema } from
 export const NO_NAME_MESSAGE = "Enter a first or last name.";
 export const TOO_LARGE_MESSAGE = "This entry is over 64 kB. Remove some of its details.";
 
+const SHORTEST_MONTH = 28;
+
 const labelSchema = text(TEXT_LIMITS.label);
 
 export const howMetSchema = text(TEXT_LIMITS.howMet);
@@ -51,25 +53,33 @@ const lastContactSchema = z.object({
 /** So many list items fit, however long each text of the person is. */
 export const ITEMS_THAT_ALWAYS_FIT = 12;
 
+/** The most that a card's texts, apart from its handles, take up. */
+const ITEMS_IN_A_CARD = 3;
+
+/** Measuring is slow, and nearly everyone is so far under the limit that counting will do. */
+function isSurelySmall(person: PersonFields): boolean {
+  const { tags, phones, emails, lastCard, lastContacts = [], heldFirst = [] } = person;
+  const handles = lastCard ? [...person.handles, ...lastCard.handles] : person.handles;
+  const lists = [tags, phones, emails, handles, lastContacts, heldFirst, person.distinctFromIds];
+  let items = lastCard ? ITEMS_IN_A_CARD : 0;
+  for (const each of lists) items += each?.length ?? 0;
+  return (
+    items <= ITEMS_THAT_ALWAYS_FIT &&
+    handles.every(({ url }) => !url) &&
+    lastContacts.every(({ gave }) => gave.length <= TEXT_LIMITS.url) &&
+    heldFirst.every((key) => key.length <= TEXT_LIMITS.email)
+  );
+}
+
 export function isWithinSize(person: PersonFields): boolean {
-  const { tags, phones, emails, handles, lastContacts = [] } = person;
-  const items = tags.length + phones.length + emails.length + handles.length + lastContacts.length;
-  const mayHoldLongParts =
-    person.lastCard ||
-    person.heldFirst ||
-    person.distinctFromIds ||
-    handles.some(({ url }) => url) ||
-    lastContacts.some(({ gave }) => gave.length > TEXT_LIMITS.url);
-  // Measuring is slow, and nearly everyone is far under the limit.
-  if (items <= ITEMS_THAT_ALWAYS_FIT && !mayHoldLongParts) return true;
-  return bytesOf(person) <= LIMITS.personBytes;
+  return isSurelySmall(person) || bytesOf(person) <= LIMITS.personBytes;
 }
 
 const fieldsSchema = z.object({
   firstName: text(TEXT_LIMITS.name),
   lastName: text(TEXT_LIMITS.name),
   howMet: howMetSchema,
-  /** `howMet` is the line that the app suggested, not one that the user wrote. */
+  /** `howMet` is the line that the app suggested for `metDate`, not one that the user wrote. */
   howMetSuggested: optional(z.boolean()),
   metDate: optional(z.iso.date("Enter a real date.")),
   metPlace: optional(text(TEXT_LIMITS.place)),
@@ -111,7 +121,8 @@ function faultsOf(person: PersonFields): [message: string, ...field: string[]][]
     faults.push([NO_NAME_MESSAGE, "firstName"]);
   }
   if (day && month) {
-    if (day > daysInMonth(month, year)) faults.push([NO_SUCH_DAY_MESSAGE, "birthdayDay"]);
+    if (day > SHORTEST_MONTH && day > daysInMonth(month, year))
+      faults.push([NO_SUCH_DAY_MESSAGE, "birthdayDay"]);
   } else if (day || month || year) {
     faults.push([PARTIAL_BIRTHDAY_MESSAGE, "birthdayDay"]);
   }

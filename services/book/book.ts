@@ -48,6 +48,16 @@ export interface PersonWrite {
   fields: PersonFields | null;
 }
 
+/** Null for a row that can't be read, which stays on the disk and must not stop the rest. */
+function personIn(payload: string): PersonFields | null {
+  try {
+    return fromPayload(JSON.parse(payload)) ?? null;
+  } catch (error) {
+    if (error instanceof SyntaxError) return null;
+    throw error;
+  }
+}
+
 export class Book {
   readonly store = createStore<BookState>(() => ({
     entries: [],
@@ -147,7 +157,7 @@ export class Book {
 
   /**
    * Saves all of the planned people or none. Nothing else changes the book between `plan` and the
-   * write. People who would not change are left alone, so they can't beat another phone's edit.
+   * write. People who would not change are left alone, so that there is nothing to sync.
    */
   async write(
     plan: () => PersonWrite[] | Promise<PersonWrite[]>,
@@ -196,7 +206,7 @@ export class Book {
     return this.records.file.use(async (sql) => {
       const rows = await sql.query<PersonRow>(statement, parameters);
       for (const { id, payload } of rows) {
-        if (!this.get(id)) this.index.put(id, fromPayload(JSON.parse(payload)) ?? null);
+        if (!this.get(id)) this.index.put(id, personIn(payload));
       }
       return rows;
     });

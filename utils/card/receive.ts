@@ -11,7 +11,13 @@ import {
 import { asPerson, type Details } from "../people/details";
 import type { Merged, SourceMemory } from "../people/fieldRules";
 import { DEFAULT_PHONE_LABEL } from "../people/fields";
-import { heldFirstOf, keysToRemember, NO_MEMORY, receiveValues } from "../people/sourceMemory";
+import {
+  heldFirstOf,
+  keysToRemember,
+  NO_MEMORY,
+  receiveValues,
+  sourceValuesOf,
+} from "../people/sourceMemory";
 import { isSame } from "../same";
 
 export interface CardReceipt {
@@ -36,7 +42,7 @@ export function detailsOf(card: SharedCard): Details {
 }
 
 function memoryOf(lastCard: SharedCard, heldFirst: string[] = []): SourceMemory {
-  const keys = new Set(keysToRemember(asPerson(detailsOf(lastCard)), heldFirst));
+  const keys = new Set(keysToRemember(sourceValuesOf(asPerson(detailsOf(lastCard))), heldFirst));
   return { gave: (key) => keys.has(key), brought: ({ slotKey }) => keys.has(slotKey) };
 }
 
@@ -65,7 +71,7 @@ export function receiveCard(person: PersonFields, receipt: CardReceipt): Omit<Me
       linkedCardOwnerId: card.ownerId,
       lastCard: known,
       lastCardAt: needsDate ? takenAt : link.lastCardAt,
-      heldFirst: heldFirstField(heldFirstOf(person, given, memory)),
+      heldFirst: heldFirstField(heldFirstOf(person, sourceValuesOf(given), memory)),
     },
   };
 }

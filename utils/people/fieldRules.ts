@@ -134,14 +134,17 @@ export function listField<T>(field: ListField<T>): FieldRule {
       const keys = items.map(keyOf);
       const heldAliases = new Set(items.map((item) => aliasOf?.(item) ?? keyOf(item)));
       const givenKeys = new Set(incoming.map(keyOf));
-      const isOutdated = (key: string, slot: string): boolean =>
-        !givenKeys.has(key) && memory.brought({ key, slotKey: slotKeyOf(slot, key) });
 
       for (const to of incoming) {
         const key = keyOf(to);
         const alias = aliasOf?.(to);
         if (memory.gave(key) || (alias && (memory.gave(alias) || heldAliases.has(alias)))) continue;
-        const index = slotOf ? keys.findIndex((held) => isOutdated(held, slotOf(to))) : -1;
+        const index = keys.findIndex(
+          (held) =>
+            slotOf &&
+            !givenKeys.has(held) &&
+            memory.brought({ key: held, slotKey: slotKeyOf(slotOf(to), held) }),
+        );
         const from = items[index];
         if (!keys.includes(key)) {
           const place = from ? index : items.length;

@@ -81,6 +81,34 @@ export const BIRTHDAY_FIELD: SingleField<Birthday> = {
   change: (replacement) => ({ field: "birthday", ...replacement }),
 };
 
+export const PHONES_FIELD: ListField<PhoneEntry> = {
+  ...labelled<PhoneEntry>(({ number }) => number),
+  read: ({ phones }) => phones,
+  write: (phones) => ({ phones }),
+  keyOf: ({ number }) => phoneKey(number),
+  // The same text, read on a phone in another region, is not a new number.
+  aliasOf: ({ original }) => original && phoneKey(original),
+  change: (replacement) => ({ field: "phone", ...replacement }),
+};
+
+export const EMAILS_FIELD: ListField<EmailEntry> = {
+  ...labelled<EmailEntry>(({ address }) => address),
+  read: ({ emails }) => emails,
+  write: (emails) => ({ emails }),
+  keyOf: ({ address }) => emailKey(address),
+  change: (replacement) => ({ field: "email", ...replacement }),
+  searchText: ({ address }) => address,
+};
+
+export const HANDLES_FIELD: ListField<Handle> = {
+  read: ({ handles }) => handles,
+  write: (handles) => ({ handles }),
+  keyOf: handleKey,
+  slotOf: ({ platform }) => platform,
+  change: (replacement) => ({ field: "handle", ...replacement }),
+  searchText: ({ username }) => `@${username}`,
+};
+
 const NAME = singleField(NAME_FIELD);
 const BIRTHDAY = singleField(BIRTHDAY_FIELD);
 
@@ -116,35 +144,13 @@ const PERSON_FIELDS: Record<keyof PersonFields, FieldRule> = {
     ...textField("metPlace", "Met at"),
     searchText: ({ metPlace }) => metPlace,
   }),
-  phones: listField<PhoneEntry>({
-    ...labelled<PhoneEntry>(({ number }) => number),
-    read: ({ phones }) => phones,
-    write: (phones) => ({ phones }),
-    keyOf: ({ number }) => phoneKey(number),
-    // The same text, read on a phone in another region, is not a new number.
-    aliasOf: ({ original }) => original && phoneKey(original),
-    change: (replacement) => ({ field: "phone", ...replacement }),
-  }),
-  emails: listField<EmailEntry>({
-    ...labelled<EmailEntry>(({ address }) => address),
-    read: ({ emails }) => emails,
-    write: (emails) => ({ emails }),
-    keyOf: ({ address }) => emailKey(address),
-    change: (replacement) => ({ field: "email", ...replacement }),
-    searchText: ({ address }) => address,
-  }),
+  phones: listField(PHONES_FIELD),
+  emails: listField(EMAILS_FIELD),
   city: singleField(CITY_FIELD),
   birthdayDay: BIRTHDAY,
   birthdayMonth: BIRTHDAY,
   birthdayYear: BIRTHDAY,
-  handles: listField<Handle>({
-    read: ({ handles }) => handles,
-    write: (handles) => ({ handles }),
-    keyOf: handleKey,
-    slotOf: ({ platform }) => platform,
-    change: (replacement) => ({ field: "handle", ...replacement }),
-    searchText: ({ username }) => `@${username}`,
-  }),
+  handles: listField(HANDLES_FIELD),
   tags: listField<string>({
     read: ({ tags }) => tags,
     write: (tags) => ({ tags }),

@@ -30,11 +30,12 @@ export function withMeeting(person: PersonFields, meeting: Meeting): PersonField
   // The suggestion for this very day stands for the same meeting, and the user didn't write it.
   const isFirst = !person.howMet || (person.howMetSuggested && person.metDate === metDate);
   if (!isFirst) return { ...person, notes: addToNotes(person.notes, [lineForNotes(meeting)]) };
+  const firstDate = person.metDate ?? metDate;
   return {
     ...person,
     howMet,
-    howMetSuggested: isSuggestion || undefined,
-    metDate: person.metDate ?? metDate,
+    howMetSuggested: (isSuggestion && firstDate === metDate) || undefined,
+    metDate: firstDate,
     metPlace: person.metPlace || metPlace || undefined,
   };
 }

@@ -4,7 +4,13 @@ import { asPerson, type Details } from "./details";
 import type { Merged, SourceMemory } from "./fieldRules";
 import { fingerprint, fingerprintsOf, lastContactOf, lastContactsField } from "./lastContacts";
 import { addToNotes } from "./notes";
-import { heldFirstOf, keysToRemember, NO_MEMORY, receiveValues } from "./sourceMemory";
+import {
+  heldFirstOf,
+  keysToRemember,
+  NO_MEMORY,
+  receiveValues,
+  sourceValuesOf,
+} from "./sourceMemory";
 
 export interface ContactReceipt {
   importId: string;
@@ -42,7 +48,8 @@ export function receiveContact(
   const given = asPerson(details);
   const memory = memoryOf(person, importId);
   const merged = receiveValues(person, given, memory);
-  const keys = keysToRemember(given, heldFirstOf(person, given, memory));
+  const values = sourceValuesOf(given);
+  const keys = keysToRemember(values, heldFirstOf(person, values, memory));
   const contact = lastContactOf(importId, [...identityKeys, ...keys]);
 
   const contacts = [...(person.lastContacts ?? [])];

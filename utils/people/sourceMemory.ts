@@ -5,10 +5,10 @@ import { FIELD_RULES } from "./fieldTable";
 
 export const NO_MEMORY: SourceMemory = { gave: () => false, brought: () => false };
 
-function sourceValuesOf(person: PersonFields): SourceValue[] {
+export function sourceValuesOf(person: PersonFields): SourceValue[] {
   const values: SourceValue[] = [];
   for (const rule of FIELD_RULES) {
-    for (const value of rule.sourceValues?.(person) ?? []) values.push(value);
+    if (rule.sourceValues) values.push(...rule.sourceValues(person));
   }
   return values;
 }
@@ -31,11 +31,11 @@ export function receiveValues(
 /** The keys of the list items that the entry held before the source gave them. */
 export function heldFirstOf(
   person: PersonFields,
-  given: PersonFields,
+  given: readonly SourceValue[],
   memory: SourceMemory,
 ): string[] {
   const held = new Set(sourceValuesOf(person).map(({ key }) => key));
-  return sourceValuesOf(given)
+  return given
     .filter(
       ({ key, slotKey = key }) =>
         slotKey !== key && (memory.gave(key) ? !memory.brought({ key, slotKey }) : held.has(key)),
@@ -44,11 +44,13 @@ export function heldFirstOf(
 }
 
 /** What is remembered of a source: each value, and the slot of each that it may replace. */
-export function keysToRemember(given: PersonFields, heldFirst: readonly string[]): string[] {
-  const values = sourceValuesOf(given);
-  const keys = values.map(({ key }) => key);
-  for (const { key, slotKey } of values) {
-    if (slotKey && !heldFirst.includes(key)) keys.push(slotKey);
+export function keysToRemember(
+  given: readonly SourceValue[],
+  heldFirst: readonly string[],
+): string[] {
+  const keys = given.map(({ key }) => key);
+  for (const { key, slotKey } of given) {
+    if (slotKey && slotKey !== key && !heldFirst.includes(key)) keys.push(slotKey);
   }
   return keys;
 }

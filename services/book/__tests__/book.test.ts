@@ -83,6 +83,24 @@ test("an edit keeps what arrived while the form was open", async () => {
   ]);
 });
 
+test("an edit of the field that a sync changed meanwhile keeps the synced value in notes", async () => {
+  await add("Ana", { notes: "Tall" });
+  const [opened] = phone.people;
+  await phone.account.book.edit(opened, { ...opened, city: "Ghent", notes: "Tall\nSings" });
+  await phone.account.book.edit(opened, { ...opened, city: "Turin", notes: "Very tall" });
+  expect(phone.people).toMatchObject([{ city: "Turin", notes: "Very tall\nSings\nCity: Ghent" }]);
+});
+
+test("an edit with no room for what a sync brought keeps that as an entry to combine", async () => {
+  const id = await add("Ana");
+  const [opened] = phone.people;
+  const [synced, typed] = ["s", "t"].map((letter) => letter.repeat(1500));
+  for (const notes of [synced, typed]) await phone.account.book.edit(opened, { ...opened, notes });
+  expect(phone.account.book.store.getState().duplicates).toMatchObject([
+    { kept: { id, notes: typed }, other: { notes: synced } },
+  ]);
+});
+
 test("an edit brings back a person who was deleted while the form was open", async () => {
   await add("Ana");
   const [opened] = phone.people;

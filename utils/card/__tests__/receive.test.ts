@@ -3,7 +3,9 @@ import fc from "fast-check";
 import { personSchema } from "@/protocol/person";
 
 import { combinePeople } from "../../combine/combine";
+import { cardTokensOf } from "../../people/cardLink";
 import { blankPerson } from "../../people/fields";
+import { cardDifferencesOf } from "../cardDifferences";
 import { receiveCard } from "../receive";
 
 const TOKEN = "t".repeat(22);
@@ -106,6 +108,31 @@ test.each([
     { displayName },
   );
   expect([person.firstName, person.lastName]).toEqual(name);
+});
+
+test("two codes of one card give the fields of both, and both tokens are kept", () => {
+  const second = "u".repeat(22);
+  const card = cardWith({ city: "Leeds" });
+  const { fields } = receiveCard(met({ email: "maya@example.com" }), {
+    card,
+    takenAt: onDay(6),
+    token: second,
+  });
+  expect(fields).toMatchObject({ city: "Leeds", emails: [{ address: "maya@example.com" }] });
+  expect(cardTokensOf(fields)).toEqual([second, TOKEN]);
+  expect(scan(fields, { email: "maya@example.com" }, 7)).toEqual(fields);
+});
+
+test("the card's value is told where the user's differs, and not where it is only spelt otherwise", () => {
+  const person = met({ city: "São Paulo", birthday: { day: 9, month: 5 } });
+  const respelt = { ...person, firstName: "MAYA", city: "sao paulo", birthdayYear: 1990 };
+  expect(cardDifferencesOf(respelt, "en-GB")).toEqual({});
+  const changed = { ...person, firstName: "Mum", city: "York", birthdayDay: 10 };
+  expect(cardDifferencesOf(changed, "en-US")).toEqual({
+    name: "Maya",
+    city: "São Paulo",
+    birthday: "May 9",
+  });
 });
 
 test("a last name that the user took out stays out", () => {
