@@ -9,6 +9,8 @@ import { parseHandle } from "../handles/handles";
 import { couldBePhone, parsePhone } from "../phones/phones";
 import { withoutInvisibles } from "../text/invisible";
 
+// The Hangul fillers and the empty Braille cell, which are pasted to get a name that looks empty.
+const BLANK_LETTERS = /[\u115f\u1160\u3164\uffa0\u2800]/g;
 const ADDRESS_AFTER_NAME = /^[^<>]*<([^<>]+)>$/;
 
 /** A handle as its field holds it. The text is a name, an @name or a link. */
@@ -17,14 +19,19 @@ export interface HandleText {
   text: string;
 }
 
+/** Trims typed text. Text of which nothing can be seen is as good as none. */
+export function visibleText(text: string): string {
+  return withoutInvisibles(text).replace(BLANK_LETTERS, "").trim() ? cleanText(text) : "";
+}
+
 /** Trims typed text and checks it against one of the protocol's rules. */
 export function readText(schema: z.ZodType<string>, text: string): string {
-  return parseInput(schema, cleanText(text));
+  return parseInput(schema, visibleText(text));
 }
 
 /** A name or a place, with single spaces between its words. */
 export function readWords(text: string): string {
-  return cleanText(text).replace(/\s{2,}/g, " ");
+  return visibleText(text).replace(/\s{2,}/g, " ");
 }
 
 export function readPhone(text: string, region: string | undefined): Omit<PhoneEntry, "label"> {

@@ -39,7 +39,11 @@ function readParts(text: DateText, nowMs: number, incomplete: string): Birthday 
   if (year === undefined) return parseInput(birthdaySchema, { day, month });
   if (year < 1000) throw new UserError("Enter all four digits of the year.");
   if (year > localDate(nowMs).year) throw new UserError(FUTURE_YEAR_MESSAGE);
-  return parseInput(birthdaySchema, { day, month, year });
+  const date = parseInput(birthdaySchema, { day, month, year });
+  if (toIsoDate({ day, month, year }) > localIsoDate(nowMs)) {
+    throw new UserError("The date can't be in the future.");
+  }
+  return date;
 }
 
 /** Gives nothing for three empty boxes. */
@@ -53,7 +57,5 @@ export function readPastDate(text: DateText, nowMs: number): string | undefined 
   const parts = readParts(text, nowMs, incomplete);
   if (!parts) return undefined;
   if (!parts.year) throw new UserError(incomplete);
-  const isoDate = toIsoDate({ ...parts, year: parts.year });
-  if (isoDate > localIsoDate(nowMs)) throw new UserError("The date can't be in the future.");
-  return isoDate;
+  return toIsoDate({ ...parts, year: parts.year });
 }

@@ -8,17 +8,23 @@ import {
   type PersonFields,
   type PhoneEntry,
 } from "@/protocol/person";
-import { cleanText } from "@/protocol/text";
 
 import { messageOf, parseInput, UserError } from "../errors";
-import { handleKey } from "../handles/handles";
+import type { ListField } from "../people/fieldRules";
 import { birthdayFields, birthdayOf } from "../people/fields";
-import { emailKey } from "../people/match";
-import { formatPhone, phoneKey, regionWrittenIn } from "../phones/phones";
-import { isSame } from "../same";
-import { handleText, readEmail, readHandle, readPhone, type HandleText } from "./contactText";
-import { birthdayText, dateText, readBirthday, readPastDate, type DateText } from "./dateText";
+import { EMAILS_FIELD, HANDLES_FIELD, PHONES_FIELD } from "../people/fieldTable";
 import { withTypedTags } from "../people/tags";
+import { formatPhone, regionWrittenIn } from "../phones/phones";
+import { isSame } from "../same";
+import {
+  handleText,
+  readEmail,
+  readHandle,
+  readPhone,
+  visibleText,
+  type HandleText,
+} from "./contactText";
+import { birthdayText, dateText, readBirthday, readPastDate, type DateText } from "./dateText";
 
 export type PlainTextField = "firstName" | "lastName" | "howMet" | "metPlace" | "city" | "notes";
 
@@ -105,26 +111,34 @@ function readBy<Typed, Value>(
   });
 }
 
-function withoutRepeats<T>(items: T[], keyOf: (item: T) => string): T[] {
-  const firstByKey = new Map<string, T>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!firstByKey.has(key)) firstByKey.set(key, item);
-  }
-  return [...firstByKey.values()];
-}
-
-/** Lines that were left blank are dropped, and so are those that share a key with one above. */
+/**
+ * Lines that were left blank are dropped. One that repeats a line above is refused, unless the
+ * person was stored with both.
+ */
 function linesReadBy<Typed extends { text: string }, Stored>(
   read: (typed: Typed, stored: Stored | undefined) => Stored,
-  keyOf: (stored: Stored) => string,
+  { keyOf }: ListField<Stored>,
+  noun: string,
 ): z.ZodType<Stored[], Line<Typed, Stored>[]> {
-  const line = readBy(
-    ({ typed, stored }: Line<Typed, Stored>) =>
-      cleanText(typed.text) ? [read(typed, stored)] : [],
-    "typed",
-  );
-  return z.array(line).transform((lines) => withoutRepeats(lines.flat(), keyOf));
+  const line = readBy(({ typed, stored }: Line<Typed, Stored>) => {
+    if (!visibleText(typed.text)) return undefined;
+    const item = read(typed, stored);
+    return { item, key: keyOf(item), storedKey: stored && keyOf(stored) };
+  }, "typed");
+  const message = `This ${noun} is listed above. Change or remove one of the two.`;
+
+  return z.array(line).transform((lines, context) => {
+    const typedKeys = new Set(lines.map((each) => each?.key !== each?.storedKey && each?.key));
+    const seen = new Set<string>();
+    return lines.flatMap((each, index) => {
+      if (!each) return [];
+      if (seen.has(each.key) && typedKeys.has(each.key)) {
+        context.addIssue({ code: "custom", message, path: [index, "typed"] });
+      }
+      seen.add(each.key);
+      return [each.item];
+    });
+  });
 }
 
 /**
@@ -139,7 +153,7 @@ export function personTextSchema(
   const shown = personText(start);
   const plain = <F extends PlainTextField>(field: F): z.ZodType<PersonFields[F], string> =>
     readBy((typed: string) => {
-      const text = typed === shown[field] ? start[field] : cleanText(typed);
+      const text = typed === shown[field] ? start[field] : visibleText(typed);
       return parseInput<unknown>(personFieldSchemas[field], text) as PersonFields[F];
     });
 
@@ -160,19 +174,22 @@ export function personTextSchema(
       ),
       phones: linesReadBy<LabelledText, PhoneEntry>(
         (typed, stored) => readPhoneLine(typed, stored, region),
-        ({ number }) => phoneKey(number),
+        PHONES_FIELD,
+        "number",
       ),
       emails: linesReadBy<LabelledText, EmailEntry>(
         ({ label, text }, stored) => ({
           label,
           address: text === stored?.address ? text : readEmail(text),
         }),
-        ({ address }) => emailKey(address),
+        EMAILS_FIELD,
+        "address",
       ),
       handles: linesReadBy<HandleText, Handle>(
         (typed, stored) =>
           stored && isSame(typed, handleText(stored)) ? stored : readHandle(typed),
-        handleKey,
+        HANDLES_FIELD,
+        "handle",
       ),
       tags: readBy(({ added, typing }: PersonText["tags"]) => withTypedTags(added, typing)),
     })
@@ -182,10 +199,9 @@ export function personTextSchema(
       // Also when another field is wrong, so that every error shows at once.
       when: () => true,
     })
-    .transform(({ birthday, ...fields }) => ({
-      ...start,
-      ...fields,
-      ...birthdayFields(birthday),
-      ...(fields.howMet !== start.howMet && { howMetSuggested: undefined }),
-    }));
+    .transform(({ birthday, ...fields }) => {
+      const isSameMeeting = fields.howMet === start.howMet && fields.metDate === start.metDate;
+      const howMetSuggested = isSameMeeting ? start.howMetSuggested : undefined;
+      return { ...start, ...fields, ...birthdayFields(birthday), howMetSuggested };
+    });
 }

@@ -6,6 +6,7 @@ const boxes = (day, month, year = "") => ({ day, month, year });
 test.each([
   [boxes("", ""), undefined],
   [boxes(" ", "", " "), undefined],
+  [boxes("10", "3", "2027"), { day: 10, month: 3, year: 2027 }],
   [boxes("29", "2"), { day: 29, month: 2 }],
   [boxes(" 09", "5", "1990 "), { day: 9, month: 5, year: 1990 }],
   [boxes("٢٩", "2", "１９９６"), { day: 29, month: 2, year: 1996 }],
@@ -25,6 +26,7 @@ test.each([
   [boxes("9", "5", "95"), "Enter all four digits of the year."],
   [boxes("9", "5", "199O"), "Enter a year like 1990."],
   [boxes("9", "5", "2028"), "The year can't be in the future."],
+  [boxes("11", "3", "2027"), "The date can't be in the future."],
 ])("the birthday %j is refused", (text, message) => {
   expect(() => readBirthday(text, NOW)).toThrow(message);
 });

@@ -1,3 +1,5 @@
+import { personSchema } from "@/protocol/person";
+
 import { blankPerson } from "../../people/fields";
 import { personText, personTextSchema } from "../personText";
 
@@ -61,16 +63,41 @@ test("a changed number that fits both its old country and the phone's asks which
   ]);
 });
 
-test("a number, address or handle that is entered twice is saved once", () => {
+test("a number, address or handle that is entered twice is refused at its second line", () => {
   const lines = (...texts) => texts.map((text) => ({ typed: { label: "Work", text } }));
-  const { data } = submit((text) => {
-    text.phones.splice(1, 1, ...lines("+49 4155 550132", "+1 212 555 0100", "(212) 555-0100"));
+  const { error } = submit((text) => {
+    text.phones.splice(1, 1, ...lines("+49 4155 550132", "", "+1 212 555 0100", "(212) 555-0100"));
     text.emails = lines("ana@example.com", "Ana@Example.com");
     text.handles.push({ typed: { platform: "other", text: "example.com/ana" } });
   });
-  expect(data.phones).toEqual([STORED.phones[0], { label: "Work", number: "+12125550100" }]);
-  expect(data.emails).toEqual([{ label: "Work", address: "ana@example.com" }]);
-  expect(data.handles).toEqual(STORED.handles);
+  expect(error.issues.map(({ path, message }) => `${path.join(".")}: ${message}`)).toEqual([
+    "phones.1.typed: This number is listed above. Change or remove one of the two.",
+    "phones.4.typed: This number is listed above. Change or remove one of the two.",
+    "emails.1.typed: This address is listed above. Change or remove one of the two.",
+    "handles.2.typed: This handle is listed above. Change or remove one of the two.",
+  ]);
+});
+
+test("a number that was stored twice stops no other edit, and stays twice", () => {
+  const phones = ["Home", "Work"].map((label) => ({ label, number: "+14155550132" }));
+  const { data } = submit((text) => (text.city = "Porto"), { ...STORED, phones });
+  expect(data.phones).toEqual(phones);
+});
+
+test.each(["\u200b", " \u200e\u2060 ", "\u3164"])(
+  "the invisible name %j is refused, unless it is stored already",
+  (name) => {
+    const { error } = submit((text) => (text.firstName = name));
+    expect(error.issues).toMatchObject([{ message: "Enter a first or last name." }]);
+    const { data } = submit((text) => (text.city = "Porto"), { ...STORED, firstName: name });
+    expect(personSchema.parse(data)).toMatchObject({ firstName: name, city: "Porto" });
+  },
+);
+
+test("a suggested how-met line becomes the user's own once it is changed", () => {
+  const person = { ...STORED, howMet: "Met on 5 March 2027", howMetSuggested: true };
+  expect(submit((text) => (text.city = "Porto"), person).data.howMetSuggested).toBe(true);
+  expect(submit((text) => (text.howMet = "Gym"), person).data.howMetSuggested).toBeUndefined();
 });
 
 test("emptied lines and dates are removed", () => {
