@@ -11,7 +11,8 @@ const CHOICES: { format: ExportFormat; title: string; subtitle: string }[] = [
   {
     format: "csv",
     title: "Spreadsheet (CSV)",
-    subtitle: "One row for each person. Opens in Excel, Numbers or Sheets.",
+    subtitle:
+      "One row for each person. Opens in Excel, Numbers or Sheets. A value that starts with +, -, = or @ gets an apostrophe before it, so that it stays text.",
   },
   {
     format: "vcard",

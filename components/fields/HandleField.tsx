@@ -5,9 +5,10 @@ import { SOCIAL_PLATFORMS } from "@/constants/socialPlatforms";
 import { SPACE } from "@/constants/theme";
 import { HANDLE_PLATFORMS, type HandlePlatform } from "@/protocol/handle";
 import type { HandleText } from "@/utils/forms/contactText";
-import { handleFromLink } from "@/utils/handles/handles";
+import { handleFromLink, handleHint } from "@/utils/handles/handles";
 import { linkIn } from "@/utils/handles/webLink";
 
+import { Text } from "../Text";
 import { FieldError } from "./FieldError";
 import { Input, KEYPADS } from "./Input";
 import { Select } from "./Select";
@@ -38,6 +39,8 @@ export function HandleField({
     return { value: platform, label: name, icon };
   });
 
+  const hint = error ? undefined : handleHint(value.platform, value.text);
+
   function changeText(text: string): void {
     // A pasted profile link picks its own platform.
     const linked = handleFromLink(linkIn(text) ?? "")?.platform;
@@ -50,17 +53,14 @@ export function HandleField({
       <View style={styles.parts}>
         <Select
           label={`${label}, platform`}
+          title="Platform"
           options={options}
           value={value.platform}
           onChange={(platform) => onChange({ ...value, platform })}
         />
         <Input
           aria-label={label}
-          placeholder={
-            value.platform === "other"
-              ? "Link or name"
-              : `${SOCIAL_PLATFORMS[value.platform].name} name`
-          }
+          placeholder="Username or link"
           invalid={!!error}
           value={value.text}
           onChangeText={changeText}
@@ -69,6 +69,11 @@ export function HandleField({
           {...input}
         />
       </View>
+      {hint && (
+        <Text variant="secondary" color="muted" style={styles.hint}>
+          {hint}
+        </Text>
+      )}
       <FieldError message={error} />
     </View>
   );
@@ -77,4 +82,5 @@ export function HandleField({
 const styles = StyleSheet.create({
   parts: { flexDirection: "row", gap: SPACE.sm },
   text: { flex: 1 },
+  hint: { paddingHorizontal: SPACE.xs, paddingTop: SPACE.xs },
 });

@@ -11,8 +11,10 @@ import { Text } from "../Text";
 import { INPUT_BOX } from "./Input";
 
 interface Props<Value> {
-  /** The title of its menu, and what a screen reader calls it. */
+  /** What a screen reader calls it. */
   label: string;
+  /** Above its menu, if not the label. */
+  title?: string;
   /** Shown while the value is empty. */
   placeholder?: string;
   options: readonly { value: Value; label: string; icon?: IconName }[];
@@ -24,6 +26,7 @@ interface Props<Value> {
 /** A box that opens a menu of values. It shows the chosen one's icon, or else its label. */
 export function Select<Value>({
   label,
+  title = label,
   placeholder,
   options,
   value,
@@ -63,7 +66,7 @@ export function Select<Value>({
         )}
         <Icon name="chevron-down" size={16} color="muted" />
       </Tappable>
-      <Menu visible={open} title={label} items={items} onClose={() => setOpen(false)} />
+      <Menu visible={open} title={title} items={items} onClose={() => setOpen(false)} />
     </>
   );
 }

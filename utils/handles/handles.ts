@@ -20,8 +20,9 @@ const LEADING_AT = /^[@＠\s]+/;
 const GAP_AFTER_HOST = /(\.com\/) /i;
 const LABEL = /^([a-z]+)[:：](?!\/)/i;
 const NOT_LETTER_OR_DIGIT = /[^\p{L}\p{M}\p{N}]/gu;
-// Unlike a label, as in "WeChat:lina88", a scheme is in lower case or leads to more than a name.
-const ANY_SCHEME = /^[a-z][a-z\d+.-]*:\S|^[\w+.-]+:\S*[/(]/;
+// Any other word before a colon is a label, as in "discord:ana".
+const OTHER_SCHEME = /^[\w+.-]+:\/\/|^(?:javascript|data|tel|sms|mailto):\S/i;
+const COULD_BE_SITE = /^(?:[\p{L}\p{N}-]+\.)+\p{L}{2,}$/u;
 // Other subdomains, such as help.instagram.com, have pages and no profiles.
 const PROFILE_HOST =
   /^(?:(?:www|web|m|mobile|mbasic|touch|story|[a-z]{2}(?:-[a-z]{2})?)\.)?[^.]+\.[^.]+$/;
@@ -89,7 +90,7 @@ function parseLink(platform: HandlePlatform, text: string): Handle {
 }
 
 function parseOther(text: string): Handle {
-  if (isSiteName(text) || ANY_SCHEME.test(text)) return parseLink("other", text);
+  if (isSiteName(text) || OTHER_SCHEME.test(text)) return parseLink("other", text);
   return parseInput(handleSchema, { platform: "other", username: text.replace(LEADING_AT, "") });
 }
 
@@ -126,6 +127,19 @@ export function parseHandle(platform: HandlePlatform, text: string): Handle {
 export function profileLink({ platform, username, url }: Handle): string | undefined {
   if (platform === "other") return webLinkSchema.safeParse(url).data;
   return SOCIAL_PLATFORMS[platform].profile.replace("NAME", encodeURIComponent(username));
+}
+
+/** What tapping the handle that is being typed will do, where that needs saying. */
+export function handleHint(platform: HandlePlatform, text: string): string | undefined {
+  try {
+    const handle = parseHandle(platform, text);
+    const link = readLink(profileLink(handle) ?? "");
+    if (link) return `Opens ${otherHandleOf(link).username}`;
+    return COULD_BE_SITE.test(handle.username) ? "For a website, start with https://" : undefined;
+  } catch {
+    // Saving says what is wrong with it.
+    return undefined;
+  }
 }
 
 export function formatHandle({ platform, username }: Handle): string {

@@ -19,7 +19,10 @@ const SENTENCE_END = /[.,;:!?'’»…]{1,20}$/;
 // Any word could end a site's name, so only the usual endings that are no common surname count.
 const SITE_ENDINGS = `com org net edu gov info biz io ai co me tv dev app xyz blog site online social
   shop store tech design studio eu uk ie us ca au nz de at ch fr be nl es pt it pl cz se no dk fi
-  gr tr ru ua br mx ar in jp kr cn za`;
+  gr tr ru ua br mx ar in jp kr cn za art photo photos photography gallery music band film media
+  bio cv work works agency digital cloud codes email live life world space website club pro name one
+  ink wiki news travel games health coach consulting network gg fm cc sh is sg hk tw id ph th vn ae
+  cl sk hr rs bg ee lt lv`;
 const SITE_NAME = new RegExp(
   `^(?:[\\p{L}\\p{N}-]+\\.)+(?:${SITE_ENDINGS.replace(/\s+/g, "|")})$`,
   "iu",

@@ -1,6 +1,13 @@
 import { UserError } from "@/utils/errors";
 
-import { formatHandle, handleFromLink, handleKey, parseHandle, profileLink } from "../handles";
+import {
+  formatHandle,
+  handleFromLink,
+  handleHint,
+  handleKey,
+  parseHandle,
+  profileLink,
+} from "../handles";
 
 test.each([" @sam_k ", "sam_k", "@ sam_k\u200b", "https://twitter.com/sam_k?s=21", "x.com/sam_k"])(
   "the X handle %j is sam_k",
@@ -120,6 +127,7 @@ describe("an other handle", () => {
   test.each([
     ["example.social/@ana", "example.social/@ana"],
     ["anaruiz.com", "anaruiz.com"],
+    ["anaruiz.art", "anaruiz.art"],
     ["ana.co.uk", "ana.co.uk"],
     ["https://ana.dev my site", "ana.dev"],
     ["See https://example.org/Ana_(climber).", "example.org/Ana_(climber)"],
@@ -133,6 +141,8 @@ describe("an other handle", () => {
     "ana.li",
     "WeChat ID: lina88",
     "WeChat:lina88",
+    "discord:ana",
+    "reddit:u/ana",
     "IG: ana",
     "u/ana",
     "ana@example.social",
@@ -143,6 +153,18 @@ describe("an other handle", () => {
   test.each([undefined, "javascript:alert(1)", "tel:911"])("never opens %s", (url) => {
     expect(profileLink({ platform: "other", username: "ana", url })).toBeUndefined();
   });
+});
+
+test.each([
+  ["linkedin", "Ana Ruiz", "Opens linkedin.com/in/AnaRuiz"],
+  ["linkedin", "zoë-cruz", "Opens linkedin.com/in/zoë-cruz"],
+  ["other", "anaruiz.art", "Opens anaruiz.art"],
+  ["other", "anaruiz.pizza", "For a website, start with https://"],
+  ["other", "discord:ana", undefined],
+  ["x", "", undefined],
+  ["x", "sam?k", undefined],
+] as const)("under %s, %j has the hint %j", (platform, text, hint) => {
+  expect(handleHint(platform, text)).toBe(hint);
 });
 
 test("a username from someone's card stays text in the link", () => {
