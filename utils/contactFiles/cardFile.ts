@@ -1,6 +1,6 @@
 import type { Contact } from "@/types/addressBook";
 import { readCard } from "@/utils/vcard/card";
-import { addItem, isUsable } from "@/utils/vcard/draft";
+import { addTags, isUsable } from "@/utils/vcard/draft";
 import { hasFirstReleaseLayout, readMeetingFromNote } from "@/utils/vcard/meeting";
 import type { Property } from "@/utils/vcard/property";
 import { VcardReader } from "@/utils/vcard/reader";
@@ -34,7 +34,7 @@ export class CardFile {
     const pacer = new Pacer(pace);
     const contacts: Contact[] = [];
     for (const { contact, uid } of this.people) {
-      for (const group of this.groupsByMember.get(uid) ?? []) addItem(contact, "tags", group);
+      for (const group of this.groupsByMember.get(uid) ?? []) addTags(contact, group);
       this.groupsByMember.delete(uid);
       if (this.isFirstReleaseExport) readMeetingFromNote(contact);
       contacts.push(contact);

@@ -17,7 +17,9 @@ export type ContactFile =
 const HEAD = { lines: 50, length: 64_000 };
 
 function readerFor(head: string[]): CardFile | TableFile {
-  const reader = head.some(beginsVcard) ? new CardFile() : new TableFile(head);
+  // After a quotation mark, a card's first line may be only the text of a table's cell.
+  const telling = head.find((line) => beginsVcard(line) || line.includes('"'));
+  const reader = beginsVcard(telling ?? "") ? new CardFile() : new TableFile(head);
   for (const line of head) reader.addLine(line);
   return reader;
 }
@@ -27,7 +29,7 @@ export async function readContactFile(file: FileBytes, pace: Pace = {}): Promise
   const head: string[] = [];
   let headLength = 0;
   let reader: CardFile | TableFile | undefined;
-  await forEachLine(file, pace, (line) => {
+  const { endsMidCharacter } = await forEachLine(file, pace, (line) => {
     if (reader) return reader.addLine(line);
     if (head.length === 0 && !line.trim()) return;
     headLength += line.length;
@@ -37,6 +39,7 @@ export async function readContactFile(file: FileBytes, pace: Pace = {}): Promise
   reader ??= readerFor(head);
 
   if (reader instanceof TableFile) {
+    if (endsMidCharacter) throw new FileRefusal("encoding");
     const table = reader.finish();
     if (table.rows.length === 0) throw new FileRefusal("noContacts");
     return { kind: "table", table };

@@ -17,13 +17,13 @@ export class CsvRows {
   brokenRows = 0;
   private openLines: string[] = [];
   private openLength = 0;
-  private readonly gapBeforeQuote: RegExp;
+  private readonly spacedQuotedCell: RegExp;
 
   constructor(
     private readonly delimiter: string,
     private readonly onRow: (cells: string[]) => void,
   ) {
-    this.gapBeforeQuote = new RegExp(`(^|[${delimiter}]) +(?="[^"]|""(?:[${delimiter}]|$))`, "g");
+    this.spacedQuotedCell = new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*"?) *`, "g");
   }
 
   addLine(line: string): void {
@@ -66,7 +66,7 @@ export class CsvRows {
   private parse(text: string): Parsed {
     if (text.length >= MAX_LINE_LENGTH) return { cells: [], quotes: "broken" };
     // People type a space after each separator, and Papa sees no quoted cell after one.
-    const tidied = text.replace(this.gapBeforeQuote, "$1").trimEnd();
+    const tidied = text.includes('"') ? text.replace(this.spacedQuotedCell, "$1$2") : text;
     const { data, errors } = Papa.parse<string[]>(tidied, {
       delimiter: this.delimiter,
       newline: "\n",

@@ -13,6 +13,7 @@ export interface Header {
 }
 
 const DELIMITERS = [",", ";", "\t", "|"];
+const ROWS_TO_SEARCH = 15;
 export const MAX_COLUMNS = 1000;
 
 function best<T>(items: readonly T[], score: (item: T) => number): T | undefined {
@@ -50,7 +51,7 @@ function findTitles(rows: string[][]): string[] | undefined {
 export function findHeader(lines: readonly string[]): Header {
   const readings = DELIMITERS.map((delimiter) => {
     const rows = rowsOf(lines, delimiter);
-    const titles = findTitles(rows) ?? [];
+    const titles = findTitles(rows.slice(0, ROWS_TO_SEARCH)) ?? [];
     const fitting = rows.filter((row) => (row.length === 1) === (titles.length === 1));
     const score = knownTitles(titles) * lines.length + fitting.length;
     return { delimiter, titles, rowsBeforeData: rows.indexOf(titles) + 1, score };

@@ -2,13 +2,14 @@ import type { Contact, ContactDate } from "@/types/addressBook";
 import { toIsoDate } from "@/utils/dates/dates";
 import { certainDate, readWrittenDate } from "@/utils/dates/writtenDate";
 import { withoutGuards } from "@/utils/export/formulaGuard";
-import { addDate, addItem, addNote, setText, type TextField } from "@/utils/vcard/draft";
+import { addDate, addItem, addNote, addTags, setText, type TextField } from "@/utils/vcard/draft";
 
 import type { Column } from "./columns";
 import { COLUMN_USES, type ColumnUse } from "./columnUses";
 import { addExportedHandles } from "./handleCells";
 import { LAYOUTS, type LayoutName } from "./layouts";
 import { guessFromTitle } from "./titles";
+import { cellValue, isRoundedNumber } from "./values";
 
 interface TableFormat {
   layout?: LayoutName;
@@ -34,7 +35,6 @@ interface Cell {
 
 type Reader = (row: Row, cell: Cell) => void;
 
-const NO_VALUE = /^(?:#?[nN]\/[aA]|null|NULL|[-–—?]+)$/;
 // A bare comma in a number is a pause, and a bare slash may follow its area code.
 const TYPED_PHONES = /[;\n|]|(?:,|(?<=(?:\d\D?){7}) (?:\/|or)) (?=[+(\d])/;
 const TYPED_LIST = /[;,\n|]/;
@@ -98,7 +98,8 @@ const READERS: Record<Exclude<ColumnUse, "skip">, Reader> = {
   facebook: readProfile,
   phone: (row, { text, label }) => {
     for (const number of itemsOf(row, text, TYPED_PHONES)) {
-      addItem(row.contact, "phones", { label, number });
+      if (isRoundedNumber(number)) addNote(row.contact, number, "Phone, rounded by a spreadsheet");
+      else addItem(row.contact, "phones", { label, number });
     }
   },
   email: (row, { text, label }) => {
@@ -113,7 +114,7 @@ const READERS: Record<Exclude<ColumnUse, "skip">, Reader> = {
   },
   tags: (row, { text }) => {
     for (const tag of itemsOf(row, text, TYPED_LIST)) {
-      if (row.layout !== "Google" || !GOOGLE_STAR.test(tag)) addItem(row.contact, "tags", tag);
+      if (row.layout !== "Google" || !GOOGLE_STAR.test(tag)) addTags(row.contact, tag);
     }
   },
   notes: ({ contact }, { column: { title }, text, label }) =>
@@ -167,11 +168,12 @@ export function contactOfRow(cells: readonly string[], id: string, format: Table
   const row: Row = { ...format, contact: { id }, addresses: new Map(), birth: {} };
   for (const column of format.columns) {
     const { position, use, group } = column;
-    const cell = cells[position];
-    if (!cell || use === "skip" || (format.layout !== "Evermet" && NO_VALUE.test(cell))) continue;
+    const cell = withoutGuards(cells[position] ?? "", use);
+    const text = format.layout === "Evermet" ? cell : cellValue(cell);
+    if (!text || use === "skip") continue;
     const ownLabel = group?.labelPosition === undefined ? undefined : cells[group.labelPosition];
     const label = ownLabel?.replace(GOOGLE_STAR, "") || column.label;
-    READERS[use](row, { column, text: withoutGuards(cell, use), label });
+    READERS[use](row, { column, text, label });
   }
   finishName(row);
   finishBirthday(row);

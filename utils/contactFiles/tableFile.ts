@@ -7,6 +7,7 @@ import { findHeader, MAX_COLUMNS, type Header } from "./header";
 import { layoutOf } from "./layouts";
 import { checkContactCount } from "./refusal";
 import type { ContactTable } from "./table";
+import { isTotalRow } from "./values";
 
 const VALUES_TO_GUESS_FROM = 9;
 const COULD_BE_EITHER_ORDER = /^\D{0,12}\d\d?\W{1,3}\d/;
@@ -43,6 +44,7 @@ export class TableFile {
 
   finish(): ContactTable {
     this.reader.finish();
+    if (isTotalRow(this.rows.at(-1) ?? [])) this.rows.pop();
     const layout = layoutOf(this.header.titles);
     return {
       layout,

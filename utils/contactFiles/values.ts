@@ -7,6 +7,26 @@ const EMAIL = /^[^\s@]+@[^\s@.]+\.[^\s@]+$/;
 const LINK = /^(?:https?:\/\/|www\.)\S+$/i;
 const PHONE = new RegExp(`^'?\\+?(?:[ ().-]*\\d){${SHORTEST_FULL_NUMBER},15}$`);
 
+const NO_VALUE = /^(?:#?[nN]\/[aA]|null|NULL|[\p{P}`=]+)$/u;
+// Exports wrap a number as ="0123" to keep its zero, and data tools end a whole one with ".0".
+const WRAPPED_VALUE = /^="(.*)"$|^(\d+)\.0$/;
+
+/** A cell without what tools and people write around a value, or in place of one. */
+export function cellValue(cell: string): string {
+  return NO_VALUE.test(cell) ? "" : cell.replace(WRAPPED_VALUE, "$1$2");
+}
+
+/** Such as 4.15556E+09, whose last digits are gone. */
+export function isRoundedNumber(text: string): boolean {
+  return /^\d[.,]\d+E\+\d+$/i.test(text);
+}
+
+/** A sheet's closing row: a word such as "Total", with no more than counts beside it. */
+export function isTotalRow(cells: readonly string[]): boolean {
+  const [word = "", ...counts] = cells.filter(Boolean);
+  return /^(?:grand )?totals?\b[\d :]*$/i.test(word) && !counts.some(guessFromValue);
+}
+
 /** What a cell plainly is, whatever its column is called. */
 export function guessFromValue(text: string): ColumnUse | undefined {
   if (EMAIL.test(text)) return "email";

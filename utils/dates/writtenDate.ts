@@ -13,6 +13,7 @@ const MONTH_LANGUAGES = ["en", "de", "fr", "es", "it", "pt", "nl"];
 const SHORTEST_MONTH_NAME = 3;
 const TIME_OF_DAY = /(?:(?<=\d)t\d\d|\s\d{1,2}:\d\d).*$/;
 const WITHOUT_SEPARATORS = /^(\d{4}|--)(\d\d)(\d\d)$/;
+const DAY_NUMBER = /^\d{5}$/;
 const FILLER_WORD =
   /^(?:st|nd|rd|th|the|of|de|er|[年月日년월일]|(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?)$/;
 
@@ -35,12 +36,18 @@ function fullYear(digits: string, thisYear: number | undefined): number | undefi
   return thisYear - ((thisYear - Number(digits)) % 100);
 }
 
+/** A date whose cell has lost its format is a count of days from 30 December 1899. */
+function spreadsheetDate(days: number): string {
+  return new Date(Date.UTC(1899, 11, 30 + days)).toISOString();
+}
+
 /**
  * Reads a date as files and people spell it: "1990-05-09", "--0509", "9.5.1990", "May 9th".
  * A year of two digits is the latest such year up to `thisYear`, and is not read without it.
  */
 export function readWrittenDate(text: string, thisYear?: number): DateReadings {
   if (text.length > LONGEST_DATE) return {};
+  if (thisYear && DAY_NUMBER.test(text)) return readWrittenDate(spreadsheetDate(Number(text)));
   const plain = fold(text).trim().replace(TIME_OF_DAY, "").replace(WITHOUT_SEPARATORS, "$1-$2-$3");
   const words = (plain.match(/\p{L}+/gu) ?? []).filter((word) => !FILLER_WORD.test(word));
   const numbers: string[] = plain.match(/\d+/g) ?? [];

@@ -3,8 +3,8 @@ import type { Contact } from "@/types/addressBook";
 import { certainDate, readWrittenDate } from "@/utils/dates/writtenDate";
 import { otherHandleFromLink, profileLink } from "@/utils/handles/handles";
 
-import { addDate, addItem, addNote, setText, type TextField } from "./draft";
-import { labelOfTypes } from "./labels";
+import { addDate, addItem, addNote, addTags, setText, type TextField } from "./draft";
+import { groupLabel, labelOfTypes } from "./labels";
 import { MEETING_PROPERTIES, removeMeetingFromNote } from "./meeting";
 import { partsOf, textOf, type Property } from "./property";
 
@@ -20,7 +20,9 @@ type Reader = (card: Vcard, property: Property, label: string | undefined) => vo
 
 // Vendors put their own prefixes before the same names: X-MS-SPOUSE, X-EVOLUTION-SPOUSE, X-SPOUSE.
 const VENDOR_PREFIX = /^X-(?:MS-|EVOLUTION-|ADDRESSBOOKSERVER-)?/;
-const GOOGLE_GROUPS = ["myContacts", "starred"];
+// Google and Android put everyone in the first of their own groups.
+const EVERYONE_GROUP = /^(?:myContacts|My Contacts)$/;
+const BUILT_IN_GROUP = /^(?:myContacts|My Contacts|starred|Starred in Android)$/;
 const SERVICES = "AIM GTalk Google-Talk ICQ Jabber MSN QQ Skype Twitter Yahoo".split(" ");
 const RELATIONS = ["Spouse", "Manager", "Assistant"];
 const ANDROID_EVENTS = [undefined, "Anniversary", "Date", "Birthday"];
@@ -133,8 +135,8 @@ const READERS: Record<string, Reader> = {
   },
   CATEGORIES: ({ contact }, property) => {
     const names = partsOf(property, ",");
-    const builtIn = names.includes("myContacts") ? GOOGLE_GROUPS : [];
-    for (const name of names) if (name && !builtIn.includes(name)) addItem(contact, "tags", name);
+    const hasBuiltIn = names.some((name) => EVERYONE_GROUP.test(name));
+    for (const name of names) if (!hasBuiltIn || !BUILT_IN_GROUP.test(name)) addTags(contact, name);
   },
   NOTE: ({ contact }, property) => addNote(contact, textOf(property)),
   ABSHOWAS: ({ contact }, property) => {
@@ -166,7 +168,7 @@ function readProperties(properties: readonly Property[], id: string): Vcard {
   const groupLabels = new Map<string | undefined, string>();
   for (const property of properties) {
     const { group, name } = property;
-    if (group && name === "X-ABLABEL") groupLabels.set(group, textOf(property));
+    if (group && name === "X-ABLABEL") groupLabels.set(group, groupLabel(textOf(property)));
   }
   const card: Vcard = { contact: { id }, members: [] };
   for (const property of properties) {

@@ -22,6 +22,11 @@ export function addItem<Field extends ListField>(
   list.push(item);
 }
 
+/** No tag holds a comma or a semicolon, so Thunderbird's escaped commas also part them. */
+export function addTags(contact: Contact, text: string): void {
+  for (const tag of text.split(/[,;\n]/)) if (tag.trim()) addItem(contact, "tags", tag.trim());
+}
+
 export function addNote(contact: Contact, text: string, label?: string): void {
   if (!text) return;
   const line = label ? `${label}: ${text}` : text;

@@ -28,3 +28,17 @@ export function labelOfTypes(types: readonly string[]): string | undefined {
   if (names.includes("fax") && names.includes("work")) return "faxWork";
   return LABELS.find(([type]) => names.includes(type))?.[1] ?? names[0];
 }
+
+const GOOGLE_LABELS = new Map([
+  ["GRAND_CENTRAL", "Google Voice"],
+  ["RELATIVE", "relative"],
+  ["REFERRED_BY", "referredBy"],
+  ["DOMESTIC_PARTNER", "domesticPartner"],
+]);
+const APPLE_LABEL = /^_\$!<(.)(.*)>!\$_$/;
+
+/** An X-ABLabel holds the user's own text, or a key such as "_$!<AssistantPhone>!$_". */
+export function groupLabel(text: string): string {
+  const [, initial, rest] = APPLE_LABEL.exec(text) ?? [];
+  return initial ? initial.toLowerCase() + rest : (GOOGLE_LABELS.get(text) ?? text);
+}
