@@ -21,9 +21,9 @@ type AddressPart = "street" | "city" | "region" | "postcode" | "country" | "whol
 type Address = Partial<Record<AddressPart | "label", string>>;
 
 /** A row being read. Addresses and the birthday wait for their parts in other columns. */
-interface Row extends TableFormat {
+interface Row extends Omit<TableFormat, "columns"> {
   contact: Contact;
-  addresses: Map<string | undefined, Address>;
+  addresses: Map<string, Address>;
   birth: { date?: Cell; month?: string; year?: string };
 }
 
@@ -165,12 +165,15 @@ function finishName({ contact, layout }: Row): void {
 }
 
 export function contactOfRow(cells: readonly string[], id: string, format: TableFormat): Contact {
-  const row: Row = { ...format, contact: { id }, addresses: new Map(), birth: {} };
-  for (const column of format.columns) {
+  const { layout, columns, thisYear } = format;
+  const row: Row = { layout, thisYear, contact: { id }, addresses: new Map(), birth: {} };
+  for (const column of columns) {
     const { position, use, group } = column;
-    const cell = withoutGuards(cells[position] ?? "", use);
-    const text = format.layout === "Evermet" ? cell : cellValue(cell);
-    if (!text || use === "skip") continue;
+    const written = cells[position];
+    if (!written || use === "skip") continue;
+    const cell = withoutGuards(written, use);
+    const text = layout === "Evermet" ? cell : cellValue(cell);
+    if (!text) continue;
     const ownLabel = group?.labelPosition === undefined ? undefined : cells[group.labelPosition];
     const label = ownLabel?.replace(GOOGLE_STAR, "") || column.label;
     READERS[use](row, { column, text, label });

@@ -54,7 +54,7 @@ function exportedHandle({ types, parameters }: Property, text: string): Handle |
   const [platform] = types;
   const isLink = platform === "other" && webLinkSchema.safeParse(text).success;
   const linked = isLink ? otherHandleFromLink(text) : undefined;
-  const username = parameters.get("X-USER") ?? linked?.username ?? text;
+  const username = parameters["X-USER"] ?? linked?.username ?? text;
   const { data: handle } = handleSchema.safeParse({ ...linked, platform, username });
   return handle && (profileLink(handle) ?? username) === text ? handle : undefined;
 }
@@ -96,7 +96,7 @@ const READERS: Record<string, Reader> = {
     addItem(contact, "addresses", { label, street, city, region, postcode, country });
   },
   BDAY: ({ contact }, property) => {
-    const standInYear = property.parameters.get("X-APPLE-OMIT-YEAR");
+    const standInYear = property.parameters["X-APPLE-OMIT-YEAR"];
     const text = textOf(property);
     addWrittenDate(contact, "Birthday", standInYear ? text.replace(`${standInYear}-`, "--") : text);
   },
@@ -113,13 +113,13 @@ const READERS: Record<string, Reader> = {
     const handle = exportedHandle(property, text);
     if (handle) return addItem(contact, "handles", handle);
     const url = /[:/]/.test(text) ? text : undefined;
-    const username = parameters.get("X-USER") ?? (url ? undefined : text);
-    const service = parameters.get("SERVICE-TYPE") ?? label;
+    const username = parameters["X-USER"] ?? (url ? undefined : text);
+    const service = parameters["SERVICE-TYPE"] ?? label;
     if (url || username) addItem(contact, "socialProfiles", { service, username, url });
   },
   IMPP: ({ contact }, property) => {
     const [, scheme, username] = /^(?:([\w-]+):)?(.*)/s.exec(textOf(property)) ?? [];
-    const service = property.parameters.get("X-SERVICE-TYPE") ?? scheme;
+    const service = property.parameters["X-SERVICE-TYPE"] ?? scheme;
     addItem(contact, "imAddresses", { service, username });
   },
   IMADDRESS: serviceReader("Chat"),

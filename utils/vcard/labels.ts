@@ -17,6 +17,7 @@ const ENCODED_LABEL = /^X-CUSTOM\(CHARSET=UTF-8,ENCODING=QUOTED-PRINTABLE,(.*)\)
 
 /** The label that a line's types stand for. Android writes the user's own as "X-Label". */
 export function labelOfTypes(types: readonly string[]): string | undefined {
+  if (types.length === 0) return undefined;
   const telling = types.filter((type) => !SAYS_NOTHING.test(type));
   const custom = telling.find((type) => /^x-/i.test(type));
   if (custom) {

@@ -10,7 +10,7 @@ export interface Property {
   /** In capitals, as are the keys of `parameters`. */
   name: string;
   types: string[];
-  parameters: Map<string, string>;
+  parameters: Partial<Record<string, string>>;
   /** Still escaped and encoded. */
   value: string;
 }
@@ -25,13 +25,13 @@ export function parseProperty(line: string): Property | undefined {
   const [head, group, name, parameterText] = NAME_AND_PARAMETERS.exec(line) ?? [];
   if (!head || !name) return undefined;
   const types: string[] = [];
-  const parameters = new Map<string, string>();
+  const parameters: Record<string, string> = {};
   for (const parameter of parameterText?.match(PARAMETER) ?? []) {
     // Version 2.1 may leave out "TYPE=" and "ENCODING=".
     const [prefix = "", key = "TYPE"] = PARAMETER_NAME.exec(parameter) ?? [];
     const value = parameter.slice(prefix.length).replaceAll('"', "").trim();
-    if (QUOTED_PRINTABLE.test(value)) parameters.set("ENCODING", "QUOTED-PRINTABLE");
-    else if (key.toUpperCase() !== "TYPE") parameters.set(key.toUpperCase(), value);
+    if (QUOTED_PRINTABLE.test(value)) parameters.ENCODING = "QUOTED-PRINTABLE";
+    else if (key.toUpperCase() !== "TYPE") parameters[key.toUpperCase()] = value;
     else for (const type of /^x-/i.test(value) ? [value] : value.split(",")) types.push(type);
   }
   const value = line.slice(head.length);
@@ -46,8 +46,8 @@ export function decodeQuotedPrintable(text: string, charset?: string): string {
 
 function decode({ parameters }: Property, escaped: string): string {
   const text = unescapeText(escaped);
-  const isEncoded = parameters.get("ENCODING") === "QUOTED-PRINTABLE";
-  return (isEncoded ? decodeQuotedPrintable(text, parameters.get("CHARSET")) : text).trim();
+  const isEncoded = parameters.ENCODING === "QUOTED-PRINTABLE";
+  return (isEncoded ? decodeQuotedPrintable(text, parameters.CHARSET) : text).trim();
 }
 
 export function textOf(property: Property): string {
