@@ -1,26 +1,25 @@
 import type { Person, PersonFields } from "@/protocol/person";
+import {
+  importedTwinOf,
+  stillResembles,
+  type DuplicatePair as Pair,
+} from "@/utils/identity/duplicates";
+import { identityKeysOf } from "@/utils/identity/traits";
+import { cardTokensOf } from "@/utils/people/cardLink";
 import { tagKey } from "@/utils/people/tags";
-import { fullName } from "@/utils/people/fields";
-import { canTakeCardOf, contactKeysOf } from "@/utils/people/match";
 import { searchableOf } from "@/utils/people/search";
 import { changeSorted } from "@/utils/sortedList";
 import { compareKeys, sortKeyOf } from "@/utils/text/alphabet";
 import type { Searchable } from "@/utils/search/search";
 
-import { Groups } from "./groups";
+import { Groups } from "@/utils/groups";
 
 export interface BookEntry extends Searchable {
   person: Person;
   sortKey: string;
 }
 
-/** Two entries that may be one person. */
-export interface DuplicatePair {
-  kept: Person;
-  other: Person;
-  /** Both come from one card, so they are surely the same person. */
-  sameCard: boolean;
-}
+export type DuplicatePair = Pair & { sameCard: boolean };
 
 function byName(left: BookEntry, right: BookEntry): number {
   return compareKeys(left.sortKey, right.sortKey) || byId(left.person, right.person);
@@ -33,11 +32,14 @@ function byId(left: Person, right: Person): number {
 /** The living people in memory, in order and by each thing that they are looked up by. */
 export class BookIndex {
   readonly byContactKey = new Groups<Person>();
+  readonly byCardToken = new Groups<Person>();
   readonly byTag = new Groups<Person>();
   private readonly byBirthday = new Groups<Person>();
   private readonly byCardOwner = new Groups<Person>();
   private readonly repeatedOwners = new Set<string>();
   private readonly resembling = new Set<Person>();
+  /** Imported entries with the twin that another phone imported, as it was when last found. */
+  private readonly twins = new Map<Person, Person>();
   private readonly entries = new Map<string, BookEntry>();
   private sorted: BookEntry[] = [];
   private readonly added = new Set<BookEntry>();
@@ -49,6 +51,10 @@ export class BookIndex {
 
   get(id: string): Person | undefined {
     return this.entries.get(id)?.person;
+  }
+
+  withContactKey(key: string): ReadonlySet<Person> {
+    return this.byContactKey.get(key);
   }
 
   /** In the order of their ids, so that every phone picks the same one first. */
@@ -66,6 +72,7 @@ export class BookIndex {
       this.entries.delete(id);
       if (!this.added.delete(old)) this.removed.add(old);
       this.regroup("delete", old.person);
+      this.twins.delete(old.person);
     }
     if (!fields) return;
     const person = { id, ...fields };
@@ -74,6 +81,8 @@ export class BookIndex {
     this.entries.set(id, entry);
     this.added.add(entry);
     this.regroup("add", person);
+    const twin = importedTwinOf(person, this);
+    if (twin) this.twins.set(person, twin);
   }
 
   /** The same array until something is put. */
@@ -96,27 +105,41 @@ export class BookIndex {
   }
 
   duplicates(): DuplicatePair[] {
-    const pairs: DuplicatePair[] = [];
+    const pairs = new Map<Person, DuplicatePair>();
+    const offer = (kept: Person, other: Person, cause: Pair["cause"]): void => {
+      if (!pairs.has(other))
+        pairs.set(other, { kept, other, cause, sameCard: cause === "sameCard" });
+    };
     for (const ownerId of this.repeatedOwners) {
       const [kept, other] = this.withCardOwner(ownerId);
-      if (kept && other) pairs.push({ kept, other, sameCard: true });
+      if (kept && other) offer(kept, other, "sameCard");
     }
     for (const other of this.resembling) {
       const kept = this.get(other.resemblesId ?? "");
-      if (kept && canTakeCardOf(kept, fullName(other)))
-        pairs.push({ kept, other, sameCard: false });
+      if (kept && stillResembles(other, kept)) offer(kept, other, "resembles");
     }
-    return pairs;
+    for (const [person, last] of this.twins) {
+      const twin = last && this.get(last.id) === last ? last : importedTwinOf(person, this);
+      if (!twin) {
+        this.twins.delete(person);
+        continue;
+      }
+      this.twins.set(person, twin);
+      if (byId(person, twin) < 0) offer(person, twin, "importedApart");
+      else offer(twin, person, "importedApart");
+    }
+    return [...pairs.values()];
   }
 
   private regroup(action: "add" | "delete", person: Person): void {
-    for (const key of contactKeysOf(person)) this.byContactKey[action](key, person);
+    for (const key of identityKeysOf(person)) this.byContactKey[action](key, person);
     for (const tag of person.tags) this.byTag[action](tagKey(tag), person);
     const { birthdayDay: day, birthdayMonth: month } = person;
     if (day) this.byBirthday[action](`${day}/${month}`, person);
     if (person.resemblesId) this.resembling[action](person);
     const ownerId = person.linkedCardOwnerId;
     if (!ownerId) return;
+    for (const token of cardTokensOf(person)) this.byCardToken[action](token, person);
     this.byCardOwner[action](ownerId, person);
     this.repeatedOwners[this.byCardOwner.get(ownerId).size > 1 ? "add" : "delete"](ownerId);
   }

@@ -14,6 +14,11 @@ export function importIdsOf({ importedContactId }: PersonFields): string[] {
   return importedContactId?.split(SEPARATOR) ?? [];
 }
 
+/** The installations that imported this person. */
+export function importingPhonesOf(person: PersonFields): string[] {
+  return importIdsOf(person).map((importId) => importId.slice(0, importId.lastIndexOf(":")));
+}
+
 /** The person's `importedContactId` with more ids. The oldest give way when it is full. */
 export function withImportIds(person: PersonFields, importIds: string[]): string {
   const ids = [...new Set([...importIdsOf(person), ...importIds])];

@@ -12,16 +12,27 @@ interface Reachable {
 // After more than one word, a comma leads to a suffix: "John Smith, Jr."
 const SURNAME_FIRST = /^([^\s,]+),(.+)/;
 const NAME_WORD = /[\p{L}\p{M}\p{N}]+/gu;
+const TITLES = new Set(
+  "dr dra prof mr mrs ms miss mx sir dame rev herr frau mme sr sra".split(" "),
+);
 
-/** A name's words as they are compared. "Ruiz, Ana" is read as "Ana Ruiz". */
-export function nameWordsOf(name: string): string[] {
+/** A name's words, with any title. "Ruiz, Ana" is read as "Ana Ruiz". */
+export function titledWordsOf(name: string): string[] {
   const folded = fold(name);
   return folded.replace(SURNAME_FIRST, "$2 $1").match(NAME_WORD) ?? [folded];
 }
 
-/** Equal for names that differ only in case, accents or punctuation. Li Yang is not Yang Li. */
+/** A name's words as they are compared. */
+export function nameWordsOf(name: string): string[] {
+  const words = titledWordsOf(name);
+  // With a surname alone, the title is all that tells Mr Smith from Mrs Smith.
+  while (words.length > 2 && TITLES.has(words[0] ?? "")) words.shift();
+  return words;
+}
+
+/** Equal for names that differ only in case, accents, punctuation, word order or a title. */
 export function nameKeyOf(name: string): string {
-  return nameWordsOf(name).join(" ");
+  return nameWordsOf(name).sort().join(" ");
 }
 
 export function emailKey(address: string): string {

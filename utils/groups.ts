@@ -20,7 +20,7 @@ export class Groups<T extends object> {
 
   add(key: string, item: T): void {
     const group = this.groups.get(key);
-    this.groups.set(key, group ? asSet(group).add(item) : item);
+    if (group !== item) this.groups.set(key, group ? asSet(group).add(item) : item);
   }
 
   delete(key: string, item: T): void {

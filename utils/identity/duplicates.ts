@@ -1,0 +1,61 @@
+import { LIMITS } from "@/protocol/limits";
+import type { Person, PersonFields } from "@/protocol/person";
+
+import { fullName } from "../people/fields";
+import { importingPhonesOf } from "../people/importIds";
+import { canTakeCardOf, compare, isUnreachable } from "./compare";
+import { candidatesAmong, type PeopleLookup } from "./matches";
+import { nameFingerprint, reachKeysOf, traitsOf } from "./traits";
+
+/** Two entries that Book offers to combine. */
+export interface DuplicatePair {
+  kept: Person;
+  other: Person;
+  /**
+   * "sameCard" is surely one person. "resembles" was added with nobody there to ask, and names the
+   * other in `resemblesId`. "importedApart" came from two phones that hadn't synced.
+   */
+  cause: "sameCard" | "resembles" | "importedApart";
+}
+
+function wereToldApart(one: Person, other: Person): boolean {
+  return Boolean(
+    one.distinctFromIds?.includes(other.id) || other.distinctFromIds?.includes(one.id),
+  );
+}
+
+/** The entry, noting that the user said it is not the person with this id. */
+export function toldApartFrom<Fields extends PersonFields>(person: Fields, id: string): Fields {
+  const ids = new Set(person.distinctFromIds).add(id);
+  return { ...person, distinctFromIds: [...ids].slice(-LIMITS.listItems) };
+}
+
+/** Whether an entry that names `kept` in `resemblesId` is still worth an offer. */
+export function stillResembles(other: Person, kept: Person): boolean {
+  const ownerId = other.linkedCardOwnerId;
+  const cardFits =
+    !ownerId || (ownerId !== kept.linkedCardOwnerId && canTakeCardOf(kept, fullName(other)));
+  return cardFits && !wereToldApart(kept, other);
+}
+
+function areAlike(one: Person, other: Person): boolean {
+  const { isSure, shared, difference } = compare(traitsOf(one), traitsOf(other));
+  // Each import may have been given its own how-met line, so bare namesakes are worth asking about.
+  return isSure || (shared.includes("name") && !difference && [one, other].every(isUnreachable));
+}
+
+/** The entry that an import would have updated, had the two phones synced in time. */
+export function importedTwinOf(person: Person, people: PeopleLookup): Person | undefined {
+  if (!person.importedContactId) return undefined;
+  const namesakes = people.withContactKey(nameFingerprint(fullName(person)));
+  if (namesakes.size < 2) return undefined;
+  const phones = importingPhonesOf(person);
+  const sharers = reachKeysOf(person).map((key) => people.withContactKey(key));
+  return candidatesAmong(namesakes, sharers).find(
+    (other) =>
+      other.importedContactId &&
+      !importingPhonesOf(other).some((phone) => phones.includes(phone)) &&
+      !wereToldApart(person, other) &&
+      areAlike(person, other),
+  );
+}
