@@ -1,24 +1,48 @@
 import type { IconName } from "@/components";
+import type { RowFilter } from "@/utils/contacts/filters";
 import type { Remark } from "@/utils/contacts/leftovers";
 import type { ContactRow } from "@/utils/contacts/rows";
+import { reasonFor } from "@/utils/identity/describe";
 import { fullName } from "@/utils/people/fields";
+import { nameKeyOf } from "@/utils/people/match";
+import { formatCount } from "@/utils/text/count";
 
-/** The line under a contact's name. For a possible match it says what the likeness is. */
-export function subtitleOf({ detail, match }: ContactRow): string {
-  if (!match || match.likeness === "sure") return detail;
-  const name = fullName(match.person);
-  return {
-    phone: `Same phone as ${name}`,
-    email: `Same email as ${name}`,
-    name: `Same name in your book\n${detail}`,
-    id: `Imported before as ${name}\n${detail}`,
-  }[match.likeness].trim();
+/** The lines under a contact's name: why it is marked, where that isn't plain, and its detail. */
+export function subtitleOf({ name, detail, match }: ContactRow): string {
+  if (!match) return detail;
+  const inBook = fullName(match.person);
+  const isNamesake = nameKeyOf(inBook) === nameKeyOf(name);
+  if (match.isSure && isNamesake) return detail;
+  const reason = match.isSure ? "In your book" : reasonFor(match);
+  if (isNamesake) return `${reason}\n${detail}`.trim();
+  return `${reason} ${match.difference ? "than" : "as"} ${inBook}\n${detail}`.trim();
 }
+
+/** Such as "2 people added", for each outcome that anyone had. */
+export function outcomesOf(counts: Record<string, number>, languageTag: string): string[] {
+  return Object.entries(counts)
+    .filter(([, count]) => count > 0)
+    .map(([outcome, count]) => `${formatCount(count, "person", languageTag)} ${outcome}`);
+}
+
+/** Such as "Ana, Ben and 3 more". */
+export function firstNames(names: readonly string[], count: number, languageTag: string): string {
+  const listed = names.slice(0, count).join(", ");
+  const more = names.length - count;
+  return more > 0 ? `${listed} and ${more.toLocaleString(languageTag)} more` : listed;
+}
+
+export const FILTERS: Record<RowFilter, { title: string; subtitle?: string }> = {
+  people: { title: "People only", subtitle: "No businesses or bare numbers" },
+  birthday: { title: "With a birthday" },
+  notInBook: { title: "Not in the book yet" },
+  possibleMatch: { title: "Possible matches" },
+};
 
 interface RemarkWording {
   icon: IconName;
   title: string;
-  /** Something stayed behind in the address book. */
+  /** Something stayed behind in the address book or the file. */
   isLoss?: boolean;
 }
 
@@ -28,6 +52,11 @@ export const REMARKS: Record<Remark, RemarkWording> = {
   datesUnread: {
     icon: "calendar-outline",
     title: "Birthday and other dates couldn't be read",
+    isLoss: true,
+  },
+  futureYear: {
+    icon: "gift-outline",
+    title: "A year of birth in the future was left out",
     isLoss: true,
   },
   notesCut: { icon: "cut-outline", title: "Notes were too long, and cut short", isLoss: true },

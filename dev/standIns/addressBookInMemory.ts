@@ -1,4 +1,4 @@
-import type { AddressBook, Contact, ContactsAccess } from "@/types/addressBook";
+import type { AddressBook, Contact, ContactEvent, ContactsAccess } from "@/types/addressBook";
 
 /** What an address book in memory holds and how it behaves. Each call reads these afresh. */
 export interface AddressBookSetup {
@@ -17,6 +17,7 @@ const LIMITED_STEP = 3;
 export function createAddressBookInMemory(setup: () => AddressBookSetup): AddressBook {
   let wasAsked = false;
   let limitedCount = LIMITED_STEP;
+  const datesById = new Map<string, ContactEvent[]>();
   const access = (): ContactsAccess =>
     wasAsked ? (setup().contactsAccess ?? "granted") : "undetermined";
 
@@ -35,11 +36,16 @@ export function createAddressBookInMemory(setup: () => AddressBookSetup): Addres
         throw new Error("The address book can't be read.");
       }
       const shown = access() === "limited" ? limitedCount : contacts.length;
-      return contacts.slice(offset, Math.min(offset + limit, shown));
+      // As on Android, where a contact's dates have to be asked for by themselves.
+      const page = contacts.slice(offset, Math.min(offset + limit, shown));
+      return page.map(({ dates, ...contact }) => {
+        datesById.set(contact.id, dates ?? []);
+        return contact;
+      });
     },
-    readDates: async ({ id, dates }) => {
+    readDates: async ({ id }) => {
       if (setup().contactsWithBadDates?.includes(id)) throw new Error("Invalid date format.");
-      return dates ?? [];
+      return datesById.get(id) ?? [];
     },
   };
 }

@@ -4,33 +4,33 @@ import { createStore } from "zustand/vanilla";
 import { TEXT_LIMITS } from "@/protocol/limits";
 import { howMetSchema } from "@/protocol/person";
 import { cleanText, text } from "@/protocol/text";
-import type { ContactEvent } from "@/types/addressBook";
+import type { Contact } from "@/types/addressBook";
 import type { ServiceDevice } from "@/types/device";
 import type { Unsubscribe } from "@/types/system";
 import type { Batch } from "@/utils/contacts/apply";
-import { readContact, type PhoneReader, type ReadContact } from "@/utils/contacts/read";
-import type { ContactRow } from "@/utils/contacts/rows";
+import { readContact, type ReadContact } from "@/utils/contacts/read";
 import { localDate } from "@/utils/dates/dates";
 import { parseInput } from "@/utils/errors";
-import { parsePhone } from "@/utils/phones/phones";
-import { inSlices, mapPaced, yieldToScreen } from "@/utils/slices";
+import { logError } from "@/utils/logError";
+import { mapPaced, yieldToScreen } from "@/utils/slices";
 
 import type { Account } from "../session/account";
+import { AddressBookSource } from "./addressBookSource";
 import { ContactList } from "./contactList";
+import { withDates, type ContactSource } from "./contactSource";
+import { FileSource } from "./fileSource";
 import { ImportPlan, type ImportSummary } from "./importPlan";
 import type { ImportTarget } from "./knownPeople";
-import { Selection, type PickedContact } from "./selection";
+import { LastImport, type UndoOutcome } from "./lastImport";
+import { Selection } from "./selection";
 
 interface ImportState {
   /** From 0 to 1 while an import runs. */
   progress?: number;
   /** Of the import just made. */
   summary?: ImportSummary;
-}
-
-interface ReadPick {
-  pick: PickedContact;
-  read: ReadContact;
+  /** Of the Undo just made. */
+  undone?: UndoOutcome;
 }
 
 const typedText = z.string().transform(cleanText);
@@ -43,41 +43,62 @@ export const batchSchema: z.ZodType<Batch, Batch> = z.object({
 /** The part of the progress bar that each stage fills. */
 const STAGES = { dates: [0, 0.1], read: [0.1, 0.5], plan: [0.5, 0.65], write: [0.65, 1] } as const;
 
-function onceEach(region: string | undefined): PhoneReader {
-  const parsed = new Map<string, ReturnType<PhoneReader>>();
-  return (written) => {
-    let phone = parsed.get(written);
-    if (!phone) parsed.set(written, (phone = parsePhone(written, region)));
-    return phone;
+/** Reads each contact once, however often it is marked. One bad contact never stops the others. */
+function contactReader({ locale, clock, log }: ServiceDevice): ImportTarget["read"] {
+  const context = { region: locale.region, today: localDate(clock.now()) };
+  const known = new WeakMap<Contact, ReadContact>();
+  return (contact) => {
+    try {
+      if (!known.has(contact)) known.set(contact, readContact(contact, context));
+    } catch (error) {
+      logError(log, "read a contact", error);
+    }
+    return known.get(contact);
   };
 }
 
 /**
- * One visit to the Import screen. The address book lives in this object and nowhere else: only
- * ticked contacts leave it, and the rest go when the screen drops it.
+ * One visit to the Import screen. The address book or file lives in this object and nowhere else:
+ * only ticked contacts leave it, and the rest go when the screen drops it.
  */
 export class ContactImport {
   readonly store = createStore<ImportState>(() => ({}));
   readonly list: ContactList;
   readonly selection: Selection;
+  readonly addressBook: AddressBookSource;
+  readonly file: FileSource;
+  readonly last: LastImport;
   private readonly target: ImportTarget;
 
   constructor(
     private readonly device: ServiceDevice,
-    { book, installationId }: Pick<Account, "book" | "installationId">,
+    account: Pick<Account, "book" | "records" | "installationId">,
   ) {
-    this.target = { book, installationId, readPhone: onceEach(device.locale.region) };
-    this.list = new ContactList(device.addressBook, this.target);
+    const { book, installationId } = account;
+    this.target = { book, installationId, read: contactReader(device) };
+    this.list = new ContactList(this.target, device.log);
     this.selection = new Selection(this.list);
+    this.addressBook = new AddressBookSource(device, this.list);
+    Object.assign(this.list, {
+      open: () => this.addressBook.open(),
+      requestAccess: () => this.addressBook.requestAccess(),
+    });
+    this.file = new FileSource(device, this.list);
+    this.last = new LastImport(account);
   }
 
   /** Reads the address book and keeps the list true, until the returned function is called. */
   open(): Unsubscribe {
-    const { list } = this;
-    void list.open();
+    const { addressBook, device } = this;
+    void addressBook.open();
+    this.last.load().catch((error) => logError(device.log, "load the last import", error));
     const stops = [
-      () => list.close(),
-      this.device.foreground.subscribe((isInFront) => isInFront && void list.refresh()),
+      () => addressBook.close(),
+      () => this.file.cancel(),
+      () => this.list.show(undefined),
+      device.foreground.subscribe((isInFront) => {
+        if (isInFront && this.isPicking) void addressBook.refresh();
+      }),
       this.target.book.store.subscribe(() => this.markWhileListed()),
     ];
     return () => stops.forEach((stop) => stop());
@@ -85,25 +106,26 @@ export class ContactImport {
 
   /** Saves all of the ticked contacts or, if it throws, none. A second tap does nothing. */
   async run(batch: Batch): Promise<void> {
-    if (!this.isPicking) return;
+    const { source } = this.list.store.getState();
+    if (!this.isPicking || !source) return;
     const plan = new ImportPlan(this.target, parseInput(batchSchema, batch), this.device.newId);
-    this.store.setState({ progress: 0 });
+    this.store.setState({ progress: 0, undone: undefined });
     try {
-      const picked = this.selection.picked();
-      await yieldToScreen();
-      await this.save(picked, plan);
-      this.store.setState({ summary: plan.summary() });
+      await this.readPicked(source, plan);
+      await this.save(plan);
+      this.store.setState({ summary: plan.summary });
     } finally {
       this.store.setState({ progress: undefined });
       this.markWhileListed();
     }
   }
 
-  /** Removes the people just added, and goes back to the ticks as they were. */
+  /** Takes back the last import, and returns to the list with nothing ticked. */
   async undo(): Promise<void> {
-    await this.target.book.remove(this.store.getState().summary?.addedIds ?? []);
+    const undone = await this.last.undo();
     await this.list.markAgain();
-    this.store.setState({ summary: undefined });
+    this.selection.reset();
+    this.store.setState({ summary: undefined, undone });
   }
 
   private get isPicking(): boolean {
@@ -115,48 +137,27 @@ export class ContactImport {
     if (this.isPicking) void this.list.markAgain();
   }
 
-  private async save(picked: PickedContact[], plan: ImportPlan): Promise<void> {
-    const readable = await this.read(picked, plan);
-    await this.target.book.write(
-      async () => {
-        // Recognised again here, where nothing can change the book before the write.
-        const known = await this.list.knownPeople();
-        await mapPaced(
-          readable,
-          ({ pick, read }) => plan.add(pick, read, known),
-          (share) => this.report("plan", share),
-        );
-        await yieldToScreen();
-        return plan.writes();
-      },
-      { onProgress: (done, total) => this.report("write", done / total) },
+  private async readPicked(source: ContactSource, plan: ImportPlan): Promise<void> {
+    const picked = this.selection.picked();
+    await yieldToScreen();
+    const contacts = picked.map(({ row }) => row.contact);
+    const dated = await withDates(source, contacts, (share) => this.report("dates", share));
+    await mapPaced(
+      picked,
+      (pick) => plan.read(pick, dated.get(pick.row.contact.id)),
+      (share) => this.report("read", share),
     );
   }
 
-  /** One bad contact is remarked on, and never stops the others. */
-  private async read(picked: PickedContact[], plan: ImportPlan): Promise<ReadPick[]> {
-    const { addressBook, clock } = this.device;
-    const datesOf = new Map<ContactRow, ContactEvent[]>();
-    await inSlices(picked, async (slice, done) => {
-      await Promise.allSettled(
-        slice.map(async ({ row }) => datesOf.set(row, await addressBook.readDates(row.contact))),
-      );
-      this.report("dates", done / picked.length);
-    });
-
-    const thisYear = localDate(clock.now()).year;
-    const readOne = (pick: PickedContact): ReadPick[] => {
-      const { contact, name } = pick.row;
-      const dates = datesOf.get(pick.row);
-      if (!dates) plan.remark("datesUnread", name);
-      try {
-        return [{ pick, read: readContact(contact, this.target.readPhone, thisYear, dates ?? []) }];
-      } catch {
-        plan.remark("failed", name);
-        return [];
-      }
-    };
-    return (await mapPaced(picked, readOne, (share) => this.report("read", share))).flat();
+  private save(plan: ImportPlan): Promise<void> {
+    return this.target.book.write(
+      // Recognised again here, where nothing can change the book before the write.
+      async () => plan.place(await this.list.knownPeople(), (share) => this.report("plan", share)),
+      {
+        onProgress: (done, total) => this.report("write", done / total),
+        alongside: (sql) => this.last.save(sql, plan),
+      },
+    );
   }
 
   private report(stage: keyof typeof STAGES, share: number): void {

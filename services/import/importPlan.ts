@@ -1,18 +1,22 @@
 import type { PersonFields } from "@/protocol/person";
+import type { Contact } from "@/types/addressBook";
 import { applyContact, type Batch } from "@/utils/contacts/apply";
-import { mayBeTwoPeople } from "@/utils/contacts/differences";
-import { importIdOf } from "@/utils/people/importIds";
 import type { Remark } from "@/utils/contacts/leftovers";
 import type { ReadContact } from "@/utils/contacts/read";
-import { contactKeysOf, nameKeyOf } from "@/utils/people/match";
-import { isSame } from "@/utils/same";
+import { contentFingerprint, reversalOf, type Reversal } from "@/utils/contacts/reversal";
+import { compare } from "@/utils/identity/compare";
+import { toldApartFrom } from "@/utils/identity/duplicates";
+import { groupRepeats, inFixedOrder, repeatKeyOf } from "@/utils/identity/repeats";
+import type { Details } from "@/utils/people/details";
+import { importIdOf } from "@/utils/people/importIds";
+import { mapPaced, yieldToScreen } from "@/utils/slices";
 
 import type { PersonWrite } from "../book/book";
 import type { ImportTarget, KnownPeople } from "./knownPeople";
 import type { PickedContact } from "./selection";
 
 export interface ImportSummary {
-  addedIds: string[];
+  added: number;
   updated: number;
   /** People in the book to whom their contact had nothing to add. */
   unchanged: number;
@@ -20,14 +24,39 @@ export interface ImportSummary {
   remarks: ReadonlyMap<Remark, readonly string[]>;
 }
 
-/** Works out what one import writes, a picked contact at a time. */
+interface ReadPick extends PickedContact {
+  /** With its dates. */
+  contact: Contact;
+  read: ReadContact;
+  details: Details;
+}
+
+interface Draft {
+  fields: PersonFields;
+  /** The first contact that went into it. */
+  first: Details;
+  /** It has a contact to remember for the first time, even if nothing visible has changed. */
+  hasNewContact: boolean;
+}
+
+function append<Key, Item>(lists: Map<Key, Item[]>, key: Key, item: Item): void {
+  const list = lists.get(key);
+  if (list) list.push(item);
+  else lists.set(key, [item]);
+}
+
+function bringsNews(held: PersonFields | undefined, fields: PersonFields): boolean {
+  return !held || contentFingerprint(held) !== contentFingerprint(fields);
+}
+
+/** Works out what one import writes: `read` each picked contact, then `place` them all. */
 export class ImportPlan {
-  private readonly planned = new Map<string, PersonFields>();
-  private readonly addedIds: string[] = [];
-  private readonly updatedIds = new Set<string>();
   private readonly remarks = new Map<Remark, string[]>();
-  /** Who this import has placed, by name with each phone and email. Address books repeat people. */
-  private readonly placed = new Map<string, string>();
+  readonly summary: ImportSummary = { added: 0, updated: 0, unchanged: 0, remarks: this.remarks };
+  /** For each person who is added or visibly updated, by their id. */
+  readonly reversals: [string, Reversal][] = [];
+  private readonly namesakes = new Map<string, ReadPick[]>();
+  private readonly drafts = new Map<string, Draft>();
 
   constructor(
     private readonly target: ImportTarget,
@@ -35,53 +64,75 @@ export class ImportPlan {
     private readonly newId: () => string,
   ) {}
 
-  add({ row, updateId }: PickedContact, read: ReadContact, known: KnownPeople): void {
-    const { book, installationId } = this.target;
-    const nameKey = nameKeyOf(row.foldedName);
-    const keys = contactKeysOf(read.details).map((key) => `${nameKey}\n${key}`);
-    const match = known.match(row);
-    const updates = match && (match.likeness === "sure" || match.person.id === updateId);
-    const inBook = updates ? match.person : undefined;
-    const id = inBook?.id ?? this.repeatedId(keys, read) ?? this.newId();
+  /** `dated` is the contact with its dates, if they could be read. */
+  read({ row, tick }: PickedContact, dated: Contact | undefined): void {
+    if (!dated) append(this.remarks, "datesUnread", row.name);
+    const contact = dated ?? row.contact;
+    const read = this.target.read(contact);
+    if (!read) return append(this.remarks, "failed", row.name);
+    const { details } = read;
+    append(this.namesakes, repeatKeyOf(details), { row, tick, contact, read, details });
+  }
 
-    const isRepeat = this.planned.has(id);
-    const held = this.planned.get(id) ?? inBook;
+  async place(known: KnownPeople, onProgress: (share: number) => void): Promise<PersonWrite[]> {
+    const groups = [...this.namesakes.values()];
+    await mapPaced(groups, (namesakes) => this.placeNamesakes(namesakes, known), onProgress);
+    const writes: PersonWrite[] = [];
+    await mapPaced([...this.drafts], ([id, { fields, hasNewContact }]) => {
+      const held = this.target.book.get(id);
+      const isChanged = bringsNews(held, fields);
+      if (isChanged || hasNewContact) writes.push({ id, fields });
+      if (isChanged) this.reversals.push([id, reversalOf(held, fields)]);
+      if (!held) this.summary.added += 1;
+      else this.summary[isChanged ? "updated" : "unchanged"] += 1;
+    });
+    await yieldToScreen();
+    return writes;
+  }
+
+  private placeNamesakes(namesakes: readonly ReadPick[], known: KnownPeople): void {
+    const strangers: ReadPick[] = [];
+    for (const pick of inFixedOrder(namesakes)) {
+      if (!this.updateEntry(pick, known)) strangers.push(pick);
+    }
+    for (const repeats of groupRepeats(strangers)) {
+      const id = this.newId();
+      for (const pick of repeats) this.apply(id, pick, true);
+    }
+  }
+
+  /** Applies a contact to the entry that the user chose or that it surely is, if there is one. */
+  private updateEntry(pick: ReadPick, known: KnownPeople): boolean {
+    const { updateId, apartFromId } = pick.tick;
+    const match = known.match(pick.contact);
+    let entry = this.target.book.get(updateId ?? "");
+    if (!entry && match?.isSure && match.person.id !== apartFromId) {
+      // An entry with only the family's landline fits both father and son, but takes just one.
+      const first = this.drafts.get(match.person.id)?.first;
+      const isTaken = first && !match.isRemembered && compare(first, pick.details).difference;
+      if (!isTaken) entry = match.person;
+    }
+    if (entry) this.apply(entry.id, pick, entry !== match?.person || !match.isRemembered);
+    return entry !== undefined;
+  }
+
+  private apply(id: string, { row, tick, read, details }: ReadPick, isNewContact: boolean): void {
+    const { book, installationId } = this.target;
+    const draft = this.drafts.get(id);
+    const held = draft?.fields ?? book.get(id);
     const importId = importIdOf(installationId, row.contact.id);
     const { fields, remarks } = applyContact(held, read, importId, this.batch);
-    this.planned.set(id, fields);
-    for (const key of keys) this.placed.set(key, id);
+    this.drafts.set(id, {
+      fields: tick.apartFromId ? toldApartFrom(fields, tick.apartFromId) : fields,
+      first: draft?.first ?? details,
+      hasNewContact: isNewContact || !!draft?.hasNewContact,
+    });
 
-    const bringsNews =
-      !held || !isSame(held, { ...fields, importedContactId: held.importedContactId });
-    if (!held) this.addedIds.push(id);
-    else if (bringsNews && book.get(id)) this.updatedIds.add(id);
-    if (isRepeat) remarks.push("repeated");
-    if (bringsNews) remarks.push(...read.remarks);
-    for (const remark of new Set(remarks)) this.remark(remark, row.name);
-  }
-
-  remark(remark: Remark, name: string): void {
-    const names = this.remarks.get(remark);
-    if (names) names.push(name);
-    else this.remarks.set(remark, [name]);
-  }
-
-  writes(): PersonWrite[] {
-    return Array.from(this.planned, ([id, fields]) => ({ id, fields }));
-  }
-
-  summary(): ImportSummary {
-    const { addedIds, updatedIds, planned, remarks } = this;
-    const updated = updatedIds.size;
-    return { addedIds, updated, unchanged: planned.size - addedIds.length - updated, remarks };
-  }
-
-  private repeatedId(keys: string[], { details }: ReadContact): string | undefined {
-    for (const key of keys) {
-      const id = this.placed.get(key);
-      const person = id && this.planned.get(id);
-      if (person && !mayBeTwoPeople(person, details)) return id;
+    if (draft) remarks.push("repeated");
+    if (bringsNews(held, fields)) {
+      remarks.push(...read.remarks.filter((remark) => !remarks.includes(remark)));
+      if (read.futureYear) append(this.remarks, "futureYear", `${row.name} (${read.futureYear})`);
     }
-    return undefined;
+    for (const remark of remarks) append(this.remarks, remark, row.name);
   }
 }

@@ -24,7 +24,8 @@ function fitLists(held: PersonFields, grown: PersonFields): PersonFields {
   const areShort = LISTS.every((list) => grown[list].length <= LIMITS.listItems);
   if (areShort && isWithinSize(grown)) return grown;
 
-  const fields = { ...grown, ...Object.fromEntries(LISTS.map((list) => [list, [...held[list]]])) };
+  const withoutAdded = LISTS.map((list) => [list, grown[list].slice(0, held[list].length)]);
+  const fields: PersonFields = { ...grown, ...Object.fromEntries(withoutAdded) };
   let room = LIMITS.personBytes - bytesOf(fields);
   if (room < 0) return held;
   for (const list of LISTS) {

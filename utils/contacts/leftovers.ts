@@ -5,12 +5,13 @@ import { cutTo, oneLine, type RawText } from "./text";
 /** What kind of text went to a person's notes, as it has no field of its own. */
 type Moved = "work" | "names" | "address" | "links" | "dates" | "relations";
 
-/** What did not come in as it stood in the address book. */
+/** What did not come in as it stood in the contact. */
 export type Remark =
   | Moved
   | "badPhone"
   | "badEmail"
   | "badBirthday"
+  | "futureYear"
   | "tooLong"
   | "notesCut"
   | "noRoom"
@@ -23,6 +24,8 @@ export type Remark =
 export class Leftovers {
   readonly lines = new Set<string>();
   readonly remarks = new Set<Remark>();
+  /** A year of birth that is still to come, and so was left out. */
+  futureYear: number | undefined;
 
   keep(remark: Remark, label: string, text: RawText): void {
     const value = oneLine(text);

@@ -21,7 +21,7 @@ function handleOfService({ service, username }: ContactProfile): Handle | undefi
 
 /** Handles from social profiles and from links to profiles. Other links go to the notes. */
 export function readHandles(contact: Contact, leftovers: Leftovers): Handle[] {
-  const handles: Handle[] = [];
+  const handles = [...(contact.handles ?? [])];
   for (const profile of [...(contact.socialProfiles ?? []), ...(contact.imAddresses ?? [])]) {
     const { service, username, url } = profile;
     const handle = handleOfService(profile) ?? handleFromLink(oneLine(url));

@@ -1,5 +1,5 @@
 import type { Contact } from "@/types/addressBook";
-import { isEastAsian } from "@/utils/people/fields";
+import { isEastAsian, splitName } from "@/utils/people/fields";
 
 import { joinParts, oneLine } from "./text";
 
@@ -10,10 +10,15 @@ export interface ContactName {
   isMakeshift?: boolean;
 }
 
+const DIGIT = /\d/;
+
 function standInName(contact: Contact): ContactName {
   const { fullName, nickname, extraNames, company, phones, emails } = contact;
   const names = [fullName, nickname, ...(extraNames ?? []).map(({ name }) => name), company];
   const name = oneLine(names.find(oneLine));
+  const isPersonal = name === oneLine(fullName) && name !== oneLine(company) && !contact.isCompany;
+  // Android gives a contact with no name its number or address as one.
+  if (name && isPersonal && !DIGIT.test(name)) return splitName(name);
   if (name) return { firstName: name, lastName: "" };
   const ways = [
     ...(phones ?? []).map(({ number }) => number),

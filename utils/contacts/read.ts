@@ -1,36 +1,39 @@
-import { LIMITS } from "@/protocol/limits";
+import { LIMITS, TEXT_LIMITS } from "@/protocol/limits";
 import type { EmailEntry, PhoneEntry } from "@/protocol/person";
 import { cleanText, phoneNumberSchema } from "@/protocol/text";
 import type { Contact } from "@/types/addressBook";
+import type { CalendarDate } from "@/utils/dates/dates";
 import { readEmail } from "@/utils/forms/contactText";
-import { fullName } from "@/utils/people/fields";
-import type { Details } from "@/utils/people/merge";
-import { couldBePhone } from "@/utils/phones/phones";
+import { signatureOf, type ContactIdentity } from "@/utils/identity/recognise";
+import type { Details } from "@/utils/people/details";
+import { fullName, splitName } from "@/utils/people/fields";
+import { couldBePhone, parsePhone } from "@/utils/phones/phones";
 
 import { readBirthday } from "./dates";
 import { Leftovers, type Remark } from "./leftovers";
 import { readHandles } from "./links";
 import { nameOf, type ContactName } from "./names";
-import { joinParts, oneLine, readableLabel, type RawText } from "./text";
+import { cutTo, joinParts, oneLine, readableLabel, type RawText } from "./text";
 
-export type PhoneReader = (text: string) => Omit<PhoneEntry, "label">;
+/** What a contact is read by: the phone's region, and the day. */
+export interface ReadingContext {
+  region: string | undefined;
+  today: CalendarDate;
+}
 
 /** A contact in the book's terms. Each value fits its field. */
-export interface ReadContact {
+export interface ReadContact extends ContactIdentity {
+  /** What a new entry is called. `details` has no name where this one is makeshift. */
   name: ContactName;
-  details: Details;
-  /** Text that has no field, a labelled line each. */
-  lines: string[];
-  /** The contact's own note. */
-  note: string;
   remarks: Remark[];
+  futureYear?: number;
 }
 
 // Twice what a person holds, since linked accounts repeat each other.
 const MOST_LIST_ITEMS = 2 * LIMITS.listItems;
 
 /** The address in an email field, if it holds one. */
-export function addressIn(text: RawText): string | undefined {
+function addressIn(text: RawText): string | undefined {
   try {
     return readEmail(oneLine(text));
   } catch {
@@ -42,12 +45,16 @@ function readLabel(label: RawText, leftovers: Leftovers): string {
   return leftovers.fit("Label", readableLabel(label), "label");
 }
 
-function readPhones(contact: Contact, readPhone: PhoneReader, leftovers: Leftovers): PhoneEntry[] {
+function readPhones(
+  contact: Contact,
+  region: string | undefined,
+  leftovers: Leftovers,
+): PhoneEntry[] {
   const phones: PhoneEntry[] = [];
   for (const { label, number } of contact.phones ?? []) {
     const text = oneLine(number);
     if (couldBePhone(text) && phoneNumberSchema.safeParse(text).success) {
-      phones.push({ label: readLabel(label, leftovers), ...readPhone(text) });
+      phones.push({ label: readLabel(label, leftovers), ...parsePhone(text, region) });
     } else leftovers.keep("badPhone", "Phone", text);
   }
   return phones;
@@ -102,27 +109,47 @@ function capped<T>(items: T[], leftovers: Leftovers): T[] {
   return items.slice(0, MOST_LIST_ITEMS);
 }
 
-export function readContact(
-  contact: Contact,
-  readPhone: PhoneReader,
-  thisYear: number,
-  dates: Contact["dates"] = contact.dates,
-): ReadContact {
+function readTags({ tags }: Contact, leftovers: Leftovers): string[] {
+  const fitted = (tags ?? []).map((tag) => leftovers.fit("Tag", oneLine(tag), "tag"));
+  return capped(fitted.filter(Boolean), leftovers);
+}
+
+/** Text that has no field becomes labelled lines of notes, above the contact's own note. */
+export function readContact(contact: Contact, { region, today }: ReadingContext): ReadContact {
   const leftovers = new Leftovers();
   const whole = nameOf(contact);
   keepDescriptions(contact, whole, leftovers);
-  const details = {
-    phones: capped(readPhones(contact, readPhone, leftovers), leftovers),
-    emails: capped(readEmails(contact, leftovers), leftovers),
-    city: readCity(contact, leftovers),
-    birthday: readBirthday({ birthday: contact.birthday, dates }, thisYear, leftovers),
-    handles: capped(readHandles(contact, leftovers), leftovers),
-  };
   const name = {
     firstName: leftovers.fit("First name", whole.firstName, "name"),
     lastName: leftovers.fit("Last name", whole.lastName, "name"),
     isMakeshift: whole.isMakeshift,
   };
   const note = cleanText(contact.note ?? "").replace(/\r\n?/g, "\n");
-  return { name, details, note, lines: [...leftovers.lines], remarks: [...leftovers.remarks] };
+  const notesSoFar = (): string => [...leftovers.lines, note].filter(Boolean).join("\n");
+  const details: Details = {
+    name: name.isMakeshift ? undefined : fullName(name),
+    nameParts: name,
+    phones: capped(readPhones(contact, region, leftovers), leftovers),
+    emails: capped(readEmails(contact, leftovers), leftovers),
+    city: readCity(contact, leftovers),
+    handles: capped(readHandles(contact, leftovers), leftovers),
+    tags: readTags(contact, leftovers),
+    howMet: leftovers.fit("How you met", oneLine(contact.howMet), "howMet"),
+    metDate: contact.metDate ?? undefined,
+    metPlace: leftovers.fit("Met at", oneLine(contact.metPlace), "place") || undefined,
+    notes: notesSoFar(),
+  };
+  // Signed before the dates are read, since Android lists its contacts without them.
+  const signature = signatureOf(details);
+  details.birthday = readBirthday(contact, today, leftovers);
+  details.notes = notesSoFar();
+  const { remarks, futureYear } = leftovers;
+  return { name, details, signature, remarks: [...remarks], futureYear };
+}
+
+/** A contact that had no name, under the one that the user typed. Its signature stays. */
+export function withTypedName(read: ReadContact, typed: string): ReadContact {
+  const name = splitName(cutTo(oneLine(typed), TEXT_LIMITS.name));
+  const details = { ...read.details, name: fullName(name), nameParts: name };
+  return details.name ? { ...read, name, details } : read;
 }

@@ -4,14 +4,44 @@ import { useStore } from "zustand";
 
 import { Badge, Chip, ChoiceRow, PanelSlice } from "@/components";
 import { SPACE } from "@/constants/theme";
-import type { Selection } from "@/services/import/selection";
+import type { Selection, Tick } from "@/services/import/selection";
 import type { ContactRow } from "@/utils/contacts/rows";
+import type { Match } from "@/utils/identity/matches";
 import { fullName } from "@/utils/people/fields";
 
 import { subtitleOf } from "../wording";
 
 const IN_BOOK = { tone: "success", label: "Already in book" } as const;
 const POSSIBLE_MATCH = { tone: "warning", label: "Possible match" } as const;
+
+interface QuestionProps {
+  name: string;
+  match: Match;
+  tick: Tick;
+  onAnswer: (tick: Tick) => void;
+}
+
+/** Whether a ticked contact is the person that it is marked with. The mark sets the first answer. */
+function MatchQuestion({ name, match, tick, onAnswer }: QuestionProps): ReactElement {
+  const { id } = match.person;
+  const updates = tick.updateId === id || (match.isSure && tick.apartFromId !== id);
+  return (
+    <View role="radiogroup" aria-label={`How to import ${name}`} style={styles.choices}>
+      <Chip
+        role="radio"
+        label="Add as new"
+        selected={!updates}
+        onPress={() => onAnswer({ apartFromId: id })}
+      />
+      <Chip
+        role="radio"
+        label={`Update ${fullName(match.person)}`}
+        selected={updates}
+        onPress={() => onAnswer({ updateId: id })}
+      />
+    </View>
+  );
+}
 
 interface Props {
   row: ContactRow;
@@ -28,8 +58,8 @@ export const ContactChoice = memo(function ContactChoice({
 }: Props): ReactElement {
   const { id } = row.contact;
   const tick = useStore(selection.store, ({ ticks }) => ticks.get(id));
-  const possible = row.match?.likeness === "sure" ? undefined : row.match?.person;
-  const mark = row.match && (possible ? POSSIBLE_MATCH : IN_BOOK);
+  const { match } = row;
+  const mark = match && (match.isSure ? IN_BOOK : POSSIBLE_MATCH);
   return (
     <PanelSlice {...place}>
       <ChoiceRow
@@ -37,25 +67,17 @@ export const ContactChoice = memo(function ContactChoice({
         checked={!!tick}
         title={row.name}
         subtitle={subtitleOf(row)}
-        lines={3}
+        lines={4}
         badge={mark && <Badge {...mark} />}
         onPress={() => selection.toggle(id)}
       />
-      {tick && possible && (
-        <View role="radiogroup" aria-label={`How to import ${row.name}`} style={styles.choices}>
-          <Chip
-            role="radio"
-            label="Add as new"
-            selected={tick.updateId !== possible.id}
-            onPress={() => selection.resolve(id, undefined)}
-          />
-          <Chip
-            role="radio"
-            label={`Update ${fullName(possible)}`}
-            selected={tick.updateId === possible.id}
-            onPress={() => selection.resolve(id, possible.id)}
-          />
-        </View>
+      {tick && match && (
+        <MatchQuestion
+          name={row.name}
+          match={match}
+          tick={tick}
+          onAnswer={(answer) => selection.resolve(id, answer)}
+        />
       )}
     </PanelSlice>
   );

@@ -4,13 +4,14 @@ import { StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 
-import { Button, DoubleTapGuard, ErrorNotice, FieldError, IconButton, Input } from "@/components";
+import { ErrorNotice, FieldError, IconButton, Input } from "@/components";
 import { SPACE, TYPE_SCALE } from "@/constants/theme";
 import type { Action } from "@/hooks/useAction";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
-import { useDevice } from "@/hooks/useServices";
 import type { Selection } from "@/services/import/selection";
 import type { Batch } from "@/utils/contacts/apply";
+
+import { ImportButton } from "./ImportButton";
 
 interface BatchFieldProps {
   name: keyof Batch;
@@ -48,8 +49,6 @@ interface Props {
 }
 
 export function ImportFooter({ selection, control, start }: Props): ReactElement {
-  const { languageTag } = useDevice().locale;
-  const count = useStore(selection.store, ({ ticks }) => ticks.size);
   const { field: tags } = useController({ name: "tags", control });
   const [showsTag, setShowsTag] = useState(tags.value !== "");
   const question = useIsNarrow() ? "How you met" : "How did you meet them?";
@@ -84,13 +83,7 @@ export function ImportFooter({ selection, control, start }: Props): ReactElement
         )}
       </View>
       <ErrorNotice message={start.error} />
-      <DoubleTapGuard action="import">
-        <Button
-          label={`Import ${count.toLocaleString(languageTag)}`}
-          disabled={count === 0}
-          onPress={start.run}
-        />
-      </DoubleTapGuard>
+      <ImportButton selection={selection} onStart={start.run} />
     </>
   );
 }

@@ -13,7 +13,7 @@ export function ImportProgress({ visit }: { visit: ContactImport }): ReactElemen
   const { languageTag } = useDevice().locale;
   const progress = useStore(visit.store, (state) => state.progress);
   const count = useStore(visit.selection.store, ({ ticks }) => ticks.size);
-  // Leaving would not stop the import, but would lose its summary and Undo.
+  // Leaving would not stop the import, but would lose its summary.
   usePreventRemove(true, () => showToast("Wait for the import to finish.", "info"));
   return (
     <ImportFrame>

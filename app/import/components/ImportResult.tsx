@@ -1,48 +1,35 @@
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
-import {
-  Button,
-  ButtonRow,
-  DoubleTapGuard,
-  EmptyState,
-  ErrorNotice,
-  Notice,
-  showToast,
-} from "@/components";
+import { Button, ButtonRow, DoubleTapGuard, EmptyState, ErrorNotice, Notice } from "@/components";
 import { useAction } from "@/hooks/useAction";
 import { useAccount, useDevice } from "@/hooks/useServices";
+import type { FileFacts } from "@/services/import/contactSource";
 import type { ImportSummary } from "@/services/import/importPlan";
-import { formatCount } from "@/utils/text/count";
+import { UNDO_DAYS } from "@/services/import/lastImport";
 
+import { outcomesOf } from "../wording";
 import { ImportFrame } from "./ImportFrame";
 import { RemarkList } from "./RemarkList";
+import { SkippedNotice } from "./SkippedNotice";
 
 interface Props {
   summary: ImportSummary;
+  file: FileFacts | undefined;
   onDone: () => void;
   onUndo: () => Promise<void>;
 }
 
-export function ImportResult({ summary, onDone, onUndo }: Props): ReactElement {
-  const { addedIds, updated, unchanged, remarks } = summary;
-  const added = addedIds.length;
+export function ImportResult({ summary, file, onDone, onUndo }: Props): ReactElement {
+  const { added, updated, unchanged, remarks } = summary;
   const { languageTag } = useDevice().locale;
   const isOffline = useStore(useAccount().sync.store, ({ offline }) => offline);
   const done = useAction(onDone, { leavesScreen: true });
-  const undo = useAction(async () => {
-    await onUndo();
-    const removed = `Removed ${formatCount(added, "person", languageTag)}.`;
-    showToast(updated > 0 ? `${removed} Updates were kept.` : removed, "info");
-  });
+  const undo = useAction(onUndo);
 
-  const [title = "No one was imported", ...others] = Object.entries({
-    added,
-    updated,
-    "already up to date": unchanged,
-  })
-    .filter(([, count]) => count > 0)
-    .map(([outcome, count]) => `${formatCount(count, "person", languageTag)} ${outcome}`);
+  const counts = { added, updated, "already up to date": unchanged };
+  const [title = "No one was imported", ...others] = outcomesOf(counts, languageTag);
+  const canUndo = added + updated > 0;
   const hasFailed = added + updated + unchanged === 0;
 
   const footer = (
@@ -50,7 +37,7 @@ export function ImportResult({ summary, onDone, onUndo }: Props): ReactElement {
       <ErrorNotice message={undo.error} />
       <DoubleTapGuard action="finish">
         <ButtonRow>
-          {added > 0 && (
+          {canUndo && (
             <Button variant="secondary" label="Undo" busy={undo.busy} onPress={undo.run} />
           )}
           <Button label="Done" disabled={undo.busy} onPress={done.run} />
@@ -73,7 +60,18 @@ export function ImportResult({ summary, onDone, onUndo }: Props): ReactElement {
           message="Saved on this phone. They'll sync when you're online."
         />
       )}
-      <RemarkList label="Left in your address book" remarks={remarks} losses />
+      {canUndo && (
+        <Notice
+          icon="arrow-undo-outline"
+          message={`You can undo this from Import for ${UNDO_DAYS} days, or until your next import.`}
+        />
+      )}
+      <SkippedNotice file={file} />
+      <RemarkList
+        label={file ? "Left in the file" : "Left in your address book"}
+        remarks={remarks}
+        losses
+      />
       <RemarkList label="Tidied on the way in" remarks={remarks} />
     </ImportFrame>
   );

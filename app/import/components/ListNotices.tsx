@@ -1,24 +1,25 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import { ErrorNotice, Notice } from "@/components";
-import { SPACE } from "@/constants/theme";
 import { useAction } from "@/hooks/useAction";
 import { useAccount } from "@/hooks/useServices";
-import type { ContactList } from "@/services/import/contactList";
+import type { ContactImport } from "@/services/import/contactImport";
+
+import { SkippedNotice } from "./SkippedNotice";
 
 /** Says so whenever the list, or the marks on it, may be incomplete. */
-export function ListNotices({ list }: { list: ContactList }): ReactElement | null {
-  const isLimited = useStore(list.store, ({ access }) => access === "limited");
+export function ListNotices({ visit }: { visit: ContactImport }): ReactElement {
+  const { addressBook, list } = visit;
+  const file = useStore(list.store, ({ source }) => source?.file);
+  const isLimited = useStore(addressBook.store, ({ access }) => access === "limited");
   const hasFailed = useStore(list.store, ({ reading }) => reading === "failed");
   const isDownloading = useStore(useAccount().sync.store, ({ downloading }) => downloading);
-  const chooseMore = useAction(() => list.chooseMore());
-  if (!isLimited && !hasFailed && !isDownloading) return null;
+  const chooseMore = useAction(() => addressBook.chooseMore());
 
   return (
-    <View style={styles.notices}>
-      {isLimited && (
+    <>
+      {isLimited && !file && (
         <Notice
           icon="shield-checkmark-outline"
           message="Your phone shows Evermet only the contacts that you chose for it."
@@ -26,11 +27,12 @@ export function ListNotices({ list }: { list: ContactList }): ReactElement | nul
         />
       )}
       <ErrorNotice message={chooseMore.error} />
+      <SkippedNotice file={file} />
       {hasFailed && (
         <Notice
           tone="warning"
           message="Some of your contacts couldn't be read, so this list may be incomplete."
-          actions={[{ label: "Try again", onPress: () => list.refresh() }]}
+          actions={[{ label: "Try again", onPress: () => addressBook.refresh() }]}
         />
       )}
       {isDownloading && (
@@ -39,10 +41,6 @@ export function ListNotices({ list }: { list: ContactList }): ReactElement | nul
           message="Your book isn't all here yet. Wait for it, so that no one comes in twice."
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  notices: { gap: SPACE.sm, paddingBottom: SPACE.md },
-});

@@ -4,7 +4,9 @@ import { useStore } from "zustand";
 import { Button, EmptyState, ErrorNotice, LoadingState } from "@/components";
 import { useAction } from "@/hooks/useAction";
 import { useDevice } from "@/hooks/useServices";
-import type { ContactList } from "@/services/import/contactList";
+import type { ContactImport } from "@/services/import/contactImport";
+
+import { LastImportRow } from "./LastImportRow";
 
 const REASONS = {
   failed: {
@@ -18,7 +20,7 @@ const REASONS = {
     icon: "people-outline",
     title: "Bring in people you know",
     message:
-      "Evermet needs to read your contacts to list them here. Those you don't tick are never saved or sent anywhere, and your address book is never changed.",
+      "Evermet needs to read your contacts to list them here. Those you tick are saved to your book and synced to your account. Those you don't tick are never saved or sent anywhere.",
     nextStep: "Continue",
   },
   denied: {
@@ -44,24 +46,37 @@ const REASONS = {
 } as const;
 
 /** Why no contacts are listed, and what to do about it. */
-export function NothingToPick({ list }: { list: ContactList }): ReactElement {
+export function NothingToPick({ visit }: { visit: ContactImport }): ReactElement {
+  const { addressBook, file, list } = visit;
   const { links } = useDevice();
-  const { access, reading } = useStore(list.store);
+  const { access } = useStore(addressBook.store);
+  const { source, reading } = useStore(list.store);
   const reason = reading === "failed" ? reading : access;
+  const chooseFile = useAction(() => file.choose());
   const step = useAction(() => {
-    if (reason === "undetermined") return list.requestAccess();
+    if (reason === "undetermined") return addressBook.requestAccess();
     if (reason === "denied") return links.openSystemSettings();
-    return reason === "limited" ? list.chooseMore() : list.refresh();
+    return reason === "limited" ? addressBook.chooseMore() : addressBook.refresh();
   });
 
   if (!reason || reading === "underWay") {
-    return <LoadingState message="Opening your address book…" />;
+    return <LoadingState message={`Opening ${source?.file?.name ?? "your address book"}…`} />;
   }
   const { nextStep, ...explanation } = REASONS[reason];
   return (
-    <EmptyState {...explanation}>
-      <ErrorNotice message={step.error} />
-      <Button label={nextStep} busy={step.busy} onPress={step.run} />
-    </EmptyState>
+    <>
+      <LastImportRow visit={visit} />
+      <EmptyState {...explanation}>
+        <ErrorNotice message={step.error} />
+        <Button label={nextStep} busy={step.busy} onPress={step.run} />
+        <Button
+          variant="secondary"
+          icon="document-text-outline"
+          label="From a file"
+          busy={chooseFile.busy}
+          onPress={chooseFile.run}
+        />
+      </EmptyState>
+    </>
   );
 }

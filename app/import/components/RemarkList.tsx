@@ -5,7 +5,7 @@ import { useDevice } from "@/hooks/useServices";
 import type { ImportSummary } from "@/services/import/importPlan";
 import type { Remark } from "@/utils/contacts/leftovers";
 
-import { REMARKS } from "../wording";
+import { firstNames, REMARKS } from "../wording";
 
 const FIRST_NAMES = 3;
 const MORE_NAMES = 100;
@@ -14,13 +14,12 @@ function RemarkRow({ remark, names }: { remark: Remark; names: readonly string[]
   const { languageTag } = useDevice().locale;
   const [count, setCount] = useState(FIRST_NAMES);
   const { icon, title, isLoss } = REMARKS[remark];
-  const listed = names.slice(0, count).join(", ");
   const more = names.length - count;
   return (
     <Row
       leading={<IconDisc name={icon} tone={isLoss ? "warning" : "info"} />}
       title={title}
-      subtitle={more > 0 ? `${listed} and ${more.toLocaleString(languageTag)} more` : listed}
+      subtitle={firstNames(names, count, languageTag)}
       accessory={more > 0 && <Icon name="chevron-down" color="muted" />}
       onPress={more > 0 ? () => setCount(count + MORE_NAMES) : undefined}
     />

@@ -2,23 +2,16 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import { Chip, DoubleTapGuard, Tappable, Text } from "@/components";
+import { Chip, DoubleTapGuard, Text } from "@/components";
 import { SPACE, TOUCH_SIZE } from "@/constants/theme";
 import { useDevice } from "@/hooks/useServices";
 import type { ContactImport } from "@/services/import/contactImport";
 import { bulkActionOf } from "@/services/import/selection";
 
-const BULK_LABELS = { selectAll: "Select all", clear: "Clear" };
+import { FilterChoice } from "./FilterChoice";
+import { TextAction } from "./TextAction";
 
-function BarAction({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
-  return (
-    <Tappable onPress={onPress} style={styles.text}>
-      <Text variant="secondaryStrong" color="primary">
-        {label}
-      </Text>
-    </Tappable>
-  );
-}
+const BULK_LABELS = { selectAll: "Select all", clear: "Clear" };
 
 export function SelectionBar({
   visit: { list, selection },
@@ -33,19 +26,18 @@ export function SelectionBar({
 
   return (
     <View style={styles.bar}>
-      {ticks.size > 0 || reviewed ? (
-        <Chip
-          role="checkbox"
-          icon={reviewed ? "close" : "filter"}
-          label={`Selected (${ticks.size.toLocaleString(languageTag)})`}
-          selected={!!reviewed}
-          onPress={() => selection.review(!reviewed)}
-        />
-      ) : (
-        <Text variant="secondary" color="muted" style={styles.text}>
-          None selected
-        </Text>
-      )}
+      <View style={styles.actions}>
+        {(ticks.size > 0 || reviewed) && (
+          <Chip
+            role="checkbox"
+            icon={reviewed && "close"}
+            label={`Selected (${ticks.size.toLocaleString(languageTag)})`}
+            selected={!!reviewed}
+            onPress={() => selection.review(!reviewed)}
+          />
+        )}
+        {!reviewed && <FilterChoice selection={selection} />}
+      </View>
       {/* Until the list is whole, "all" would quietly mean only some. */}
       {isReading ? (
         <Text variant="secondary" color="muted" style={styles.text}>
@@ -54,9 +46,9 @@ export function SelectionBar({
       ) : (
         <DoubleTapGuard action={action ?? "none"}>
           <View style={styles.actions}>
-            {!!handPicked?.size && <BarAction label="Undo" onPress={() => selection.undoBulk()} />}
+            {!!handPicked?.size && <TextAction label="Undo" onPress={() => selection.undoBulk()} />}
             {action && (
-              <BarAction label={BULK_LABELS[action]} onPress={() => selection[action]()} />
+              <TextAction label={BULK_LABELS[action]} onPress={() => selection[action]()} />
             )}
           </View>
         </DoubleTapGuard>

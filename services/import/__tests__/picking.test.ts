@@ -1,5 +1,8 @@
+import type { TestPhone } from "@/test/support/phone";
+import { blankPerson } from "@/utils/people/fields";
+
 import { ContactImport } from "../contactImport";
-import { bulkActionOf } from "../selection";
+import { bulkActionOf, countPassedOver } from "../selection";
 import { contact, crowd, openImport, runImport, setUpPhones, shownNames } from "./support";
 
 const newPhone = setUpPhones();
@@ -8,32 +11,33 @@ const KOFI = contact(3, "Kofi Mensah", "+44 20 7946 0958");
 
 const ticked = ({ selection }: ContactImport) => [...selection.store.getState().ticks.keys()];
 
-/** Resolves once the list has dealt with all that it was told so far. */
-const settled = ({ list }: ContactImport) => list.markAgain();
+/** Leaves the app, comes back, and waits for the list to follow. */
+async function leaveAndReturn({ device }: TestPhone, { addressBook, list }: ContactImport) {
+  const checked = new Promise((resolve) => addressBook.store.subscribe(resolve));
+  device.foreground.set(false);
+  device.foreground.set(true);
+  await checked;
+  await list.markAgain();
+}
 
 describe("permission", () => {
   test("nothing is asked or read until the user goes on", async () => {
     const { device, account } = await newPhone([ANA]);
     const visit = new ContactImport(device, account);
-    await visit.list.open();
-    expect(visit.list.store.getState()).toEqual({
-      access: "undetermined",
-      reading: "done",
-      rows: [],
-    });
+    await visit.addressBook.open();
+    expect(visit.addressBook.store.getState()).toEqual({ access: "undetermined" });
+    expect(shownNames(visit)).toEqual([]);
     expect(await device.addressBook.access()).toBe("undetermined");
   });
 
   test("it is checked again on each return to the app", async () => {
     const phone = await newPhone([ANA]);
-    const { addressBook, foreground } = phone.device;
+    const { addressBook } = phone.device;
     addressBook.contactsAccess = "denied";
     const visit = await openImport(phone);
     async function returnWith(access: "granted" | "denied") {
-      foreground.set(false);
       addressBook.contactsAccess = access;
-      foreground.set(true);
-      await settled(visit);
+      await leaveAndReturn(phone, visit);
     }
 
     await returnWith("granted");
@@ -49,7 +53,7 @@ describe("permission", () => {
     const visit = await openImport(phone);
     expect(shownNames(visit)).toHaveLength(3);
     visit.selection.toggle("1001");
-    await visit.list.chooseMore();
+    await visit.addressBook.chooseMore();
     expect([shownNames(visit).length, ticked(visit)]).toEqual([6, ["1001"]]);
   });
 });
@@ -63,7 +67,7 @@ describe("reading", () => {
       if (rows.length > 0 && sizes.push(rows.length) === 1) visit.selection.toggle("1000");
     });
     visit.open();
-    await visit.list.requestAccess();
+    await visit.addressBook.requestAccess();
     expect([sizes, ticked(visit)]).toEqual([[500, 1000, 1200], ["1000"]]);
   });
 
@@ -76,8 +80,17 @@ describe("reading", () => {
       500,
     ]);
     phone.device.addressBook.contactsFailFrom = undefined;
-    await visit.list.refresh();
+    await visit.addressBook.refresh();
     expect([visit.list.store.getState().reading, shownNames(visit).length]).toEqual(["done", 700]);
+  });
+
+  test("a contact added while the app was away is listed, and the ticks stay", async () => {
+    const phone = await newPhone([ANA]);
+    const visit = await openImport(phone);
+    visit.selection.toggle("2");
+    phone.device.addressBook.contacts = [ANA, KOFI];
+    await leaveAndReturn(phone, visit);
+    expect([shownNames(visit), ticked(visit)]).toEqual([["Ana Ruiz", "Kofi Mensah"], ["2"]]);
   });
 
   test("a contact that comes on two pages is listed once", async () => {
@@ -92,7 +105,7 @@ describe("reading", () => {
     const visit = new ContactImport(device, account);
     const close = visit.open();
     visit.list.store.subscribe(({ rows }) => rows.length > 0 && close());
-    await visit.list.requestAccess();
+    await visit.addressBook.requestAccess();
     expect(readPage).toHaveBeenCalledTimes(1);
   });
 });
@@ -105,10 +118,15 @@ describe("picking", () => {
     expect(ticked(visit)).toEqual([]);
   });
 
-  test("search finds names, companies, numbers and emails", async () => {
-    const soren = { ...contact(4, "Søren Vest"), company: "Café Nørd" };
+  test("search finds names, companies, cities, numbers and emails", async () => {
+    const soren = {
+      ...contact(4, "Søren Vest"),
+      company: "Café Nørd",
+      addresses: [{ city: "Utrecht" }],
+    };
     const visit = await openImport(await newPhone([ANA, KOFI, soren]));
     for (const [query, name] of Object.entries({
+      utrecht: "Søren Vest",
       SOREN: "Søren Vest",
       "cafe nord": "Søren Vest",
       "4155550132": "Ana Ruiz",
@@ -159,4 +177,62 @@ test("Undo brings back the hand picks after Select all and Clear, until the next
   selection.clear();
   selection.toggle("2");
   expect(selection.store.getState().handPicked).toBeUndefined();
+});
+
+describe("among thousands", () => {
+  const born = { label: "birthday", date: { day: 9, month: 5, year: 1990 } };
+
+  test.each([
+    [["people"], ["Ana (gym)", "Ana Ruiz", "Kofi Mensah"]],
+    [["birthday"], ["Ana Ruiz", "Kofi Mensah"]],
+    [["notInBook"], ["Ana (gym)", "Harbor Dental", "Kofi Mensah", "555-0100", "555-0101"]],
+    [["possibleMatch"], ["Ana (gym)"]],
+    [["birthday", "notInBook"], ["Kofi Mensah"]],
+  ])("the filters %j show %j", async (filters, names) => {
+    const phone = await newPhone([
+      { ...ANA, birthday: born.date },
+      { ...KOFI, dates: [born] },
+      contact(4, "Ana (gym)", "4155550132"),
+      { id: "5", company: "Harbor Dental" },
+      contact(6, "", "555-0100"),
+      { ...contact(7, "", "555-0101"), fullName: "555-0101" },
+    ]);
+    await runImport(phone, [2]);
+    const visit = await openImport(phone);
+    visit.selection.filter(filters);
+    await visit.list.markAgain();
+    expect(shownNames(visit)).toEqual(names);
+  });
+
+  test("Select all leaves possible matches unticked, counts them and leads to them", async () => {
+    const phone = await newPhone([ANA, KOFI, contact(4, "Ana (gym)", "4155550132")]);
+    await runImport(phone, [2]);
+    const visit = await openImport(phone);
+    const { selection } = visit;
+    selection.selectAll();
+    expect([ticked(visit), countPassedOver(selection.store.getState())]).toEqual([["3"], 1]);
+
+    await phone.account.book.add({ ...blankPerson("manual"), firstName: "Kofi Mensah" });
+    await visit.list.markAgain();
+    expect([ticked(visit), countPassedOver(selection.store.getState())]).toEqual([[], 2]);
+    selection.showPossibleMatches();
+    expect(shownNames(visit)).toEqual(["Ana (gym)", "Kofi Mensah"]);
+  });
+
+  test("namesakes' rows show what tells them apart", async () => {
+    const { list } = await openImport(
+      await newPhone([
+        contact(1, "John Smith", "555-0140", "555-0181"),
+        contact(2, "John Smith", "555-0140", "555-0196"),
+        { ...contact(3, "John Smith", "555-0140"), dates: [born] },
+        contact(4, "John Smith", "555-0177", "john@example.com"),
+      ]),
+    );
+    expect(list.store.getState().rows.map(({ detail }) => detail)).toEqual([
+      "555-0181 · 555-0140",
+      "555-0196 · 555-0140",
+      "Born 9 May 1990 · 555-0140",
+      "555-0177",
+    ]);
+  });
 });

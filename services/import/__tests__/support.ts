@@ -1,8 +1,10 @@
 import { randomUUID } from "node:crypto";
 
+import type { PersonFields } from "@/protocol/person";
 import { startMemoryServer } from "@/test/server/memoryServer";
 import { TestPhone } from "@/test/support/phone";
 import type { Contact } from "@/types/addressBook";
+import { reasonFor } from "@/utils/identity/describe";
 
 import { ContactImport } from "../contactImport";
 
@@ -43,7 +45,7 @@ export function setUpPhones() {
 export async function openImport(phone: TestPhone) {
   const visit = new ContactImport(phone.device, phone.account);
   visit.open();
-  await visit.list.requestAccess();
+  await Promise.all([visit.addressBook.requestAccess(), visit.last.load()]);
   return visit;
 }
 
@@ -61,5 +63,18 @@ export function shownNames({ selection }: ContactImport) {
 }
 
 export function marks({ list }: ContactImport) {
-  return list.store.getState().rows.map(({ name, match }) => [name, match?.likeness]);
+  return list.store
+    .getState()
+    .rows.map(({ name, match }) => [name, match && (match.isSure ? "sure" : reasonFor(match))]);
+}
+
+/** Saves the user's edit of the person with this first name. */
+export function edit(phone: TestPhone, firstName: string, change: Partial<PersonFields>) {
+  const person = phone.people.find((other) => other.firstName === firstName)!;
+  return phone.account.book.edit(person, { ...person, ...change });
+}
+
+/** The same contacts as another phone lists them. */
+export function withOtherIds(contacts: Contact[]) {
+  return contacts.map((each) => ({ ...each, id: `9${each.id}` }));
 }

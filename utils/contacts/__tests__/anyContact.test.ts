@@ -4,8 +4,8 @@ import fc from "fast-check";
 
 import { checkChange } from "@/protocol/changes";
 import type { PersonFields } from "@/protocol/person";
+import { TODAY } from "@/test/support/importedPerson";
 import type { Contact } from "@/types/addressBook";
-import { parsePhone } from "@/utils/phones/phones";
 
 import { applyContact } from "../apply";
 import { readContact } from "../read";
@@ -53,7 +53,7 @@ function fewOrFlood(key: string, value: fc.Arbitrary<string>, nth: (index: strin
 
 const anyContact = sparse({
   ...texts("fullName", "prefix", "givenName", "middleName", "familyName", "suffix", "nickname"),
-  ...texts("company", "jobTitle", "note"),
+  ...texts("company", "jobTitle", "note", "howMet", "metPlace"),
   birthday: date,
   dates: few({ date }),
   extraNames: few(texts("name")),
@@ -77,7 +77,7 @@ test("whatever contacts are mapped and merged, the server accepts the person, no
       (imports) => {
         let person: PersonFields | undefined;
         for (const [index, [contact, said]] of imports.entries()) {
-          const read = readContact(contact, (number) => parsePhone(number, "US"), 2027);
+          const read = readContact(contact, { region: "US", today: TODAY });
           const { fields, remarks } = applyContact(person, read, `phone:${index}`, said);
           const change = { type: "person", id: randomUUID(), updatedAt: NOW.toISOString() };
 

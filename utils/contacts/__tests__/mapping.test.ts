@@ -1,15 +1,15 @@
 import type { PersonFields } from "@/protocol/person";
+import { TODAY } from "@/test/support/importedPerson";
 import type { Contact } from "@/types/addressBook";
 import { ageOf } from "@/utils/birthdays/birthdays";
 import { birthdayOf } from "@/utils/people/fields";
-import { parsePhone } from "@/utils/phones/phones";
 
 import { applyContact } from "../apply";
 import { readContact } from "../read";
 
 function imported(contact: Partial<Contact>, region = "US", into?: PersonFields) {
-  const read = readContact({ id: "1", ...contact }, (text) => parsePhone(text, region), 2027);
-  const { fields, remarks } = applyContact(into, read, "phone:1", { howMet: "", tags: "" });
+  const read = readContact({ id: "1", ...contact }, { region, today: TODAY });
+  const { fields, remarks } = applyContact(into, read, "phone:1");
   return { ...fields, remarks: [...read.remarks, ...remarks] };
 }
 
