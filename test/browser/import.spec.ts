@@ -114,7 +114,7 @@ test("a denied, failed, empty or limited address book each says what to do", asy
   await expect(page.getByRole("checkbox")).toHaveCount(6);
 });
 
-test("matches are marked, the summary names what moved, and Undo takes back the new people", async ({
+test("matches are marked, the summary names what moved, and Undo takes it all back", async ({
   newAccount,
   newPhone,
 }) => {
@@ -137,11 +137,19 @@ test("matches are marked, the summary names what moved, and Undo takes back the 
   await phone.setOffline(true);
 
   await button(page, "Select all").click();
-  await expect(button(page, "Import 48")).toBeVisible();
+  await expect(button(page, "Import 47")).toBeVisible();
+  await page.getByRole("button", { name: "1 possible match left unticked" }).click();
+  await expect(contactRow(page, "Aiko Tanaka")).toHaveCount(0);
+  await expect(contactRow(page, "Arjun (work)")).not.toBeChecked();
+  await button(page, "Filter (1)").click();
+  await page.getByRole("checkbox", { name: "Possible matches" }).uncheck();
+  await button(page, "Apply").click();
+  await expect(button(page, "Apply")).toHaveCount(0);
   await button(page, "Clear").click();
   for (const name of ["Aiko Tanaka", "Ana Ruiz", "Arjun (work)"])
     await contactRow(page, name).check();
-  await expect(page.getByRole("radio", { name: "Add as new" })).toBeChecked();
+  await expect(page.getByRole("radio", { name: "Update Ana Ruiz" })).toBeChecked();
+  await expect(page.getByRole("radio", { name: "Update Arjun Nair" })).not.toBeChecked();
   await page.getByRole("radio", { name: "Update Arjun Nair" }).check();
   await page.getByRole("searchbox", { name: "Search contacts" }).fill("dana");
   await contactRow(page, "Dana Whitfield").check();
@@ -161,14 +169,19 @@ test("matches are marked, the summary names what moved, and Undo takes back the 
   await expect(page.getByText(/invalid email went to notes\s*Dana Whitfield/)).toBeVisible();
   await expect(page.getByText("They'll sync when you're online.")).toBeVisible();
   await button(page, "Undo").click();
+  await expect(page.getByText("2 people removed. 2 people put back as they were.")).toBeVisible();
+  await expect(button(page, "Import 0")).toBeDisabled();
   await expect(howMet).toHaveValue("Choir");
+  await contactRow(page, "Ana Ruiz").check();
+  await page.getByRole("radio", { name: "Add as new" }).check();
+  await button(page, "Import 1").click();
 
   await phone.setOffline(false);
   await expect
     .poll(async () =>
       (await account.people()).map((p) => `${p.firstName} ${p.howMet} ${p.tags}`).sort(),
     )
-    .toEqual(["Ana Choir Singers", "Arjun Choir Singers"]);
+    .toEqual(["Ana  ", "Ana Choir Singers", "Arjun  "]);
 });
 
 test("ticks among 4,000 contacts survive searching, and a double tap imports once", async ({
@@ -185,6 +198,11 @@ test("ticks among 4,000 contacts survive searching, and a double tap imports onc
   const search = page.getByRole("searchbox", { name: "Search contacts" });
   await openImport(page);
   await contactRow(page, "Ana").check();
+  await page
+    .getByRole("slider", { name: "Jump to a letter" })
+    .getByText("K")
+    .click({ force: true });
+  await expect(contactRow(page, "Kofi")).toBeInViewport();
   await search.fill("Kofi");
   await contactRow(page, "Kofi").check();
   await expect(button(page, "Import 2")).toBeVisible();

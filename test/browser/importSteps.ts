@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 
 import { button } from "./support/locators";
 
@@ -14,4 +14,11 @@ export async function goToImport(page: Page) {
 export async function openImport(page: Page) {
   await goToImport(page);
   await button(page, "Continue").click();
+}
+
+/** Taps a control that opens the system's file picker, and chooses this file there. */
+export async function chooseFile(control: Locator, name: string, content: string | Buffer) {
+  const chooser = control.page().waitForEvent("filechooser");
+  await control.click();
+  await (await chooser).setFiles({ name, mimeType: "text/plain", buffer: Buffer.from(content) });
 }

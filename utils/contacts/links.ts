@@ -11,7 +11,7 @@ function handleOfService({ service, username }: ContactProfile): Handle | undefi
   if (!platform || platform === "other") return undefined;
   const text = oneLine(username);
   // Some accounts put the person's name here, which is no username.
-  if (text.includes(" ")) return undefined;
+  if (!text || text.includes(" ")) return undefined;
   try {
     return parseHandle(platform, text);
   } catch {

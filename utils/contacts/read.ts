@@ -1,6 +1,6 @@
 import { LIMITS, TEXT_LIMITS } from "@/protocol/limits";
 import type { EmailEntry, PhoneEntry } from "@/protocol/person";
-import { cleanText, phoneNumberSchema } from "@/protocol/text";
+import { cleanText } from "@/protocol/text";
 import type { Contact } from "@/types/addressBook";
 import type { CalendarDate } from "@/utils/dates/dates";
 import { readEmail } from "@/utils/forms/contactText";
@@ -53,7 +53,7 @@ function readPhones(
   const phones: PhoneEntry[] = [];
   for (const { label, number } of contact.phones ?? []) {
     const text = oneLine(number);
-    if (couldBePhone(text) && phoneNumberSchema.safeParse(text).success) {
+    if (couldBePhone(text) && text.length <= TEXT_LIMITS.phone) {
       phones.push({ label: readLabel(label, leftovers), ...parsePhone(text, region) });
     } else leftovers.keep("badPhone", "Phone", text);
   }
@@ -141,8 +141,10 @@ export function readContact(contact: Contact, { region, today }: ReadingContext)
   };
   // Signed before the dates are read, since Android lists its contacts without them.
   const signature = signatureOf(details);
-  details.birthday = readBirthday(contact, today, leftovers);
-  details.notes = notesSoFar();
+  if (contact.birthday || contact.dates) {
+    details.birthday = readBirthday(contact, today, leftovers);
+    details.notes = notesSoFar();
+  }
   const { remarks, futureYear } = leftovers;
   return { name, details, signature, remarks: [...remarks], futureYear };
 }

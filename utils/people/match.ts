@@ -12,6 +12,7 @@ interface Reachable {
 // After more than one word, a comma leads to a suffix: "John Smith, Jr."
 const SURNAME_FIRST = /^([^\s,]+),(.+)/;
 const NAME_WORD = /[\p{L}\p{M}\p{N}]+/gu;
+const DIGIT_OR_AT = /[@\p{Nd}]/u;
 const TITLES = new Set(
   "dr dra prof mr mrs ms miss mx sir dame rev herr frau mme sr sra".split(" "),
 );
@@ -49,6 +50,7 @@ export function contactKeysOf({ phones, emails }: Reachable): string[] {
 
 /** Whether a name is only one of these numbers or addresses, standing in for a real one. */
 export function isStandInName(name: string, { phones, emails }: Reachable): boolean {
+  if (!DIGIT_OR_AT.test(name)) return false;
   const numbers = phones.flatMap(({ number, original = number }) => [number, original]);
   return (
     numbers.map(phoneKey).includes(phoneKey(name)) ||

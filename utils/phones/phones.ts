@@ -17,6 +17,9 @@ type StoredPhone = Omit<PhoneEntry, "label">;
 const ANY_DIGIT = /\p{Nd}/u;
 // Anything more, such as an extension, a pause or a remark, has no place in E.164.
 const BARE_NUMBER = /^\+?\d+$/;
+// Nearly every number is written like this, and needs no folding.
+const PLAIN_NUMBER = /^[+(]?\d[\d ().-]*$/;
+const PLAIN_SEPARATORS = /[ ().-]/g;
 const E164 = /^\+\d+$/;
 
 export function couldBePhone(text: string): boolean {
@@ -74,6 +77,6 @@ export function formatPhone(number: string): string {
 
 /** Equal for two stored numbers that differ only in how they are punctuated. */
 export function phoneKey(number: string): string {
-  if (E164.test(number)) return number;
+  if (PLAIN_NUMBER.test(number)) return number.replace(PLAIN_SEPARATORS, "");
   return fold(number).replace(EXTENSION, "$1,").replace(SEPARATORS, "") || number;
 }
