@@ -100,9 +100,14 @@ export class Book {
     return this.index.withCardOwner(ownerId)[0];
   }
 
-  /** Everyone who has a key from `contactKeysOf`. */
+  withCardToken(token: string): Person | undefined {
+    const [person] = this.index.byCardToken.get(token);
+    return person;
+  }
+
+  /** Everyone who has a key from `identityKeysOf`. */
   withContactKey(key: string): ReadonlySet<Person> {
-    return this.index.byContactKey.get(key);
+    return this.index.withContactKey(key);
   }
 
   /** A set of people for each day of the year on which anyone was born. */
