@@ -55,8 +55,9 @@ function guessGoogleTitles(titles: readonly string[]): Guess[] {
       group.labelPosition = position;
       return { use: "skip" };
     }
-    const guess = guessFromTitle(name.startsWith("address") ? part : title);
-    return { use: GOOGLE_USES[titleKey(title)] ?? guess?.use, group };
+    const use = GOOGLE_USES[titleKey(title)];
+    if (name.startsWith("address")) return { use: use ?? guessFromTitle(part)?.use, group };
+    return part === "value" ? { use, group } : { ...guessFromTitle(title) };
   });
 }
 

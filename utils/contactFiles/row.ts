@@ -52,6 +52,11 @@ function dateIn({ thisYear }: Row, text: string, column?: Column): ContactDate |
   return certainDate(readings) ?? (column?.dateOrder && readings[column.dateOrder]);
 }
 
+/** What a value is called in the notes. */
+function captionOf({ column, label }: Cell): string {
+  return (column.group && label) || column.title;
+}
+
 function textReader(field: TextField): Reader {
   return ({ contact }, { column, text }) => setText(contact, field, column.title, text);
 }
@@ -62,7 +67,7 @@ function addressReader(part: AddressPart): Reader {
     const values = layout === "Google" ? text.split(LAYOUTS.Google.separator) : [text];
     values.forEach((value, index) => {
       const key = `${column.group?.name ?? label} ${index}`;
-      const address = addresses.get(key) ?? { label };
+      const address = addresses.get(key) ?? { label: label === "Home" ? "home" : label };
       address[part] = [address[part], value.trim()].filter(Boolean).join("\n");
       addresses.set(key, address);
     });
@@ -117,15 +122,17 @@ const READERS: Record<Exclude<ColumnUse, "skip">, Reader> = {
       if (row.layout !== "Google" || !GOOGLE_STAR.test(tag)) addTags(row.contact, tag);
     }
   },
-  notes: ({ contact }, { column: { title }, text, label }) =>
-    addNote(contact, text, label ?? (guessFromTitle(title)?.use === "notes" ? undefined : title)),
+  notes: ({ contact }, cell) => {
+    const isTheNote = guessFromTitle(cell.column.title)?.use === "notes";
+    addNote(contact, cell.text, isTheNote ? undefined : captionOf(cell));
+  },
   metDate: (row, { column, text }) => {
     const date = dateIn(row, text, column);
     if (!date?.year) addDate(row.contact, "Met", date, text);
     else setText(row.contact, "metDate", column.title, toIsoDate({ ...date, year: date.year }));
   },
-  date: (row, { column, text, label }) =>
-    addDate(row.contact, label ?? column.title, dateIn(row, text, column), text),
+  date: (row, cell) =>
+    addDate(row.contact, captionOf(cell), dateIn(row, cell.text, cell.column), cell.text),
   birthday: (row, cell) => {
     if (row.birth.date) READERS.date(row, cell);
     else row.birth.date = cell;

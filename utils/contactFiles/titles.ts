@@ -13,7 +13,7 @@ const LONGEST_TITLE = 100;
 /** Patterns for the whole of a title's key, in English and then German, French, Spanish and such. */
 const TITLES: Record<Exclude<ColumnUse, "skip">, string> = {
   fullName:
-    "(full|display|contact|guest|your)?names?|contacts?|person|guest|attendee|who|nom|nombre|nome|naam",
+    "(full|display|contact|guest|your)?names?|person|guest|attendee|who|nom|nombre|nome|naam",
   firstName: "(first|given|fore|f)name|first|vorname|prenom|voornaam",
   middleName: "(middle|additional)names?|weiterevornamen",
   lastName:
@@ -22,7 +22,7 @@ const TITLES: Record<Exclude<ColumnUse, "skip">, string> = {
   suffix: "(name)?suffix",
   nickname: "nickname|spitzname",
   phone:
-    "((tele)?phones?|tel|mobile?|cell|whatsapp|contact)?(phone|numbers?|no)?|fax(number)?|pager(number)?|(mobil)?telefon[eo]?(nummer)?|handy|portable|movil|cell?ulare?",
+    "((tele)?phones?|tel|mobile?|cell|whatsapp)(phone)?(numbers?|no)?|contact(phone|number|no)|fax(number)?|pager(number)?|(mobil)?telefon[eo]?(nummer)?|handy|portable|movil|cell?ulare?",
   email: "e?mails?(address(es)?|adresse)?|courriel|correo(electronico)?",
   birthday:
     "birth(day|date)s?|dateofbirth|dob|bday|born|geburts(tag|datum)|datedenaissance|cumpleanos|fechadenacimiento",
