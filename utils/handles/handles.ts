@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 import { SOCIAL_PLATFORMS } from "@/constants/socialPlatforms";
 import {
   HANDLE_PLATFORMS,
@@ -16,6 +18,13 @@ import { isSiteName, linkIn, readLink, type WebLink } from "./webLink";
 type KnownPlatform = Exclude<HandlePlatform, "other">;
 
 const KNOWN_PLATFORMS = HANDLE_PLATFORMS.filter((platform) => platform !== "other");
+const PLATFORMS_BY_DOMAIN = new Map<string, KnownPlatform>(
+  KNOWN_PLATFORMS.flatMap((platform) =>
+    SOCIAL_PLATFORMS[platform].hosts.map((domain) => [domain, platform] as const),
+  ),
+);
+// An import checks thousands of handles. Compiled at its first use, so that a launch doesn't pay.
+const compiledHandleSchema = z.lazy(() => z.compile(handleSchema));
 const LEADING_AT = /^[@＠\s]+/;
 const GAP_AFTER_HOST = /(\.com\/) /i;
 const LABEL = /^([a-z]+)[:：](?!\/)/i;
@@ -28,9 +37,7 @@ const PROFILE_HOST =
   /^(?:(?:www|web|m|mobile|mbasic|touch|story|[a-z]{2}(?:-[a-z]{2})?)\.)?[^.]+\.[^.]+$/;
 
 function platformOf({ host }: WebLink): KnownPlatform | undefined {
-  return KNOWN_PLATFORMS.find((platform) =>
-    SOCIAL_PLATFORMS[platform].hosts.some((known) => `.${host}`.endsWith(`.${known}`)),
-  );
+  return PLATFORMS_BY_DOMAIN.get(host.split(".").slice(-2).join("."));
 }
 
 function strayCharacter(platform: KnownPlatform, username: string): string | undefined {
@@ -91,7 +98,10 @@ function parseLink(platform: HandlePlatform, text: string): Handle {
 
 function parseOther(text: string): Handle {
   if (isSiteName(text) || OTHER_SCHEME.test(text)) return parseLink("other", text);
-  return parseInput(handleSchema, { platform: "other", username: text.replace(LEADING_AT, "") });
+  return parseInput(compiledHandleSchema, {
+    platform: "other",
+    username: text.replace(LEADING_AT, ""),
+  });
 }
 
 /** Also takes the name after the platform's label, or in the end of a link: "in/ana-ruiz". */
@@ -110,7 +120,7 @@ function parseUsername(platform: KnownPlatform, text: string): Handle {
   const stray = strayCharacter(platform, username);
   if (stray) throw new UserError(`${name} usernames can't contain “${stray}”.`);
   // In a link, a name made of dots would mean another page.
-  return parseInput(handleSchema, { platform, username: username.replace(/^\.+$/, "") });
+  return parseInput(compiledHandleSchema, { platform, username: username.replace(/^\.+$/, "") });
 }
 
 /** Reads a name, an @name or text with a link in it. A platform's short link becomes "other". */
