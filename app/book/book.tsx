@@ -13,6 +13,8 @@ import { formatCount } from "@/utils/text/count";
 
 import { ExchangeNotices } from "../scan";
 import { BookActions } from "./components/BookActions";
+import { CardInvitation } from "./components/CardInvitation";
+import { CombineOffer } from "./components/CombineOffer";
 import { FilterChips } from "./components/FilterChips";
 import { EmptyBook, NoMatches } from "./components/NobodyListed";
 import { PeopleList } from "./components/PeopleList";
@@ -90,8 +92,13 @@ export function BookScreen(): ReactElement {
         now={now}
         header={
           <>
-            {hasPeople && <FilterChips tags={tags} filter={filter} onChange={change} />}
+            {hasPeople ? (
+              <FilterChips tags={tags} filter={filter} onChange={change} />
+            ) : (
+              <CardInvitation />
+            )}
             <ExchangeNotices />
+            <CombineOffer />
           </>
         }
         whenEmpty={

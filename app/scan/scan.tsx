@@ -1,62 +1,52 @@
-import { useFocusEffect, useIsFocused, useNavigation } from "@react-navigation/native";
-import { useCallback, useRef, useState, type ReactElement } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button, ButtonRow, Screen, useToastedAction } from "@/components";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useAccount, useDevice } from "@/hooks/useServices";
-import { NOT_A_CARD_MESSAGE, tokenInCode, tokenInText } from "@/utils/card/link";
 import { UserError } from "@/utils/errors";
 
 import { CameraArea } from "./components/CameraArea";
+import { CameraHint } from "./components/CameraHint";
+import { CodeOffer } from "./components/CodeOffer";
+import { OccasionRow } from "./components/OccasionRow";
 import { PasteLinkDialog } from "./components/PasteLinkDialog";
-
-// On coming back from a result, the code that gave it is often still in view.
-const SAME_CODE_PAUSE_MS = 3000;
+import { useCodeReader } from "./useCodeReader";
+import { describeForeignCode } from "./wording";
 
 export function ScannerScreen(): ReactElement {
-  const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const { camera, clock, haptics, serverUrl } = useDevice();
+  const { camera } = useDevice();
   const { exchange } = useAccount();
+  const { overlay, closeOffer, see, take, open } = useCodeReader();
   // Without icons the buttons still share a line, and leave the camera its room.
   const isNarrow = useIsNarrow();
   const [isPasting, setPasting] = useState(false);
-  // The camera repeats itself faster than state or navigation can change.
-  const lastRead = useRef({ content: "", isOpen: false, pausedUntil: 0 });
-
-  useFocusEffect(
-    useCallback(() => {
-      const { content, isOpen } = lastRead.current;
-      const pausedUntil = isOpen ? clock.now() + SAME_CODE_PAUSE_MS : 0;
-      lastRead.current = { content, isOpen: false, pausedUntil };
-    }, [clock]),
-  );
-
-  function openCard(token: string | undefined): void {
-    if (!token) throw new UserError(NOT_A_CARD_MESSAGE);
-    exchange.refuseOwnCode(token);
-    haptics.success();
-    navigation.navigate("ScanResult", { token });
-  }
-
-  function readFromCamera(content: string): void {
-    const last = lastRead.current;
-    if (isPasting || last.isOpen) return;
-    if (content === last.content && clock.now() < last.pausedUntil) return;
-    openCard(tokenInCode(content, serverUrl));
-    lastRead.current = { ...last, content, isOpen: true };
-  }
 
   const readFromPhoto = useToastedAction(async () => {
     const codes = await camera.readPhoto();
     if (codes?.length === 0) throw new UserError("No code was found in this photo.");
-    if (codes) openCard(codes.map((code) => tokenInCode(code, serverUrl)).find(Boolean));
+    if (codes) take(exchange.readCodes(codes));
   });
 
   return (
-    <Screen title="Scan" subtitle="Point the camera at an Evermet code">
-      <View style={styles.camera}>{isFocused && <CameraArea onCode={readFromCamera} />}</View>
+    <Screen title="Scan" subtitle="Point the camera at their code">
+      <OccasionRow />
+      <View style={styles.camera}>
+        {isFocused && <CameraArea onCode={(content) => isPasting || see(content)} />}
+        {overlay?.kind === "refusal" && <CameraHint message={overlay.message} />}
+        {overlay?.kind === "repeat" && (
+          <CameraHint message="You've scanned this code." onOpenAgain={() => open(overlay.code)} />
+        )}
+        {overlay?.kind === "offer" && (
+          <CodeOffer
+            summary={describeForeignCode(overlay.code)}
+            onAdd={() => open(overlay.code)}
+            onClose={() => closeOffer(overlay.code)}
+          />
+        )}
+      </View>
       <ButtonRow>
         <Button
           variant="secondary"
@@ -73,7 +63,7 @@ export function ScannerScreen(): ReactElement {
       </ButtonRow>
       {isPasting && (
         <PasteLinkDialog
-          onText={(text) => openCard(tokenInText(text, serverUrl))}
+          onText={(text) => take(exchange.readPasted(text))}
           onClose={() => setPasting(false)}
         />
       )}

@@ -1,27 +1,32 @@
 import type { ReactElement } from "react";
 
-import { CardFace, Screen, showToast } from "@/components";
+import { Screen, showToast } from "@/components";
 import { useAction } from "@/hooks/useAction";
 import { useAccount } from "@/hooks/useServices";
-import { receiptOf } from "@/services/exchange/swapInbox";
-import { localIsoDate } from "@/utils/dates/dates";
+import { candidatesForCard } from "@/services/exchange/candidates";
+import { metDateOf, receiptOf } from "@/services/exchange/swapInbox";
 
 import type { ScreenProps } from "../navigation/routes";
-import { BookMatch } from "./components/BookMatch";
 import { HowMetField } from "./components/HowMetField";
 import { KeepButton } from "./components/KeepButton";
-import { keepPrompt, keptMessage } from "./keepWords";
+import { ReceivedCard } from "./components/ReceivedCard";
 import { useKeepDraft } from "./useKeepDraft";
+import { keepPrompt, keptMessage } from "./wording";
 
 export function SwapAcceptScreen({ navigation, route }: ScreenProps<"SwapAccept">): ReactElement {
   const { swap } = route.params;
-  const { inbox } = useAccount();
-  const draft = useKeepDraft(swap.cardSnapshot, localIsoDate(Date.parse(swap.createdAt)));
+  const { book, exchange, inbox } = useAccount();
+  const { displayName } = swap.cardSnapshot;
+  const draft = useKeepDraft({
+    findCandidates: () => candidatesForCard(book, swap.cardSnapshot),
+    metDate: metDateOf(swap),
+  });
   const save = useAction(
     async () => {
+      await exchange.occasion.markUsed();
       const personId = await inbox.accept(swap, draft.choices);
-      showToast(keptMessage(draft));
       navigation.replace("PersonDetail", { personId });
+      showToast(keptMessage(displayName, draft));
     },
     { leavesScreen: true },
   );
@@ -30,11 +35,10 @@ export function SwapAcceptScreen({ navigation, route }: ScreenProps<"SwapAccept"
     <Screen
       back
       title="Accept card"
-      subtitle={keepPrompt(swap.cardSnapshot, draft)}
+      subtitle={keepPrompt(displayName, draft)}
       footer={<KeepButton draft={draft} save={save} />}
     >
-      <CardFace card={swap.cardSnapshot} />
-      <BookMatch receipt={receiptOf(swap)} draft={draft} />
+      <ReceivedCard receipt={receiptOf(swap)} draft={draft} />
       <HowMetField draft={draft} />
     </Screen>
   );

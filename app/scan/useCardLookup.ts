@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 
 import { useAccount, useDevice } from "@/hooks/useServices";
-import { isFinal, TryLater } from "@/services/errors";
+import { isFinal, TryLater, Unreachable } from "@/services/errors";
 import type { ScannedCard } from "@/services/exchange/cardLookup";
 import type { Failure } from "@/services/exchange/exchangeState";
 import { failureOf } from "@/services/exchange/failures";
@@ -9,9 +9,9 @@ import { failureOf } from "@/services/exchange/failures";
 const RETRY_MS = 4000;
 
 type Lookup =
-  | { status: "fetching" | "unreachable" }
+  | { status: "fetching" | "offline" | "unavailable" }
   | { status: "found"; scanned: ScannedCard }
-  | ({ status: "refused" } & Failure);
+  | { status: "refused"; failure: Failure };
 
 /** Fetches a code's card, and keeps trying while the server can't be reached. */
 export function useCardLookup(token: string): Lookup {
@@ -26,8 +26,8 @@ export function useCardLookup(token: string): Lookup {
       try {
         setLookup({ status: "found", scanned: await exchange.lookUp(token) });
       } catch (error) {
-        if (isFinal(error)) return setLookup({ status: "refused", ...failureOf(error) });
-        setLookup({ status: "unreachable" });
+        if (isFinal(error)) return setLookup({ status: "refused", failure: failureOf(error) });
+        setLookup({ status: error instanceof Unreachable ? "offline" : "unavailable" });
         clock.after(
           Math.max(RETRY_MS, error instanceof TryLater ? error.retryAfterMs : 0),
           fetchCard,

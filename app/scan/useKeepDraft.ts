@@ -1,64 +1,86 @@
 import { useState } from "react";
 import { useStore } from "zustand";
-import { useShallow } from "zustand/react/shallow";
 
 import { useAccount, useDevice } from "@/hooks/useServices";
-import type { SharedCard } from "@/protocol/card";
 import type { Person } from "@/protocol/person";
-import { checkHowMet, lookAlikesOf, type KeepChoices } from "@/services/exchange/placement";
-import { messageOf } from "@/utils/errors";
+import type { Candidates } from "@/services/exchange/candidates";
+import type { ScanChoices } from "@/services/exchange/scanWriter";
+import type { PendingScan } from "@/services/exchange/exchangeState";
+import { checkHowMet, type KeepChoices } from "@/services/exchange/placement";
+import type { Match } from "@/utils/identity/matches";
 import { dateSuggestion } from "@/utils/people/meeting";
 
+import { errorIn } from "./errorIn";
+import { useOccasion } from "./useOccasion";
+
+type Line = Omit<KeepChoices, "intoId">;
+
+interface Subject {
+  /** Called again whenever the book changes. */
+  findCandidates: () => Candidates;
+  metDate: string;
+  /** A saved scan of the same person, whose line is offered. */
+  earlier?: PendingScan;
+}
+
 export interface KeepDraft {
-  lookAlikes: Person[];
+  matches: Match[];
   /** The entry that saving would update. */
   target: Person | undefined;
-  choices: KeepChoices;
+  choices: KeepChoices & Pick<ScanChoices, "earlierScanId">;
+  metDate: string;
   isEdited: boolean;
   howMetError: string | undefined;
-  chooseTarget: (id: string | undefined) => void;
-  setHowMet: (howMet: string) => void;
+  /** Null chooses a new person. */
+  chooseTarget: (id: string | null) => void;
+  /** Without a line, it goes back to the offered one. */
+  setHowMet: (howMet: string | undefined) => void;
 }
 
-function errorIn(howMet: string): string | undefined {
-  try {
-    checkHowMet(howMet);
-    return undefined;
-  } catch (error) {
-    return messageOf(error);
-  }
+function lineOfEntry({ howMet, howMetSuggested }: Person): Line | undefined {
+  return howMet ? { howMet, isSuggestion: howMetSuggested } : undefined;
 }
 
-/** What the user has answered so far about a card that they are about to keep. */
-export function useKeepDraft(
-  card: SharedCard | undefined,
-  metDate: string,
-  earlierLine?: string,
-): KeepDraft {
-  const { book } = useAccount();
+/** What the user has answered so far about someone whom they are about to keep. */
+export function useKeepDraft({ findCandidates, metDate, earlier }: Subject): KeepDraft {
   const { languageTag } = useDevice().locale;
-  const known = useStore(book.store, () => card && book.withCardOwner(card.ownerId));
-  const lookAlikes = useStore(
-    book.store,
-    useShallow(() => (card && !known ? lookAlikesOf(book, card) : [])),
-  );
-  const [intoId, chooseTarget] = useState<string>();
-  const [typed, setTyped] = useState<KeepChoices>();
+  const occasion = useOccasion();
+  useStore(useAccount().book.store);
+  const { known, matches, likely } = findCandidates();
+  const [intoId = likely?.id, chooseTarget] = useState<string | null>();
+  const [typed, setHowMet] = useState<string>();
 
-  const target = known ?? lookAlikes.find(({ id }) => id === intoId);
-  const suggestion = dateSuggestion(metDate, languageTag);
-  const offered: KeepChoices =
-    earlierLine && earlierLine !== suggestion
-      ? { howMet: earlierLine }
-      : { howMet: target?.howMet || suggestion };
-  const line = typed ?? offered;
+  const target = known ?? matches.find(({ person }) => person.id === intoId)?.person;
+  // Whoever writes over a failed scan's line means someone else, so that scan keeps it.
+  const isOverwritten =
+    earlier && !earlier.isSuggestion && typed?.includes(earlier.howMet) === false;
+  const resumed = isOverwritten ? undefined : earlier;
+  const suggestion = {
+    howMet: dateSuggestion(resumed?.metDate ?? metDate, languageTag),
+    isSuggestion: true,
+  };
+  const offered: Line =
+    (resumed?.isSuggestion ? undefined : resumed) ??
+    occasion ??
+    (target && lineOfEntry(target)) ??
+    suggestion;
+  const howMet = typed ?? offered.howMet;
+  const isEdited = howMet !== offered.howMet;
   return {
-    lookAlikes,
+    matches,
     target,
-    choices: { ...line, intoId, isSuggestion: line.howMet.trim() === suggestion },
-    isEdited: line.howMet !== offered.howMet,
-    howMetError: errorIn(line.howMet),
+    choices: {
+      howMet,
+      isSuggestion: offered.isSuggestion && !isEdited,
+      metPlace: offered.metPlace,
+      tags: offered.tags,
+      intoId: target?.id,
+      earlierScanId: resumed?.id,
+    },
+    metDate,
+    isEdited,
+    howMetError: errorIn(howMet, checkHowMet),
     chooseTarget,
-    setHowMet: (howMet) => setTyped({ ...line, howMet }),
+    setHowMet,
   };
 }

@@ -3,7 +3,7 @@ import { lookUpCard, swapTo } from "./cardLookup";
 import {
   upsert,
   waitingIn,
-  withoutIds,
+  without,
   withSwap,
   type ExchangeState,
   type Failure,
@@ -11,18 +11,12 @@ import {
   type PendingScan,
   type Queued,
 } from "./exchangeState";
-import type { ExchangeTable } from "./exchangeTable";
+import type { ExchangeTable, Outcome } from "./exchangeTable";
 import { DeletedSinceScanError, failureOf } from "./failures";
 import type { Occasions } from "./occasions";
 import type { ExchangeParts } from "./parts";
 import { answersIn, holdsTypedText } from "./pendingScans";
 import { entryWithCard, withAnswers, type PlannedEntry } from "./placement";
-
-/** What becomes of a waiting scan. */
-interface Outcome {
-  entry?: PlannedEntry;
-  state: Partial<ExchangeState>;
-}
 
 /** Works off the waiting scans and swaps. */
 export class Delivery {
@@ -73,10 +67,8 @@ export class Delivery {
       if (scan.personId && !book.get(id)) throw new DeletedSinceScanError(scanned.card.displayName);
       return {
         entry: { id, fields: withAnswers(fields, answersIn(scan)) },
-        state: {
-          scans: withoutIds(scans, [scan.id]),
-          swaps: scan.sendBack ? withSwap(swaps, swapTo(scanned, scan)) : swaps,
-        },
+        scans: without(scans, scan.id),
+        swaps: scan.sendBack ? withSwap(swaps, swapTo(scanned, scan)) : swaps,
       };
     });
   }
@@ -84,19 +76,20 @@ export class Delivery {
   /** The line of a revoked scan goes to its person if they are known, and is kept otherwise. */
   private failScan(waiting: PendingScan, failure: Failure): Promise<void> {
     return this.commit(waiting, (scan, { scans }) => {
-      const failed = (lineKeptFor?: PendingScan["lineKeptFor"]): Partial<ExchangeState> => ({
+      const failed = (lineKeptFor?: PendingScan["lineKeptFor"]): Outcome => ({
         scans: upsert(scans, { ...scan, failure, lineKeptFor }),
       });
-      if (failure.kind !== "revoked" || !holdsTypedText(scan)) return { state: failed() };
+      if (failure.kind !== "revoked" || !holdsTypedText(scan)) return failed();
       const entry = this.knownEntryWithAnswers(scan);
-      if (entry) return { entry, state: failed("notes") };
+      if (entry) return { entry, ...failed("entry") };
       // At an occasion the next scan is most likely of someone else, and is saved with one tap.
-      return { state: failed(this.occasions.current() ? undefined : "nextScan") };
+      return failed(this.occasions.current() ? undefined : "nextScan");
     });
   }
 
   private knownEntryWithAnswers(scan: PendingScan): PlannedEntry | undefined {
-    const person = this.parts.book.get(scan.personId ?? "");
+    const { book } = this.parts;
+    const person = book.withCardToken(scan.token) ?? book.get(scan.personId ?? "");
     try {
       return person && { id: person.id, fields: withAnswers(person, answersIn(scan)) };
     } catch (error) {
@@ -113,23 +106,18 @@ export class Delivery {
     { id, savedAt }: PendingScan,
     outcomeOf: (scan: PendingScan, state: ExchangeState) => Outcome,
   ): Promise<void> {
-    const { table } = this;
-    let outcome: Outcome = { state: {} };
-    return this.parts.book.write(
-      () => {
-        const scan = table.state.scans.find((held) => held.id === id);
-        if (scan) outcome = outcomeOf(scan, table.state);
-        return outcome.entry ? [outcome.entry] : [];
-      },
-      { madeAt: savedAt, alongside: (sql) => table.stage(sql, () => outcome.state) },
-    );
+    const plan = (state: ExchangeState): Outcome => {
+      const scan = state.scans.find((held) => held.id === id);
+      return scan ? outcomeOf(scan, state) : {};
+    };
+    return this.table.updateWithBook(this.parts.book, plan, savedAt);
   }
 
   private async sendSwap({ id, token, codeId, fields, metDate }: OutgoingSwap): Promise<void> {
     // The server makes the snapshot, so it must first have every change that bears on it.
     if (this.parts.card.hasUnsentFor(codeId)) return;
     await this.parts.api.swaps.send(token, id, fields, { codeId, metDate });
-    await this.table.update(({ swaps }) => ({ swaps: withoutIds(swaps, [id]) }));
+    await this.table.update(({ swaps }) => ({ swaps: without(swaps, id) }));
   }
 
   private failSwap({ id }: OutgoingSwap, failure: Failure): Promise<void> {

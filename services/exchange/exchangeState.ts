@@ -44,8 +44,8 @@ export const pendingScanSchema = queuedSchema.extend({
   scannedAt: z.iso.datetime(),
   /** When it was last saved, by `Records.clock`. */
   savedAt: z.number(),
-  /** Where the line of a revoked scan has gone. Without one, it waits for the user in Book. */
-  lineKeptFor: z.enum(["notes", "nextScan"]).optional(),
+  /** A failed scan's text is in their entry, or is offered to the next scan. Else it waits in Book. */
+  lineKeptFor: z.enum(["entry", "nextScan"]).optional(),
 });
 
 export const outgoingSwapSchema = queuedSchema.extend({
@@ -89,8 +89,8 @@ export function waitingIn({ scans, swaps }: ExchangeState): (PendingScan | Outgo
   return [...scans, ...swaps].filter(isWaiting);
 }
 
-export function withoutIds<Item extends Queued>(items: Item[], ids: readonly string[]): Item[] {
-  return items.filter(({ id }) => !ids.includes(id));
+export function without<Item extends Queued>(items: Item[], id: string): Item[] {
+  return items.filter((item) => item.id !== id);
 }
 
 /** Replaces the item that has this one's id, or adds it at the end. */

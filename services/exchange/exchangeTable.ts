@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Database } from "@/types/storage";
 
+import type { Book, PersonWrite } from "../book/book";
 import { inTransaction, type BookFile } from "../storage/bookFile";
 import {
   occasionSchema,
@@ -12,6 +13,8 @@ import {
 } from "./exchangeState";
 
 export type StateChange = (state: ExchangeState) => Partial<ExchangeState>;
+
+export type Outcome = Partial<ExchangeState> & { entry?: PersonWrite };
 
 interface Row<Body> {
   kind: "scan" | "swap" | "occasion";
@@ -66,8 +69,25 @@ export class ExchangeTable {
     });
   }
 
-  /** Makes a change inside someone else's transaction. Call the result once that has committed. */
-  async stage(sql: Database, change: StateChange): Promise<() => void> {
+  /** Saves a change and the entry that goes with it in one transaction, so no kill can part them. */
+  updateWithBook(
+    book: Book,
+    plan: (state: ExchangeState) => Outcome,
+    madeAt?: number,
+  ): Promise<void> {
+    let change: Partial<ExchangeState> = {};
+    return book.write(
+      () => {
+        const { entry, ...rest } = plan(this.state);
+        change = rest;
+        return entry ? [entry] : [];
+      },
+      { madeAt, alongside: (sql) => this.stage(sql, () => change) },
+    );
+  }
+
+  /** Writes the rows that differ. Its result shows the change, once that has been committed. */
+  private async stage(sql: Database, change: StateChange): Promise<() => void> {
     const next = { ...this.state, ...change(this.state) };
     const [before, after] = [rowsByKey(this.state), rowsByKey(next)];
     const removed = [...before].filter(([key]) => !after.has(key));

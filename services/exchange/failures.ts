@@ -15,10 +15,14 @@ export class DeletedSinceScanError extends UserError {
   }
 }
 
+export function isRevoked(error: unknown): boolean {
+  return error instanceof Refusal && error.code === "card_not_found";
+}
+
 function kindOf(error: UserError): Failure["kind"] {
   if (error instanceof OwnCodeError) return "ownCode";
   if (error instanceof DeletedSinceScanError) return "deleted";
-  return error instanceof Refusal && error.code === "card_not_found" ? "revoked" : "other";
+  return isRevoked(error) ? "revoked" : "other";
 }
 
 export function failureOf(error: UserError): Failure {

@@ -1,13 +1,12 @@
 import { personFieldSchemas, type PersonFields } from "@/protocol/person";
-import type { Clock } from "@/types/system";
 import { localIsoDate } from "@/utils/dates/dates";
 import { parseInput } from "@/utils/errors";
 import { readWords } from "@/utils/forms/contactText";
 import { withTypedTags } from "@/utils/people/tags";
 
-import type { Book } from "../book/book";
 import type { Occasion } from "./exchangeState";
-import type { ExchangeTable, StateChange } from "./exchangeTable";
+import type { ExchangeTable } from "./exchangeTable";
+import type { ExchangeParts } from "./parts";
 import { checkHowMet, withTaggedMeeting } from "./placement";
 
 /** An occasion ends by itself once it has gone unused for this long. */
@@ -34,14 +33,13 @@ export function lapsesAt({ usedAt }: Occasion): number {
 
 export class Occasions {
   constructor(
+    private readonly parts: ExchangeParts,
     private readonly table: ExchangeTable,
-    private readonly book: Book,
-    private readonly device: { clock: Pick<Clock, "now">; newId: () => string },
   ) {}
 
   current(): Occasion | undefined {
     const { occasion } = this.table.state;
-    return occasion && this.device.clock.now() < lapsesAt(occasion) ? occasion : undefined;
+    return occasion && this.parts.device.clock.now() < lapsesAt(occasion) ? occasion : undefined;
   }
 
   /** Starts an occasion, in place of any that is on. */
@@ -51,7 +49,7 @@ export class Occasions {
       howMet: OCCASION_READERS.howMet(howMet),
       metPlace: OCCASION_READERS.metPlace(metPlace),
       tags: OCCASION_READERS.tags(tags),
-      usedAt: this.device.clock.now(),
+      usedAt: this.parts.device.clock.now(),
     };
     await this.table.update(() => ({ occasion }));
   }
@@ -61,13 +59,13 @@ export class Occasions {
   }
 
   /** The change that meeting someone makes: an occasion that is on gets its full time again. */
-  readonly renewal: StateChange = () => {
+  renewal(): { occasion: Occasion | undefined } {
     const occasion = this.current();
-    return { occasion: occasion && { ...occasion, usedAt: this.device.clock.now() } };
-  };
+    return { occasion: occasion && { ...occasion, usedAt: this.parts.device.clock.now() } };
+  }
 
   markUsed(): Promise<void> {
-    return this.table.update(this.renewal);
+    return this.table.update(() => this.renewal());
   }
 
   /** What Add person starts from. */
@@ -75,16 +73,17 @@ export class Occasions {
     const occasion = this.current();
     if (!occasion) return person;
     const { howMet, metPlace, tags } = occasion;
-    const metDate = localIsoDate(this.device.clock.now());
+    const metDate = localIsoDate(this.parts.device.clock.now());
     return withTaggedMeeting(person, { howMet, metPlace, tags, metDate });
   }
 
   /** Adds someone by hand, which counts as using the occasion. Gives their id. */
   async addPerson(fields: PersonFields): Promise<string> {
-    const id = this.device.newId();
-    await this.book.write(() => [{ id, fields }], {
-      alongside: (sql) => this.table.stage(sql, this.renewal),
-    });
+    const id = this.parts.device.newId();
+    await this.table.updateWithBook(this.parts.book, () => ({
+      ...this.renewal(),
+      entry: { id, fields },
+    }));
     return id;
   }
 }

@@ -2,19 +2,18 @@ import type { ServiceDevice } from "@/types/device";
 
 import type { Api } from "../api/api";
 import type { Book } from "../book/book";
-import type { CardCode } from "../card/cardCode";
 import type { OwnCard } from "../card/ownCard";
 import type { Records } from "../storage/records";
 import type { SwapInbox } from "./swapInbox";
 
 /** The account's services that the scanner's side works with. */
 export interface ExchangeParts {
-  device: Pick<ServiceDevice, "clock" | "newId" | "locale">;
+  device: Pick<ServiceDevice, "clock" | "newId" | "locale" | "serverUrl">;
   userId: string;
   api: Api;
   records: Records;
   book: Book;
   card: OwnCard;
-  code: CardCode;
+  code: { isOwnToken(token: string): boolean };
   inbox: SwapInbox;
 }

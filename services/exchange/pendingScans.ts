@@ -42,7 +42,12 @@ export function joinAnswers(all: readonly ScanAnswers[]): ScanAnswers {
 export function holdsTypedText(scan: PendingScan): boolean {
   const { name, meetings } = answersIn(scan);
   const isTyped = name !== "" || meetings.some(({ isSuggestion }) => !isSuggestion);
-  return isTyped && scan.lineKeptFor !== "notes";
+  return isTyped && scan.lineKeptFor !== "entry";
+}
+
+/** Whether the user can remove the cause of a failure. A dead token never comes back. */
+export function canRetry({ failure }: PendingScan): boolean {
+  return failure?.kind === "deleted" || failure?.kind === "other";
 }
 
 /** Failed scans whose text a scan of the same person's new code can take over. */

@@ -1,18 +1,20 @@
 import type { SharedCard } from "@/protocol/card";
 import { TEXT_LIMITS } from "@/protocol/limits";
-import { howMetSchema, type Person, type PersonFields } from "@/protocol/person";
+import { howMetSchema, personFieldSchemas, type PersonFields } from "@/protocol/person";
 import { countCharacters } from "@/protocol/text";
-import { detailsOf, receiveCard, type CardReceipt } from "@/utils/card/receive";
+import { receiveCard, type CardReceipt } from "@/utils/card/receive";
 import { UserError } from "@/utils/errors";
-import { readText } from "@/utils/forms/contactText";
+import { readText, readWords } from "@/utils/forms/contactText";
 import { blankPerson, fullName } from "@/utils/people/fields";
-import { canTakeCardOf, contactKeysOf, nameWordsOf } from "@/utils/people/match";
+import { canTakeCardOf } from "@/utils/identity/compare";
+import type { Match } from "@/utils/identity/matches";
+import { nameWordsOf } from "@/utils/people/match";
 import { withMeeting } from "@/utils/people/meeting";
 import { addToNotes } from "@/utils/people/notes";
 import { withTypedTags } from "@/utils/people/tags";
 
 import type { Book } from "../book/book";
-import type { WriteOptions } from "../storage/records";
+import { candidatesForCard } from "./candidates";
 import type { DatedMeeting } from "./exchangeState";
 import type { ScanAnswers } from "./pendingScans";
 
@@ -32,26 +34,23 @@ interface Target {
   unattended?: boolean;
 }
 
-export type Placement = Target & DatedMeeting;
+type Placement = Target & DatedMeeting;
 
 export interface PlannedEntry {
   id: string;
   fields: PersonFields;
 }
 
-class NotesFullError extends UserError {}
-
 export function checkHowMet(howMet: string): string {
   return readText(requiredHowMetSchema, howMet);
 }
 
-/**
- * Entries with the card's phone or email that could be its owner's. Anyone can type any number on
- * a card, so these are offered and never merged unasked.
- */
-export function lookAlikesOf(book: Book, card: SharedCard): Person[] {
-  const people = contactKeysOf(detailsOf(card)).flatMap((key) => [...book.withContactKey(key)]);
-  return [...new Set(people)].filter((person) => canTakeCardOf(person, card.displayName));
+export function checkName(name: string): string {
+  return readText(personFieldSchemas.firstName, readWords(name));
+}
+
+export function lookAlikesOf(book: Book, card: SharedCard): Match[] {
+  return candidatesForCard(book, card).matches;
 }
 
 export function withTaggedMeeting(
@@ -69,7 +68,7 @@ export function withAnswers(person: PersonFields, { name, meetings }: ScanAnswer
   const saysMore = name !== "" && nameWordsOf(name).some((word) => !heldWords.includes(word));
   const notes = saysMore ? addToNotes(met.notes, [`Noted as: ${name}`]) : met.notes;
   if (countCharacters(notes) > TEXT_LIMITS.notes) {
-    throw new NotesFullError(
+    throw new UserError(
       `${fullName(person)} is in your book already, and their notes have no room for this line.`,
     );
   }
@@ -89,7 +88,9 @@ export function entryWithCard(
     (chosen && canTakeCardOf(chosen, displayName) ? chosen : undefined);
   const person = held ?? {
     ...blankPerson(receipt.token ? "scan" : "swap"),
-    resemblesId: unattended ? lookAlikesOf(book, receipt.card)[0]?.id : undefined,
+    resemblesId: unattended
+      ? candidatesForCard(book, receipt.card).matches[0]?.person.id
+      : undefined,
   };
   return { id: held?.id ?? newId, fields: receiveCard(person, receipt).fields };
 }
@@ -102,20 +103,4 @@ export function planPlacement(
 ): PlannedEntry {
   const { id, fields } = entryWithCard(book, receipt, placement);
   return { id, fields: withAnswers(fields, { name: "", meetings: [placement] }) };
-}
-
-/** Saves a card into its owner's entry, and gives that entry's id. */
-export async function placeCard(
-  book: Book,
-  receipt: CardReceipt,
-  placement: Placement,
-  options?: WriteOptions,
-): Promise<string> {
-  let id = placement.newId;
-  await book.write(() => {
-    const entry = planPlacement(book, receipt, placement);
-    ({ id } = entry);
-    return [entry];
-  }, options);
-  return id;
 }

@@ -3,6 +3,7 @@ import { cardLink } from "@/utils/card/link";
 import { BEN, howMetField, MAYA, openTab, ownCode, toggle } from "./exchangeSteps";
 import { expect, expectAccessible, test } from "./support/fixtures";
 import { button, shown } from "./support/locators";
+import { expectToast } from "./support/toasts";
 
 const SMALL = { width: 360, height: 640 };
 
@@ -93,31 +94,78 @@ test("a rescan keeps the line, names its person while it waits, and says what a 
   await awaitFirstSync(phone);
   await openCardOf(maya, phone);
   await expect(howMetField(phone)).toHaveValue("Gym");
-  await howMetField(phone).click();
-  await page.keyboard.type(" in Leeds");
-  await expect(howMetField(phone)).toHaveValue("Gym in Leeds");
+  await howMetField(phone).fill("Lisbon meetup");
+  await expect(
+    shown(page, "Your book says “Gym”. The new line goes to their notes."),
+  ).toBeVisible();
   await button(page, "Update").click();
-  await expect(button(page, "Edit")).toBeVisible();
+  await expect(shown(page, /^Also met: Lisbon meetup \(/)).toBeVisible();
 
   await phone.setOffline(true);
   await openCardOf(maya, phone);
+  await howMetField(phone).fill("Ferry");
   await toggle(phone, "Send my card back").click();
-  await button(page, "Save").click();
+  await button(page, "Update").click();
   const row = shown(page, "Will be updated when you're online.").locator("..");
-  await expect(row).toHaveText(/ at \d+:\d\d\s[AP]MMayWill be.*\sSends your card back\.$/);
+  await expect(row).toHaveText(/ at \d+:\d\d\s[AP]MMayFerry\sWill be.*\sSends your card back\.$/);
 
   await maya.request("POST", "/cards/regenerate");
   await phone.setOffline(false);
   await expect(
-    shown(page, "This scan didn't update May, and your card wasn't sent back."),
+    shown(page, "This scan didn't update May's details, and your card wasn't sent back."),
   ).toBeVisible();
   await expect(button(page, "Add by hand")).toHaveCount(0);
+  await expect
+    .poll(() => ben.people())
+    .toMatchObject([{ howMet: "Gym", notes: expect.stringContaining("Also met: Ferry") }]);
 });
 
-test("a waiting card back can be cancelled, and a suggested date is not offered again", async ({
+test("a line that was being typed when the code proved revoked fills in the next scan", async ({
   newAccount,
   newPhone,
 }) => {
+  const [maya, ben] = await Promise.all([newAccount(MAYA), newAccount(BEN)]);
+  const phone = await newPhone({ email: ben.email });
+  const { page } = phone;
+  const release = await holdCards(phone);
+  await openCardOf(maya, phone);
+  await howMetField(phone).fill("Rooftop jazz");
+  await maya.request("POST", "/cards/regenerate");
+  release();
+  await expect(shown(page, "What you wrote is kept for the next scan.")).toBeVisible();
+  await button(page, "Scan another code").click();
+
+  await openCardOf(maya, phone);
+  await expect(mayasCard(phone)).toBeVisible();
+  const sameScan = page.getByRole("checkbox", { name: /^Rooftop jazz/ });
+  await expect(howMetField(phone)).toHaveValue("Rooftop jazz");
+  await howMetField(phone).fill("Plays bass");
+  await expect(sameScan).not.toBeChecked();
+  await sameScan.click();
+  await expectAccessible(page);
+  await button(page, "Save").click();
+  await expect.poll(() => ben.people()).toMatchObject([{ howMet: "Rooftop jazz. Plays bass" }]);
+  await phone.launch();
+  await expect(button(page, /Maya Okafor/)).toBeVisible();
+  await expect(shown(page, "no longer valid")).toHaveCount(0);
+});
+
+test("a scan that is saved offline is confirmed, though Book is scrolled down", async ({
+  newAccount,
+  newPhone,
+}) => {
+  const people = Array.from({ length: 60 }, (_, index) => ({ firstName: `Guest ${index + 10}` }));
+  const phone = await newPhone({ email: (await newAccount({ ...BEN, people })).email });
+  const { page } = phone;
+  await button(page, /Guest 12/).hover();
+  await page.mouse.wheel(0, 10_000);
+  await expect(button(page, /Guest 65/)).toBeInViewport();
+  await phone.setOffline(true);
+  await openCardOf(await newAccount(MAYA), phone);
+  await expectToast(page, "Scan saved.", () => button(page, "Save").click());
+});
+
+test("a waiting card back can be cancelled", async ({ newAccount, newPhone }) => {
   const maya = await newAccount(MAYA);
   const phone = await newPhone({ email: (await newAccount(BEN)).email });
   const { page } = phone;
@@ -131,10 +179,6 @@ test("a waiting card back can be cancelled, and a suggested date is not offered 
   await expect(shown(page, "Your card goes to Maya Okafor")).toBeVisible();
   await button(page, "Cancel").click();
   await expect(shown(page, "Your card goes to")).toHaveCount(0);
-
-  await openCardOf(await newAccount(BEN), phone);
-  await howMetField(phone).fill("Ferry");
-  await expect(shown(page, "Use last")).toHaveCount(0);
 });
 
 test("a dismissed card can be kept until the inbox is left", async ({ newAccount, newPhone }) => {

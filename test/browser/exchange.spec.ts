@@ -2,6 +2,7 @@ import {
   BEN,
   howMetField,
   MAYA,
+  nameField,
   openTab,
   ownCode,
   pictureOfCode,
@@ -146,7 +147,7 @@ test("an offline scan resolves by itself after a restart, and sends the card bac
   await pictureOfCode(ben);
   await ben.setOffline(true);
   await scanToResult(ben, await pictureOfCode(maya));
-  await expect(shown(ben.page, "Their card can't be reached right now")).toBeVisible();
+  await expect(shown(ben.page, "No connection. Save now, and their card follows.")).toBeVisible();
   await howMetField(ben).fill("Night train to Porto");
   await toggle(ben, "Send my card back").click();
   await button(ben.page, "Save").click();
@@ -168,7 +169,7 @@ test("an offline scan resolves by itself after a restart, and sends the card bac
   expect(await maya.account.people()).toEqual([]);
 });
 
-test("an offline scan that was revoked leaves a notice, and can be added by hand", async ({
+test("an offline scan that was revoked is added by hand, and her new code finds that entry", async ({
   maya,
   ben,
 }) => {
@@ -182,15 +183,21 @@ test("an offline scan that was revoked leaves a notice, and can be added by hand
   await expect(shown(ben.page, "This code is no longer valid.")).toBeVisible();
   await ben.launch();
   await button(ben.page, "Add by hand").click();
-  await ben.page.getByRole("textbox", { name: "First name" }).fill("Maya");
+  await nameField(ben).fill("Maya");
   await button(ben.page, "Save").click();
   await expect(button(ben.page, "Edit")).toBeVisible();
   await button(ben.page, "Back").click();
   await expect(button(ben.page, /Maya.*Night train to Porto/)).toBeVisible();
   await expect(shown(ben.page, "no longer valid")).toHaveCount(0);
+
+  await scanToResult(ben, await pictureOfCode(maya));
+  await keep(ben, "Update");
+  await expect
+    .poll(() => ben.account.people())
+    .toMatchObject([{ howMet: "Night train to Porto", city: "Leeds" }]);
 });
 
-test("a look-alike is offered at once, or in Book if the scan was saved while it dragged", async ({
+test("a possible match is offered at once, or in Book if the scan was saved while it dragged", async ({
   maya,
   ben,
 }) => {
@@ -214,7 +221,6 @@ test("a look-alike is offered at once, or in Book if the scan was saved while it
   await expect(shown(ben.page, "Will be added when you're online.")).toBeVisible();
   release();
 
-  // The waiting scan goes after the offer has come, which moves the offer.
   await expect(shown(ben.page, "Will be added")).toHaveCount(0);
   await button(ben.page, "Combine").click();
   await button(ben.page, /^(Save|Combine)/).click();

@@ -1,3 +1,5 @@
+import { toBuffer } from "qrcode";
+
 import { expect, type Phone } from "./support/fixtures";
 import { button } from "./support/locators";
 
@@ -15,6 +17,8 @@ export const BEN = { card: { displayName: "Ben Adeyemi", city: "Porto" }, shared
 
 export const howMetField = ({ page }: Phone) =>
   page.getByRole("textbox", { name: "How did you meet?" });
+export const nameField = ({ page }: Phone) => page.getByRole("textbox", { name: "Their name" });
+export const drawCode = (content: string) => toBuffer(content, { width: 400 });
 export const toggle = ({ page }: Phone, name: string) => page.getByRole("switch", { name });
 export const openTab = ({ page }: Phone, name: string) => page.getByRole("tab", { name }).click();
 export const ownCode = (phone: Phone) => button(phone.page, "Your code. Show it full screen");
@@ -27,7 +31,7 @@ export async function pictureOfCode(phone: Phone) {
   return phone.page.screenshot();
 }
 
-export async function scan(phone: Phone, picture: Buffer) {
+export async function scan(phone: Phone, picture: Buffer | undefined) {
   // A browser camera that is closed while it starts stays open, and keeps its old picture.
   if (await phone.page.getByRole("tab", { name: "Scan", selected: true }).isVisible()) {
     await expect(phone.page.locator("video")).toHaveJSProperty("readyState", 4);

@@ -1,52 +1,57 @@
 import type { ReactElement } from "react";
 
 import { ChoiceRow, Panel, Section } from "@/components";
-import { describeLookAlike } from "@/utils/card/lookAlike";
-import { receiveCard, type CardReceipt } from "@/utils/card/receive";
+import type { Person, PersonFields } from "@/protocol/person";
+import { describeMatch } from "@/utils/identity/describe";
 import { fullName } from "@/utils/people/fields";
+import type { DetailChange } from "@/utils/people/details";
 
 import type { KeepDraft } from "../useKeepDraft";
 import { ChangeList } from "./ChangeList";
 
+const QUESTION = "Is this someone in your book?";
+
 interface Props {
-  receipt: CardReceipt;
   draft: KeepDraft;
+  /** What saving would make of an entry. Left out where only a name is known. */
+  preview?: (person: Person) => { fields: PersonFields; changes: DetailChange[] };
 }
 
-function LookAlikes({ receipt, draft }: Props): ReactElement {
-  const { lookAlikes, target, chooseTarget } = draft;
-  const label = "Is this someone in your book?";
+function Matches({ matches, target, chooseTarget }: KeepDraft): ReactElement {
   return (
-    <Section label={label}>
-      <Panel role="radiogroup" aria-label={label}>
-        {lookAlikes.map((person) => (
+    <Section label={QUESTION}>
+      <Panel role="radiogroup" aria-label={QUESTION}>
+        {matches.map((match) => (
           <ChoiceRow
-            key={person.id}
+            key={match.person.id}
             role="radio"
-            title={`Update ${fullName(person)}`}
-            subtitle={describeLookAlike(person, lookAlikes, receipt.card).join("\n")}
-            checked={target === person}
-            onPress={() => chooseTarget(person.id)}
+            title={`Update ${fullName(match.person)}`}
+            subtitle={describeMatch(match, matches).join("\n")}
+            checked={target === match.person}
+            onPress={() => chooseTarget(match.person.id)}
           />
         ))}
         <ChoiceRow
           role="radio"
           title="Add as a new person"
           checked={!target}
-          onPress={() => chooseTarget(undefined)}
+          onPress={() => chooseTarget(null)}
         />
       </Panel>
     </Section>
   );
 }
 
-/** Who in the book a card may belong to, and what keeping it does to their entry. */
-export function BookMatch({ receipt, draft }: Props): ReactElement {
-  const { lookAlikes, target } = draft;
+/** Who in the book a scanned person may be, and what keeping them does to that entry. */
+export function BookMatch({ draft, preview }: Props): ReactElement {
+  const { matches, target } = draft;
+  const merged = target && preview?.(target);
   return (
     <>
-      {lookAlikes.length > 0 && <LookAlikes receipt={receipt} draft={draft} />}
-      {target && <ChangeList changes={receiveCard(target, receipt).changes} />}
+      {matches.length > 0 && <Matches {...draft} />}
+      {merged && (
+        <ChangeList changes={merged.changes} addsToNotes={merged.fields.notes !== target?.notes} />
+      )}
     </>
   );
 }

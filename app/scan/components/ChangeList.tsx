@@ -3,15 +3,15 @@ import { StyleSheet } from "react-native";
 
 import { Badge, Notice, Panel, Row, Section, Text } from "@/components";
 import { useDevice } from "@/hooks/useServices";
-import { describeChange, lookOf } from "@/utils/card/describe";
-import type { DetailChange } from "@/utils/people/merge";
+import { describeChange, labelOf } from "@/utils/card/describe";
+import type { DetailChange } from "@/utils/people/details";
 
 // Longer values get a line each, so that a number is not broken in two.
 const CHARACTERS_ON_ONE_LINE = 16;
 
 function ChangeRow({ change }: { change: DetailChange }): ReactElement {
   const { field, from, to } = describeChange(change, useDevice().locale.languageTag);
-  const { name, icon } = lookOf(field);
+  const { name, icon } = labelOf(field);
   const gap = `${from}${to}`.length > CHARACTERS_ON_ONE_LINE ? "\n" : "  ";
   return (
     <Row
@@ -32,22 +32,36 @@ function ChangeRow({ change }: { change: DetailChange }): ReactElement {
   );
 }
 
-export function ChangeList({ changes }: { changes: DetailChange[] }): ReactElement {
-  if (changes.length === 0) {
+interface Props {
+  changes: DetailChange[];
+  addsToNotes: boolean;
+}
+
+export function ChangeList({ changes, addsToNotes }: Props): ReactElement {
+  if (changes.length === 0 && !addsToNotes) {
     return (
-      <Notice icon="checkmark-circle-outline" message="This card has nothing new for your entry." />
+      <Notice icon="checkmark-circle-outline" message="This has nothing new for your entry." />
     );
   }
   return (
     <>
-      <Section label="What changes">
-        <Panel>
-          {changes.map((change, index) => (
-            <ChangeRow key={index} change={change} />
-          ))}
-        </Panel>
-      </Section>
-      <Notice icon="shield-checkmark-outline" message="Your notes and tags stay as they are." />
+      {changes.length > 0 && (
+        <Section label="What changes">
+          <Panel>
+            {changes.map((change, index) => (
+              <ChangeRow key={index} change={change} />
+            ))}
+          </Panel>
+        </Section>
+      )}
+      <Notice
+        icon="shield-checkmark-outline"
+        message={
+          addsToNotes
+            ? "What differs or has no field goes to their notes. What you wrote stays."
+            : "What you wrote stays as it is."
+        }
+      />
     </>
   );
 }

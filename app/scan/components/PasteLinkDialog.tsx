@@ -27,14 +27,16 @@ export function PasteLinkDialog({ onText, onClose }: Props): ReactElement {
       visible
       icon="link-outline"
       title="Paste a link"
-      confirmLabel="Open card"
+      confirmLabel="Open"
       onConfirm={() => open.run(text)}
       onCancel={onClose}
     >
       <Field
         autoFocus
-        label="Card link"
-        placeholder="evermet://card/…"
+        label="Link or contact"
+        // A pasted vCard needs its line breaks.
+        multiline
+        blurOnSubmit
         returnKeyType="go"
         value={text}
         error={open.error}

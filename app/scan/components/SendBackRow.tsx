@@ -1,59 +1,68 @@
-import { useState, type ReactElement } from "react";
-import { useStore } from "zustand";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { Panel, Row, Switch } from "@/components";
+import { Chip, Panel, Row, Switch } from "@/components";
+import { SPACE } from "@/constants/theme";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
-import { useAccount } from "@/hooks/useServices";
-import type { SharedCard } from "@/protocol/card";
-import { shareCard } from "@/protocol/sharing";
 import { fieldsInWords, fieldsOf } from "@/utils/card/describe";
 
-import { ValueDialog } from "../../card";
+import type { SwapDraft } from "../useSwapDraft";
 
 const LABEL = "Send my card back";
 
-function contentsOf(card: SharedCard | null): string {
-  if (!card) return "Your card needs a name first";
-  const fields = fieldsOf(card);
-  return fields.length > 0 ? `Your ${fieldsInWords(["displayName", ...fields])}` : "Only your name";
+function describeSwap({ code, namesCode }: SwapDraft): string {
+  if (!code) return "Your card isn't here yet";
+  if (!code.shared) return "Set up your card first";
+  const fields = fieldsOf(code.shared);
+  const words = fieldsInWords(["displayName", ...fields]);
+  if (namesCode) return `${code.name}: ${fields.length > 0 ? words : "only your name"}`;
+  return fields.length > 0 ? `Your ${words}` : "Only your name";
 }
 
-interface Props {
-  value: boolean;
-  onChange: (value: boolean) => void;
-}
-
-export function SendBackRow({ value, onChange }: Props): ReactElement {
-  const { user, card, code } = useAccount();
-  const own = shareCard(user.id, useStore(card.store).card);
-  // Until the card has been fetched, this phone can't say what it would send.
-  const isFetched = useStore(code.store, ({ live }) => live !== null);
-  const [isAskingName, setAskingName] = useState(false);
+export function SendBackRow({ swap }: { swap: SwapDraft }): ReactElement {
+  const navigation = useNavigation();
   const isNarrow = useIsNarrow();
+  const { choice, code, codes, change } = swap;
 
-  function closeNameDialog(): void {
-    setAskingName(false);
-    if (card.values.displayName) onChange(true);
+  function toggle(sendBack: boolean): void {
+    change({ ...choice, sendBack });
+    if (sendBack && !code?.shared) navigation.navigate("CardSetup");
   }
 
   return (
-    <>
-      <Panel>
-        <Row
-          icon={isNarrow ? undefined : "swap-horizontal"}
-          title={LABEL}
-          subtitle={isFetched ? contentsOf(own) : "Your card isn't here yet"}
-          control={
-            <Switch
-              label={LABEL}
-              value={value}
-              disabled={!isFetched && !value}
-              onChange={own || value ? onChange : () => setAskingName(true)}
+    <Panel>
+      <Row
+        icon={isNarrow ? undefined : "swap-horizontal"}
+        title={LABEL}
+        subtitle={describeSwap(swap)}
+        control={
+          <Switch label={LABEL} value={choice.sendBack} disabled={!code} onChange={toggle} />
+        }
+      />
+      {choice.sendBack && codes.length > 1 && (
+        <View role="radiogroup" aria-label="Code to send" style={styles.codes}>
+          {codes.map(({ id, name }) => (
+            <Chip
+              key={id}
+              role="radio"
+              label={name}
+              selected={id === choice.codeId}
+              onPress={() => change({ ...choice, codeId: id })}
             />
-          }
-        />
-      </Panel>
-      {isAskingName && <ValueDialog field="displayName" onClose={closeNameDialog} />}
-    </>
+          ))}
+        </View>
+      )}
+    </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  codes: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+  },
+});

@@ -1,41 +1,22 @@
-import { useEffect, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Icon, Tappable, Text } from "@/components";
+import { Icon, Tappable } from "@/components";
 import { FIXED_COLORS, RADIUS, SPACE } from "@/constants/theme";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useDevice } from "@/hooks/useServices";
-import { messageOf } from "@/utils/errors";
-
-const REFUSAL_SHOWN_MS = 2500;
 
 interface Props {
-  /** Throws to refuse a code. Its message is shown, and scanning goes on. */
   onCode: (content: string) => void;
   onFailure: () => void;
 }
 
 export function Viewfinder({ onCode, onFailure }: Props): ReactElement {
-  const { camera, clock } = useDevice();
+  const { camera } = useDevice();
   const [torchOn, setTorchOn] = useState(false);
-  const [refusal, setRefusal] = useState<{ message: string }>();
-  useEffect(
-    () => refusal && clock.after(REFUSAL_SHOWN_MS, () => setRefusal(undefined)),
-    [clock, refusal],
-  );
-  useAnnouncement(refusal?.message);
-
-  function read(content: string): void {
-    try {
-      onCode(content);
-    } catch (error) {
-      setRefusal({ message: messageOf(error) });
-    }
-  }
 
   return (
     <View role="group" aria-label="Camera" style={styles.viewfinder}>
-      <camera.Feed torchOn={torchOn} onCode={read} onFailure={onFailure} />
+      <camera.Feed torchOn={torchOn} onCode={onCode} onFailure={onFailure} />
       <View style={styles.frame} />
       <Tappable
         role="switch"
@@ -46,13 +27,6 @@ export function Viewfinder({ onCode, onFailure }: Props): ReactElement {
       >
         <Icon name={torchOn ? "flashlight" : "flashlight-outline"} size={22} color="onBrand" />
       </Tappable>
-      {refusal && (
-        <View role="alert" style={styles.refusal}>
-          <Text variant="secondaryStrong" color="onBrand" centered>
-            {refusal.message}
-          </Text>
-        </View>
-      )}
     </View>
   );
 }
@@ -86,13 +60,4 @@ const styles = StyleSheet.create({
     backgroundColor: FIXED_COLORS.cameraScrim,
   },
   torchOn: { backgroundColor: FIXED_COLORS.brand },
-  refusal: {
-    position: "absolute",
-    bottom: SPACE.lg,
-    maxWidth: "90%",
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.sm,
-    borderRadius: RADIUS.control,
-    backgroundColor: FIXED_COLORS.cameraScrim,
-  },
 });

@@ -1,31 +1,36 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { Dialog, IconButton, IconDisc, Panel, Row } from "@/components";
+import { Dialog, IconButton, Row } from "@/components";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useNow } from "@/hooks/useNow";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import type { PendingScan } from "@/services/exchange/exchangeState";
 import { formatMoment } from "@/utils/dates/dates";
+import { fullName } from "@/utils/people/fields";
 
-import { useNameUnderCode } from "../useNameUnderCode";
+import { usePersonWithToken } from "../usePersonWithToken";
+import { linesOf, waitingOutcome } from "../wording";
 
-function WaitingScan({ scan }: { scan: PendingScan }): ReactElement {
+export function WaitingScanRow({ scan }: { scan: PendingScan }): ReactElement {
+  const navigation = useNavigation();
   const { exchange } = useAccount();
   const { locale } = useDevice();
   const isNarrow = useIsNarrow();
-  const name = useNameUnderCode(scan.token);
-  const title = name ?? scan.howMet;
+  const known = usePersonWithToken(scan.token);
+  const [title, ...lines] = [known ? fullName(known) : scan.name, linesOf(scan)].filter(Boolean);
   const time = formatMoment(Date.parse(scan.scannedAt), useNow(), locale);
-  const outcome = `Will be ${name ? "updated" : "added"} when you're online.`;
+  const notes = [`${waitingOutcome(known)}.`, ...(scan.sendBack ? ["Sends your card back."] : [])];
   const cancel = useConfirmation(() => exchange.dismiss(scan.id));
   return (
     <>
       <Row
-        leading={!isNarrow && <IconDisc name="time-outline" size={42} />}
+        icon={isNarrow ? undefined : "time-outline"}
         overline={time}
         title={title}
-        subtitle={scan.sendBack ? `${outcome}\nSends your card back.` : outcome}
+        subtitle={[...lines, ...notes].join("\n")}
+        onPress={() => navigation.navigate("EditScan", { scanId: scan.id })}
         control={
           <IconButton
             icon="close"
@@ -38,21 +43,11 @@ function WaitingScan({ scan }: { scan: PendingScan }): ReactElement {
       <Dialog
         destructive
         title="Cancel this scan?"
-        message={`They won't be ${name ? "updated in" : "added to"} your book, and nothing is sent to them.`}
+        message={`They won't be ${known ? "updated in" : "added to"} your book, and nothing is sent to them.`}
         confirmLabel="Cancel scan"
         cancelLabel="Keep it"
         {...cancel.dialog}
       />
     </>
-  );
-}
-
-export function WaitingScans({ scans }: { scans: PendingScan[] }): ReactElement {
-  return (
-    <Panel>
-      {scans.map((scan) => (
-        <WaitingScan key={scan.id} scan={scan} />
-      ))}
-    </Panel>
   );
 }
