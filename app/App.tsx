@@ -10,12 +10,12 @@ import { ErrorBoundary, ToastHost } from "@/components";
 import { FONTS } from "@/constants/theme";
 import { SchemeProvider } from "@/context/SchemeProvider";
 import { AccountContext, ServicesProvider } from "@/context/ServicesContext";
-import { useServices } from "@/hooks/useServices";
+import { useAccount, useServices } from "@/hooks/useServices";
 import type { SessionPhase } from "@/services/session/session";
 import type { Device } from "@/types/device";
 
 import { Navigator } from "./navigation/Navigator";
-import { SignInScreen, UnopenedBookScreen } from "./sign-in";
+import { SignInScreen, UnopenedBookScreen, UnsentChangesScreen } from "./sign-in";
 
 const FONT_FILES = {
   [FONTS.regular]: require("../assets/fonts/Inter-Regular.ttf"),
@@ -26,18 +26,23 @@ const FONT_FILES = {
 
 void SplashScreen.preventAutoHideAsync();
 
+function SignedInScreens(): ReactElement {
+  const { held } = useAccount();
+  return useStore(held.store, () => held.count > 0) ? <UnsentChangesScreen /> : <Navigator />;
+}
+
 function SessionScreens(state: SessionPhase): ReactElement | null {
   switch (state.status) {
     case "starting":
       return null;
     case "signedOut":
-      return <SignInScreen endedFor={state.endedFor} />;
+      return <SignInScreen endedFor={state.endedFor} unsent={state.unsent} />;
     case "broken":
       return <UnopenedBookScreen reason={state.message} />;
     case "signedIn":
       return (
         <AccountContext key={state.account.user.id} value={state.account}>
-          <Navigator />
+          <SignedInScreens />
         </AccountContext>
       );
   }

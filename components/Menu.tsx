@@ -6,7 +6,7 @@ import { RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 
 import { Badge } from "./Badge";
-import { Icon, type IconName } from "./Icon";
+import { Icon, IconDisc, type IconName } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Overlay } from "./Overlay";
 import { Row } from "./Row";
@@ -21,6 +21,7 @@ export interface MenuItem {
   badge?: string;
   /** Set it on every item of a menu that picks one value. */
   checked?: boolean;
+  destructive?: boolean;
   onPress: () => void;
 }
 
@@ -83,7 +84,12 @@ export function Menu({ visible, title, items, onClose }: Props): ReactElement {
               key={item.label}
               role={item.checked === undefined ? "button" : "radio"}
               aria-checked={item.checked}
-              icon={item.icon}
+              leading={
+                item.icon && (
+                  <IconDisc name={item.icon} tone={item.destructive ? "danger" : "info"} />
+                )
+              }
+              titleColor={item.destructive ? "danger" : undefined}
               title={item.label}
               subtitle={item.description}
               accessory={accessoryOf(item)}

@@ -1,3 +1,4 @@
+export { AlphabetRail } from "./AlphabetRail";
 export { Avatar } from "./Avatar";
 export { Badge } from "./Badge";
 export { Button } from "./Button";
@@ -32,6 +33,7 @@ export { Screen } from "./Screen";
 export { Section, SectionLabel } from "./Section";
 export { SwapCount, useSwapCountLabel } from "./SwapCount";
 export { Switch } from "./Switch";
+export { SyncNotice } from "./SyncNotice";
 export { Tappable } from "./Tappable";
 export { Text } from "./Text";
 export { showToast, ToastHost, useToastsAbove } from "./Toast";

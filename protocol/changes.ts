@@ -1,42 +1,32 @@
 import { z } from "zod";
 
 import { FUTURE_YEAR_MESSAGE, type Birthday } from "./birthday";
-import { CARD_FIELDS, cardValueSchema, SHARE_FIELDS, type ShareField } from "./card";
-import { personSchema, type PersonFields } from "./person";
+import type { PersonFields } from "./person";
+import { RECORD_TYPES, recordTypesWhere } from "./recordTypes";
 import { timeSchema } from "./text";
+import { versionSchema } from "./versions";
 
-const recordTypeSchema = z.enum(["person", "card", "share", "swap"]);
+export type { RecordType, SwapAnswer } from "./recordTypes";
 
-export type RecordType = z.infer<typeof recordTypeSchema>;
-
-/** A change whose payload has not been looked into. `checkChange` does that. */
-export const changeSchema = z.object({
-  type: recordTypeSchema,
+/** A record as a pull gives it. Its type may be one that only a later release knows. */
+export const pulledChangeSchema = z.object({
+  type: z.string(),
   id: z.string(),
   updatedAt: timeSchema,
   deleted: z.boolean(),
   payload: z.unknown().optional(),
+  version: versionSchema.optional(),
 });
 
+/** A pushed change whose payload has not been looked into. `checkChange` does that. */
+const changeSchema = pulledChangeSchema.extend({
+  type: z.enum(recordTypesWhere(() => true)),
+  /** The server's version that the change was made on top of. */
+  base: versionSchema.optional(),
+});
+
+export type PulledChange = z.infer<typeof pulledChangeSchema>;
 export type Change = z.infer<typeof changeSchema>;
-
-export type SwapAnswer = "accepted" | "dismissed";
-
-const uuidSchema = z.guid();
-const sharePayloadSchema = z.object({ on: z.boolean() });
-const swapPayloadSchema = z.object({ state: z.enum(["accepted", "dismissed"]) });
-const cardPayloadSchemas = new Map<string, z.ZodType>(
-  CARD_FIELDS.map((field) => [field, z.object({ value: cardValueSchema(field) })]),
-);
-
-function payloadSchemaOf({ type, id }: Change): z.ZodType | undefined {
-  if (type === "card") return cardPayloadSchemas.get(id);
-  if (type === "share") {
-    return SHARE_FIELDS.includes(id as ShareField) ? sharePayloadSchema : undefined;
-  }
-  if (!uuidSchema.safeParse(id).success) return undefined;
-  return type === "person" ? personSchema : swapPayloadSchema;
-}
 
 function birthYearIn({ type, id, payload }: Change): number | undefined {
   if (type === "person") return (payload as PersonFields).birthdayYear;
@@ -55,13 +45,17 @@ type CheckedChange = { ok: true; change: Change } | { ok: false; message: string
 export function checkChange(input: unknown, now: Date): CheckedChange {
   const envelope = changeSchema.safeParse(input);
   if (!envelope.success) return { ok: false, message: describeIssue(envelope.error) };
-  const schema = payloadSchemaOf(envelope.data);
+  const change = envelope.data;
+  const schema = RECORD_TYPES[change.type].payloadSchema(change.id);
   if (!schema) return { ok: false, message: "This change is for a record that can't exist." };
-  if (envelope.data.deleted) return { ok: true, change: { ...envelope.data, payload: null } };
+  if (change.base !== undefined && (!change.version || change.version === change.base)) {
+    return { ok: false, message: "A change that names its base needs a new version." };
+  }
+  if (change.deleted) return { ok: true, change: { ...change, payload: null } };
 
-  const payload = schema.safeParse(envelope.data.payload);
+  const payload = schema.safeParse(change.payload);
   if (!payload.success) return { ok: false, message: describeIssue(payload.error) };
-  const change = { ...envelope.data, payload: payload.data };
+  change.payload = payload.data;
   // One year of grace, since a phone's new year can begin before the server's.
   if ((birthYearIn(change) ?? 0) > now.getUTCFullYear() + 1) {
     return { ok: false, message: FUTURE_YEAR_MESSAGE };

@@ -17,6 +17,9 @@ export const LIMITS = {
   listItems: 200,
   personBytes: 64_000,
   people: 100_000,
+  /** Several times a real book of 100,000. Tombstones count too, by their overhead. */
+  bookBytes: 400_000_000,
+  recordOverheadBytes: 200,
   pushChanges: 500,
   pushBytes: 2_000_000,
   pullChanges: 1000,
@@ -32,3 +35,5 @@ export function bytesOf(value: unknown): number {
 }
 
 export const BOOK_FULL_MESSAGE = "Your book is full. It holds up to 100,000 people.";
+export const ACCOUNT_FULL_MESSAGE =
+  "Your account is full: it holds up to 400 MB. Delete some people to make room.";

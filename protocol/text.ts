@@ -4,6 +4,8 @@ import { TEXT_LIMITS } from "./limits";
 
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\p{Cs}]/gu;
+// Much quicker, and rules out nearly every text.
+const MAY_BE_UNSTORABLE = /[\0\ud800-\udfff]/;
 const EMAIL = /^[^\s\p{Cc}@,;:<>()[\]"\\]+@[\p{L}\p{M}\p{N}_-]+(\.[\p{L}\p{M}\p{N}_-]+)+$/u;
 
 /** Makes typed, pasted or imported text storable. */
@@ -20,8 +22,12 @@ function fitsIn(value: string, limit: number): boolean {
   return value.length <= limit || (value.length <= 2 * limit && countCharacters(value) <= limit);
 }
 
+function isStorable(value: string): boolean {
+  return !MAY_BE_UNSTORABLE.test(value) || value.search(UNSTORABLE) < 0;
+}
+
 export function text(limit: number): z.ZodString {
-  return z.string().refine((value) => fitsIn(value, limit) && value.search(UNSTORABLE) < 0, {
+  return z.string().refine((value) => fitsIn(value, limit) && isStorable(value), {
     abort: true,
     error: ({ input }) =>
       fitsIn(String(input), limit)

@@ -1,2 +1,3 @@
 export { SignInScreen } from "./sign-in";
 export { UnopenedBookScreen } from "./unopened-book";
+export { UnsentChangesScreen } from "./unsent-changes";

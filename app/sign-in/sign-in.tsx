@@ -3,27 +3,24 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Mark, Notice, Text } from "@/components";
+import { Mark, Text } from "@/components";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 
 import { CodeStep } from "./components/CodeStep";
 import { EmailStep } from "./components/EmailStep";
+import { SignedOutNotice, type SignedOutState } from "./components/SignedOutNotice";
+import { WaitingCardNotice } from "./components/WaitingCardNotice";
 
 // Keeps the field's error and the button under it above the keyboard.
 const ROOM_UNDER_CARET = 140;
 const WELCOME_SHARE_OF_HEIGHT = 0.38;
 
-interface Props {
-  /** The address whose session has just been ended, if one has. */
-  endedFor: string | undefined;
-}
-
-export function SignInScreen({ endedFor }: Props): ReactElement {
+export function SignInScreen({ endedFor, unsent }: SignedOutState): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const minHeight = useWindowDimensions().height * WELCOME_SHARE_OF_HEIGHT;
-  const [email, setEmail] = useState(endedFor ?? "");
+  const [email, setEmail] = useState(endedFor ?? unsent?.email ?? "");
   const [sentTo, setSentTo] = useState<string>();
   const sheet = { backgroundColor: palette.sheet, paddingBottom: insets.bottom + SPACE.lg };
 
@@ -45,9 +42,8 @@ export function SignInScreen({ endedFor }: Props): ReactElement {
           </Text>
         </View>
         <View style={[styles.sheet, sheet]}>
-          {!!endedFor && !sentTo && (
-            <Notice tone="warning" message="You were signed out. Sign in again to carry on." />
-          )}
+          <WaitingCardNotice />
+          {!sentTo && <SignedOutNotice endedFor={endedFor} unsent={unsent} />}
           {sentTo ? (
             <CodeStep email={sentTo} onChangeAddress={() => setSentTo(undefined)} />
           ) : (

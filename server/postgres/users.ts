@@ -1,6 +1,7 @@
 import type { LiveToken } from "@/protocol/card";
 
 import { ApiError } from "../errors";
+import type { PushState } from "../rules/push";
 import type { Query } from "./database";
 
 export interface TokenRow {
@@ -22,12 +23,13 @@ export function ownRow<Row>([row]: Row[]): Row {
 export async function lockUser(
   query: Query,
   userId: string,
-): Promise<{ counter: number; livingPeople: number }> {
-  const row = ownRow(
-    await query<{ counter: string; living_people: number }>(
-      "SELECT counter, living_people FROM users WHERE id = $1 FOR NO KEY UPDATE",
+): Promise<Pick<PushState, "counter" | "epoch" | "livingPeople" | "bookBytes">> {
+  return ownRow(
+    await query<PushState>(
+      `SELECT counter::float8, epoch::float8, living_people AS "livingPeople",
+         book_bytes::float8 AS "bookBytes"
+       FROM users WHERE id = $1 FOR NO KEY UPDATE`,
       [userId],
     ),
   );
-  return { counter: Number(row.counter), livingPeople: row.living_people };
 }

@@ -1,94 +1,146 @@
-import { SHARE_FIELDS, type ShareField } from "@/protocol/card";
-import type { Change, SwapAnswer } from "@/protocol/changes";
-import { BOOK_FULL_MESSAGE, LIMITS } from "@/protocol/limits";
+import type { Change } from "@/protocol/changes";
+import { parseSwitchId, type SwitchKey } from "@/protocol/codes";
+import { ACCOUNT_FULL_MESSAGE, BOOK_FULL_MESSAGE, LIMITS } from "@/protocol/limits";
+import { recordKey, type SwapAnswer } from "@/protocol/recordTypes";
+import { isSwitchOff, removableCodeOf, switchesOfRemovedValue } from "@/protocol/switches";
 import type { PushResult } from "@/protocol/sync";
 
-export type RecordStamp = Omit<Change, "payload">;
+import { judgeChange, type Stamped } from "./conflicts";
 
-/** What the server holds before a push, as far as the push touches it. */
-export interface PushState {
-  counter: number;
+export interface HeldRecord extends Stamped {
+  type: string;
+  id: string;
+  /** Null for a tombstone. */
+  payloadBytes: number | null;
+}
+
+export interface RecordWrite extends HeldRecord {
+  payloadJson: string | null;
+}
+
+/** What the limits on an account count. */
+export interface Usage {
   livingPeople: number;
-  stamps: RecordStamp[];
+  bookBytes: number;
+}
+
+/** What the server holds before a push. */
+export interface PushState extends Usage {
+  counter: number;
+  epoch: number;
+  /** The pushed records and, if any is not a person, every record that is not. */
+  held: HeldRecord[];
   pendingSwapIds: string[];
 }
 
-export interface PushPlan {
+export interface PushPlan extends Usage {
   /** One for each change, in order. */
   results: PushResult[];
   counterBefore: number;
   /** No record twice. They take the numbers after `counterBefore`, in order. */
-  writes: Change[];
-  livingPeople: number;
+  writes: RecordWrite[];
+  /** Something is stored that the phone doesn't hold, so it has to pull. */
+  hasNews: boolean;
+  /** Stale ones too: accepting a card takes back its dismissal. */
   swapAnswers: { id: string; state: SwapAnswer }[];
   /** To be erased from the snapshots that this user has sent. */
-  switchedOff: ShareField[];
+  switchedOff: SwitchKey[];
 }
 
-export function recordKey({ type, id }: Pick<Change, "type" | "id">): string {
-  return `${type}/${id}`;
+type Outcome = Omit<PushResult, "type" | "id">;
+
+const APPLIED: Outcome = { status: "applied" };
+
+function usageOf(record: HeldRecord | undefined): Usage {
+  if (record?.type !== "person") return { livingPeople: 0, bookBytes: 0 };
+  const { payloadBytes } = record;
+  return {
+    livingPeople: payloadBytes === null ? 0 : 1,
+    bookBytes: LIMITS.recordOverheadBytes + (payloadBytes ?? 0),
+  };
 }
 
-function isSwitchOff({ type, payload }: Change): boolean {
-  return type === "share" && !(payload as { on: boolean } | null)?.on;
+function toWrite({ type, id, updatedAt, version, payload }: Change): RecordWrite {
+  const payloadJson = payload ? JSON.stringify(payload) : null;
+  const payloadBytes = payloadJson === null ? null : Buffer.byteLength(payloadJson);
+  return { type, id, updatedAt, version, payloadJson, payloadBytes };
 }
 
-/** A switch goes off with its value. For each removal, the switch-off that the push leaves unsaid. */
-export function impliedSwitchOffs(changes: Change[]): Map<Change, Change> {
-  const unsaid = new Set<string>(SHARE_FIELDS);
-  for (const { type, id } of changes) if (type === "share") unsaid.delete(id);
-  const off = { type: "share", deleted: false, payload: { on: false } } as const;
-  return new Map(
-    changes
-      .filter(({ type, id, deleted }) => type === "card" && deleted && unsaid.has(id))
-      .map((removal) => [removal, { ...removal, ...off }]),
-  );
-}
-
-/** Decides a push of checked changes as if they came one by one: the later stamp wins. */
-export function planPush(state: PushState, changes: Change[]): PushPlan {
-  const stamps = new Map(state.stamps.map((stamp) => [recordKey(stamp), stamp]));
+/** Decides a push of checked changes as if they came one by one. */
+export function planPush(state: PushState, changes: Change[], now: number): PushPlan {
+  const records = new Map(state.held.map((record) => [recordKey(record), record]));
   const pendingSwapIds = new Set(state.pendingSwapIds);
-  const writes = new Map<string, Change>();
+  const writes = new Map<string, RecordWrite>();
   const swapAnswers: PushPlan["swapAnswers"] = [];
-  const switchedOff: ShareField[] = [];
-  const implied = impliedSwitchOffs(changes);
-  let { livingPeople } = state;
+  const switchedOff: SwitchKey[] = [];
+  let { livingPeople, bookBytes } = state;
+  let hasNews = false;
 
-  function answerSwap({ type, id, payload }: Change): PushResult {
+  function answerSwap({ id, payload }: Change): Outcome {
     const swapId = id.toLowerCase();
-    if (!pendingSwapIds.delete(swapId)) return { type, id, status: "stale" };
     const answer = payload as { state: SwapAnswer } | null;
     swapAnswers.push({ id: swapId, state: answer?.state ?? "dismissed" });
-    return { type, id, status: "applied" };
+    return pendingSwapIds.delete(swapId) ? APPLIED : { status: "stale" };
   }
 
-  function writeRecord(change: Change): PushResult {
-    const { type, id } = change;
-    const key = recordKey(change);
-    const held = writes.get(key) ?? stamps.get(key);
-    if (held && held.updatedAt >= change.updatedAt) return { type, id, status: "stale" };
-    if (type === "person") {
-      const after = livingPeople + (change.deleted ? 0 : 1) - (held && !held.deleted ? 1 : 0);
-      if (after > LIMITS.people)
-        return { type, id, status: "rejected", message: BOOK_FULL_MESSAGE };
-      livingPeople = after;
+  function storeWithinLimits(key: string, write: RecordWrite): Outcome {
+    const [before, after] = [usageOf(records.get(key)), usageOf(write)];
+    const people = livingPeople + after.livingPeople - before.livingPeople;
+    const bytes = bookBytes + after.bookBytes - before.bookBytes;
+    if (people > LIMITS.people) return { status: "rejected", message: BOOK_FULL_MESSAGE };
+    if (bytes > bookBytes && bytes > LIMITS.bookBytes) {
+      // A tombstone takes more room only if its person never arrived, so nobody needs it.
+      return write.payloadJson ? { status: "rejected", message: ACCOUNT_FULL_MESSAGE } : APPLIED;
     }
-    if (isSwitchOff(change)) switchedOff.push(id as ShareField);
-    writes.set(key, change);
-    const switchOff = implied.get(change);
-    if (switchOff) writeRecord(switchOff);
-    return { type, id, status: "applied" };
+    [livingPeople, bookBytes] = [people, bytes];
+    records.set(key, write);
+    writes.set(key, write);
+    return APPLIED;
   }
 
-  const results = changes.map((change) =>
-    change.type === "swap" ? answerSwap(change) : writeRecord(change),
-  );
+  function switchOffUnsaid(removal: Change): void {
+    for (const id of switchesOfRemovedValue(removal, records.values())) {
+      if (changes.some((other) => other.type === "share" && other.id === id)) continue;
+      const heldAt = Date.parse(records.get(recordKey({ type: "share", id }))?.updatedAt ?? "");
+      const stamp = Math.max(Date.parse(removal.updatedAt), (heldAt || 0) + 1);
+      const updatedAt = new Date(stamp).toISOString();
+      apply({ type: "share", id, updatedAt, deleted: false, payload: { on: false } });
+      hasNews = true;
+    }
+  }
+
+  function apply(pushed: Change): Outcome {
+    const codeId = removableCodeOf(pushed);
+    // A switch of a code that is gone decides nothing.
+    if (codeId && !records.get(recordKey({ type: "code", id: codeId }))?.payloadBytes)
+      return APPLIED;
+
+    const key = recordKey(pushed);
+    const verdict = judgeChange(pushed, records.get(key), now);
+    if (verdict.outcome === "held") return APPLIED;
+    if (verdict.outcome === "stale") return { status: "stale", current: verdict.current };
+
+    const { change } = verdict;
+    hasNews ||= pushed.base !== undefined && change !== pushed;
+    const switchKey = isSwitchOff(change) && parseSwitchId(change.id);
+    if (switchKey) switchedOff.push(switchKey);
+    const outcome = storeWithinLimits(key, toWrite(change));
+    switchOffUnsaid(change);
+    return outcome;
+  }
+
+  const results = changes.map((change) => ({
+    type: change.type,
+    id: change.id,
+    ...(change.type === "swap" ? answerSwap(change) : apply(change)),
+  }));
   return {
     results,
     counterBefore: state.counter,
     writes: [...writes.values()],
+    hasNews,
     livingPeople,
+    bookBytes,
     swapAnswers,
     switchedOff,
   };

@@ -4,7 +4,7 @@ import type { ServiceDevice } from "@/types/device";
 import type { HttpRequest } from "@/types/system";
 import { UserError } from "@/utils/errors";
 
-import { Unreachable } from "../errors";
+import { Offline } from "../errors";
 import { readReply, SessionEnded } from "./reply";
 
 const TIMEOUT_MS = 10_000;
@@ -18,7 +18,7 @@ export interface ApiSession {
 
 function rejectOnAbort(signal: AbortSignal): Promise<never> {
   return new Promise((_resolve, reject) => {
-    signal.addEventListener("abort", () => reject(new Unreachable()));
+    signal.addEventListener("abort", () => reject(new Offline()));
   });
 }
 
@@ -59,7 +59,7 @@ export class Connection {
     schema: z.ZodType<T>,
     body?: string,
   ): Promise<{ value: T; servedAt: number }> {
-    if (this.closed) throw new Unreachable();
+    if (this.closed) throw new Offline();
     const headers = {
       ...(body && { "Content-Type": "application/json" }),
       ...(this.session && { Authorization: `Bearer ${this.session.token}` }),
@@ -83,7 +83,7 @@ export class Connection {
         this.ending = error;
         this.session?.onEnded?.();
       }
-      throw error instanceof UserError ? error : new Unreachable();
+      throw error instanceof UserError ? error : new Offline(error);
     } finally {
       cancelTimeout();
       this.inFlight.delete(giveUp);

@@ -9,9 +9,12 @@ import { Exchange } from "../exchange/exchange";
 import { SwapInbox } from "../exchange/swapInbox";
 import { Reminders } from "../reminders/reminders";
 import { Records } from "../storage/records";
+import { Cursor } from "../sync/cursor";
+import { HeldChanges } from "../sync/heldChanges";
+import { openLastSynced } from "../sync/lastSynced";
 import { Outbox } from "../sync/outbox";
+import { takeUpFile } from "../sync/startOver";
 import { Sync } from "../sync/sync";
-import { SyncLog } from "../sync/syncLog";
 import { LocalAccounts } from "./localAccounts";
 import { installationIdOf, type SavedSession } from "./savedSession";
 
@@ -28,8 +31,11 @@ export interface Account {
   inbox: SwapInbox;
   reminders: Reminders;
   sync: Sync;
+  held: HeldChanges;
   /** How many changes, scans and waiting cards exist only on this phone. */
   countUnsent(): Promise<number>;
+  /** Whether removing the book from this phone would lose nothing. */
+  isAllOnServer(): Promise<boolean>;
   close(): Promise<void>;
 }
 
@@ -46,18 +52,23 @@ export async function openAccount(
   const installationId = await installationIdOf(device);
   const file = await accounts.openFile(bookId);
   try {
-    const records = new Records(file, device.clock);
-    const outbox = await Outbox.open(records, session);
-    const log = await SyncLog.open(storage);
+    const records = await Records.open(file, device);
+    const cursor = await Cursor.open(records);
+    const outbox = new Outbox(records);
+    await takeUpFile(records, cursor, session);
+    const lastSynced = await openLastSynced(file, storage);
     const card = await OwnCard.open(records);
-    const code = await CardCode.open(file, api, outbox);
+    const code = await CardCode.open(file, api, cursor.position);
     const book = await Book.open(records, device.newId);
     const parts = { device, userId: user.id, api, records, book, card, code, newId: device.newId };
     const inbox = await SwapInbox.open(parts);
     const exchangeParts = { ...parts, inbox };
     const exchange = await Exchange.open(exchangeParts, storage);
     const reminders = await Reminders.open({ book, storage, device });
-    const sync = new Sync({ device, api, records, outbox, log, card, code, exchange, inbox });
+    const held = await HeldChanges.open(records, exchange);
+    const sync = await Sync.start({ ...exchangeParts, cursor, outbox, exchange, held, lastSynced });
+    const countUnsent = async (): Promise<number> =>
+      exchange.countUnsent() + (await outbox.counts()).unsent;
     return {
       user,
       installationId,
@@ -70,8 +81,11 @@ export async function openAccount(
       inbox,
       reminders,
       sync,
-      async countUnsent() {
-        return exchange.countUnsent() + (await outbox.count());
+      held,
+      countUnsent,
+      async isAllOnServer() {
+        const { unconfirmed } = await outbox.counts();
+        return (await countUnsent()) + exchange.countFailedScansWithText() + unconfirmed === 0;
       },
       async close() {
         await sync.stop();

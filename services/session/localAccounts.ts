@@ -1,10 +1,16 @@
-import type { SignedIn, User } from "@/protocol/auth";
+import { signedInSchema, type SignedIn, type User } from "@/protocol/auth";
 import type { ServiceDevice } from "@/types/device";
 import type { KeyValueStore } from "@/types/storage";
 
 import { BookFile } from "../storage/bookFile";
 
 const OWNER_KEY = /^account\/([^/]+)\/owner$/;
+
+/** What a signed-out account left on this phone. */
+export interface UnsentChanges {
+  email: string;
+  count: number;
+}
 
 function prefixOf(bookId: string): string {
   return `account/${bookId}/`;
@@ -60,13 +66,30 @@ export class LocalAccounts {
     }
   }
 
+  /** Keeps the count for Sign-in, which opens no book. */
+  async noteUnsent(userId: string, count: number): Promise<void> {
+    for (const { id, owner } of await this.books()) {
+      if (owner.id === userId) await this.storageOf(id).set("unsent", String(count));
+    }
+  }
+
+  async findUnsent(preferredEmail?: string): Promise<UnsentChanges | undefined> {
+    const found: UnsentChanges[] = [];
+    for (const { id, owner } of await this.books()) {
+      const count = Number(await this.storageOf(id).get("unsent"));
+      if (count > 0) found.push({ email: owner.email, count });
+    }
+    return found.find(({ email }) => email === preferredEmail) ?? found[0];
+  }
+
   private async books(): Promise<{ id: string; owner: User }[]> {
     const { storage } = this.device;
     const books = [];
     for (const key of await storage.keys()) {
       const id = OWNER_KEY.exec(key)?.[1];
       const owner = id && (await storage.get(key));
-      if (id && owner) books.push({ id, owner: JSON.parse(owner) as User });
+      if (id && owner)
+        books.push({ id, owner: signedInSchema.shape.user.parse(JSON.parse(owner)) });
     }
     return books;
   }

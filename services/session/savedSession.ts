@@ -1,4 +1,6 @@
-import type { SignedIn } from "@/protocol/auth";
+import { z } from "zod";
+
+import { signedInSchema } from "@/protocol/auth";
 import type { ServiceDevice } from "@/types/device";
 
 import { StorageFailure } from "../errors";
@@ -6,10 +8,12 @@ import { StorageFailure } from "../errors";
 const SESSION_KEY = "session";
 const INSTALLATION_KEY = "installation";
 
-export interface SavedSession extends SignedIn {
+const savedSessionSchema = signedInSchema.extend({
   /** New at each sign-in, so that a file can tell that it is being taken up again. */
-  signInId: string;
-}
+  signInId: z.string(),
+});
+
+export type SavedSession = z.infer<typeof savedSessionSchema>;
 
 type SessionDevice = Pick<ServiceDevice, "secrets" | "storage" | "newId">;
 
@@ -24,7 +28,9 @@ export async function installationIdOf(device: SessionDevice): Promise<string> {
 }
 
 export async function loadSession({ secrets }: SessionDevice): Promise<SavedSession | null> {
-  return JSON.parse((await secrets.get(SESSION_KEY)) ?? "null") as SavedSession | null;
+  return savedSessionSchema
+    .nullable()
+    .parse(JSON.parse((await secrets.get(SESSION_KEY)) ?? "null"));
 }
 
 export function saveSession({ secrets }: SessionDevice, session: SavedSession): Promise<void> {

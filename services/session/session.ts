@@ -4,13 +4,14 @@ import { signInEmailSchema, type SignedIn } from "@/protocol/auth";
 import type { ServiceDevice } from "@/types/device";
 import type { Unsubscribe } from "@/types/system";
 import { parseInput, UserError } from "@/utils/errors";
+import { logError } from "@/utils/logError";
 
 import { Api } from "../api/api";
 import { AccountDeleted } from "../api/reply";
 import { isFinal, TryLater, Unreachable } from "../errors";
 import { TaskQueue } from "../storage/taskQueue";
 import { openAccount, type Account } from "./account";
-import { LocalAccounts } from "./localAccounts";
+import { LocalAccounts, type UnsentChanges } from "./localAccounts";
 import {
   forgetSession,
   installationIdOf,
@@ -22,7 +23,7 @@ import {
 export type SessionPhase =
   | { status: "starting" }
   /** `endedFor` is the address whose session the server ended. Its book is still on the phone. */
-  | { status: "signedOut"; endedFor?: string }
+  | { status: "signedOut"; endedFor?: string; unsent?: UnsentChanges }
   | { status: "signedIn"; account: Account }
   /** The book would not open. Nothing has been removed. */
   | { status: "broken"; message: string };
@@ -87,9 +88,8 @@ export class Session {
     await this.transitions.run(async () => {
       // The screens go first, so that nothing is saved between the count and the removal.
       this.show({ status: "starting" });
-      const unsent = await this.account?.countUnsent().catch(() => undefined);
-      const hasTypedLines = this.account?.exchange.countFailedScansWithText() !== 0;
-      await this.leave({ removeBook: unsent === 0 && !hasTypedLines });
+      const isAllOnServer = await this.account?.isAllOnServer().catch(() => false);
+      await this.leave({ removeBook: isAllOnServer === true });
     });
     // Without a connection the server's half lives on, but its token is gone from this phone.
     if (token) await new Api(this.device, { token }).auth.signOut().catch(() => undefined);
@@ -136,7 +136,7 @@ export class Session {
       await this.closeAccount();
       await installationIdOf(this.device);
       this.saved = await loadSession(this.device);
-      if (!this.saved) return this.show({ status: "signedOut" });
+      if (!this.saved) return await this.showSignedOut();
       const api: Api = new Api(this.device, {
         token: this.saved.token,
         onEnded: () => this.leaveEnded(api),
@@ -180,18 +180,21 @@ export class Session {
     endedFor?: string;
   }): Promise<void> {
     try {
+      const unsent = await this.account?.countUnsent().catch(() => undefined);
       await this.closeAccount();
-      if (removeBook && this.saved) await this.accounts.remove(this.saved.user.id);
+      const userId = this.saved?.user.id ?? "";
+      if (removeBook) await this.accounts.remove(userId);
       // Even a book that would not open has reminders. None of this may block the way out.
       const { notifier, shareSheet } = this.device;
       await Promise.allSettled([
         notifier.cancelAll(),
         notifier.dismissShown(),
         shareSheet.clearFiles(),
+        unsent === undefined || this.accounts.noteUnsent(userId, unsent),
       ]);
       await forgetSession(this.device);
       this.saved = null;
-      this.show({ status: "signedOut", endedFor });
+      await this.showSignedOut(endedFor);
     } catch (error) {
       await this.showBroken(error);
     }
@@ -203,8 +206,13 @@ export class Session {
     await account?.close();
   }
 
+  private async showSignedOut(endedFor?: string): Promise<void> {
+    this.show({ status: "signedOut", endedFor, unsent: await this.accounts.findUnsent(endedFor) });
+  }
+
   /** Closes the account, so that a book that can't be read is neither synced nor removed. */
   private async showBroken(error: unknown): Promise<void> {
+    logError(this.device.log, "session", error);
     await this.closeAccount().catch(() => undefined);
     const message = isFinal(error)
       ? error.message

@@ -30,6 +30,12 @@ export async function writeMeta(sql: Database, key: string, value: string): Prom
   await sql.query("INSERT OR REPLACE INTO meta (key, value) VALUES (?, ?)", [key, value]);
 }
 
+/** Empties the write-ahead log, which holds earlier copies of the pages that were changed. */
+export function eraseLog(sql: Database): Promise<void> {
+  // On a full disk this fails although the change is saved. The next launch tries again.
+  return sql.exec("PRAGMA wal_checkpoint(TRUNCATE)").catch(() => undefined);
+}
+
 async function migrate(sql: Database): Promise<void> {
   const [row] = await sql.query<{ user_version: number }>("PRAGMA user_version");
   const version = row?.user_version ?? 0;
@@ -53,6 +59,7 @@ export class BookFile {
     const sql = await files.open(name);
     try {
       await migrate(sql);
+      await eraseLog(sql);
       return new BookFile(sql);
     } catch (error) {
       await sql.close();

@@ -1,7 +1,8 @@
-import type { RecordType } from "@/protocol/changes";
+import type { RecordType } from "@/protocol/recordTypes";
+import { mostRevealing } from "@/protocol/switches";
 import type { Database } from "@/types/storage";
 
-import type { LocalRecord, RecordKey } from "./records";
+import { IN_LISTED, parsePayload, type LocalRecord, type RecordKey } from "./recordRows";
 
 export interface RecordState extends LocalRecord {
   isUnsent: boolean;
@@ -9,23 +10,32 @@ export interface RecordState extends LocalRecord {
   onServer: unknown;
 }
 
+interface Row extends RecordKey {
+  isUnsent: number;
+  payload: string | null;
+  /** A JSON array of payloads, the base's first. */
+  earlier: string;
+}
+
+const RECORDS_OF_TYPES = `
+  SELECT records.type, id, payload, outbox.record IS NOT NULL AS isUnsent, (
+    SELECT json_group_array(json(payload)) FROM (
+      SELECT (SELECT payload FROM ancestors WHERE record = outbox.record AND version = coalesce(base, version)) AS payload
+      UNION ALL SELECT payload FROM ancestors WHERE record = outbox.record
+    )
+  ) AS earlier
+  FROM records LEFT JOIN outbox ON record = records.rowid WHERE records.type ${IN_LISTED}`;
+
 /** Every record of these types, which must be few. */
 export async function readRecords(
   sql: Database,
   types: readonly RecordType[],
 ): Promise<RecordState[]> {
-  const rows = await sql.query<
-    RecordKey & { unsent: number; payload: string | null; onServer: string | null }
-  >(
-    `SELECT type, id, unsent, payload, iif(unsent, server_payload, payload) AS onServer
-     FROM records WHERE type IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(types)],
-  );
-  return rows.map(({ type, id, unsent, payload, onServer }) => ({
-    type,
-    id,
-    isUnsent: unsent === 1,
-    payload: JSON.parse(payload ?? "null"),
-    onServer: JSON.parse(onServer ?? "null"),
+  const rows = await sql.query<Row>(RECORDS_OF_TYPES, [JSON.stringify(types)]);
+  return rows.map(({ isUnsent, payload, earlier, ...rest }) => ({
+    ...rest,
+    isUnsent: isUnsent === 1,
+    payload: parsePayload(payload),
+    onServer: isUnsent ? mostRevealing(JSON.parse(earlier)) : parsePayload(payload),
   }));
 }

@@ -1,26 +1,25 @@
-import type { RecordType } from "@/protocol/changes";
-import type { PersonFields } from "@/protocol/person";
-import type { Database, SqlValue } from "@/types/storage";
-import type { Clock } from "@/types/system";
-import { fullName } from "@/utils/people/fields";
+import { CARD_TYPES, recordKey } from "@/protocol/recordTypes";
+import { latestTrueStamp, nextVersion, NO_VERSION } from "@/protocol/versions";
+import type { ServiceDevice } from "@/types/device";
+import type { Database } from "@/types/storage";
 import { inSlices } from "@/utils/slices";
-import { sortKeyOf } from "@/utils/text/alphabet";
 
-import { inTransaction, type BookFile } from "./bookFile";
+import { eraseLog, inTransaction, type BookFile } from "./bookFile";
+import {
+  IN_LISTED,
+  putRows,
+  readHeldRows,
+  type HeldRow,
+  type LocalRecord,
+  type RecordKey,
+} from "./recordRows";
+import { ServerClock } from "./serverClock";
 
-export interface RecordKey {
-  type: RecordType;
-  id: string;
-}
-
-export interface LocalRecord extends RecordKey {
-  /** Null once deleted. */
-  payload: unknown;
-}
+export type { LocalRecord, RecordKey };
 
 /** Why records changed. "acknowledged" means that only their unsent marks did. */
 export type RecordEvent =
-  | { cause: "written" | "pulled"; records: LocalRecord[] }
+  | { cause: "written" | "pulled" | "startedOver"; records: LocalRecord[] }
   | { cause: "acknowledged"; records: RecordKey[] };
 
 /** Called inside the database's queue, so that what it keeps in memory never lags the file. */
@@ -36,69 +35,75 @@ export interface WriteOptions {
   alongside?: (sql: Database) => Promise<void | (() => void)>;
 }
 
-interface Insertion<Stored> {
-  unsent: boolean;
-  stampOf: (record: Stored) => number;
-  onConflict: string;
-}
+const WRITER_LENGTH = 8;
 
-// An unsent "on" may have reached the server with its reply lost, so it counts as the server's.
-const OVERWRITE = `
-  ON CONFLICT DO UPDATE SET
-    server_payload = CASE
-      WHEN type NOT IN ('card', 'share') THEN NULL
-      WHEN unsent AND payload ->> 'on' IS NOT 1 THEN server_payload
-      ELSE payload END,
-    payload = excluded.payload,
-    sort_key = excluded.sort_key,
-    updated_at = max(excluded.updated_at, updated_at + 1),
-    unsent = 1`;
+const KEEP_AS_ANCESTORS = `
+  INSERT OR IGNORE INTO ancestors
+  SELECT rowid, version, updated_at, payload FROM records WHERE rowid ${IN_LISTED}`;
+const INTO_OUTBOX =
+  "INSERT INTO outbox (phone_at, earliest_at, record, type, base) SELECT ?, ?, rowid, type";
+const MARK_HELD = `${INTO_OUTBOX}, version FROM records WHERE rowid ${IN_LISTED}
+  ON CONFLICT DO UPDATE SET phone_at = excluded.phone_at, earliest_at = excluded.earliest_at, refusal = NULL`;
+const MARK_NEW = `${INTO_OUTBOX}, '' FROM records ORDER BY rowid DESC LIMIT ?`;
+
+// If the phone's clock is still as wrong as it was at the edit, today's offset gives the true time.
+const CORRECT_STAMPS = `
+  UPDATE records SET updated_at = iif(phone_at + ?2 BETWEEN earliest_at AND ?1, phone_at + ?2, min(earliest_at, ?3))
+  FROM outbox WHERE records.rowid = record AND updated_at > ?1`;
 
 export function isCardRecord({ type }: RecordKey): boolean {
-  return type === "card" || type === "share";
+  return CARD_TYPES.includes(type);
 }
 
-/** Inserts records in one statement, which `onConflict` finishes. */
-export async function insertRecords<Stored extends LocalRecord, Row>(
-  sql: Database,
-  records: readonly Stored[],
-  { unsent, stampOf, onConflict }: Insertion<Stored>,
-): Promise<Row[]> {
-  if (records.length === 0) return [];
-  const values: SqlValue[] = [];
-  for (const record of records) {
-    const { type, id, payload } = record;
-    const name = type === "person" && payload ? fullName(payload as PersonFields) : null;
-    values.push(
-      type,
-      id,
-      payload ? JSON.stringify(payload) : null,
-      name && sortKeyOf(name),
-      stampOf(record),
-    );
-  }
-  const rows = records.map(() => `(?, ?, ?, ?, ?, ${unsent})`).join();
-  return sql.query(
-    `INSERT INTO records (type, id, payload, sort_key, updated_at, unsent) VALUES ${rows} ${onConflict}`,
-    values,
-  );
+function isDeletedPerson({ type, payload }: RecordKey & { payload?: unknown }): boolean {
+  return type === "person" && payload === null;
+}
+
+/** A write that the user did not just make is no later than their last act. */
+function stampOver(held: HeldRow | undefined, now: number, madeAt: number | undefined): number {
+  const before = held && held.stamp <= latestTrueStamp(now) ? held.stamp : 0;
+  return madeAt === undefined ? Math.max(now, before + 1) : Math.max(Math.min(madeAt, now), before);
 }
 
 /** The one way in for local edits: it stamps them, marks them unsent and tells the services. */
 export class Records {
   private readonly observers: Observer[] = [];
+  /** No unsent stamp is later than this. */
+  private latestStamp = Infinity;
 
-  constructor(
+  private constructor(
     readonly file: BookFile,
-    readonly clock: Pick<Clock, "now">,
+    readonly clock: ServerClock,
+    readonly newId: () => string,
+    /** This file's name in the versions that it writes. */
+    public writer: string,
   ) {}
+
+  static async open(
+    file: BookFile,
+    { clock, newId }: Pick<ServiceDevice, "clock" | "newId">,
+  ): Promise<Records> {
+    const writer = await file.get("writer");
+    const records = new Records(file, await ServerClock.open(file, clock), newId, writer ?? "");
+    if (!writer) await records.renewWriter();
+    return records;
+  }
+
+  /** For a file that drops versions or may be a copy, lest two different edits get one version. */
+  async renewWriter(): Promise<void> {
+    const writer = this.newId().slice(-WRITER_LENGTH);
+    await this.file.set("writer", writer);
+    this.writer = writer;
+  }
 
   observe(observer: Observer): void {
     this.observers.push(observer);
   }
 
+  /** Call it once the change has committed. */
   async announce(event: RecordEvent, sql: Database): Promise<void> {
     for (const observer of this.observers) await observer(event, sql);
+    if (event.cause !== "acknowledged" && event.records.some(isDeletedPerson)) await eraseLog(sql);
   }
 
   /**
@@ -107,19 +112,14 @@ export class Records {
    */
   write(
     plan: () => LocalRecord[] | Promise<LocalRecord[]>,
-    { onProgress, madeAt = Infinity, withRecords, alongside }: WriteOptions = {},
+    { onProgress, madeAt, withRecords, alongside }: WriteOptions = {},
   ): Promise<void> {
     return this.file.use(async (sql) => {
       const records = (await plan()).concat(withRecords?.() ?? []);
       if (records.length === 0 && !alongside) return;
-      const stamp = Math.min(madeAt, this.clock.now());
       const onCommit = await inTransaction(sql, async () => {
         await inSlices(records, async (slice, done) => {
-          await insertRecords(sql, slice, {
-            unsent: true,
-            stampOf: () => stamp,
-            onConflict: OVERWRITE,
-          });
+          await this.saveEdits(sql, slice, madeAt);
           onProgress?.(done, records.length);
         });
         return alongside?.(sql);
@@ -127,5 +127,49 @@ export class Records {
       onCommit?.();
       await this.announce({ cause: "written", records }, sql);
     });
+  }
+
+  /** The statements of `write`, for a caller that is inside a transaction already. */
+  async saveEdits(sql: Database, edits: readonly LocalRecord[], madeAt?: number): Promise<void> {
+    const held = await readHeldRows(sql, edits);
+    const rowsOf = (listed: readonly LocalRecord[]): string =>
+      JSON.stringify(listed.flatMap((edit) => held.get(recordKey(edit))?.row ?? []));
+    const now = this.clock.now();
+    const times = [this.clock.phone.now(), this.clock.earliest()];
+    if (held.size > 0) {
+      await sql.query(KEEP_AS_ANCESTORS, [rowsOf(edits)]);
+      // A deletion is never merged, so it needs no base, and the person must leave the disk.
+      await sql.query(`DELETE FROM ancestors WHERE record ${IN_LISTED}`, [
+        rowsOf(edits.filter(isDeletedPerson)),
+      ]);
+      await sql.query(MARK_HELD, [...times, rowsOf(edits)]);
+    }
+    const firstVersion = nextVersion(NO_VERSION, this.writer);
+    const newKeys = new Set<string>();
+    const copies = edits.map(({ type, id, payload }) => {
+      const key = recordKey({ type, id });
+      const before = held.get(key);
+      if (!before) newKeys.add(key);
+      const stamp = stampOver(before, now, madeAt);
+      this.latestStamp = Math.max(this.latestStamp, stamp);
+      return {
+        type,
+        id,
+        payload,
+        stamp,
+        version: before ? nextVersion(before.version, this.writer) : firstVersion,
+      };
+    });
+    await putRows(sql, copies);
+    if (newKeys.size > 0) await sql.query(MARK_NEW, [...times, newKeys.size]);
+  }
+
+  /** Brings back the unsent stamps that the server's time shows to be from the future. */
+  async correctStamps(sql: Database): Promise<void> {
+    const now = this.clock.now();
+    const latest = latestTrueStamp(now);
+    if (this.latestStamp <= latest) return;
+    await sql.query(CORRECT_STAMPS, [latest, now - this.clock.phone.now(), now]);
+    this.latestStamp = latest;
   }
 }

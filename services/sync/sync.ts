@@ -1,86 +1,86 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { LiveToken } from "@/protocol/card";
-import type { PullReply } from "@/protocol/sync";
 import type { ServiceDevice } from "@/types/device";
 import type { Unsubscribe } from "@/types/system";
 import { messageOf } from "@/utils/errors";
+import { logError } from "@/utils/logError";
 import { isSame } from "@/utils/same";
-import { yieldToScreen } from "@/utils/slices";
 
-import type { Api } from "../api/api";
-import type { CardCode } from "../card/cardCode";
-import type { OwnCard } from "../card/ownCard";
-import { TryLater, Unreachable } from "../errors";
-import type { Exchange } from "../exchange/exchange";
-import type { SwapInbox } from "../exchange/swapInbox";
-import type { Records } from "../storage/records";
-import type { Outbox } from "./outbox";
+import { Offline } from "../errors";
+import type { HeldChanges } from "./heldChanges";
+import type { LastSynced } from "./lastSynced";
+import type { FailedChange } from "./outbox";
+import { Round, type RoundParts } from "./round";
 import { Scheduler } from "./scheduler";
-import type { FailedChange, SyncLog } from "./syncLog";
-import { Uploader } from "./uploader";
 
 interface SyncState {
   offline: boolean;
   /** Changes, scans and cards that are waiting to be sent. Failed ones are not counted. */
   pending: number;
+  /** The first few of `failedCount`. */
   failed: readonly FailedChange[];
+  failedCount: number;
   /** When the last whole round began. */
   lastSyncedAt: number | null;
   /** This phone has not fetched the book yet, or is in the middle of a long download. */
   downloading: boolean;
   /** Why the last round stopped short, if it did. */
   problem: string | null;
+  /** Two rounds running have failed, and not for lack of a connection. */
+  isFailing: boolean;
 }
 
-interface SyncParts {
-  device: Pick<ServiceDevice, "clock" | "connected" | "foreground">;
-  api: Api;
-  records: Records;
-  outbox: Outbox;
-  log: SyncLog;
-  card: OwnCard;
-  code: CardCode;
-  exchange: Exchange;
-  inbox: SwapInbox;
+interface SyncParts extends RoundParts {
+  device: Pick<ServiceDevice, "clock" | "connected" | "foreground" | "log">;
+  held: HeldChanges;
+  lastSynced: LastSynced;
 }
 
-interface AskedPage {
-  reply: Promise<PullReply>;
-  takeToken: (token: LiveToken) => Promise<void>;
-}
-
-/** Keeps one account's file and the server alike, a round at a time. */
+/** Keeps one account's file and the server alike, and says how that is going. */
 export class Sync {
   readonly store: StoreApi<SyncState>;
   private readonly scheduler: Scheduler;
-  private readonly uploader: Uploader;
+  private readonly round: Round;
   private readonly subscriptions: Unsubscribe[];
+  private failuresWhileOnline = 0;
 
-  constructor(private readonly parts: SyncParts) {
-    const { device, api, records, outbox, log, code, exchange } = parts;
+  private constructor(private readonly parts: SyncParts) {
+    const { device, records, cursor, exchange, held, lastSynced } = parts;
     this.store = createStore<SyncState>(() => ({
+      ...lastSynced.value,
       offline: !device.connected.current(),
       pending: 0,
-      failed: log.failed,
-      lastSyncedAt: log.lastSyncedAt,
-      downloading: code.store.getState().live === null,
+      failed: [],
+      failedCount: 0,
+      downloading: cursor.position.cursor === 0,
       problem: null,
+      isFailing: false,
     }));
-    this.scheduler = new Scheduler(device, () => this.round());
-    this.uploader = new Uploader(outbox, api, log);
+    this.scheduler = new Scheduler(device, () => this.runRound());
+    this.round = new Round(parts, {
+      onPage: (downloading) => this.store.setState({ offline: false, downloading }),
+      onBatch: () => this.recount(),
+    });
 
     records.observe(({ cause }) => {
       if (cause === "written") this.noticeWork();
     });
     this.subscriptions = [
       exchange.store.subscribe(() => this.noticeWork()),
-      device.foreground.subscribe((isInFront) => isInFront && this.scheduler.soon()),
+      held.store.subscribe(() => this.noticeWork()),
+      device.foreground.subscribe((isInFront) => isInFront && this.soon()),
       device.connected.subscribe((isConnected) =>
-        isConnected ? this.scheduler.soon() : this.store.setState({ offline: true }),
+        isConnected ? this.soon() : this.store.setState({ offline: true }),
       ),
     ];
-    this.noticeWork();
+  }
+
+  static async start(parts: SyncParts): Promise<Sync> {
+    const sync = new Sync(parts);
+    // The round counts again, and reports a file that can't be read.
+    await sync.recount().catch(() => undefined);
+    sync.soon();
+    return sync;
   }
 
   /** Runs a round. It never rejects: `problem` says what went wrong. */
@@ -99,8 +99,7 @@ export class Sync {
   }
 
   async retryFailed(): Promise<void> {
-    const { log } = this.parts;
-    log.forgetFailures(log.failed);
+    await this.parts.outbox.forgetRefusals();
     await this.recount();
     await this.now();
   }
@@ -112,99 +111,45 @@ export class Sync {
   }
 
   private noticeWork(): void {
-    // The round counts again, and reports a file that can't be read.
     this.recount().catch(() => undefined);
-    this.scheduler.soon();
+    this.soon();
   }
 
   private async recount(): Promise<void> {
-    const { outbox, log, exchange } = this.parts;
-    const known = log.failed;
-    const standing = new Set(await outbox.stillUnsent(known));
-    log.forgetFailures(known.filter((failure) => !standing.has(failure)));
-    const unsent = await outbox.count();
-    const { failed } = log;
+    const { outbox, exchange } = this.parts;
+    const { unsent, failed: failedCount } = await outbox.counts();
+    const failed = failedCount > 0 ? await outbox.firstFailed() : [];
     this.store.setState((state) => ({
-      pending: Math.max(0, unsent - failed.length) + exchange.countUnsent(),
+      pending: unsent - failedCount + exchange.countUnsent(),
       failed: isSame(state.failed, failed) ? state.failed : failed,
+      failedCount,
     }));
   }
 
-  private async round(): Promise<void> {
-    const { device, log, inbox } = this.parts;
-    const startedAt = device.clock.now();
+  private async runRound(): Promise<void> {
+    const { device, records, held, lastSynced } = this.parts;
+    if (held.count > 0) return this.round.uploader.sendSwitchOffs();
+    const lastSyncedAt = device.clock.now();
     let undelivered: unknown;
     try {
-      await this.sendCard();
-      await this.pull();
-      undelivered = await this.deliver();
-      await this.sendTheRest();
-      await inbox.refresh();
+      ({ undelivered } = await this.round.run().finally(() => records.clock.save()));
       if (undelivered) throw undelivered;
-      await log.saveRound(startedAt);
-      this.store.setState({ lastSyncedAt: startedAt, problem: null });
+      await lastSynced.update({ lastSyncedAt });
+      this.failuresWhileOnline = 0;
+      this.store.setState({ lastSyncedAt, problem: null, isFailing: false });
     } catch (error) {
-      const offline = error instanceof Unreachable && error !== undelivered;
-      this.store.setState({ offline, problem: messageOf(error) });
+      this.report(error, error instanceof Offline && error !== undelivered);
       throw error;
     } finally {
       await this.recount();
     }
   }
 
-  private get hasUnsentCard(): boolean {
-    return this.parts.card.store.getState().unsent.length > 0;
-  }
-
-  private async sendCard(): Promise<{ anyLost: boolean }> {
-    if (!this.hasUnsentCard) return { anyLost: false };
-    return this.uploader.send(await this.uploader.cardBatch());
-  }
-
-  private async pull(): Promise<void> {
-    const { outbox } = this.parts;
-    let next: AskedPage | undefined = this.askForPage(outbox.cursor);
-    while (next) {
-      const { takeToken } = next;
-      const page: PullReply = await next.reply;
-      // The next page travels while this one is saved.
-      next = page.more ? this.askForPage(page.cursor) : undefined;
-      if (next) await yieldToScreen();
-      await outbox.takePulled(page.changes, page.cursor);
-      // A switch may be on any page, and the code must not show before what it shares is known.
-      if (!page.more) await takeToken(page.cardToken);
-      this.store.setState({ offline: false, downloading: page.more });
-
-      if (!this.hasUnsentCard) continue;
-      const { anyLost } = await this.sendCard();
-      // A page that was asked for before that push could hold the card as it was.
-      if (anyLost || page.more) next = this.askForPage(outbox.cursor);
-    }
-  }
-
-  private askForPage(since: number): AskedPage {
-    const takeToken = this.parts.code.expectToken();
-    const reply = this.parts.api.sync.pull(since);
-    // It may fail before it is awaited, or never be.
-    reply.catch(() => undefined);
-    return { reply, takeToken };
-  }
-
-  /** Gives back its failure, so that one stuck scan can't keep the whole book from going up. */
-  private deliver(): Promise<unknown> {
-    return this.parts.exchange.deliver().catch((error: unknown) => {
-      if (error instanceof TryLater && error.retryAfterMs > 0) throw error;
-      return error;
-    });
-  }
-
-  private sendTheRest(): Promise<void> {
-    return this.uploader.forEachOtherBatch(async (batch) => {
-      const sent = await this.uploader.send(batch);
-      this.store.setState(({ pending }) => ({ pending: Math.max(0, pending - batch.length) }));
-      // A card change never waits behind a large upload.
-      const card = await this.sendCard();
-      if (sent.anyLost || card.anyLost) await this.pull();
-    });
+  private report(error: unknown, offline: boolean): void {
+    const problem = messageOf(error);
+    // Rounds repeat every few seconds, and would fill the log with one lasting fault.
+    if (problem !== this.store.getState().problem) logError(this.parts.device.log, "sync", error);
+    this.failuresWhileOnline = offline ? 0 : this.failuresWhileOnline + 1;
+    this.store.setState({ offline, problem, isFailing: this.failuresWhileOnline > 1 });
   }
 }

@@ -1,103 +1,121 @@
 import { LIMITS, MAX_UTF8_BYTES_PER_UNIT } from "@/protocol/limits";
+import { CARD_UPLOAD_ORDER, recordTypesWhere } from "@/protocol/recordTypes";
+import { isSwitchOff } from "@/protocol/switches";
 import type { PushReply } from "@/protocol/sync";
+import { latestTrueStamp, NO_VERSION } from "@/protocol/versions";
 
 import type { Api } from "../api/api";
-import { isFinal, Unreachable } from "../errors";
+import { isFinal, Refusal } from "../errors";
+import { parsePayload } from "../storage/recordRows";
+import type { Records } from "../storage/records";
+import type { Cursor } from "./cursor";
 import type { Outbox, UnsentRow } from "./outbox";
-import type { SyncLog } from "./syncLog";
+import { settlePush } from "./settlePush";
+import { TransferSize } from "./transferSize";
 
 const ENVELOPE_LENGTH = 150;
-const LARGEST_BATCH = Math.floor(LIMITS.pushBytes / MAX_UTF8_BYTES_PER_UNIT);
-const SMALLEST_BATCH = 2000;
+const OTHER_TYPES = recordTypesWhere(({ uploadOrder }) => uploadOrder > CARD_UPLOAD_ORDER);
 
-function changeJson({ type, id, stamp, payload }: UnsentRow): string {
+interface UploaderParts {
+  api: Api;
+  records: Records;
+  outbox: Outbox;
+  cursor: Cursor;
+}
+
+function changeJson({ type, id, stamp, version, base, payload }: UnsentRow): string {
   const updatedAt = new Date(stamp).toISOString();
-  const envelope = JSON.stringify({ type, id, updatedAt, deleted: payload === null });
+  const envelope = JSON.stringify({
+    type,
+    id,
+    updatedAt,
+    version,
+    base: base ?? NO_VERSION,
+    deleted: payload === null,
+  });
   return `${envelope.slice(0, -1)},"payload":${payload}}`;
 }
 
-function isSwitchOff({ type, payload }: UnsentRow): boolean {
-  return type === "share" && payload !== null && !(JSON.parse(payload) as { on: boolean }).on;
+function holdsSwitchOff(row: UnsentRow): boolean {
+  return isSwitchOff({ ...row, payload: parsePayload(row.payload) });
 }
 
-function lengthOf(row: UnsentRow): number {
-  return ENVELOPE_LENGTH + (row.payload?.length ?? 0);
+function lengthOf({ version, payload }: UnsentRow): number {
+  return ENVELOPE_LENGTH + 2 * version.length + (payload?.length ?? 0);
 }
 
-/** Sends unsent rows, in batches that shrink on a slow link. */
+/** Sends unsent rows, in batches that fit the link. */
 export class Uploader {
   /** In characters of JSON. */
-  private batchLength = LARGEST_BATCH;
+  readonly batchSize: TransferSize;
 
   constructor(
-    private readonly outbox: Outbox,
-    private readonly api: Api,
-    private readonly log: SyncLog,
-  ) {}
+    private readonly parts: UploaderParts,
+    /** Called when a reply shows that the server holds something that this phone has not pulled. */
+    private readonly onNews: () => void,
+  ) {
+    const largest = Math.floor(LIMITS.pushBytes / MAX_UTF8_BYTES_PER_UNIT);
+    this.batchSize = new TransferSize(parts.records.clock.phone, largest);
+  }
 
   /** Values and switches go in one push, so that no scan sees one without the other. */
-  async cardBatch(): Promise<UnsentRow[]> {
-    return this.withoutFailed(await this.outbox.unsentCard());
+  async sendCard(): Promise<void> {
+    const { outbox } = this.parts;
+    // A refused switch-off does not wait for Retry.
+    let batch = (await outbox.unsentCard()).filter((row) => !row.refusal || holdsSwitchOff(row));
+    while (await this.send(batch))
+      batch = (await outbox.unsentCard()).filter((row) => !row.refusal);
   }
 
-  /** People go before swap answers, so that an accepted card is saved before its snapshot goes. */
-  async forEachOtherBatch(work: (batch: UnsentRow[]) => Promise<void>): Promise<void> {
-    for (const type of ["person", "swap"] as const) {
-      let position = 0;
-      for (;;) {
-        const most = Math.min(LIMITS.pushChanges, Math.ceil(this.batchLength / ENVELOPE_LENGTH));
-        const batch = this.fitted(await this.outbox.unsent(type, position, most));
-        const last = batch.at(-1);
-        if (!last) break;
-        position = last.position;
-        await work(this.withoutFailed(batch));
-      }
+  async sendSwitchOffs(): Promise<void> {
+    await this.send((await this.parts.outbox.unsentCard()).filter(holdsSwitchOff));
+  }
+
+  /** Sends one batch of the other changes. False once there is nothing more to do. */
+  async sendBatch(isUpToDate: boolean): Promise<boolean> {
+    const size = this.batchSize.value;
+    const limit = Math.min(LIMITS.pushChanges, Math.ceil(size / ENVELOPE_LENGTH));
+    for (const type of OTHER_TYPES) {
+      const rows = await this.parts.outbox.unsent(type, { afterRow: 0, limit, isUpToDate });
+      let length = 0;
+      const batch = rows.filter((row, index) => (length += lengthOf(row)) <= size || index === 0);
+      if (batch.length > 0) return this.send(batch);
     }
+    return false;
   }
 
-  /** Tells whether any row lost to a copy on the server, which then has to be pulled. */
-  async send(batch: UnsentRow[]): Promise<{ anyLost: boolean }> {
-    if (batch.length === 0) return { anyLost: false };
-    const { results, cursor } = await this.push(batch);
-    const settled = batch.filter((row, index) => {
-      const { status, message = "The server refused this change." } = results[index] ?? {};
-      if (status === "rejected") this.log.addFailure(row, message);
-      return status === "applied" || (status === "stale" && !isSwitchOff(row));
+  /** Tells whether any row got further: sent, refused, or ready to be sent again. */
+  private async send(batch: UnsentRow[]): Promise<boolean> {
+    if (batch.length === 0) return false;
+    const { records, cursor } = this.parts;
+    const reply = await this.push(batch);
+    if (reply.cursor === undefined) this.onNews();
+    const latest = latestTrueStamp(records.clock.now());
+    let hasProgressed = batch.some(({ stamp }) => stamp > latest);
+    await cursor.move({ cursor: reply.cursor ?? cursor.position.cursor }, async (sql) => {
+      const events = await settlePush(sql, records, batch, reply);
+      hasProgressed ||= events.length > 0;
+      return events;
     });
-    await this.outbox.acknowledge(settled, cursor);
-    return { anyLost: cursor === undefined && results.some(({ status }) => status === "stale") };
+    return hasProgressed;
   }
 
-  private async push(batch: UnsentRow[]): Promise<PushReply> {
+  private async push(batch: UnsentRow[]): Promise<Omit<PushReply, "now">> {
+    const { api, records, cursor } = this.parts;
+    const length = batch.reduce((sum, row) => sum + lengthOf(row), 0);
     try {
-      const reply = await this.api.sync.push(batch.map(changeJson), this.outbox.cursor);
-      this.batchLength = Math.min(LARGEST_BATCH, this.batchLength * 1.25);
-      return reply;
+      return await records.clock.hear(
+        this.batchSize.measure(length, () => api.sync.push(batch.map(changeJson), cursor.position)),
+      );
     } catch (error) {
-      if (isFinal(error)) {
-        const { message } = error;
-        return {
-          results: batch.map(({ type, id }) => ({ type, id, status: "rejected", message })),
-        };
-      }
-      const length = batch.reduce((sum, row) => sum + lengthOf(row), 0);
-      // A small push that fails says nothing about the link's speed.
-      if (error instanceof Unreachable && length > SMALLEST_BATCH) {
-        this.batchLength = Math.max(SMALLEST_BATCH, length / 4);
-      }
-      throw error;
+      // The next pull finds the same, and starts over.
+      if (error instanceof Refusal && error.code === "cursor_ahead") return { results: [] };
+      if (!isFinal(error)) throw error;
+      const { message } = error;
+      return {
+        results: batch.map(({ type, id }) => ({ type, id, status: "rejected", message })),
+        cursor: cursor.position.cursor,
+      };
     }
-  }
-
-  /** As many of the first rows as fit in a batch, and at least one. */
-  private fitted(rows: UnsentRow[]): UnsentRow[] {
-    let length = 0;
-    const firstOver = rows.findIndex((row) => (length += lengthOf(row)) > this.batchLength);
-    return firstOver < 0 ? rows : rows.slice(0, Math.max(1, firstOver));
-  }
-
-  /** A refused switch-off does not wait for Retry. */
-  private withoutFailed(rows: UnsentRow[]): UnsentRow[] {
-    return rows.filter((row) => !this.log.hasFailed(row) || isSwitchOff(row));
   }
 }

@@ -17,6 +17,17 @@ afterEach(() => rmSync(folder, { recursive: true }));
 
 const readJson = (name: string) => JSON.parse(readFileSync(join(folder, name), "utf8"));
 
+/** What a release showed, under the names that the services have for it now. */
+function inTodaysTerms(fixture: string, contents) {
+  if (fixture !== "phone-1.0.0") return contents;
+  const { scans, cardsBack } = contents.exchange;
+  const withFailure = ({ failure, ...scan }) => ({
+    ...scan,
+    ...(failure && { failure: { message: failure } }),
+  });
+  return { ...contents, exchange: { scans: scans.map(withFailure), swaps: cardsBack } };
+}
+
 test.each(readdirSync(FIXTURES).filter((name) => name.startsWith("phone-")))(
   "%s opens whole, signed in and with no server",
   async (name) => {
@@ -31,7 +42,9 @@ test.each(readdirSync(FIXTURES).filter((name) => name.startsWith("phone-")))(
     const appearance = new Appearance(phone.device.storage);
     await Promise.all([phone.session.start(), appearance.load()]);
 
-    expect(await contentsOf(phone.account)).toMatchObject(readJson("contents.json"));
+    expect(await contentsOf(phone.account)).toMatchObject(
+      inTodaysTerms(name, readJson("contents.json")),
+    );
     expect(namesOn(phone)).toEqual(["Álvaro", "Kofi", "Maya", "Zed", "李娜"]);
     expect(appearance.store.getState().choice).toBe("dark");
     await phone.account.close();

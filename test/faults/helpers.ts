@@ -77,9 +77,12 @@ export function ourError(code: ErrorCode, retryAfter?: string) {
 
 export const never = () => new Promise<never>(() => undefined);
 
-/** For what the app does by itself. The test's own timeout ends a wait that is in vain. */
+/** For what the app does by itself. */
 export async function until(holds: () => unknown) {
-  while (!holds()) await new Promise((resolve) => setTimeout(resolve));
+  for (let tries = 0; !holds(); tries++) {
+    if (tries === 20_000) throw new Error(`This never came true: ${holds}`);
+    await new Promise((resolve) => setTimeout(resolve));
+  }
 }
 
 /** Moves the phone's clock, and lets the app run until it next waits for the server or a timer. */

@@ -105,7 +105,7 @@ describe("on a full disk", () => {
   });
 
   test("a scan that can't be queued says so, and the book still opens", async () => {
-    jest.spyOn(phone.device.storage, "set").mockRejectedValue(new Error("No space left"));
+    await connection.exec("PRAGMA query_only = ON");
     await expect(queueScan(phone, UNKNOWN_TOKEN)).rejects.toThrow(NO_SPACE);
     expect(phone.account.exchange.store.getState().scans).toEqual([]);
     await phone.restart();
@@ -153,6 +153,7 @@ describe("a file that won't open", () => {
 
       writeFileSync(path, sound);
       await phone.session.start();
+      await phone.account.held.send();
       await phone.sync();
       expect(namesOnServer(id)).toEqual(["Ana", "Kofi"]);
     },

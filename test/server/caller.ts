@@ -111,8 +111,9 @@ export class Member extends Caller {
 
   /** All that the server shows of a small account. */
   async view() {
+    const { changes, cursor, more, cardToken } = await this.pull();
     return {
-      page: await this.pull(),
+      page: { changes, cursor, more, cardToken },
       card: (await this.scan(this)).body,
       swaps: await this.swaps(),
     };

@@ -52,8 +52,8 @@ async function importContacts(
 ) {
   hardware.addressBook.contacts = CONTACTS;
   const visit = new ContactImport(hardware, account);
-  await visit.list.open();
-  await visit.list.requestAccess();
+  await visit.addressBook.open();
+  await visit.addressBook.requestAccess();
   for (const { id } of ticked) visit.selection.toggle(id);
   await visit.run({ howMet, tags: "" });
 }

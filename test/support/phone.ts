@@ -89,10 +89,16 @@ export class TestPhone {
     return this.account.code.store.getState().live!.token;
   }
 
-  async signIn(email: string) {
+  async enterCode(email: string) {
     await this.session.start();
     await this.session.requestCode(email);
     await this.session.signInWithCode(email, (await this.server.lastCodeFor(email))!);
+  }
+
+  /** Signs in, chooses to send whatever an earlier sign-in left, and syncs. */
+  async signIn(email: string) {
+    await this.enterCode(email);
+    await this.account.held.send();
     await this.sync();
     return this;
   }

@@ -5,11 +5,10 @@ import { useStore } from "zustand";
 import { Button, ErrorNotice, Icon, IconDisc, Panel, Row, Section, showToast } from "@/components";
 import { useAction } from "@/hooks/useAction";
 import { useAccount, useDevice } from "@/hooks/useServices";
-import type { FailedChange } from "@/services/sync/syncLog";
+import { CARD_TYPES, RECORD_TYPES } from "@/protocol/recordTypes";
+import type { FailedChange } from "@/services/sync/outbox";
 import { fullName } from "@/utils/people/fields";
 
-// A full book can refuse thousands at once, all for the same reason.
-const MOST_SHOWN = 10;
 // A refusal starts with the protocol's name for the field, such as "emails.0.address: ".
 const FIELD_PATH = /^[\w.]+: /;
 
@@ -19,10 +18,13 @@ function FailedRow({ change: { type, id, message } }: { change: FailedChange }):
   const person = useStore(book.store, () => book.get(id));
 
   function subject(): { title: string; onPress?: () => void } {
-    if (type === "swap") return { title: "Your answer to a card sent back" };
-    if (type !== "person")
-      return { title: "Your card", onPress: () => navigation.navigate("CardSettings") };
-    if (!person) return { title: "Someone you deleted" };
+    const title = RECORD_TYPES[type].name;
+    if (CARD_TYPES.includes(type))
+      return {
+        title,
+        onPress: () => navigation.navigate("Tabs", { screen: "MyCard" }, { pop: true }),
+      };
+    if (!person) return { title };
     return {
       title: fullName(person),
       onPress: () => navigation.navigate("PersonDetail", { personId: id }),
@@ -45,7 +47,7 @@ function FailedRow({ change: { type, id, message } }: { change: FailedChange }):
 export function FailedChanges(): ReactElement | null {
   const { sync } = useAccount();
   const { languageTag } = useDevice().locale;
-  const failed = useStore(sync.store, (state) => state.failed);
+  const { failed, failedCount } = useStore(sync.store);
 
   const retrying = useAction(async () => {
     await sync.retryFailed();
@@ -54,11 +56,11 @@ export function FailedChanges(): ReactElement | null {
   });
 
   if (failed.length === 0) return null;
-  const unlisted = failed.length - MOST_SHOWN;
+  const unlisted = failedCount - failed.length;
   return (
     <Section label="Not synced · saved only on this phone">
       <Panel>
-        {failed.slice(0, MOST_SHOWN).map((change) => (
+        {failed.map((change) => (
           <FailedRow key={`${change.type} ${change.id}`} change={change} />
         ))}
         {unlisted > 0 && (

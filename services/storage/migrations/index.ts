@@ -1,6 +1,7 @@
 import { EXCHANGE_TABLE } from "./exchange";
 import { IMPORT_UNDO } from "./importUndo";
 import { SWAPS } from "./swaps";
+import { VERSIONS } from "./versions";
 
 /** A file's `user_version` counts the scripts that it has had. Add to the list; never edit it. */
 export const MIGRATIONS: readonly string[] = [
@@ -17,6 +18,7 @@ export const MIGRATIONS: readonly string[] = [
    CREATE INDEX records_unsent ON records (type) WHERE unsent;
    CREATE INDEX records_by_name ON records (sort_key) WHERE sort_key IS NOT NULL;
    CREATE TABLE meta (key TEXT PRIMARY KEY, value TEXT NOT NULL);`,
+  VERSIONS,
   EXCHANGE_TABLE,
   SWAPS,
   IMPORT_UNDO,

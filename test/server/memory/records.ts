@@ -1,45 +1,86 @@
-import { LIMITS } from "@/protocol/limits";
-import { recordKey } from "@/server/rules/push";
+import type { Change } from "@/protocol/changes";
+import { bytesOf, LIMITS } from "@/protocol/limits";
+import { recordKey } from "@/protocol/recordTypes";
 import type { Store } from "@/server/store";
 
+import { inboxVersionOf, pendingSwapIds, settleSwaps } from "./swaps";
 import type { Tables } from "./tables";
 
+const isPerson = ({ type }: Change) => type === "person";
+
+/** As many of the first rows as fit, and at least one. */
+function fitted(rows: { seq: number; change: Change }[], bytes: number) {
+  let sum = 0;
+  const page = rows
+    .slice(0, LIMITS.pullChanges)
+    .filter(
+      ({ change }, index) => (sum <= bytes && (sum += bytesOf(change)) <= bytes) || index === 0,
+    );
+  const json = JSON.stringify(page.map(({ change }) => change));
+  return { json, cutAt: page.length < rows.length ? page.at(-1)!.seq : undefined };
+}
+
 export function recordStore(tables: Tables): Store["records"] {
-  const { accounts, accountOf, write } = tables;
+  const { accountOf, recordsOf, write } = tables;
   return {
     async push(userId, changes, plan) {
       const account = accountOf(userId);
+      const { counter, livingPeople, bookBytes = 0, epoch = 0 } = account;
+      const held = [
+        ...changes
+          .filter(isPerson)
+          .flatMap((one) => account.records.get(recordKey(one))?.change ?? []),
+        ...(changes.every(isPerson) ? [] : recordsOf(userId).filter((one) => !isPerson(one))),
+      ];
       const planned = plan({
-        counter: account.counter,
-        livingPeople: account.livingPeople,
-        stamps: changes.flatMap((change) => account.records.get(recordKey(change))?.change ?? []),
-        pendingSwapIds: account.inbox.map(({ id }) => id),
+        counter,
+        epoch,
+        livingPeople,
+        bookBytes,
+        held: held.map((one) => ({
+          ...one,
+          payloadBytes: one.payload ? bytesOf(one.payload) : null,
+        })),
+        pendingSwapIds: pendingSwapIds(
+          tables,
+          userId,
+          changes.map(({ id }) => id),
+        ),
       });
-      for (const change of planned.writes) write(account, change);
-      account.livingPeople = planned.livingPeople;
-      const answered = new Set(planned.swapAnswers.map(({ id }) => id));
-      account.inbox = account.inbox.filter(({ id }) => !answered.has(id));
-      for (const field of planned.switchedOff) {
-        for (const swap of [...accounts.values()].flatMap(({ inbox }) => inbox)) {
-          if (swap.senderId === userId) delete swap.snapshot[field];
-        }
+      for (const { type, id, updatedAt, version, payloadJson } of planned.writes) {
+        const payload = JSON.parse(payloadJson ?? "null");
+        write(account, { type, id, updatedAt, version, deleted: !payload, payload } as Change);
       }
+      account.livingPeople = planned.livingPeople;
+      account.bookBytes = planned.bookBytes;
+      settleSwaps(tables, userId, planned);
       return planned;
     },
-    async pull(userId, since) {
-      const { records, counter, cardToken } = accountOf(userId);
-      const page: string[] = [];
-      let bytes = 0;
-      let cursor = counter;
-      for (const { seq, change } of records.values()) {
-        if (seq <= since) continue;
-        const json = JSON.stringify(change);
-        bytes += Buffer.byteLength(json);
-        if (page.length === LIMITS.pullChanges || bytes > LIMITS.pullBytes) break;
-        page.push(json);
-        cursor = seq;
-      }
-      return { changesJson: `[${page.join()}]`, cursor, more: cursor < counter, cardToken };
+    async pull(userId, { since, bytes, deletedSince, people }) {
+      const { records, counter, epoch = 0, cardToken } = accountOf(userId);
+      const wanted = [...records.values()].filter(
+        ({ seq, change }) =>
+          seq > since && (!isPerson(change) || (people && (!change.deleted || seq > deletedSince))),
+      );
+      const { json, cutAt } = fitted(wanted, bytes);
+      return {
+        changesJson: json,
+        cursor: cutAt ?? counter,
+        counter,
+        epoch,
+        inboxVersion: inboxVersionOf(tables, userId),
+        cardToken,
+      };
+    },
+    async read(userId, keys, bytes) {
+      const { records } = accountOf(userId);
+      return fitted(
+        keys.flatMap((key) => records.get(recordKey(key)) ?? []),
+        bytes,
+      ).json;
+    },
+    async startEpoch(userId, epoch) {
+      accountOf(userId).epoch = epoch;
     },
   };
 }

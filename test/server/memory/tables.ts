@@ -1,9 +1,9 @@
 import type { User } from "@/protocol/auth";
 import type { LiveToken } from "@/protocol/card";
 import type { Change } from "@/protocol/changes";
+import { recordKey } from "@/protocol/recordTypes";
 import { assembleCard } from "@/protocol/sharing";
 import { ApiError } from "@/server/errors";
-import { recordKey } from "@/server/rules/push";
 import type { CodeState } from "@/server/rules/signInCodes";
 import type { Session } from "@/server/store/accounts";
 import type { Challenge, Passkey } from "@/server/store/passkeys";
@@ -14,6 +14,8 @@ interface MemoryAccount {
   cardToken: LiveToken;
   counter: number;
   livingPeople: number;
+  bookBytes?: number;
+  epoch?: number;
   /** By "type/id", in the order of `seq`. */
   records: Map<string, { seq: number; change: Change }>;
   /** Swaps that wait for this user's answer. */
@@ -48,6 +50,13 @@ export function createTables() {
     account.records.set(recordKey(change), { seq: ++account.counter, change });
   }
 
+  /** As `writeServerRecords` does it: with no version, and stamped past what it replaces. */
+  function writeAsServer(account: MemoryAccount, change: Change) {
+    const held = account.records.get(recordKey(change))?.change;
+    const stamp = Math.max(Date.parse(change.updatedAt), held ? Date.parse(held.updatedAt) + 1 : 0);
+    write(account, { ...change, updatedAt: new Date(stamp).toISOString() });
+  }
+
   return {
     accounts,
     codes,
@@ -61,5 +70,6 @@ export function createTables() {
     cardOf,
     holderOf,
     write,
+    writeAsServer,
   };
 }

@@ -15,7 +15,14 @@ let connection: Database;
 let costAt100: number;
 
 const write = ({ records }: Store, changes: ReturnType<typeof people>) =>
-  records.push(ana.user.id, changes, (state) => planPush(state, changes));
+  records.push(ana.user.id, changes, (state) => planPush(state, changes, Date.now()));
+
+const pageAfter = (since: number) => ({
+  since,
+  bytes: LIMITS.pullBytes,
+  deletedSince: 0,
+  people: true,
+});
 
 function rowsReadBy(job: (store: Store) => Promise<unknown>): Promise<number> {
   return connection.transaction(async (query) => {
@@ -36,7 +43,7 @@ function rowsReadBy(job: (store: Store) => Promise<unknown>): Promise<number> {
 const cost = () =>
   rowsReadBy(async (store) => {
     const { counterBefore } = await write(store, [person({}, first.id)]);
-    const { cardToken } = await store.records.pull(ana.user.id, counterBefore);
+    const { cardToken } = await store.records.pull(ana.user.id, pageAfter(counterBefore));
     await store.cards.findByToken(cardToken.token);
   });
 
@@ -51,7 +58,7 @@ beforeAll(async () => {
 afterAll(() => connection.close());
 
 test("a page of a book that PostgreSQL has no statistics for reads only its own rows", async () => {
-  const rows = await rowsReadBy(({ records }) => records.pull(ana.user.id, 1000));
+  const rows = await rowsReadBy(({ records }) => records.pull(ana.user.id, pageAfter(1000)));
   expect(rows).toBeGreaterThanOrEqual(LIMITS.pullChanges);
   expect(rows).toBeLessThan(2 * LIMITS.pullChanges);
 });
@@ -73,4 +80,20 @@ test("a full book takes edits, and a new person only in place of a deleted one",
   ]);
   expect(await ana.push(removal(first), removal(first))).toEqual(["applied", "applied"]);
   expect(await ana.push(person(), person({}, first.id))).toEqual(["applied", "rejected"]);
+});
+
+test("the card is pulled ahead of the book without reading the book", async () => {
+  const query = { ...pageAfter(0), people: false };
+  expect(await rowsReadBy(({ records }) => records.pull(ana.user.id, query))).toBeLessThan(10);
+});
+
+test("a new phone's pull steps over none of 100,000 tombstones", async () => {
+  await connection.query("UPDATE records SET payload = NULL WHERE type = 'person' AND seq > 20");
+  await connection.query("VACUUM records");
+  const query = { ...pageAfter(0), deletedSince: Number.MAX_SAFE_INTEGER };
+  expect(await rowsReadBy(({ records }) => records.pull(ana.user.id, query))).toBeLessThanOrEqual(
+    20,
+  );
+  const { cursor, counter } = await server.store.records.pull(ana.user.id, query);
+  expect(cursor).toBe(counter);
 });

@@ -52,10 +52,15 @@ test("npm run server:restored revokes all that can be revoked, and keeps the boo
   });
 
   const { changes, cardToken, more } = await anaAgain.pull(before.cursor);
-  expect(changes).toMatchObject(SHARE_FIELDS.map((id) => ({ id, payload: { on: false } })));
+  expect(changes).toMatchObject(
+    SHARE_FIELDS.toSorted().map((id) => ({ id, payload: { on: false } })),
+  );
   expect([more, cardToken.createdAt > before.cardToken.createdAt]).toEqual([false, true]);
   expect(await anaAgain.records("person")).toEqual([entry]);
 
   expect(ana.signedIn).not.toHaveProperty("restoreGaps");
   expect(anaAgain.signedIn.restoreGaps).toMatchObject([{ from: ben.user.createdAt }]);
+
+  await anaAgain.call("DELETE /account");
+  expect(await ana.outcome("GET /account")).toBe("account_deleted");
 });

@@ -1,0 +1,54 @@
+import type { ReactElement } from "react";
+import { useStore } from "zustand";
+
+import { Button, Dialog, ErrorNotice, Notice, Panel, Row, Screen } from "@/components";
+import { useAction } from "@/hooks/useAction";
+import { useConfirmation } from "@/hooks/useConfirmation";
+import { useAccount, useDevice } from "@/hooks/useServices";
+import { formatCount } from "@/utils/text/count";
+
+import { summariseChanges } from "./summariseChanges";
+
+/** Asks about what an earlier sign-in left unsent, before the book is shown. */
+export function UnsentChangesScreen(): ReactElement {
+  const { held, book } = useAccount();
+  const { languageTag } = useDevice().locale;
+  // Names come from the book, which may still be loading.
+  useStore(book.store, ({ loaded }) => loaded);
+  const lines = summariseChanges(useStore(held.store), book, languageTag);
+  const sending = useAction(() => held.send(), { leavesScreen: true });
+  const discarding = useConfirmation(() => held.discard(), { leavesScreen: true });
+  const changes = formatCount(held.count, "change", languageTag);
+
+  return (
+    <Screen
+      title="Send or discard?"
+      subtitle={`This phone has ${changes} from before it was signed out`}
+      footer={
+        <>
+          <ErrorNotice message={sending.error} />
+          <Button label={`Send ${changes}`} busy={sending.busy} onPress={sending.run} />
+          <Button variant="secondary" label="Discard" onPress={discarding.ask} />
+        </>
+      }
+    >
+      <Panel>
+        {lines.map((line) => (
+          <Row key={line.title} {...line} />
+        ))}
+      </Panel>
+      <Notice
+        icon="shield-checkmark-outline"
+        message="If someone else has had this phone, choose Discard. Your book then stays as it is in your account."
+      />
+      <Dialog
+        destructive
+        icon="trash-outline"
+        title={`Discard ${changes}?`}
+        message="Whatever this phone has not sent is lost for good."
+        confirmLabel="Discard"
+        {...discarding.dialog}
+      />
+    </Screen>
+  );
+}
