@@ -66,6 +66,8 @@ export class Book {
     duplicates: [],
   }));
   private readonly index = new BookIndex();
+  /** Payloads that were checked on their way to the disk, and hold nothing unknown. */
+  private readonly checked = new WeakSet<object>();
   private loading: Promise<void> = Promise.resolve();
 
   private constructor(
@@ -77,7 +79,7 @@ export class Book {
   static async open(records: Records, newId: () => string): Promise<Book> {
     const book = new Book(records, newId);
     records.observe((event) =>
-      event.cause === "acknowledged" ? undefined : book.take(event.records),
+      event.cause === "written" || event.cause === "pulled" ? book.take(event.records) : undefined,
     );
     const loaded = (await book.read(FIRST_PEOPLE)).length < FIRST_SCREENFUL;
     book.publish(loaded);
@@ -188,7 +190,8 @@ export class Book {
         // A plan that builds its person afresh doesn't know of the parts that were set aside.
         const unknownParts = fields?.unknownParts ?? held?.unknownParts;
         const payload = fields && toPayload(unknownParts ? { ...fields, unknownParts } : fields);
-        if (held ? isSame(held, { ...fromPayload(payload), id }) : !payload) continue;
+        if (payload && !unknownParts) this.checked.add(payload);
+        if (held ? isSame(held, { ...this.fieldsOf(payload), id }) : !payload) continue;
         growth += (payload ? 1 : 0) - (held ? 1 : 0);
         changed.push({ type: "person", id, payload });
       }
@@ -199,10 +202,15 @@ export class Book {
     return changed;
   }
 
+  private fieldsOf(payload: unknown): PersonFields | null {
+    if (payload && this.checked.has(payload)) return payload as PersonFields;
+    return fromPayload(payload) ?? null;
+  }
+
   private async take(records: LocalRecord[]): Promise<void> {
     const people = records.filter(({ type }) => type === "person");
     await inSlices(people, (slice) => {
-      for (const { id, payload } of slice) this.index.put(id, fromPayload(payload) ?? null);
+      for (const { id, payload } of slice) this.index.put(id, this.fieldsOf(payload));
     });
     if (people.length > 0 && this.store.getState().loaded) this.publish(true);
   }

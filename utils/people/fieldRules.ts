@@ -132,18 +132,18 @@ export function listField<T>(field: ListField<T>): FieldRule {
       if (incoming.length === 0) return;
       const items = [...read(merged.fields)];
       const keys = items.map(keyOf);
-      const heldAliases = new Set(items.map((item) => aliasOf?.(item) ?? keyOf(item)));
-      const givenKeys = new Set(incoming.map(keyOf));
+      const heldAliases = items.map((item, index) => aliasOf?.(item) ?? keys[index]);
 
       for (const to of incoming) {
         const key = keyOf(to);
         const alias = aliasOf?.(to);
-        if (memory.gave(key) || (alias && (memory.gave(alias) || heldAliases.has(alias)))) continue;
+        const isKnownAlias = alias && (memory.gave(alias) || heldAliases.includes(alias));
+        if (isKnownAlias || memory.gave(key)) continue;
         const index = keys.findIndex(
           (held) =>
             slotOf &&
-            !givenKeys.has(held) &&
-            memory.brought({ key: held, slotKey: slotKeyOf(slotOf(to), held) }),
+            memory.brought({ key: held, slotKey: slotKeyOf(slotOf(to), held) }) &&
+            !incoming.some((item) => keyOf(item) === held),
         );
         const from = items[index];
         if (!keys.includes(key)) {

@@ -3,12 +3,17 @@ import { MOST_FINGERPRINT_CHARACTERS, type PersonFields } from "@/protocol/perso
 
 export type LastContact = NonNullable<PersonFields["lastContacts"]>[number];
 
+const BASE_32 = "0123456789abcdefghijklmnopqrstuv";
 const HALF_LENGTH = 5;
 const MOST_FINGERPRINTS = Math.floor(MOST_FINGERPRINT_CHARACTERS / (2 * HALF_LENGTH + 1));
 
 function digitsOf(hash: number): string {
   const mixed = Math.imul(hash ^ (hash >>> 15), 0x85ebca6b);
-  return (mixed >>> 7).toString(32).padStart(HALF_LENGTH, "0");
+  let digits = "";
+  for (let place = 1; place <= HALF_LENGTH; place += 1) {
+    digits += BASE_32.charAt((mixed >>> (32 - 5 * place)) & 31);
+  }
+  return digits;
 }
 
 /**

@@ -9,9 +9,6 @@ interface Name extends NameFields {
   isStandIn?: boolean;
 }
 
-// Spares nearly every name the comparison with each number and address.
-const MAY_BE_STAND_IN = /[@\p{Nd}]/u;
-
 /** Each way to split a name into first and last, such that it is still shown as it was given. */
 function possibleNameSplits(name: Name): NameFields[] {
   if (name.firstName && name.lastName) return [name];
@@ -55,7 +52,7 @@ export const NAME_FIELD: SingleField<Name> = {
     const { firstName, lastName } = person;
     const name = fullName(person);
     if (!name) return undefined;
-    return MAY_BE_STAND_IN.test(name) && isStandInName(name, person)
+    return isStandInName(name, person)
       ? { firstName, lastName, isStandIn: true }
       : { firstName, lastName };
   },

@@ -34,11 +34,12 @@ export function heldFirstOf(
   given: readonly SourceValue[],
   memory: SourceMemory,
 ): string[] {
-  const held = new Set(sourceValuesOf(person).map(({ key }) => key));
+  const held = sourceValuesOf(person).map(({ key }) => key);
   return given
     .filter(
       ({ key, slotKey = key }) =>
-        slotKey !== key && (memory.gave(key) ? !memory.brought({ key, slotKey }) : held.has(key)),
+        slotKey !== key &&
+        (memory.gave(key) ? !memory.brought({ key, slotKey }) : held.includes(key)),
     )
     .map(({ key }) => key);
 }
