@@ -3,13 +3,16 @@ import { useStore } from "zustand";
 
 import { Button, Panel, Row, Screen, Text } from "@/components";
 import { useAccount } from "@/hooks/useServices";
+import { useSyncOnFocus } from "@/hooks/useSyncOnFocus";
 import type { Person, PersonSource } from "@/protocol/person";
 import { fullName } from "@/utils/people/fields";
+import { hasUnknownSource } from "@/utils/people/payload";
 
 import type { ScreenProps } from "../navigation/routes";
+import { CardRefresh } from "./components/CardRefresh";
 import { ContactPanel } from "./components/ContactPanel";
 import { MeetingPanel } from "./components/MeetingPanel";
-import { DeletePerson, RefreshFromCard } from "./components/PersonActions";
+import { PersonMenu } from "./components/PersonMenu";
 import { PersonMissing } from "./components/PersonMissing";
 
 const NAME_THAT_FITS_HEADER = 26;
@@ -30,6 +33,7 @@ export function PersonDetailScreen({
   // Someone who is deleted from here stays drawn while the screen slides away.
   const [departing, setDeparting] = useState<Person>();
   const person = useStore(book.store, () => book.get(personId)) ?? departing;
+  useSyncOnFocus();
   if (!person) return <PersonMissing />;
 
   const name = fullName(person);
@@ -42,8 +46,13 @@ export function PersonDetailScreen({
       back
       title={name}
       wholeTitle={fitsHeader}
-      subtitle={SOURCES[person.source]}
-      actions={<Button variant="plain" label="Edit" onPress={edit} />}
+      subtitle={hasUnknownSource(person) ? undefined : SOURCES[person.source]}
+      actions={
+        <>
+          <Button variant="plain" label="Edit" onPress={edit} />
+          <PersonMenu person={person} onDeleting={setDeparting} />
+        </>
+      }
     >
       {!fitsHeader && (
         <Panel>
@@ -60,8 +69,7 @@ export function PersonDetailScreen({
           <Text selectable>{person.notes}</Text>
         </Panel>
       )}
-      {!!person.cardToken && <RefreshFromCard personId={personId} />}
-      <DeletePerson person={person} onDeleting={setDeparting} />
+      <CardRefresh person={person} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useStore } from "zustand";
 
 import { useAccount } from "@/hooks/useServices";
-import type { PersonFields } from "@/protocol/person";
+import type { Person } from "@/protocol/person";
 import type { Account } from "@/services/session/account";
 import { combinePeople } from "@/utils/combine/combine";
 import { blankPerson, fullName } from "@/utils/people/fields";
@@ -17,34 +17,47 @@ function addingJob({ exchange: { occasion } }: Account): EditJob {
   return {
     title: "Add person",
     subtitle: "A name is all it takes",
+    focus: "firstName",
     start: occasion.fillIn(blankPerson("manual")),
     save: (fields) => occasion.addPerson(fields),
   };
 }
 
-function editingJob({ book }: Account, params: Params): EditJob | undefined {
-  const person = book.get(params.personId ?? "");
-  if (!person) return undefined;
-  const other = book.get(params.combineWithId ?? "");
-  const start = other ? combinePeople(person, other) : person;
+function editingJob({ book }: Account, person: Person, focusHowMet?: boolean): EditJob {
   return {
-    title: other ? "Combine entries" : "Edit person",
-    subtitle: other ? "Saving makes the two into one" : fullName(person),
-    start,
-    async save(fields: PersonFields): Promise<string> {
-      await (other ? book.combine(person, other, fields) : book.edit(person, fields));
-      return person.id;
-    },
+    title: "Edit person",
+    subtitle: fullName(person),
+    focus: focusHowMet ? "howMet" : undefined,
+    start: person,
+    save: (fields) => book.edit(person, fields).then(() => person.id),
   };
+}
+
+function combiningJob({ book }: Account, kept: Person, other: Person): EditJob {
+  return {
+    title: "Combine entries",
+    subtitle: "Saving makes the two into one",
+    notice: `The details of ${fullName(other)} are added below. Any that differ are in Notes.`,
+    start: combinePeople(kept, other),
+    save: (fields) => book.combine(kept, other, fields).then(() => kept.id),
+  };
+}
+
+function jobFor(account: Account, params: Params): EditJob | undefined {
+  if (!params.personId) return addingJob(account);
+  const person = account.book.get(params.personId);
+  if (!person) return undefined;
+  const other = account.book.get(params.combineWithId ?? "");
+  return other
+    ? combiningJob(account, person, other)
+    : editingJob(account, person, params.focusHowMet);
 }
 
 function Editor(params: Params): ReactElement {
   const account = useAccount();
   // Read once: a sync must not rewrite the form under the user's hands.
-  const [job] = useState(() =>
-    params.personId ? editingJob(account, params) : addingJob(account),
-  );
-  return job ? <PersonForm job={job} focusHowMet={params.focusHowMet} /> : <PersonMissing />;
+  const [job] = useState(() => jobFor(account, params));
+  return job ? <PersonForm job={job} /> : <PersonMissing />;
 }
 
 export function PersonEditScreen({ route }: ScreenProps<"PersonEdit">): ReactElement {

@@ -19,7 +19,7 @@ interface BoundField<Value> {
 export function usePersonField<Name extends FieldPath<PersonText>>(
   name: Name,
 ): BoundField<FieldPathValue<PersonText, Name>> {
-  // The call for a name stands at the first name, and a last name answers it too.
+  // The missing-name error shows on First name, so typing a last name must clear it.
   const rules = name === "lastName" ? { deps: "firstName" as const } : undefined;
   const {
     field: { value, onChange, ref },

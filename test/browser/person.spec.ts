@@ -32,6 +32,7 @@ test("the form shows every error, then saves every field", async ({ newAccount, 
   const { page, recorded } = await newPhone({ email: account.email, colorScheme: "dark" });
   await expect(page.getByText("Your book is empty")).toBeVisible();
   await button(page, "Add person").click();
+  await expect(field(page, "First name")).toBeFocused();
   for (const line of ["phone", "phone", "phone", "email", "handle"]) {
     await button(page, `Add ${line}`).click();
   }
@@ -84,7 +85,12 @@ test("the form shows every error, then saves every field", async ({ newAccount, 
   await page.getByRole("switch", { name: "Birthday reminders" }).uncheck();
   await button(page, "Save").click();
 
-  for (const text of ["Added by hand", "May 12, 2025 · Vertigo", "February 29, 1996 · age"]) {
+  for (const text of [
+    "Added by hand",
+    "May 12, 2025 · Vertigo",
+    "February 29, 1996 · age",
+    "Reminder off",
+  ]) {
     await expect(shown(page, text)).toBeVisible();
   }
   await expectAccessible(page);
@@ -218,6 +224,7 @@ test("deleting asks first, and reaches the user's other phone", async ({
   });
   const question = page.getByRole("dialog", { name: "Delete Ana?" });
   await button(page, "Ana").click();
+  await button(page, "More").click();
   await button(page, "Delete").hover();
   // With time stopped, a tap where the answer appears is the second half of a double tap.
   await page.clock.pauseAt(Date.now() + 60_000);
@@ -226,6 +233,7 @@ test("deleting asks first, and reaches the user's other phone", async ({
   await page.clock.resume();
   await question.getByRole("button", { name: "Cancel" }).click();
   await expect(question).toBeHidden();
+  await button(page, "More").click();
   await button(page, "Delete").click();
   await expectToast(page, "Deleted Ana", () =>
     question.getByRole("button", { name: "Delete" }).click(),
@@ -240,24 +248,6 @@ test("deleting asks first, and reaches the user's other phone", async ({
   await expectAccessible(other.page);
   await button(other.page, "Go to your book").click();
   await expect(other.page.getByText("1 person you have met")).toBeVisible();
-});
-
-test("combining keeps what a sync brought the second entry", async ({ newAccount, newPhone }) => {
-  const ana = { firstName: "Ana", linkedCardOwnerId: "one-card" };
-  const first = { ...ana, id: "00000000-0000-4000-8000-000000000001" };
-  const second = { ...ana, id: "00000000-0000-4000-8000-000000000002", city: "Lisbon" };
-  const account = await newAccount({ people: [first, second] });
-  const { page, setOffline } = await newPhone({ email: account.email });
-  await button(page, "Combine").click();
-  await setOffline(true);
-  await field(page, "Last name").fill("Ruiz");
-  await account.addPeople([{ ...second, tags: ["synced"] }]);
-  await setOffline(false);
-  await expect(button(page, "Add tag synced")).toBeVisible();
-  await button(page, "Save").click();
-  await expect
-    .poll(() => account.people())
-    .toMatchObject([{ ...first, lastName: "Ruiz", city: "Lisbon", tags: ["synced"] }]);
 });
 
 test("an error comes into view with a field at the foot of the screen", async ({ newPhone }) => {

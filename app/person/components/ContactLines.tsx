@@ -14,12 +14,13 @@ import {
 } from "@/components";
 import { SPACE } from "@/constants/theme";
 import type { PersonText } from "@/utils/forms/personText";
+import { DEFAULT_PHONE_LABEL } from "@/utils/people/fields";
 
 import { listError, type ListName } from "../formErrors";
 import { usePersonField } from "../usePersonField";
 
 const LABELS = {
-  phone: ["Mobile", "Home", "Work", "Other"],
+  phone: [DEFAULT_PHONE_LABEL, "Home", "Work", "Other"],
   email: ["Home", "Work", "Other"],
 } as const;
 
@@ -79,6 +80,7 @@ function LabelledLine({ kind, index, label }: LabelledLineProps): ReactElement {
       <View style={styles.parts}>
         <Select
           label={`${label}, label`}
+          title="Label"
           placeholder="Label"
           options={labels.map((name) => ({ value: name, label: name }))}
           value={value.label}

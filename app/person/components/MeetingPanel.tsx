@@ -17,12 +17,10 @@ interface Props {
 
 export function MeetingPanel({ person, onAdd }: Props): ReactElement {
   const { languageTag } = useDevice().locale;
-  const { howMet, metDate, metPlace, tags } = person;
-  const date = metDate && formatIsoDate(metDate, languageTag);
+  const { howMet, howMetSuggested, metDate, metPlace, tags } = person;
   // The line that a scan suggests holds the date already.
-  const whenAndWhere = [date && !howMet.includes(date) && date, metPlace]
-    .filter(Boolean)
-    .join(" · ");
+  const date = metDate && !howMetSuggested && formatIsoDate(metDate, languageTag);
+  const whenAndWhere = [date, metPlace].filter(Boolean).join(" · ");
 
   return (
     <Panel padded style={styles.panel}>

@@ -3,7 +3,7 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import { useEffect, useMemo, useState, type ReactElement } from "react";
 import { FormProvider, useForm, type FieldErrors } from "react-hook-form";
 
-import { Button, ErrorNotice, KEYPADS, LeaveQuestion, Screen } from "@/components";
+import { Button, ErrorNotice, KEYPADS, LeaveQuestion, Notice, Screen } from "@/components";
 import { useAction } from "@/hooks/useAction";
 import { useNow } from "@/hooks/useNow";
 import { useDevice } from "@/hooks/useServices";
@@ -19,18 +19,17 @@ import { TagsField } from "./TagsField";
 export interface EditJob {
   title: string;
   subtitle: string;
+  /** Shown above the form. */
+  notice?: string;
+  /** The box that has the cursor when the form opens. */
+  focus?: "firstName" | "howMet";
   /** What the form is filled with. */
   start: PersonFields;
   /** Gives the id of the person that it saved. */
   save(fields: PersonFields): Promise<string>;
 }
 
-interface Props {
-  job: EditJob;
-  focusHowMet?: boolean;
-}
-
-export function PersonForm({ job, focusHowMet }: Props): ReactElement {
+export function PersonForm({ job }: { job: EditJob }): ReactElement {
   const navigation = useNavigation();
   const { region } = useDevice().locale;
   const now = useNow();
@@ -66,11 +65,18 @@ export function PersonForm({ job, focusHowMet }: Props): ReactElement {
   return (
     <FormProvider {...form}>
       <Screen back title={job.title} subtitle={job.subtitle} footer={footer}>
-        <PlainField name="firstName" label="First name" next="lastName" {...KEYPADS.name} />
+        {!!job.notice && <Notice icon="git-merge-outline" message={job.notice} />}
+        <PlainField
+          autoFocus={job.focus === "firstName"}
+          name="firstName"
+          label="First name"
+          next="lastName"
+          {...KEYPADS.name}
+        />
         <PlainField name="lastName" label="Last name" next="howMet" {...KEYPADS.name} />
         <PlainField
           wraps
-          autoFocus={focusHowMet}
+          autoFocus={job.focus === "howMet"}
           name="howMet"
           label="How you met"
           placeholder="A line that will bring it back"
