@@ -1,112 +1,68 @@
-import { useFocusEffect, useNavigation } from "@react-navigation/native";
-import { useCallback, useEffect, type ReactElement } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
-import {
-  Button,
-  ButtonRow,
-  CardFace,
-  DoubleTapGuard,
-  EmptyState,
-  Notice,
-  Panel,
-  Row,
-  Screen,
-  Section,
-  showToast,
-  Text,
-  useToastedAction,
-} from "@/components";
-import { useNow } from "@/hooks/useNow";
-import { useAccount, useDevice } from "@/hooks/useServices";
-import type { Swap } from "@/protocol/swaps";
-import { formatMoment } from "@/utils/dates/dates";
-import { compareKeys } from "@/utils/text/alphabet";
+import { Button, ButtonRow, EmptyState, Notice, Screen, useSwapCountLabel } from "@/components";
+import { useAccount } from "@/hooks/useServices";
 
-function SwapRow({ swap, onDismiss }: { swap: Swap; onDismiss: () => void }): ReactElement {
-  const navigation = useNavigation();
-  const { locale } = useDevice();
-  const name = swap.cardSnapshot.displayName;
-  return (
-    <Section label={formatMoment(Date.parse(swap.createdAt), useNow(), locale)}>
-      <CardFace card={swap.cardSnapshot} />
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label="Dismiss"
-          aria-label={`Dismiss ${name}`}
-          onPress={onDismiss}
-        />
-        <Button
-          label="Accept"
-          aria-label={`Accept ${name}`}
-          onPress={() => navigation.navigate("SwapAccept", { swap })}
-        />
-      </ButtonRow>
-    </Section>
-  );
-}
+import { AcceptAllDialog } from "./components/AcceptAllDialog";
+import { DismissAllDialog } from "./components/DismissAllDialog";
+import { SwapList } from "./components/SwapList";
 
-function DismissedRow({ swap }: { swap: Swap }): ReactElement {
-  const navigation = useNavigation();
-  return (
-    <Panel>
-      <Row
-        title={swap.cardSnapshot.displayName}
-        subtitle="Dismissed. You can still keep it until you leave this screen."
-        accessory={
-          <Text variant="bodyStrong" color="primary">
-            Keep
-          </Text>
-        }
-        onPress={() => navigation.navigate("SwapAccept", { swap })}
-      />
-    </Panel>
-  );
-}
-
-function byArrival(left: Swap, right: Swap): number {
-  return compareKeys(left.createdAt + left.id, right.createdAt + right.id);
-}
+const OFFLINE_MESSAGE = "You're offline. New cards arrive when you reconnect.";
+const FAILING_MESSAGE = "Syncing isn't working just now, so there may be more cards than these.";
 
 export function SwapInboxScreen(): ReactElement {
   const { inbox, sync } = useAccount();
-  const { swaps, dismissed } = useStore(inbox.store);
-  const listed = [...swaps, ...dismissed].sort(byArrival);
+  const hasSeveral = useStore(inbox.store, ({ count }) => count > 1);
+  const downloading = useStore(inbox.store, (state) => state.downloading);
   const offline = useStore(sync.store, (state) => state.offline);
+  const isStalled = useStore(sync.store, ({ problem }) => offline || problem !== null);
+  const [asked, ask] = useState<"acceptAll" | "dismissAll">();
   useFocusEffect(useCallback(() => sync.watch(), [sync]));
-  useEffect(() => () => inbox.resetList(), [inbox]);
-  const dismiss = useToastedAction(async (id: string) => {
-    await inbox.dismiss(id);
-    showToast("Card dismissed.");
-  });
+
+  const stalled = (
+    <Notice
+      tone="warning"
+      icon="cloud-offline-outline"
+      message={offline ? OFFLINE_MESSAGE : FAILING_MESSAGE}
+    />
+  );
 
   return (
-    <Screen back title="Swap inbox" subtitle="Cards sent back to you">
-      {offline && (
-        <Notice
-          tone="warning"
-          icon="cloud-offline-outline"
-          message="You're offline. New cards arrive when you reconnect."
-        />
-      )}
-      {listed.map((swap, place) => (
-        // When a card goes, the next one moves under the finger.
-        <DoubleTapGuard key={swap.id} action={`answer in place ${place} of ${swaps.length}`}>
-          {dismissed.includes(swap) ? (
-            <DismissedRow swap={swap} />
-          ) : (
-            <SwapRow swap={swap} onDismiss={() => dismiss(swap.id)} />
-          )}
-        </DoubleTapGuard>
-      ))}
-      {listed.length === 0 && (
-        <EmptyState
-          icon="swap-horizontal"
-          title="No cards are waiting"
-          message="When someone scans your code and sends their card back, it shows up here."
-        />
-      )}
+    <Screen
+      back
+      title="Swap inbox"
+      subtitle={`${useSwapCountLabel() ?? "Cards"} sent back to you`}
+      scroll={false}
+      contentStyle={styles.content}
+      footer={
+        hasSeveral && (
+          <ButtonRow>
+            <Button variant="secondary" label="Dismiss all" onPress={() => ask("dismissAll")} />
+            <Button label="Accept all" onPress={() => ask("acceptAll")} />
+          </ButtonRow>
+        )
+      }
+    >
+      <SwapList
+        header={isStalled ? stalled : null}
+        isFetching={downloading && !isStalled}
+        whenEmpty={
+          <EmptyState
+            icon="swap-horizontal"
+            title="No cards are waiting"
+            message="When someone scans your code and sends their card back, it shows up here."
+          />
+        }
+      />
+      {asked === "acceptAll" && <AcceptAllDialog onClose={() => ask(undefined)} />}
+      {asked === "dismissAll" && <DismissAllDialog onClose={() => ask(undefined)} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: 0, paddingHorizontal: 0, paddingTop: 0 },
+});

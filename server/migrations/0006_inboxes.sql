@@ -38,6 +38,7 @@ WHERE swaps.id = numbered.id;
 INSERT INTO inboxes (user_id, version)
 SELECT recipient_id, coalesce(max(seq), 0) FROM swaps GROUP BY recipient_id;
 
+ALTER TABLE swaps ADD CHECK (state <> 'pending' OR num_nulls(seq, code_id) = 0);
 DROP INDEX swaps_pending, swaps_by_recipient;
 CREATE UNIQUE INDEX swaps_of_pair ON swaps (recipient_id, sender_id);
 CREATE UNIQUE INDEX swaps_in_order ON swaps (recipient_id, seq) WHERE state = 'pending';

@@ -1,6 +1,4 @@
-import type { ShareField } from "@/protocol/card";
-import type { SwapAnswer } from "@/protocol/changes";
-import { MAIN_CODE_ID, type SwitchKey } from "@/protocol/codes";
+import type { SwapAnswer } from "@/protocol/recordTypes";
 
 import { ApiError } from "../errors";
 import type { PushPlan } from "../rules/push";
@@ -10,7 +8,7 @@ import { lockToken, readCardOfCode } from "./cards";
 import type { Database, Query } from "./database";
 import { lockUser } from "./users";
 
-type SwapWork = Pick<PushPlan, "swapAnswers"> & { switchedOff: SwitchKey[] };
+type SwapWork = Pick<PushPlan, "swapAnswers" | "switchedOff">;
 
 /** The version of user $1's inbox. */
 export const INBOX_VERSION = "coalesce((SELECT version FROM inboxes WHERE user_id = $1), 0)";
@@ -109,25 +107,6 @@ export async function withdrawSwapsOf(query: Query, userId: string): Promise<voi
 export async function withdrawAllSwaps(query: Query): Promise<void> {
   await query("UPDATE inboxes SET version = version + 1");
   await query(`UPDATE swaps SET state = 'withdrawn', ${FORGET_CARD} WHERE state = 'pending'`);
-}
-
-export const lockPendingSwaps = pendingSwapIds;
-
-export async function answerSwaps(query: Query, answers: PushPlan["swapAnswers"]): Promise<void> {
-  if (!answers[0]) return;
-  const [row] = await query<{ id: string }>("SELECT recipient_id AS id FROM swaps WHERE id = $1", [
-    answers[0].id,
-  ]);
-  if (row) await settleSwaps(query, row.id, { swapAnswers: answers, switchedOff: [] });
-}
-
-export function eraseFromSnapshots(
-  query: Query,
-  senderId: string,
-  fields: ShareField[],
-): Promise<void> {
-  const switchedOff = fields.map((field) => ({ codeId: MAIN_CODE_ID, field }));
-  return settleSwaps(query, senderId, { swapAnswers: [], switchedOff });
 }
 
 const REPLACE_SWAP = `

@@ -8,7 +8,7 @@ import { logError } from "@/utils/logError";
 
 import { TaskQueue } from "../storage/taskQueue";
 
-const STORAGE_KEY = "openedLink";
+const STORAGE_KEY = "openedLinks";
 const MOST_LINKS = 10;
 
 const savedSchema = z.array(cardTokenSchema);

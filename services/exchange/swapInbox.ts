@@ -1,9 +1,11 @@
 import { createStore } from "zustand/vanilla";
 
-import type { SwapAnswer } from "@/protocol/changes";
+import { personSchema } from "@/protocol/person";
+import type { SwapAnswer } from "@/protocol/recordTypes";
 import type { Swap } from "@/protocol/swaps";
 import type { Database } from "@/types/storage";
 import type { Unsubscribe } from "@/types/system";
+import { matchesForCard } from "@/utils/card/matches";
 import type { CardReceipt } from "@/utils/card/receive";
 import { localIsoDate } from "@/utils/dates/dates";
 import { UserError } from "@/utils/errors";
@@ -13,7 +15,7 @@ import type { Api } from "../api/api";
 import type { Book, PersonWrite } from "../book/book";
 import { inTransaction, writeMeta } from "../storage/bookFile";
 import type { Records, WriteOptions } from "../storage/records";
-import { checkHowMet, lookAlikesOf, planPlacement, type KeepChoices } from "./placement";
+import { planPlacement, type KeepChoices } from "./placement";
 import {
   deleteSwaps,
   hasSwapFrom,
@@ -33,7 +35,7 @@ interface SwapInboxState extends InboxTotals {
   swaps: Swap[];
   /** Held only in memory, so that a mis-tap can be mended: these can still be accepted. */
   dismissed: Swap[];
-  /** The server has more pages. */
+  /** This phone has not fetched the inbox yet, or the server has more pages of it. */
   downloading: boolean;
 }
 
@@ -55,7 +57,7 @@ export function metDateOf(swap: Swap): string {
 /** Whether the sender is in the book for certain, perhaps, or not at all. */
 export function bookMatchOf(book: Book, { cardSnapshot }: Swap): "known" | "possible" | undefined {
   if (book.withCardOwner(cardSnapshot.ownerId)) return "known";
-  return lookAlikesOf(book, cardSnapshot).length > 0 ? "possible" : undefined;
+  return matchesForCard(cardSnapshot, book).length > 0 ? "possible" : undefined;
 }
 
 /** The swaps that wait for the user's answer. The phone keeps them, so that it works offline. */
@@ -74,7 +76,9 @@ export class SwapInbox {
 
   static async open(parts: SwapInboxParts): Promise<SwapInbox> {
     const inbox = new SwapInbox(parts);
-    await parts.records.file.use(async (sql) => inbox.store.setState(await inbox.readList(sql)));
+    const { file } = parts.records;
+    const downloading = (await file.get(VERSION_KEY)) === null;
+    inbox.store.setState({ ...(await file.use((sql) => inbox.readList(sql))), downloading });
     return inbox;
   }
 
@@ -86,10 +90,6 @@ export class SwapInbox {
   onArrival(listener: (swap: Swap) => void): Unsubscribe {
     this.arrivalListeners.add(listener);
     return () => this.arrivalListeners.delete(listener);
-  }
-
-  async refresh(): Promise<void> {
-    while (await this.catchUp(-1));
   }
 
   /**
@@ -142,9 +142,8 @@ export class SwapInbox {
   }
 
   /** Accepts every swap that needs no choice of the user's, and says how many those were. */
-  async acceptAll(choices: KeepChoices): Promise<number> {
+  async acceptAll(choicesFor: (swap: Swap) => KeepChoices): Promise<number> {
     const { book, records } = this.parts;
-    checkHowMet(choices.howMet);
     let total = 0;
     let batch: Swap[] = [];
     do {
@@ -152,7 +151,7 @@ export class SwapInbox {
       const swaps = await records.file.use((sql) => readSwaps(sql, after, ACCEPTED_AT_A_TIME));
       const acceptedIds: string[] = [];
       const placeOne = (swap: Swap): PersonWrite[] => {
-        const write = this.placeUnasked(swap, choices);
+        const write = this.placeUnasked(swap, choicesFor(swap));
         if (write) acceptedIds.push(swap.id);
         return write ? [write] : [];
       };
@@ -169,11 +168,12 @@ export class SwapInbox {
     return this.parts.records.write(() => [], this.answering([id], "dismissed", keepable));
   }
 
-  /** Spares the swaps that came after `newestAt`, which the user was not asked about. */
-  async dismissAll(newestAt: string): Promise<void> {
+  /** Says how many it dismissed. Any that came after `newestAt` stay: the user wasn't asked. */
+  async dismissAll(newestAt: string): Promise<number> {
     const { records } = this.parts;
     const ids = await records.file.use((sql) => readSwapIds(sql, newestAt));
     await records.write(() => [], this.answering(ids, "dismissed"));
+    return ids.length;
   }
 
   private place(swap: Swap, choices: KeepChoices): PersonWrite {
@@ -182,11 +182,12 @@ export class SwapInbox {
     return planPlacement(book, receiptOf(swap), placement);
   }
 
-  /** Gives nothing for a possible match, or for an entry whose notes are full. */
+  /** Gives nothing for a possible match, or for a card that would fail the whole write. */
   private placeUnasked(swap: Swap, choices: KeepChoices): PersonWrite | undefined {
     if (bookMatchOf(this.parts.book, swap) === "possible") return undefined;
     try {
-      return this.place(swap, choices);
+      const entry = this.place(swap, choices);
+      return personSchema.safeParse(entry.fields).success ? entry : undefined;
     } catch (error) {
       if (error instanceof UserError) return undefined;
       throw error;

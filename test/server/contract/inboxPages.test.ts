@@ -10,8 +10,12 @@ onBothStores((server) => {
   let ana: Member;
   beforeEach(async () => void (ana = await signUp(server, "Ana")));
 
-  const pageAfter = async (since: number) =>
-    inboxPageSchema.parse((await ana.call(`GET /swaps?since=${since}`)).body);
+  async function pageAfter(since: number) {
+    const page = inboxPageSchema.parse((await ana.call(`GET /swaps?since=${since}`)).body);
+    // A pull tells a phone that has the last page, and no other, that it is up to date.
+    expect((await ana.pull()).inboxVersion === page.cursor).toBe("waiting" in page);
+    return page;
+  }
   const namesIn = ({ changed }) => changed.map(({ swap }) => swap.cardSnapshot.displayName);
 
   async function sendFrom(name: string, ...changes) {

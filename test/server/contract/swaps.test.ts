@@ -91,11 +91,11 @@ onBothStores((server) => {
     async (state) => {
       const id = randomUUID().toUpperCase();
       await ben.sendCardTo(ana, id);
-      const before = await ana.pull();
+      const before = await ana.records();
       expect(await ana.push(answer(id, state), answer(id, state))).toEqual(["applied", "stale"]);
       expect(await ben.sendCardTo(ana, id)).toBe(204);
       expect(await ana.swaps()).toEqual([]);
-      expect(await ana.pull()).toEqual(before);
+      expect(await ana.records()).toEqual(before);
     },
   );
 

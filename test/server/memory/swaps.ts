@@ -1,4 +1,3 @@
-import type { SwitchKey } from "@/protocol/codes";
 import { ApiError } from "@/server/errors";
 import type { PushPlan } from "@/server/rules/push";
 import { planSwap, type SwapHistory } from "@/server/rules/swaps";
@@ -33,7 +32,7 @@ export function pendingSwapIds({ accountOf }: Tables, userId: string, ids: strin
 export function settleSwaps(
   { accounts, accountOf }: Tables,
   userId: string,
-  { swapAnswers, switchedOff }: Pick<PushPlan, "swapAnswers"> & { switchedOff: SwitchKey[] },
+  { swapAnswers, switchedOff }: Pick<PushPlan, "swapAnswers" | "switchedOff">,
 ) {
   const own = accountOf(userId);
   const ledger = ledgerOf(own);
