@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import { Button, FirstSync, Notice, Screen, SearchField } from "@/components";
+import { Button, FirstSync, Screen, SearchField, SyncNotice } from "@/components";
 import { SPACE } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
@@ -41,7 +41,6 @@ export function BookScreen(): ReactElement {
   const navigation = useNavigation();
   const { book, sync } = useAccount();
   const { entries, loaded, tags } = useStore(book.store);
-  const offline = useStore(sync.store, (state) => state.offline);
   const downloading = useStore(sync.store, (state) => state.downloading);
   const now = useNow();
   const isNarrow = useIsNarrow();
@@ -70,13 +69,7 @@ export function BookScreen(): ReactElement {
       contentStyle={styles.content}
     >
       <View style={styles.pinned}>
-        {offline && (
-          <Notice
-            tone="warning"
-            icon="cloud-offline-outline"
-            message="Offline – changes saved on this phone"
-          />
-        )}
+        <SyncNotice />
         {hasPeople && (
           <SearchField
             label="Search your book"

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 
 import { useAccount, useDevice } from "@/hooks/useServices";
-import { isFinal, TryLater, Unreachable } from "@/services/errors";
+import { isFinal, Offline, TryLater } from "@/services/errors";
 import type { ScannedCard } from "@/services/exchange/cardLookup";
 import type { Failure } from "@/services/exchange/exchangeState";
 import { failureOf } from "@/services/exchange/failures";
@@ -27,7 +27,7 @@ export function useCardLookup(token: string): Lookup {
         setLookup({ status: "found", scanned: await exchange.lookUp(token) });
       } catch (error) {
         if (isFinal(error)) return setLookup({ status: "refused", failure: failureOf(error) });
-        setLookup({ status: error instanceof Unreachable ? "offline" : "unavailable" });
+        setLookup({ status: error instanceof Offline ? "offline" : "unavailable" });
         clock.after(
           Math.max(RETRY_MS, error instanceof TryLater ? error.retryAfterMs : 0),
           fetchCard,

@@ -14,7 +14,7 @@ const NOTICES = {
     icon: "cloud-offline-outline",
     message: "No connection. Save now, and their card follows.",
   },
-  unavailable: { tone: "warning", message: "Evermet is busy. Save now, and their card follows." },
+  unavailable: { tone: "warning", message: "No answer yet. Save now, and their card follows." },
   found: { icon: "arrow-down", message: "Their card has arrived, and is shown below." },
 } as const;
 
