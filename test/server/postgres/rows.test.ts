@@ -118,6 +118,16 @@ test("a deletion's receipt is cleared after ten years", async () => {
   ]);
 });
 
+test("a passkey from before dates were kept is listed first, with none made up", async () => {
+  const ana = await signIn(server);
+  await new Authenticator().register(ana);
+  await server.database.query(
+    "INSERT INTO passkeys (id, user_id, public_key, counter) VALUES ('zzzz', $1, '', 0)",
+    [ana.user.id],
+  );
+  expect((await ana.call("GET /auth/passkeys")).body.passkeys[0]).toEqual({ id: "zzzz" });
+});
+
 test("a deletion that waits while its session is revoked deletes nothing", async () => {
   const phone = await signIn(server);
   const lost = await signIn(server, phone.user.email);
