@@ -43,6 +43,8 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   const app = fastify({
     logger: loggerOptions(context.log),
     logController: new LogController({ disableRequestLogging: true }),
+    // A request logs one line at most, so it needs no id and no logger of its own.
+    childLoggerFactory: (logger) => logger,
     trustProxy: context.settings.trustProxy,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
