@@ -89,7 +89,11 @@ test("a session that had ended already does not pass for a deletion", async () =
   await (await phoneOf(MAYA)).session.signOutOthers();
   await expect(phone.session.deleteAccount()).rejects.toThrow();
   await signedOut();
-  expect(sessionStateOf(phone)).toEqual({ status: "signedOut", endedFor: MAYA });
+  expect(sessionStateOf(phone)).toEqual({
+    status: "signedOut",
+    endedFor: MAYA,
+    unsent: { email: MAYA, count: 1 },
+  });
   await phone.signIn(MAYA);
   expect(namesOn(phone)).toEqual(["Ana", "Kofi"]);
 });
