@@ -7,7 +7,7 @@ export const MAX_JSON_DEPTH = 32;
 /** The most that 2 MB of valid people can hold is under 300,000. */
 export const MAX_JSON_VALUES = 400_000;
 
-/** Reads the structure without building it, which for 2 MB of brackets would take most of a second. */
+/** Checks the structure without building it, which for 2 MB of brackets would hold everyone up. */
 function findExcess(json: string): ApiError | undefined {
   let depth = 0;
   let values = 0;

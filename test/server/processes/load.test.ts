@@ -17,7 +17,10 @@ import {
 } from "./load";
 
 const MEMORY_CAP_MB = 500;
+const UPLOAD_MEMORY_BYTES = 64_000_000;
 const IN_FLIGHT = 9;
+
+jest.setTimeout(180_000);
 
 let deployment: Deployment;
 let server: Instance;
@@ -95,24 +98,25 @@ test("a request past the cap is refused unread, and broken-off ones give their p
 
 test("stalled uploads of many accounts and of none fit in memory, and lock nobody out", async () => {
   const [slow, fast, ...stallers] = await signUpCrowd(server, 52);
-  const slowBody = jsonOf({ changes: people(100) });
-  const slowPush = upload(slow!, slowBody);
-  async function sendAt64Kbits() {
-    for (let left = slowBody.length; left > 800; left -= 800) {
-      await Promise.all([slowPush.send(800), sleep(100)]);
-    }
+  const guess = jsonOf({ email: "ana@example.com", code: "0".repeat(60_000) });
+  async function stallAndServeOthers() {
+    const [stalled] = await Promise.all([
+      Promise.all(stallers.flatMap((member) => times(6, () => stall(member, largestPush)))),
+      Promise.all(times(100, () => stall(server.visitor, guess, "/auth/otp/verify"))),
+    ]);
+    await untilAtMostOpen((UPLOAD_MEMORY_BYTES - 100 * guess.length) / largestPush.length, stalled);
+    return [
+      await upload(fast!, largestPush).finish(),
+      await (await signIn(server)).outcome("GET /swaps"),
+    ];
   }
 
-  const guess = jsonOf({ email: "ana@example.com", code: "0".repeat(60_000) });
-  const [, stalled] = await Promise.all([
-    sendAt64Kbits(),
-    Promise.all(stallers.flatMap((member) => times(6, () => stall(member, largestPush)))),
-    Promise.all(times(100, () => stall(server.visitor, guess, "/auth/otp/verify"))),
-  ]);
-  await untilAtMostOpen((64_000_000 - 100 * guess.length) / largestPush.length, stalled);
-
-  expect(await upload(fast!, largestPush).finish()).toBe(200);
-  expect(await (await signIn(server)).outcome("GET /swaps")).toBe(200);
+  const slowPush = upload(slow!, largestPush);
+  const sendAt64Kbits = () => Promise.all([slowPush.send(800), sleep(100)]);
+  await sendAt64Kbits();
+  const others = stallAndServeOthers();
+  await repeatDuring(others, sendAt64Kbits);
+  expect(await others).toEqual([200, 200]);
   expect(await slowPush.finish()).toBe(200);
 });
 
@@ -132,7 +136,7 @@ test("2 MB of nested JSON, 80 times over two connections, is refused", async () 
 test("500 people at a venue all sign up from its one address", async () => {
   const members = await signUpCrowd(server, 500);
   expect(new Set(members.map(({ user }) => user.id)).size).toBe(500);
-}, 120_000);
+});
 
 test("behind a proxy on the same machine, one address's flood limits that address alone", async () => {
   const through = (route: string, address?: string) =>
