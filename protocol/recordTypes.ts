@@ -3,6 +3,7 @@ import { z } from "zod";
 import { CARD_FIELDS, cardValueSchema } from "./card";
 import { parseSwitchId } from "./codes";
 import { personSchema } from "./person";
+import { reminderSettingsSchema } from "./reminders";
 
 /** All that sync needs to know of one type of record. */
 export interface RecordRules {
@@ -20,9 +21,6 @@ export interface RecordRules {
 
 export const CARD_UPLOAD_ORDER = 0;
 
-const cardPayloadSchemas = new Map<string, z.ZodType>(
-  CARD_FIELDS.map((field) => [field, z.object({ value: cardValueSchema(field) })]),
-);
 const switchPayloadSchema = z.object({ on: z.boolean() });
 const swapPayloadSchema = z.object({ state: z.enum(["accepted", "dismissed"]) });
 
@@ -32,9 +30,15 @@ function forUuids(schema: z.ZodType): RecordRules["payloadSchema"] {
   return (id) => (z.regexes.guid.test(id) ? schema : undefined);
 }
 
+/** For a type with a fixed set of ids, whose payloads are `{value}`. */
+function forValues(values: [id: string, schema: z.ZodType][]): RecordRules["payloadSchema"] {
+  const schemas = new Map(values.map(([id, value]) => [id, z.object({ value })]));
+  return (id) => schemas.get(id);
+}
+
 const TABLE = {
   card: {
-    payloadSchema: (id) => cardPayloadSchemas.get(id),
+    payloadSchema: forValues(CARD_FIELDS.map((field) => [field, cardValueSchema(field)])),
     uploadOrder: CARD_UPLOAD_ORDER,
     conflict: "laterWins",
     restore: "offerAgain",
@@ -54,6 +58,13 @@ const TABLE = {
     conflict: "laterWins",
     restore: "pullAgain",
     name: "Your code",
+  },
+  reminders: {
+    payloadSchema: forValues(Object.entries(reminderSettingsSchema.shape)),
+    uploadOrder: 1,
+    conflict: "laterWins",
+    restore: "offerAgain",
+    name: "Your reminder settings",
   },
   person: {
     payloadSchema: forUuids(personSchema),

@@ -15,7 +15,7 @@ import {
 } from "@/components";
 import { SPACE } from "@/constants/theme";
 import { useAccount, useDevice } from "@/hooks/useServices";
-import { LEADS, type Lead } from "@/utils/reminders/settings";
+import { LEADS, type Lead } from "@/protocol/reminders";
 
 import { NextReminder } from "./components/NextReminder";
 import { TimePicker } from "./components/TimePicker";
@@ -48,7 +48,7 @@ export function RemindersScreen(): ReactElement {
         <Row
           icon="notifications-outline"
           title="Birthday reminders"
-          subtitle="On this phone"
+          subtitle="On each of your phones"
           control={<Switch label="Birthday reminders" value={enabled} onChange={setEnabled} />}
         />
       </Panel>

@@ -1,20 +1,17 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { LEADS, type Lead, type ReminderSettings } from "@/protocol/reminders";
 import type { ServiceDevice } from "@/types/device";
 import type { Reminder } from "@/types/notifier";
 import type { KeyValueStore } from "@/types/storage";
-import type { Unsubscribe } from "@/types/system";
+import type { Permission, Unsubscribe } from "@/types/system";
+import { logError } from "@/utils/logError";
 import { planReminders } from "@/utils/reminders/plan";
-import {
-  DEFAULT_REMINDER_SETTINGS,
-  LEADS,
-  type Lead,
-  type ReminderSettings,
-} from "@/utils/reminders/settings";
 
 import type { Book } from "../book/book";
-import { StoredValue } from "../storage/storedValue";
+import type { Records } from "../storage/records";
 import { TaskQueue } from "../storage/taskQueue";
+import { SyncedReminderSettings } from "./settings";
 
 // Lets a save draw its result first, and a run of changes count as one.
 const QUIET_MS = 500;
@@ -25,10 +22,11 @@ interface RemindersState {
   next: Reminder | undefined;
 }
 
-type RemindersDevice = Pick<ServiceDevice, "clock" | "foreground" | "locale" | "notifier">;
+type RemindersDevice = Pick<ServiceDevice, "clock" | "foreground" | "locale" | "log" | "notifier">;
 
 interface RemindersParts {
   book: Book;
+  records: Records;
   storage: KeyValueStore;
   device: RemindersDevice;
 }
@@ -43,31 +41,32 @@ export class Reminders {
   private waiting: Promise<void> | undefined;
   /** The plan that the phone holds in full, as JSON. Unknown at launch and after a failure. */
   private heldPlan: string | undefined;
+  private hasAsked = false;
   private isClosed = false;
 
   private constructor(
     private readonly book: Book,
     private readonly device: RemindersDevice,
-    private readonly saved: StoredValue<ReminderSettings>,
+    private readonly saved: SyncedReminderSettings,
   ) {
     this.settings = saved.store;
     this.subscriptions = [
       book.store.subscribe(() => this.replanSoon()),
+      saved.store.subscribe(() => this.replanSoon()),
       // On leaving too, since a timer does not run in the background.
       device.foreground.subscribe(() => void this.replan()),
     ];
     this.replanSoon();
   }
 
-  static async open({ book, storage, device }: RemindersParts): Promise<Reminders> {
-    const saved = await StoredValue.load(storage, "reminders", DEFAULT_REMINDER_SETTINGS);
-    return new Reminders(book, device, saved);
+  static async open({ book, records, storage, device }: RemindersParts): Promise<Reminders> {
+    return new Reminders(book, device, await SyncedReminderSettings.open(records, storage));
   }
 
   /** It stays on after a refusal, so that allowing notifications later is all that it takes. */
   async setEnabled(enabled: boolean): Promise<void> {
     if (enabled) await this.device.notifier.requestPermission();
-    await this.saved.update({ enabled });
+    await this.saved.update(() => ({ enabled }));
     void this.replan();
   }
 
@@ -79,7 +78,7 @@ export class Reminders {
   }
 
   async setTime(time: string): Promise<void> {
-    await this.saved.update({ time });
+    await this.saved.update(() => ({ time }));
     void this.replan();
   }
 
@@ -88,9 +87,7 @@ export class Reminders {
     this.cancelTimer?.();
     this.waiting ??= this.queue.run(() => {
       this.waiting = undefined;
-      return this.plan().catch(() =>
-        this.store.setState({ status: "incomplete", next: undefined }),
-      );
+      return this.plan().catch((error) => this.fail(error));
     });
     return this.waiting;
   }
@@ -107,12 +104,31 @@ export class Reminders {
     this.cancelTimer = this.device.clock.after(QUIET_MS, () => void this.replan());
   }
 
+  /** Reminders that were switched on at another phone make this one ask, once in a launch. */
+  private async permission(): Promise<Permission> {
+    const { foreground, notifier } = this.device;
+    const permission = await notifier.permission();
+    if (permission !== "undetermined" || this.hasAsked || !foreground.current()) return permission;
+    this.hasAsked = true;
+    // Not awaited: the prompt can stay up for good, and would hold up a sign-out.
+    void notifier.requestPermission().then(
+      () => this.replan(),
+      (error) => this.fail(error),
+    );
+    return permission;
+  }
+
+  private fail(error: unknown): void {
+    logError(this.device.log, "reminders", error);
+    this.store.setState({ status: "incomplete", next: undefined });
+  }
+
   private async plan(): Promise<void> {
     if (this.isClosed) return;
-    const { clock, locale, notifier } = this.device;
-    const settings = this.saved.value;
+    const { clock, locale } = this.device;
+    const settings = this.settings.getState();
     if (!settings.enabled) return this.apply([], "off");
-    if ((await notifier.permission()) !== "granted") return this.apply([], "blocked");
+    if ((await this.permission()) !== "granted") return this.apply([], "blocked");
 
     // A plan from part of the book would cancel the reminders of the rest.
     if (!this.book.store.getState().loaded) return;

@@ -64,7 +64,7 @@ export async function openAccount(
     const inbox = await SwapInbox.open(parts);
     const exchangeParts = { ...parts, inbox };
     const exchange = await Exchange.open(exchangeParts, storage);
-    const reminders = await Reminders.open({ book, storage, device });
+    const reminders = await Reminders.open({ book, records, storage, device });
     const held = await HeldChanges.open(records, exchange);
     const sync = await Sync.start({ ...exchangeParts, cursor, outbox, exchange, held, lastSynced });
     const countUnsent = async (): Promise<number> =>

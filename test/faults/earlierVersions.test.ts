@@ -25,7 +25,9 @@ function inTodaysTerms(fixture: string, contents) {
     ...scan,
     ...(failure && { failure: { message: failure } }),
   });
-  return { ...contents, exchange: { scans: scans.map(withFailure), swaps: cardsBack } };
+  // Its three reminder settings are now changes to send, and its failed scan is not one.
+  const sync = { ...contents.sync, unsent: contents.sync.unsent + 3 - 1 };
+  return { ...contents, sync, exchange: { scans: scans.map(withFailure), swaps: cardsBack } };
 }
 
 test.each(readdirSync(FIXTURES).filter((name) => name.startsWith("phone-")))(

@@ -1,11 +1,12 @@
 import type { Birthday } from "@/protocol/birthday";
 import type { Person } from "@/protocol/person";
+import { LEADS, type Lead, type ReminderSettings } from "@/protocol/reminders";
 import type { Reminder } from "@/types/notifier";
 import { birthdayIn } from "@/utils/birthdays/birthdays";
 import { formatWithWeekday, localDate, type CalendarDate } from "@/utils/dates/dates";
 import { birthdayOf, fullName } from "@/utils/people/fields";
 
-import { LEADS, splitTime, type Lead, type ReminderSettings } from "./settings";
+import { splitTime } from "./timeOfDay";
 
 /** iOS keeps no more than this for one app. */
 const MAX_REMINDERS = 64;

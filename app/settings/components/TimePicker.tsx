@@ -5,7 +5,7 @@ import { Select, Text } from "@/components";
 import { SPACE } from "@/constants/theme";
 import { useDevice } from "@/hooks/useServices";
 import { dayPeriods, padNumber } from "@/utils/dates/dates";
-import { joinTime, splitTime } from "@/utils/reminders/settings";
+import { joinTime, splitTime } from "@/utils/reminders/timeOfDay";
 
 const NOON = 12;
 

@@ -180,7 +180,40 @@ describe("while the phone is slow to take a reminder", () => {
 
 test("a setting that can't be saved says so and stays as it was", async () => {
   const { phone, reminders } = await newPhone();
-  jest.spyOn(phone.device.storage, "set").mockRejectedValue(new Error("Disk full."));
+  await phone.account.records.file.use((sql) => sql.exec("PRAGMA query_only = ON"));
   await expect(reminders.setTime("18:30")).rejects.toThrow("Couldn't save on this phone.");
   expect(reminders.settings.getState().time).toBe("09:00");
+});
+
+test("the settings follow the account to a new phone, which asks for the permission", async () => {
+  const old = await newPhone();
+  await old.book.add(born("Ana", 20));
+  await old.reminders.setLead(7, true);
+  await old.reminders.setTime("18:30");
+  await old.phone.sync();
+
+  const clock = createFakeClock(localMs("2027-01-07T08:00"));
+  const phone = await new TestPhone(server, { clock }).signIn(old.user.email);
+  await settle(phone);
+  const { calls, scheduled } = phone.device.notifier;
+  expect(calls.filter((call) => call === "requestPermission")).toHaveLength(1);
+  expect(scheduled.map(({ at }) => at)).toEqual([
+    new Date("2027-01-13T18:30"),
+    new Date("2027-01-20T18:30"),
+  ]);
+});
+
+test("settings that two phones change apart are all kept", async () => {
+  const here = await newPhone();
+  const there = await newPhone(here.user.email);
+  await here.reminders.setTime("07:15");
+  await there.reminders.setLead(3, true);
+  for (const { phone } of [here, there, here]) await phone.sync();
+  for (const { reminders } of [here, there]) {
+    expect(reminders.settings.getState()).toEqual({
+      enabled: true,
+      leadDays: [0, 3],
+      time: "07:15",
+    });
+  }
 });

@@ -6,7 +6,8 @@ import { localIsoDate } from "@/utils/dates/dates";
 import { blankPerson } from "@/utils/people/fields";
 
 import { planReminders } from "../plan";
-import { joinTime, LEADS, type Lead } from "../settings";
+import { LEADS, type Lead } from "@/protocol/reminders";
+import { joinTime } from "../timeOfDay";
 
 function born(day: number, month: number, more: Partial<Person> = {}): Person {
   const names = { id: "ana", firstName: "Ana", lastName: "Ruiz" };
