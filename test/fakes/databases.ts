@@ -40,11 +40,12 @@ export function createMemoryDatabases() {
   };
 }
 
-/** Real SQLite files in a folder. */
-export function createDiskDatabases(folder: string): DatabaseFiles {
+/** Real SQLite files in a folder. This driver has a write-ahead log only if it holds its lock. */
+export function createDiskDatabases(folder: string, { wal = false } = {}): DatabaseFiles {
   return {
     async open(name) {
       const sqlite = new Sqlite(join(folder, name));
+      if (wal) sqlite.exec("PRAGMA locking_mode = EXCLUSIVE");
       return connectionTo(sqlite, () => sqlite.close());
     },
     async remove(name) {

@@ -46,6 +46,10 @@ export function createFakeClock(startMs: number) {
         if (timer.due <= elapsed && timers.delete(timer)) timer.task();
       }
     },
+    /** Lets time pass without firing a timer, as in the background. */
+    skip(ms: number) {
+      elapsed += ms;
+    },
     /** Sets the wall clock, as a user might. Timers don't notice. */
     set(nowMs: number) {
       startMs = nowMs - elapsed;
