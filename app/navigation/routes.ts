@@ -19,10 +19,6 @@ export type StackRoutes = {
         personId?: string;
         /** A second entry to fold into this one. */
         combineWithId?: string;
-        /** A failed scan that gives the how-met line and date, and is dismissed on save. */
-        failedScanId?: string;
-        /** A line that was written for a code that turned out to be dead. */
-        howMet?: string;
         /** Opens with the cursor in the how-met line. */
         focusHowMet?: boolean;
       }

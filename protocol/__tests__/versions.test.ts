@@ -10,15 +10,25 @@ test("two edits of one version include it but not each other, and their join inc
     fc.property(versions, (base) => {
       const [left, right] = [nextVersion(base, "a"), nextVersion(base, "b")];
       const joined = joinVersions(left, right);
-      expect([left, right].map((edit) => [includesVersion(edit, base), includesVersion(joined, edit)]).flat()).not.toContain(false);
-      expect([includesVersion(left, right), includesVersion(right, left), includesVersion(base, left)]).not.toContain(true);
+      expect(
+        [left, right]
+          .map((edit) => [includesVersion(edit, base), includesVersion(joined, edit)])
+          .flat(),
+      ).not.toContain(false);
+      expect([
+        includesVersion(left, right),
+        includesVersion(right, left),
+        includesVersion(base, left),
+      ]).not.toContain(true);
     }),
     { seed: 1 },
   );
 });
 
 test("a record that a thousand sign-ins have edited still has a version that the server takes", () => {
-  const version = versionAfter(Array.from({ length: 1000 }, (_, index) => `${index}`.padStart(8, "f")));
+  const version = versionAfter(
+    Array.from({ length: 1000 }, (_, index) => `${index}`.padStart(8, "f")),
+  );
   expect(versionSchema.safeParse(version).success).toBe(true);
   expect(includesVersion(version, "fffff999:1")).toBe(true);
 });

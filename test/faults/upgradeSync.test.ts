@@ -51,9 +51,17 @@ describe("a change that 1.0.0 left unsent", () => {
   test("goes as it is where nobody else has changed the record", async () => {
     const edit = editOf({ city: "Turin", tags: [] });
     const added = person();
-    const launchAndSync = await upgradedPhoneWith(edit, added, share("email", false), share("city", true));
+    const launchAndSync = await upgradedPhoneWith(
+      edit,
+      added,
+      share("email", false),
+      share("city", true),
+    );
     await launchAndSync();
-    expect((await maya.records("person")).map(({ payload }) => payload)).toEqual([added.payload, edit.payload]);
+    expect((await maya.records("person")).map(({ payload }) => payload)).toEqual([
+      added.payload,
+      edit.payload,
+    ]);
     expect(server().store.cardOf(maya.user.id).switches).toEqual({ email: false, city: true });
   });
 
@@ -61,11 +69,15 @@ describe("a change that 1.0.0 left unsent", () => {
     const launchAndSync = await upgradedPhoneWith(editOf({ notes: "Sings alto." }));
     await maya.push(editOf({ metPlace: "Leeds" }));
     await launchAndSync();
-    expect(await maya.records("person")).toMatchObject([{ payload: { notes: "Sings alto.", metPlace: "Leeds" } }]);
+    expect(await maya.records("person")).toMatchObject([
+      { payload: { notes: "Sings alto.", metPlace: "Leeds" } },
+    ]);
   });
 
   test("can be a deletion", async () => {
-    await (await upgradedPhoneWith(removal(olga)))();
+    await (
+      await upgradedPhoneWith(removal(olga))
+    )();
     expect(await maya.records("person")).toMatchObject([{ deleted: true }]);
   });
 });
