@@ -15,20 +15,14 @@ export interface MergedVersions<T> {
   overflow?: T;
 }
 
-/** Merges field by field. The caller decides what becomes of the displaced values. */
-export function mergeFields(versions: Versions<PersonFields>): Omit<Merged, "changes"> {
-  const merged: Merged = { fields: { ...versions.later }, changes: [], displaced: [] };
-  for (const rule of FIELD_RULES) rule.merge(merged, versions);
-  return merged;
-}
-
 /**
  * Keeps what either version changed. Where both changed one field, the later wins and the other's
  * value goes to notes. The result may be over a person's limits.
  */
 export function mergeKeepingAll(versions: Versions<PersonFields>): PersonFields {
-  const { fields, displaced } = mergeFields(versions);
-  return { ...fields, notes: addToNotes(fields.notes, displaced) };
+  const merged: Merged = { fields: { ...versions.later }, changes: [], displaced: [] };
+  for (const rule of FIELD_RULES) rule.merge(merged, versions);
+  return { ...merged.fields, notes: addToNotes(merged.fields.notes, merged.displaced) };
 }
 
 function canBeStored(fields: PersonFields): boolean {
