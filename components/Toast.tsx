@@ -34,6 +34,10 @@ export function showToast(message: string, tone: ToastTone = "success"): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function Note({ message, tone }: { message?: string; tone: ToastTone }): ReactElement {
   const palette = usePalette();
   const backgroundColor = tone === "danger" ? palette.danger : palette.text;

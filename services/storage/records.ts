@@ -25,6 +25,11 @@ export type RecordEvent =
 /** Called inside the database's queue, so that what it keeps in memory never lags the file. */
 type Observer = (event: RecordEvent, sql: Database) => void | Promise<void>;
 
+export interface Edit extends LocalRecord {
+  /** It loses to any change that it did not know of, as the tombstone of a combined entry must. */
+  yields?: boolean;
+}
+
 export interface WriteOptions {
   onProgress?: (done: number, total: number) => void;
   /** When the user acted, by `Records.clock`, for a write that the app makes later on their behalf. */
@@ -111,7 +116,7 @@ export class Records {
    * between what it reads and what it writes.
    */
   write(
-    plan: () => LocalRecord[] | Promise<LocalRecord[]>,
+    plan: () => Edit[] | Promise<Edit[]>,
     { onProgress, madeAt, withRecords, alongside }: WriteOptions = {},
   ): Promise<void> {
     return this.file.use(async (sql) => {
@@ -130,7 +135,7 @@ export class Records {
   }
 
   /** The statements of `write`, for a caller that is inside a transaction already. */
-  async saveEdits(sql: Database, edits: readonly LocalRecord[], madeAt?: number): Promise<void> {
+  async saveEdits(sql: Database, edits: readonly Edit[], madeAt?: number): Promise<void> {
     const held = await readHeldRows(sql, edits);
     const rowsOf = (listed: readonly LocalRecord[]): string =>
       JSON.stringify(listed.flatMap((edit) => held.get(recordKey(edit))?.row ?? []));
@@ -146,11 +151,11 @@ export class Records {
     }
     const firstVersion = nextVersion(NO_VERSION, this.writer);
     const newKeys = new Set<string>();
-    const copies = edits.map(({ type, id, payload }) => {
+    const copies = edits.map(({ type, id, payload, yields }) => {
       const key = recordKey({ type, id });
       const before = held.get(key);
       if (!before) newKeys.add(key);
-      const stamp = stampOver(before, now, madeAt);
+      const stamp = yields ? 0 : stampOver(before, now, madeAt);
       this.latestStamp = Math.max(this.latestStamp, stamp);
       return {
         type,
