@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { createMemoryDatabases } from "@/test/fakes/databases";
+import { createFakeClock } from "@/test/fakes/system";
 import { receiveCard } from "@/utils/card/receive";
 import { combinePeople } from "@/utils/combine/combine";
 import { blankPerson } from "@/utils/people/fields";
@@ -35,7 +36,8 @@ const onDisk = async () =>
   );
 
 beforeEach(async () => {
-  records = new Records(await BookFile.open(createMemoryDatabases(), "book.db"), Date);
+  const file = await BookFile.open(createMemoryDatabases(), "book.db");
+  records = await Records.open(file, { clock: createFakeClock(Date.now()), newId: randomUUID });
   await store(ID, OLGA);
   book = await Book.open(records, randomUUID);
 });
