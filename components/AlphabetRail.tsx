@@ -10,7 +10,7 @@ import { Text } from "./Text";
 
 /** A shorter list is quicker to scroll. */
 const SHORTEST_LIST = 60;
-const LETTER_HEIGHT = TYPE_SCALE.captionStrong.lineHeight;
+const LETTER_HEIGHT = TYPE_SCALE.captionStrong.fontSize + 1;
 /** The letters stand in the screen's gutter, and the rest of a thumb's width is over the list. */
 const REACH = { left: TOUCH_SIZE - SPACE.xl };
 
@@ -92,6 +92,7 @@ export function AlphabetRail<Item extends { sortKey: string }>({
             variant="captionStrong"
             color="primary"
             centered
+            style={styles.letter}
             allowFontScaling={false}
           >
             {section.heading}
@@ -123,6 +124,7 @@ const styles = StyleSheet.create({
     pointerEvents: "box-only",
     userSelect: "none",
   },
+  letter: { lineHeight: LETTER_HEIGHT },
   bubble: {
     width: 2 * SPACE.xxl,
     height: 2 * SPACE.xxl,

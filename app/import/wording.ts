@@ -13,9 +13,9 @@ export function subtitleOf({ name, detail, match }: ContactRow): string {
   const inBook = fullName(match.person);
   const isNamesake = nameKeyOf(inBook) === nameKeyOf(name);
   if (match.isSure && isNamesake) return detail;
-  const reason = match.isSure ? "In your book" : reasonFor(match);
-  if (isNamesake) return `${reason}\n${detail}`.trim();
-  return `${reason} ${match.difference ? "than" : "as"} ${inBook}\n${detail}`.trim();
+  if (isNamesake) return `${reasonFor(match)}\n${detail}`.trim();
+  const reason = match.isSure ? "In your book" : reasonFor({ ...match, difference: undefined });
+  return `${reason} as ${inBook}\n${detail}`.trim();
 }
 
 /** Such as "2 people added", for each outcome that anyone had. */
@@ -62,6 +62,10 @@ export const REMARKS: Record<Remark, RemarkWording> = {
   notesCut: { icon: "cut-outline", title: "Notes were too long, and cut short", isLoss: true },
   noRoom: { icon: "cut-outline", title: "Too many details, so some were left out", isLoss: true },
   repeated: { icon: "people-outline", title: "Repeated contacts became one person" },
+  shared: {
+    icon: "git-merge-outline",
+    title: "These share a phone, email or handle. Combine any who are one person",
+  },
   differs: { icon: "git-compare-outline", title: "What differs from your book went to notes" },
   badEmail: { icon: "mail-outline", title: "An invalid email went to notes" },
   badPhone: { icon: "call-outline", title: "An invalid phone went to notes" },

@@ -1,9 +1,5 @@
 import type { Person, PersonFields } from "@/protocol/person";
-import {
-  importedTwinOf,
-  stillResembles,
-  type DuplicatePair as Pair,
-} from "@/utils/identity/duplicates";
+import { importedTwinOf, stillResembles, type DuplicatePair } from "@/utils/identity/duplicates";
 import { identityKeysOf } from "@/utils/identity/traits";
 import { cardTokensOf } from "@/utils/people/cardLink";
 import { tagKey } from "@/utils/people/tags";
@@ -19,7 +15,7 @@ export interface BookEntry extends Searchable {
   sortKey: string;
 }
 
-export type DuplicatePair = Pair & { sameCard: boolean };
+export type { DuplicatePair };
 
 function byName(left: BookEntry, right: BookEntry): number {
   return compareKeys(left.sortKey, right.sortKey) || byId(left.person, right.person);
@@ -31,7 +27,7 @@ function byId(left: Person, right: Person): number {
 
 /** The living people in memory, in order and by each thing that they are looked up by. */
 export class BookIndex {
-  readonly byContactKey = new Groups<Person>();
+  private readonly byContactKey = new Groups<Person>();
   readonly byCardToken = new Groups<Person>();
   readonly byTag = new Groups<Person>();
   private readonly byBirthday = new Groups<Person>();
@@ -106,9 +102,8 @@ export class BookIndex {
 
   duplicates(): DuplicatePair[] {
     const pairs = new Map<Person, DuplicatePair>();
-    const offer = (kept: Person, other: Person, cause: Pair["cause"]): void => {
-      if (!pairs.has(other))
-        pairs.set(other, { kept, other, cause, sameCard: cause === "sameCard" });
+    const offer = (kept: Person, other: Person, cause: DuplicatePair["cause"]): void => {
+      if (!pairs.has(other)) pairs.set(other, { kept, other, cause });
     };
     for (const ownerId of this.repeatedOwners) {
       const [kept, other] = this.withCardOwner(ownerId);

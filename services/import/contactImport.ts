@@ -79,10 +79,6 @@ export class ContactImport {
     this.list = new ContactList(this.target, device.log);
     this.selection = new Selection(this.list);
     this.addressBook = new AddressBookSource(device, this.list);
-    Object.assign(this.list, {
-      open: () => this.addressBook.open(),
-      requestAccess: () => this.addressBook.requestAccess(),
-    });
     this.file = new FileSource(device, this.list);
     this.last = new LastImport(account);
   }
@@ -113,6 +109,7 @@ export class ContactImport {
     try {
       await this.readPicked(source, plan);
       await this.save(plan);
+      await plan.remarkOnSharers();
       this.store.setState({ summary: plan.summary });
     } finally {
       this.store.setState({ progress: undefined });

@@ -5,9 +5,10 @@ import type { Remark } from "@/utils/contacts/leftovers";
 import type { ReadContact } from "@/utils/contacts/read";
 import { contentFingerprint, reversalOf, type Reversal } from "@/utils/contacts/reversal";
 import { compare } from "@/utils/identity/compare";
-import { toldApartFrom } from "@/utils/identity/duplicates";
+import { sharersWith, toldApartFrom } from "@/utils/identity/duplicates";
 import { groupRepeats, inFixedOrder, repeatKeyOf } from "@/utils/identity/repeats";
 import type { Details } from "@/utils/people/details";
+import { fullName } from "@/utils/people/fields";
 import { importIdOf } from "@/utils/people/importIds";
 import { mapPaced, yieldToScreen } from "@/utils/slices";
 
@@ -88,6 +89,17 @@ export class ImportPlan {
     });
     await yieldToScreen();
     return writes;
+  }
+
+  /** Once written, names those in this import who may be one person. No row could show that. */
+  async remarkOnSharers(): Promise<void> {
+    const { book } = this.target;
+    await mapPaced(this.reversals, ([id]) => {
+      const person = book.get(id);
+      const mayRepeat =
+        person && sharersWith(person, book).some((other) => this.drafts.has(other.id));
+      if (mayRepeat) append(this.remarks, "shared", fullName(person));
+    });
   }
 
   private placeNamesakes(namesakes: readonly ReadPick[], known: KnownPeople): void {

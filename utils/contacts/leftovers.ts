@@ -18,6 +18,7 @@ export type Remark =
   | "datesUnread"
   | "differs"
   | "repeated"
+  | "shared"
   | "failed";
 
 /** Collects one contact's text that has no field, and the remarks on it for the summary. */

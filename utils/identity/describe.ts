@@ -20,7 +20,7 @@ export function reasonFor({ shared, difference }: Likeness): string {
   const last = words.pop();
   if (!last) return "Imported before";
   const same = words.length > 0 ? `Same ${words.join(", ")} and ${last}` : `Same ${last}`;
-  return difference ? `${same}, other ${difference}` : same;
+  return difference && shared.includes("name") ? `${same}, other ${difference}` : same;
 }
 
 /** What someone can be recognised by, the most telling first. */

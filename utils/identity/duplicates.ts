@@ -51,11 +51,22 @@ export function importedTwinOf(person: Person, people: PeopleLookup): Person | u
   if (namesakes.size < 2) return undefined;
   const phones = importingPhonesOf(person);
   const sharers = reachKeysOf(person).map((key) => people.withContactKey(key));
-  return candidatesAmong(namesakes, sharers).find(
+  return candidatesAmong(sharers, namesakes).find(
     (other) =>
       other.importedContactId &&
       !importingPhonesOf(other).some((phone) => phones.includes(phone)) &&
       !wereToldApart(person, other) &&
       areAlike(person, other),
+  );
+}
+
+/** The entries that share a phone, email or handle with this one, and show no sign of being another. */
+export function sharersWith(person: Person, people: PeopleLookup): Person[] {
+  const groups = reachKeysOf(person).map((key) => people.withContactKey(key));
+  return candidatesAmong(groups.filter(({ size }) => size > 1)).filter(
+    (other) =>
+      other !== person &&
+      !wereToldApart(person, other) &&
+      !compare(traitsOf(person), traitsOf(other)).difference,
   );
 }

@@ -36,12 +36,12 @@ function firstFew<T>(group: ReadonlySet<T>, alsoIn: ReadonlySet<T> = group): T[]
   return few;
 }
 
-/** Who is worth comparing: a few from each group, and above all the namesakes within the others. */
-export function candidatesAmong<T>(namesakes: ReadonlySet<T>, others: ReadonlySet<T>[]): T[] {
-  const candidates = firstFew(namesakes);
-  for (const group of others) {
+/** Who is worth comparing: a few from each group, and the namesakes within each. */
+export function candidatesAmong<T>(groups: ReadonlySet<T>[], namesakes?: ReadonlySet<T>): T[] {
+  const candidates = namesakes ? firstFew(namesakes) : [];
+  for (const group of groups) {
     candidates.push(...firstFew(group));
-    if (group.size > MOST_FROM_A_GROUP) candidates.push(...firstFew(group, namesakes));
+    if (namesakes && group.size > MOST_FROM_A_GROUP) candidates.push(...firstFew(group, namesakes));
   }
   return [...new Set(candidates)];
 }
@@ -61,7 +61,7 @@ export function matchesFor(details: Details, people: PeopleLookup): Match[] {
   const { name = "" } = details;
   const firstName = nameFingerprint(nameWordsOf(name)[0] ?? "");
   const groups = [...reachKeysOf(details), firstName].map((key) => people.withContactKey(key));
-  return candidatesAmong(people.withContactKey(nameFingerprint(name)), groups)
+  return candidatesAmong(groups, people.withContactKey(nameFingerprint(name)))
     .map((person) => ({ person, ...compare(details, traitsOf(person)) }))
     .filter(({ shared }) => shared.length > 0)
     .sort(likeliestFirst);

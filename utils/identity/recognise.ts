@@ -9,7 +9,7 @@ import { dateForNotes } from "../people/notes";
 import { sourceValuesOf } from "../people/sourceMemory";
 import { phoneKey } from "../phones/phones";
 import { fold } from "../text/fold";
-import { circumstancesOf, compare, isUnreachable } from "./compare";
+import { circumstancesOf, compare, isUnreachable, type SharedTrait } from "./compare";
 import {
   candidatesAmong,
   likeliestFirst,
@@ -30,7 +30,7 @@ export interface Recognition extends Match {
   isRemembered: boolean;
 }
 
-const NOBODY: ReadonlySet<Person> = new Set();
+const WEAK_TRAITS: SharedTrait[] = ["firstName", "birthday"];
 
 /**
  * What a contact is known by on any phone: its name with every way to reach it or, if there is
@@ -96,7 +96,8 @@ function judge(
     hasItsId &&
     difference !== "birthday" &&
     !(difference && shared.includes("phone")) &&
-    (shared.length > 0 || mayBeRenamed(details, person));
+    (shared.some((trait) => !WEAK_TRAITS.includes(trait)) ||
+      (!person.lastContacts && mayBeRenamed(details, person)));
   const isRemembered = gave(signature) && difference !== "birthday";
   return { person, shared, difference, isRemembered, isSure: isSure || isRemembered || idHolds };
 }
@@ -111,22 +112,30 @@ export function recognise(
   imported?: Person,
 ): Recognition | undefined {
   const { details, signature } = contact;
-  const namesakes = details.name ? people.withContactKey(nameFingerprint(details.name)) : NOBODY;
+  const namesakes = details.name ? people.withContactKey(nameFingerprint(details.name)) : undefined;
   const keys = [fingerprint(signature), ...reachKeysOf(details)];
   const groups = keys.map((key) => people.withContactKey(key));
   if (imported) groups.push(new Set([imported]));
-  const matches = candidatesAmong(namesakes, groups)
+  const matches = candidatesAmong(groups, namesakes)
     .map((person) => judge(contact, person, person === imported))
     // An entry from 1.0.0 remembers nothing, so its id may be all that is left to go by.
-    .filter(({ person, isSure, shared }) => isSure || shared.length > 0 || !person.lastContacts)
+    .filter(
+      ({ person, isSure, shared }) =>
+        isSure || shared.length > 0 || !person.lastContacts || mayBeRenamed(details, person),
+    )
     .sort(likeliestFirst);
-  // Two people can have one signature. The contact is the one whose entry knows more of it.
+  // Two people can have one signature. The contact is the one whose entry knows more of it, or else
+  // the one that the user added in place of the other.
   const known = ({ person }: Recognition): number =>
     sourceValuesOf(asPerson(details))
       .map(({ key }) => key)
       .filter(memoryOf(person)).length;
+  const overruled = ({ person }: Recognition): number => person.distinctFromIds?.length ?? 0;
   const remembering = matches.filter(({ isRemembered }) => isRemembered);
-  return remembering.sort((left, right) => known(right) - known(left))[0] ?? matches[0];
+  remembering.sort(
+    (left, right) => known(right) - known(left) || overruled(right) - overruled(left),
+  );
+  return remembering[0] ?? matches[0];
 }
 
 /** The entries that may be the person in a scanned contact. Only its own earlier entry is sure. */

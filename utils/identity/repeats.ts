@@ -51,7 +51,7 @@ export function groupRepeats<T extends { details: Details }>(contacts: readonly 
     const person = [take(first)];
     for (const { details } of person) {
       const linked = linksOf(details).map((link) => byLink.get(link));
-      for (const other of candidatesAmong(new Set<T>(), linked)) {
+      for (const other of candidatesAmong(linked)) {
         const differs = (member: T): boolean => !!compare(member.details, other.details).difference;
         const fits =
           compare(details, other.details).isSure &&

@@ -1,8 +1,5 @@
-import type { PersonFields } from "@/protocol/person";
-
 import { phoneKey } from "../phones/phones";
 import { fold } from "../text/fold";
-import { fullName } from "./fields";
 
 interface Reachable {
   phones: readonly { number: string; original?: string }[];
@@ -40,14 +37,6 @@ export function emailKey(address: string): string {
   return address.toLowerCase();
 }
 
-/** A key for each phone and email. Entries that share one may be the same person. */
-export function contactKeysOf({ phones, emails }: Reachable): string[] {
-  return [
-    ...phones.map(({ number }) => phoneKey(number)),
-    ...emails.map(({ address }) => emailKey(address)),
-  ];
-}
-
 /** Whether a name is only one of these numbers or addresses, standing in for a real one. */
 export function isStandInName(name: string, { phones, emails }: Reachable): boolean {
   if (!DIGIT_OR_AT.test(name)) return false;
@@ -56,9 +45,4 @@ export function isStandInName(name: string, { phones, emails }: Reachable): bool
     numbers.map(phoneKey).includes(phoneKey(name)) ||
     emails.some(({ address }) => emailKey(address) === emailKey(name))
   );
-}
-
-/** An entry that has a card can take another only in the same name, as after a new sign-up. */
-export function canTakeCardOf(person: PersonFields, name: string): boolean {
-  return !person.linkedCardOwnerId || nameKeyOf(fullName(person)) === nameKeyOf(name);
 }

@@ -3,8 +3,7 @@ import { type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
 import { useCallback, useEffect, useRef, type ReactElement } from "react";
 import { RefreshControl, StyleSheet, View } from "react-native";
 
-import { LongList, showToast } from "@/components";
-import { AlphabetRail } from "@/components/AlphabetRail";
+import { AlphabetRail, LongList, showToast } from "@/components";
 import { SPACE } from "@/constants/theme";
 import { useAction } from "@/hooks/useAction";
 import { usePalette } from "@/hooks/usePalette";

@@ -4,8 +4,14 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 
-import { Button, DoubleTapGuard, EmptyState, LongList, SearchField } from "@/components";
-import { AlphabetRail } from "@/components/AlphabetRail";
+import {
+  AlphabetRail,
+  Button,
+  DoubleTapGuard,
+  EmptyState,
+  LongList,
+  SearchField,
+} from "@/components";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { useDevice } from "@/hooks/useServices";
 import type { ContactImport } from "@/services/import/contactImport";

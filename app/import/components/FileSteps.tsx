@@ -30,7 +30,7 @@ export function FileSteps({ file }: { file: FileSource }): ReactElement | null {
       <EmptyState
         icon="document-text-outline"
         tone="warning"
-        title={`Can't import ${step.name || "this file"}`}
+        title={step.name ? `Can't import “${step.name}”` : "Can't import this file"}
         message={step.message}
       >
         <Button label="Choose another file" busy={chooseAgain.busy} onPress={chooseAgain.run} />

@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 
 import { Chip, ChoiceRow, Dialog } from "@/components";
 import { SPACE } from "@/constants/theme";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import type { Selection } from "@/services/import/selection";
 import type { RowFilter } from "@/utils/contacts/filters";
 
@@ -13,6 +14,7 @@ const NAMES = Object.keys(FILTERS) as RowFilter[];
 
 export function FilterChoice({ selection }: { selection: Selection }): ReactElement {
   const filters = useStore(selection.store, (state) => state.filters);
+  const isNarrow = useIsNarrow();
   const [isOpen, setOpen] = useState(false);
   const [chosen, setChosen] = useState(filters);
 
@@ -34,7 +36,7 @@ export function FilterChoice({ selection }: { selection: Selection }): ReactElem
   return (
     <>
       <Chip
-        icon="filter"
+        icon={isNarrow ? undefined : "filter"}
         label={filters.length > 0 ? `Filter (${filters.length})` : "Filter"}
         selected={filters.length > 0}
         onPress={open}

@@ -26,7 +26,7 @@ export function SelectionBar({
 
   return (
     <View style={styles.bar}>
-      <View style={styles.actions}>
+      <View style={styles.chips}>
         {(ticks.size > 0 || reviewed) && (
           <Chip
             role="checkbox"
@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_SIZE,
     marginVertical: -SPACE.sm,
   },
-  actions: { flexDirection: "row", gap: SPACE.sm },
+  chips: { flexDirection: "row", flexShrink: 1, gap: SPACE.sm },
+  actions: { flexDirection: "row" },
   text: { paddingHorizontal: SPACE.xs },
 });

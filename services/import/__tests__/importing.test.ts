@@ -1,6 +1,7 @@
 import { SAMPLE_CONTACTS } from "@/dev/standIns/addressBookSamples";
 import { Session } from "@/services/session/session";
 import type { Contact } from "@/types/addressBook";
+import { birthdayOf } from "@/utils/people/fields";
 
 import { contact, crowd, NO_BATCH, openImport, runImport, setUpPhones } from "./support";
 
@@ -145,4 +146,27 @@ test("progress on a long import only moves forward, and reaches the end", async 
   expect(new Set(steps).size).toBeGreaterThan(8);
   expect(steps).toEqual([...steps].sort((left, right) => left - right));
   expect([steps[0], steps.at(-1)]).toEqual([0, 1]);
+});
+
+test("1900 is no year, and the summary names a year of birth that is still to come", async () => {
+  const phone = await newPhone([
+    { ...ANA, birthday: { day: 9, month: 5, year: 1900 } },
+    { ...KOFI, birthday: { day: 9, month: 5, year: 2068 } },
+  ]);
+  const { remarks } = await runImport(phone);
+  expect(phone.people.map(birthdayOf)).toEqual([
+    { day: 9, month: 5 },
+    { day: 9, month: 5 },
+  ]);
+  expect(Object.fromEntries(remarks)).toEqual({ futureYear: ["Kofi Mensah (2068)"] });
+});
+
+test("the summary names those in one import who may be the same person", async () => {
+  const phone = await newPhone([
+    ANA,
+    contact(4, "Ana (gym)", "415 555 0132"),
+    contact(5, "Pat Diaz", "(718) 555-0140", "(415) 555-0181"),
+    contact(6, "Jo Diaz", "(718) 555-0140", "(213) 555-0196"),
+  ]);
+  expect((await runImport(phone)).remarks.get("shared")).toEqual(["Ana (gym)", "Ana Ruiz"]);
 });

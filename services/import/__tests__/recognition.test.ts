@@ -245,11 +245,14 @@ test("Already in book can be overruled, and the contact is then known as the new
   expect(rows).toMatchObject([{ match: { isSure: true, person: { source: "import" } } }]);
 });
 
-test("Lou Reed's old id doesn't put a name-only Uncle Bob in the book", async () => {
-  const phone = await newPhone([contact(1, "Lou Reed", "(415) 555-0181")]);
+test.each([
+  ["Lou Reed", "Uncle Bob", undefined],
+  ["Aunt Rosa", "Aunt Mary", "Imported before"],
+])("%s's old id doesn't put a name-only %s in the book", async (was, name, mark) => {
+  const phone = await newPhone([contact(1, was, "(415) 555-0181")]);
   await runImport(phone);
-  phone.device.addressBook.contacts = [contact(1, "Uncle Bob")];
-  expect(marks(await openImport(phone))).toEqual([["Uncle Bob", undefined]]);
+  phone.device.addressBook.contacts = [contact(1, name)];
+  expect(marks(await openImport(phone))).toEqual([[name, mark]]);
 });
 
 test("an entry from 1.0.0, which remembers only an id, is known by that and a likeness", async () => {
