@@ -12,7 +12,7 @@ import { isSame } from "@/utils/same";
 import { inSlices, yieldToScreen } from "@/utils/slices";
 import { search } from "@/utils/search/search";
 
-import type { LocalRecord, Records, WriteOptions } from "../storage/records";
+import type { Edit, LocalRecord, Records, WriteOptions } from "../storage/records";
 import { BookIndex, type BookEntry, type DuplicatePair } from "./bookIndex";
 
 const FIRST_SCREENFUL = 30;
@@ -42,10 +42,12 @@ interface BookFilter {
   birthdayMonth?: number;
 }
 
-export interface PersonWrite {
+export interface PersonWrite extends Pick<Edit, "yields"> {
   id: string;
   /** Null deletes the person. */
   fields: PersonFields | null;
+  /** Makes a new version although nothing differs. */
+  evenIfUnchanged?: boolean;
 }
 
 /** Null for a row that can't be read, which stays on the disk and must not stop the rest. */
@@ -152,9 +154,13 @@ export class Book {
         earlier: combinePeople(kept, this.get(other.id) ?? other),
         later: edited,
       });
-      const writes = this.planEdit(kept, merged);
-      // If there is no room for that, the second entry stays.
-      return overflow ? writes : [...writes, { id: other.id, fields: null }];
+      // Another phone may be combining them the other way round, and its tombstone must meet an edit.
+      const writes = this.planEdit(kept, merged).map((write) => ({
+        ...write,
+        evenIfUnchanged: true,
+      }));
+      // Without room for what the sync brought, the second entry stays.
+      return overflow ? writes : [...writes, { id: other.id, fields: null, yields: true }];
     });
   }
 
@@ -181,19 +187,20 @@ export class Book {
     return [{ id, fields: merged }, ...(overflow ? [{ id: this.newId(), fields: overflow }] : [])];
   }
 
-  private async checkWrites(writes: PersonWrite[]): Promise<LocalRecord[]> {
-    const changed: LocalRecord[] = [];
+  private async checkWrites(writes: PersonWrite[]): Promise<Edit[]> {
+    const changed: Edit[] = [];
     let growth = 0;
     await inSlices(writes, (slice) => {
-      for (const { id, fields } of slice) {
+      for (const { id, fields, yields, evenIfUnchanged } of slice) {
         const held = this.get(id);
         // A plan that builds its person afresh doesn't know of the parts that were set aside.
         const unknownParts = fields?.unknownParts ?? held?.unknownParts;
         const payload = fields && toPayload(unknownParts ? { ...fields, unknownParts } : fields);
         if (payload && !unknownParts) this.checked.add(payload);
-        if (held ? isSame(held, { ...this.fieldsOf(payload), id }) : !payload) continue;
+        const isUnchanged = held ? isSame(held, { ...this.fieldsOf(payload), id }) : !payload;
+        if (isUnchanged && !evenIfUnchanged) continue;
         growth += (payload ? 1 : 0) - (held ? 1 : 0);
-        changed.push({ type: "person", id, payload });
+        changed.push({ type: "person", id, payload, yields });
       }
     });
     if (growth > 0 && this.index.size + growth > LIMITS.people) {
