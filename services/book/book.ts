@@ -5,6 +5,7 @@ import type { Person, PersonFields } from "@/protocol/person";
 import type { SqlValue } from "@/types/storage";
 import { combinePeople } from "@/utils/combine/combine";
 import { UserError } from "@/utils/errors";
+import type { DuplicatePair } from "@/utils/identity/duplicates";
 import { fromPayload, toPayload } from "@/utils/people/payload";
 import { tagKey } from "@/utils/people/tags";
 import { mergeWithinLimits } from "@/utils/people/threeWayMerge";
@@ -13,7 +14,7 @@ import { inSlices, yieldToScreen } from "@/utils/slices";
 import { search } from "@/utils/search/search";
 
 import type { Edit, LocalRecord, Records, WriteOptions } from "../storage/records";
-import { BookIndex, type BookEntry, type DuplicatePair } from "./bookIndex";
+import { BookIndex, type BookEntry } from "./bookIndex";
 
 const FIRST_SCREENFUL = 30;
 const PAGE_SIZE = 500;
