@@ -1,17 +1,23 @@
+import { useEffect, useReducer } from "react";
 import { useStore } from "zustand";
 
 import type { SharedCard } from "@/protocol/card";
-import { MAIN_CODE_ID } from "@/protocol/codes";
+import { hasEnded } from "@/protocol/codes";
 import { shareCard } from "@/protocol/sharing";
+import type { OwnCode } from "@/services/card/knownCodes";
 
-import { useAccount } from "./useServices";
+import { useAccount, useDevice } from "./useServices";
 
-export interface CodeWithCard {
-  id: string;
-  name: string;
+/** A far end is waited for in steps, since a sync can correct the clock in the meantime. */
+const LONGEST_WAIT_MS = 10_000;
+
+export interface CodeWithCard extends OwnCode {
   hasEnded: boolean;
   /** What it hands over, as set on this phone. Null until the card has a name. */
   shared: SharedCard | null;
+  isOnlyOne: boolean;
+  /** What follows "your": "Work code", or just "code" for someone who has only one. */
+  label: string;
 }
 
 interface Codes {
@@ -23,10 +29,38 @@ interface Codes {
   needsSetup: boolean;
 }
 
+/** Draws the screen again when the next of these codes ends. */
+function useRedrawAtEnd(running: CodeWithCard[], now: number): void {
+  const { clock, foreground } = useDevice();
+  const [, redraw] = useReducer((count: number) => count + 1, 0);
+  const waits = running.flatMap(({ endsAt }) => (endsAt ? Date.parse(endsAt) - now : []));
+  useEffect(() =>
+    waits.length > 0 ? clock.after(Math.min(LONGEST_WAIT_MS, ...waits), redraw) : undefined,
+  );
+  // Timers stand still while the app is in the background.
+  useEffect(() => foreground.subscribe(() => redraw()), [foreground]);
+}
+
 export function useCodes(): Codes {
-  const { user, card, code } = useAccount();
-  const shared = shareCard(user.id, useStore(card.store).forCode(MAIN_CODE_ID).card);
-  const { live } = useStore(code.store);
-  const codes = live ? [{ id: MAIN_CODE_ID, name: "Main", hasEnded: false, shared }] : [];
-  return { codes, chosen: codes[0], needsSetup: codes.length > 0 && !shared };
+  const account = useAccount();
+  const { values, forCode } = useStore(account.card.store);
+  const state = useStore(account.codes.store);
+  const now = account.codes.now();
+  const isOnlyOne = state.codes.length === 1;
+  const codes = state.codes.map((code) => ({
+    ...code,
+    hasEnded: hasEnded(code, now),
+    shared: shareCard(account.user.id, forCode(code.id).card),
+    isOnlyOne,
+    label: isOnlyOne ? "code" : `${code.name.replace(/ code$/i, "")} code`,
+  }));
+  useRedrawAtEnd(
+    codes.filter((code) => !code.hasEnded),
+    now,
+  );
+  return {
+    codes,
+    chosen: codes.find(({ id }) => id === state.chosenId),
+    needsSetup: codes.length > 0 && !values.displayName,
+  };
 }

@@ -2,6 +2,7 @@ import type { z } from "zod";
 
 import { CODE_INVALID_MESSAGE } from "@/protocol/card";
 import { describeIssue } from "@/protocol/changes";
+import { TOO_MANY_CODES_MESSAGE } from "@/protocol/codes";
 import type { ErrorCode } from "@/protocol/errors";
 
 const MESSAGES: Record<ErrorCode, string> = {
@@ -17,7 +18,7 @@ const MESSAGES: Record<ErrorCode, string> = {
   name_needed: "Add your name to your card before you send it.",
   cursor_ahead: "The server has gone back to an earlier copy. Sync again.",
   code_removed: "The code that you picked for this card has been removed.",
-  too_many_codes: "You have ten codes, which is the most. Remove one first.",
+  too_many_codes: TOO_MANY_CODES_MESSAGE,
   too_large: "That is too much to send at once.",
   rate_limited: "Too many requests. Try again in a minute.",
   server_error: "Something went wrong on our side. Try again.",

@@ -1,23 +1,35 @@
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet } from "react-native";
-import { useStore } from "zustand";
 
 import { Text, useToastsAbove } from "@/components";
-import { FIXED_COLORS } from "@/constants/theme";
+import { FIXED_COLORS, SPACE } from "@/constants/theme";
 import { SchemeContext } from "@/context/SchemeContext";
-import { useAccount } from "@/hooks/useServices";
+import type { CodeWithCard } from "@/hooks/useCodes";
+import { CODE_INVALID_MESSAGE } from "@/protocol/card";
 import { cardLink } from "@/utils/card/link";
 
 import type { ScreenProps } from "../navigation/routes";
 import { CodePlate } from "./components/CodePlate";
 import { Square } from "./components/Square";
-import { useBrightScreen, useWatchForCards } from "./useShowingCode";
+import { useOpenedCode } from "./useOpenedCode";
+import { useShowingToken, useWatchForSwaps } from "./useShowingCode";
+
+function NamedCode({ code }: { code: CodeWithCard }): ReactElement {
+  useShowingToken(code);
+  return (
+    <>
+      <Text variant="title" centered numberOfLines={2} style={styles.name}>
+        {code.shared?.displayName}
+      </Text>
+      <Square>{(side) => <CodePlate content={cardLink(code.token)} width={side} />}</Square>
+    </>
+  );
+}
 
 export function FullScreenCodeScreen({ navigation }: ScreenProps<"FullScreenCode">): ReactElement {
-  const token = useStore(useAccount().code.store, ({ live }) => live?.token);
-  useBrightScreen();
-  useWatchForCards();
+  const code = useOpenedCode();
+  useWatchForSwaps();
   useToastsAbove(0);
 
   return (
@@ -28,8 +40,14 @@ export function FullScreenCodeScreen({ navigation }: ScreenProps<"FullScreenCode
       style={styles.screen}
     >
       <StatusBar style="dark" />
-      {!!token && <Square>{(side) => <CodePlate content={cardLink(token)} width={side} />}</Square>}
       <SchemeContext value="light">
+        {code && !code.inDoubt && !code.hasEnded ? (
+          <NamedCode code={code} />
+        ) : (
+          <Text variant="heading" centered>
+            {CODE_INVALID_MESSAGE}
+          </Text>
+        )}
         <Text variant="secondary" color="muted">
           Tap to close
         </Text>
@@ -45,4 +63,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     backgroundColor: FIXED_COLORS.white,
   },
+  name: { paddingHorizontal: SPACE.lg },
 });

@@ -4,7 +4,6 @@ import { CardSetupScreen } from "./card-setup";
 import { FullScreenCodeScreen } from "./full-screen-code";
 import { PlainCodeScreen } from "./plain-code";
 
-export { ValueDialog } from "./components/ValueDialog";
 export { MyCardScreen } from "./my-card";
 
 export const cardScreens: FlowScreens = {

@@ -5,11 +5,14 @@ import { useStore } from "zustand";
 
 import { FirstSync, Icon, Notice, Panel, Row, Screen, SwapCount } from "@/components";
 import { SPACE } from "@/constants/theme";
-import { useCodes } from "@/hooks/useCodes";
-import { useAccount } from "@/hooks/useServices";
+import { useCodes, type CodeWithCard } from "@/hooks/useCodes";
+import { useAccount, useDevice } from "@/hooks/useServices";
+import type { SharedCard } from "@/protocol/card";
 import { shareCard } from "@/protocol/sharing";
+import { endInWords } from "@/utils/card/codeEnd";
 import { isSame } from "@/utils/same";
 
+import { CodeChips } from "./components/CodeChips";
 import { CodePanel } from "./components/CodePanel";
 import { LiveCode } from "./components/LiveCode";
 import { RegenerateTile } from "./components/RegenerateTile";
@@ -17,24 +20,25 @@ import { SetupForm } from "./components/SetupForm";
 import { ShareTile } from "./components/ShareTile";
 import { Tile } from "./components/Tile";
 import { useCodeView } from "./useCodeView";
-import { useWatchForCards } from "./useShowingCode";
+import { useWatchForSwaps } from "./useShowingCode";
 
-function MyCard(): ReactElement {
+function ChosenCode({ code, wanted }: { code: CodeWithCard; wanted: SharedCard }): ReactElement {
   const navigation = useNavigation();
-  const account = useAccount();
-  const { card, onServer } = useStore(account.card.store);
-  const isFetched = useStore(account.code.store, ({ live }) => live !== null);
-  const offline = useStore(account.sync.store, (state) => state.offline);
-  const view = useCodeView();
-  const wanted = shareCard(account.user.id, card);
-  const shared = shareCard(account.user.id, onServer);
-
-  if (!isFetched || !wanted) return <FirstSync awaited="card" />;
+  const { user, card, codes, sync } = useAccount();
+  const { locale } = useDevice();
+  const offline = useStore(sync.store, (state) => state.offline);
+  const given = shareCard(user.id, useStore(card.store).forCode(code.id).onServer);
+  const view = useCodeView(code);
   const isLive = view.status === "live";
+  const until = code.endsAt && endInWords(code.endsAt, codes.now(), locale);
   return (
     <>
-      <CodePanel name={wanted.displayName} shared={shared} lead="A scan shares">
-        <LiveCode view={view} />
+      <CodePanel
+        name={wanted.displayName}
+        shared={code.hasEnded ? null : given}
+        lead={until ? `Until ${until}, a scan shares` : "A scan shares"}
+      >
+        <LiveCode code={code} view={view} />
       </CodePanel>
       {isLive && offline && (
         <Notice
@@ -43,7 +47,7 @@ function MyCard(): ReactElement {
           message="You're offline. This is your last code: scans resolve once both phones are online."
         />
       )}
-      {isLive && !isSame(wanted, shared) && (
+      {isLive && !isSame(wanted, given) && (
         <Notice icon="time-outline" message="Your latest changes haven't reached your code yet." />
       )}
       <Panel>
@@ -59,10 +63,10 @@ function MyCard(): ReactElement {
         <Tile
           icon="options-outline"
           label="Card settings"
-          onPress={() => navigation.navigate("CardSettings")}
+          onPress={() => navigation.navigate("CardSettings", { codeId: code.id })}
         />
-        <ShareTile card={wanted} token={isLive ? view.token : undefined} />
-        <RegenerateTile />
+        <ShareTile code={code} card={wanted} isLive={isLive} />
+        <RegenerateTile code={code} />
       </View>
       <Notice icon="lock-closed-outline" message="Evermet keeps no list of who scans you." />
     </>
@@ -70,11 +74,19 @@ function MyCard(): ReactElement {
 }
 
 export function MyCardScreen(): ReactElement {
-  useWatchForCards();
-  if (useCodes().needsSetup) return <SetupForm title="My card" />;
+  const { chosen, needsSetup } = useCodes();
+  useWatchForSwaps();
+  if (needsSetup) return <SetupForm title="My card" />;
   return (
     <Screen title="My card" subtitle="Let someone scan this with Evermet" actions={<SwapCount />}>
-      <MyCard />
+      {chosen?.shared ? (
+        <>
+          <CodeChips />
+          <ChosenCode key={chosen.id} code={chosen} wanted={chosen.shared} />
+        </>
+      ) : (
+        <FirstSync awaited="card" />
+      )}
     </Screen>
   );
 }

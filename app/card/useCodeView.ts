@@ -2,26 +2,25 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { useStore } from "zustand";
 
+import type { CodeWithCard } from "@/hooks/useCodes";
 import { useAccount } from "@/hooks/useServices";
 import type { ShareField } from "@/protocol/card";
 
 export type CodeView =
-  | { status: "live"; token: string }
-  | { status: "covered"; stillShared: ShareField[]; showAnyway: () => void }
-  | { status: "waitingForName" | "inDoubt" };
+  | { status: "live" | "waitingForName" | "inDoubt" | "ended" }
+  | { status: "stillShared"; fields: ShareField[]; showAnyway: () => void };
 
-/** Whether the code may be shown: only while it does what the user believes that it does. */
-export function useCodeView(): CodeView {
-  const { card, code } = useAccount();
-  const { onServer, stillShared } = useStore(card.store);
-  const { live, inDoubt } = useStore(code.store);
+/** Whether a code may be shown: only while it does what the user believes that it does. */
+export function useCodeView(code: CodeWithCard): CodeView {
+  const { onServer, stillShared } = useStore(useAccount().card.store).forCode(code.id);
   const [waived, setWaived] = useState<ShareField[]>([]);
-  useFocusEffect(useCallback(() => () => setWaived([]), []));
+  useFocusEffect(useCallback(() => () => setWaived([]), [setWaived]));
 
-  if (!live || !onServer.values.displayName) return { status: "waitingForName" };
-  if (inDoubt) return { status: "inDoubt" };
+  if (code.inDoubt) return { status: "inDoubt" };
+  if (code.hasEnded) return { status: "ended" };
+  if (!onServer.values.displayName) return { status: "waitingForName" };
   if (stillShared.some((field) => !waived.includes(field))) {
-    return { status: "covered", stillShared, showAnyway: () => setWaived(stillShared) };
+    return { status: "stillShared", fields: stillShared, showAnyway: () => setWaived(stillShared) };
   }
-  return { status: "live", token: live.token };
+  return { status: "live" };
 }

@@ -3,18 +3,25 @@ import { useCallback } from "react";
 
 import { showToast } from "@/components";
 import { useAccount, useDevice } from "@/hooks/useServices";
+import type { OwnCode } from "@/services/card/knownCodes";
+import { logError } from "@/utils/logError";
 
-/** While this screen is in front, syncs every few seconds and tells of a card that comes back. */
-export function useWatchForCards(): void {
-  const { sync, inbox } = useAccount();
+/** Syncs when this screen comes to the front, and every few seconds while it stays there. */
+export function useFrequentSync(): void {
+  const { sync } = useAccount();
   useFocusEffect(useCallback(() => sync.watch(), [sync]));
+}
+
+/** While this screen is in front, tells of each swap that arrives. */
+export function useWatchForSwaps(): void {
+  const { inbox } = useAccount();
+  useFrequentSync();
   useFocusEffect(
     useCallback(
       () =>
-        inbox.store.subscribe(({ swaps }, before) => {
-          const arrived = swaps.find(({ id }) => !before.swaps.some((swap) => swap.id === id));
-          if (arrived) showToast(`${arrived.cardSnapshot.displayName} sent you their card.`);
-        }),
+        inbox.onArrival(({ cardSnapshot }) =>
+          showToast(`${cardSnapshot.displayName} sent you their card.`),
+        ),
       [inbox],
     ),
   );
@@ -24,4 +31,18 @@ export function useWatchForCards(): void {
 export function useBrightScreen(): void {
   const { display } = useDevice();
   useFocusEffect(useCallback(() => display.holdBright(), [display]));
+}
+
+/** For whatever draws a token. Once that has been in front, the token counts as shown. */
+export function useShowingToken({ id, token, shown }: OwnCode): void {
+  const { codes } = useAccount();
+  const { log } = useDevice();
+  useBrightScreen();
+  useFocusEffect(
+    useCallback(() => {
+      codes
+        .markShown({ id, token, shown })
+        .catch((error: unknown) => logError(log, "markShown", error));
+    }, [codes, log, id, token, shown]),
+  );
 }

@@ -25,8 +25,8 @@ export type StackRoutes = {
     | undefined;
   CombineWith: { personId: string };
   CardSetup: undefined;
-  CardSettings: { codeId: string } | undefined;
-  FullScreenCode: { token: string } | undefined;
+  CardSettings: { codeId: string };
+  FullScreenCode: undefined;
   PlainCode: undefined;
   ScanResult: { token: string };
   ContactResult: { code: string };

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import type { SignedIn, User } from "@/protocol/auth";
 import type { CardValues, ShareField } from "@/protocol/card";
 import type { Change } from "@/protocol/changes";
+import { MAIN_CODE_ID, switchId, type Code } from "@/protocol/codes";
 import { LIMITS } from "@/protocol/limits";
 import type { Person, PersonFields } from "@/protocol/person";
 import type { PullReply, PushReply } from "@/protocol/sync";
@@ -64,15 +65,34 @@ export class ApiAccount {
   }
 
   /** Sets these values, and switches on the fields in `shared`. */
-  fillCard(values: CardValues, shared: ShareField[] = []): Promise<void> {
+  fillCard(
+    values: CardValues,
+    shared: ShareField[] = [],
+    codeId: string = MAIN_CODE_ID,
+  ): Promise<void> {
     return this.push([
       ...Object.entries(values).map(([id, value]): SyncRecord => ({
         type: "card",
         id,
         payload: { value },
       })),
-      ...shared.map((id): SyncRecord => ({ type: "share", id, payload: { on: true } })),
+      ...shared.map((field): SyncRecord => ({
+        type: "share",
+        id: switchId(codeId, field),
+        payload: { on: true },
+      })),
     ]);
+  }
+
+  /** Makes a further code, with the fields in `shared` switched on. */
+  async addCode(name: string, shared: ShareField[] = []): Promise<Code & { id: string }> {
+    const id = randomUUID();
+    const { code } = await this.request<{ code: Code }>("POST", `/codes/${id}`, {
+      action: "create",
+      name,
+    });
+    await this.fillCard({}, shared, id);
+    return { ...code, id };
   }
 
   addPeople(people: Partial<Person>[]): Promise<void> {

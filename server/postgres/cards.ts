@@ -1,29 +1,36 @@
-import type { Card, LiveToken } from "@/protocol/card";
-import type { Change } from "@/protocol/changes";
+import type { Card } from "@/protocol/card";
 import { MAIN_CODE_ID } from "@/protocol/codes";
 import { assembleCard } from "@/protocol/sharing";
 
-import type { CardStore } from "../store/cards";
+import type { CardStore, FoundCard } from "../store/cards";
 import { ANY_KEY, batched } from "./batched";
 import type { Database, Query } from "./database";
-import { ownRow, toLiveToken, type TokenRow } from "./users";
 
 interface CardRow {
-  key: string;
-  id: string;
-  records: Pick<Change, "type" | "id" | "payload">[];
+  records: [type: string, id: string, payload: unknown][] | null;
 }
 
-const CARDS = `
-  SELECT card_token AS key, id, (
-    SELECT json_agg(part) FROM (
-      SELECT type, id, payload::json FROM records WHERE owner_id = users.id AND type <> 'person'
-    ) AS part
-  ) AS records
-  FROM users`;
+/** The values of `code`'s owner and the switches of `code`. Payloads are handed on unparsed. */
+const CARD_RECORDS = `(
+  SELECT ('[' || string_agg('["' || type || '","' || id || '",' || payload || ']', ',') || ']')::json
+  FROM records WHERE owner_id = code.owner_id AND type <> 'person' AND (
+    type = 'card' OR type = 'share' AND
+    CASE code.id WHEN '${MAIN_CODE_ID}' THEN strpos(id, '/') = 0 ELSE starts_with(id, code.id) END
+  )
+) AS records`;
 
-export async function readCard(query: Query, ownerId: string): Promise<Card> {
-  return assembleCard(ownRow(await query<CardRow>(`${CARDS} WHERE id = $1`, [ownerId])).records);
+const FIND_CARDS = {
+  name: "find_cards",
+  text: `
+    SELECT token AS key, owner_id AS "ownerId", id AS "codeId", ends_at AS "endsAt", ${CARD_RECORDS}
+    FROM codes AS code WHERE token = ${ANY_KEY}`,
+};
+
+function toCard({ records }: CardRow, codeId: string): Card {
+  return assembleCard(
+    (records ?? []).map(([type, id, payload]) => ({ type, id, payload })),
+    codeId,
+  );
 }
 
 /** The owner's card with one code's switches, or nothing if they have no such code. */
@@ -32,45 +39,36 @@ export async function readCardOfCode(
   ownerId: string,
   codeId: string,
 ): Promise<Card | undefined> {
-  return codeId === MAIN_CODE_ID ? readCard(query, ownerId) : undefined;
+  const [row] = await query<CardRow>(
+    `SELECT ${CARD_RECORDS} FROM records AS code
+     WHERE owner_id = $1 AND type = 'code' AND id = $2 AND payload IS NOT NULL`,
+    [ownerId, codeId],
+  );
+  return row && toCard(row, codeId);
 }
 
-/** Gives the id of a live token's owner, and holds back its revocation until the transaction ends. */
+/** Gives the id of a token's owner, and holds back its revocation until the transaction ends. */
 export async function lockToken(query: Query, token: string): Promise<string | undefined> {
-  const [row] = await query<{ id: string }>(
-    "SELECT id FROM users WHERE card_token = $1 FOR KEY SHARE",
+  // The user's row first, which is the order in which a deletion takes them.
+  await query(
+    "SELECT FROM users WHERE id = (SELECT owner_id FROM codes WHERE token = $1) FOR KEY SHARE",
     [token],
   );
-  return row?.id;
-}
-
-export function replaceTokens(
-  query: Query,
-  owners: { id: string; token: string }[],
-  now: Date,
-): Promise<TokenRow[]> {
-  return query<TokenRow>(
-    `UPDATE users SET card_token = fresh.token,
-       card_token_created_at = greatest($3, card_token_created_at + interval '1 millisecond')
-     FROM unnest($1::uuid[], $2::text[]) AS fresh (id, token) WHERE users.id = fresh.id
-     RETURNING card_token, card_token_created_at`,
-    [owners.map(({ id }) => id), owners.map(({ token }) => token), now],
+  const [row] = await query<{ owner_id: string }>(
+    "SELECT owner_id FROM codes WHERE token = $1 FOR KEY SHARE",
+    [token],
   );
+  return row?.owner_id;
 }
 
-export function cardStore(database: Database): CardStore {
-  const statement = { name: "find_cards", text: `${CARDS} WHERE card_token = ${ANY_KEY}` };
-  const findCardRow = batched((tokens) => database.query<CardRow>(statement, [tokens]));
-
-  return {
-    async findByToken(token: string): Promise<{ ownerId: string; card: Card } | undefined> {
-      const row = await findCardRow(token);
-      return row && { ownerId: row.id, card: assembleCard(row.records) };
-    },
-
-    async replaceToken(userId: string, token: string, now: Date): Promise<LiveToken> {
-      const rows = await replaceTokens(database.query, [{ id: userId, token }], now);
-      return toLiveToken(ownRow(rows));
-    },
+export function cardFinder(database: Database): CardStore["findByToken"] {
+  const findRow = batched((tokens) =>
+    database.query<CardRow & Omit<FoundCard, "card"> & { key: string }>(FIND_CARDS, [tokens]),
+  );
+  return async (token) => {
+    const row = await findRow(token);
+    if (!row) return undefined;
+    const { ownerId, codeId, endsAt } = row;
+    return { ownerId, codeId, endsAt, card: toCard(row, codeId) };
   };
 }

@@ -1,12 +1,15 @@
+import { liveTokenOf, type Code } from "@/protocol/codes";
 import { LIMITS } from "@/protocol/limits";
 import type { PullQuery } from "@/protocol/sync";
 
 import type { PullPage } from "../store/records";
+import { MAIN_CODE } from "./codes";
 import type { Query } from "./database";
 import { INBOX_VERSION } from "./swaps";
-import { ownRow, toLiveToken, type TokenRow } from "./users";
+import { ownRow } from "./users";
 
-interface PageRow extends TokenRow {
+interface PageRow {
+  main_code: Code;
   counter: string;
   epoch: string;
   inbox_version: string;
@@ -46,7 +49,7 @@ const FIRST_ROWS = "ORDER BY seq LIMIT (SELECT $3::integer)";
 function pullOf(rows: string): string {
   return `
     SELECT counter, epoch, ${INBOX_VERSION} AS inbox_version,
-      card_token, card_token_created_at, page.*
+      ${MAIN_CODE} AS main_code, page.*
     FROM users, (${pageOf(`${rows} ${FIRST_ROWS}`)}) AS page WHERE users.id = $1`;
 }
 
@@ -78,7 +81,7 @@ export async function pullPage(
     counter: Number(page.counter),
     epoch: Number(page.epoch),
     inboxVersion: Number(page.inbox_version),
-    cardToken: toLiveToken(page),
+    cardToken: liveTokenOf(page.main_code),
   };
 }
 

@@ -4,7 +4,6 @@ import type { HeldRecord, PushPlan } from "../rules/push";
 import type { RecordStore } from "../store/records";
 import type { Database, Query } from "./database";
 import { pullPage, readChanges } from "./pull";
-import { writeServerRecords } from "./serverRecords";
 import { pendingSwapIds, settleSwaps } from "./swaps";
 import { lockUser } from "./users";
 
@@ -28,15 +27,6 @@ const WRITE = `
   ON CONFLICT (owner_id, type, id) DO UPDATE SET
     updated_at = excluded.updated_at, version = excluded.version, payload = excluded.payload,
     seq = excluded.seq`;
-
-export function writeRecords(
-  query: Query,
-  userId: string,
-  changes: Change[],
-  _people: 0,
-): Promise<void> {
-  return writeServerRecords(query, userId, changes);
-}
 
 function readHeld(query: Query, userId: string, changes: Change[]): Promise<HeldRecord[]> {
   const personIds = changes.filter(({ type }) => type === "person").map(({ id }) => id);

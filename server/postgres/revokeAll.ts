@@ -1,7 +1,6 @@
 import { SHARE_FIELDS } from "@/protocol/card";
 
-import { newCardToken } from "../secrets";
-import { replaceTokens } from "./cards";
+import { replaceAllTokens } from "./codes";
 import type { Database } from "./database";
 import { serverWriteOf } from "./serverRecords";
 import { withdrawAllSwaps } from "./swaps";
@@ -24,11 +23,7 @@ export function revokeAll(database: Database, now: Date): Promise<number> {
     await query("INSERT INTO revoked_sessions SELECT token_hash, user_id FROM sessions");
     await query("TRUNCATE sessions, passkeys, passkey_challenges, sign_in_codes");
     await withdrawAllSwaps(query);
-    await replaceTokens(
-      query,
-      users.map(({ id }) => ({ id, token: newCardToken() })),
-      now,
-    );
+    await replaceAllTokens(query, now);
     await query(SWITCH_EVERYTHING_OFF, [SHARE_FIELDS, now.toISOString()]);
     await query(
       `INSERT INTO restore_gaps (began_at, ended_at)

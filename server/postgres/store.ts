@@ -1,6 +1,6 @@
 import type { Store } from "../store";
 import { accountStore } from "./accounts";
-import { cardStore } from "./cards";
+import { cardStore } from "./codes";
 import type { Database } from "./database";
 import { passkeyStore } from "./passkeys";
 import { recordStore } from "./records";

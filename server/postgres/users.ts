@@ -1,17 +1,6 @@
-import type { LiveToken } from "@/protocol/card";
-
 import { ApiError } from "../errors";
 import type { PushState } from "../rules/push";
 import type { Query } from "./database";
-
-export interface TokenRow {
-  card_token: string;
-  card_token_created_at: Date;
-}
-
-export function toLiveToken(row: TokenRow): LiveToken {
-  return { token: row.card_token, createdAt: row.card_token_created_at.toISOString() };
-}
 
 /** The caller's own row, which is missing only if the account was deleted during the request. */
 export function ownRow<Row>([row]: Row[]): Row {

@@ -1,7 +1,22 @@
-import type { Card, LiveToken } from "@/protocol/card";
+import type { Card } from "@/protocol/card";
+import type { Code } from "@/protocol/codes";
+
+import type { CodeRule } from "../rules/codes";
+
+export interface FoundCard {
+  ownerId: string;
+  codeId: string;
+  endsAt: Date | null;
+  /** With that code's switches. */
+  card: Card;
+}
 
 export interface CardStore {
-  findByToken(token: string): Promise<{ ownerId: string; card: Card } | undefined>;
-  /** Dates the new token `now`, or just after the old one if that is later. */
-  replaceToken(userId: string, token: string, now: Date): Promise<LiveToken>;
+  /** Finds no token that was replaced, removed or noted as ended. */
+  findByToken(token: string): Promise<FoundCard | undefined>;
+  /**
+   * Runs `rule` under the user's lock, and gives the code as it then is. A removed code takes its
+   * switches with it, and leaves only the name in the swaps that wait from it.
+   */
+  changeCode(userId: string, codeId: string, rule: CodeRule): Promise<Code | null>;
 }

@@ -1,4 +1,5 @@
-import { liveTokenSchema, sharedCardSchema, type LiveToken } from "@/protocol/card";
+import { sharedCardSchema } from "@/protocol/card";
+import { codeReplySchema, type Code, type CodeRequest } from "@/protocol/codes";
 import type { CardReceipt } from "@/utils/card/receive";
 
 import type { Connection } from "./connection";
@@ -14,7 +15,12 @@ export class CardRoutes {
     return { card, takenAt: new Date(servedAt).toISOString() };
   }
 
-  regenerate(): Promise<LiveToken> {
-    return this.connection.post("/cards/regenerate", liveTokenSchema);
+  async readCode(id: string): Promise<Code | null> {
+    return (await this.connection.send("GET", `/codes/${id}`, codeReplySchema)).code;
+  }
+
+  /** Gives the code as it is afterwards, whether or not the request changed it. */
+  async changeCode(id: string, request: CodeRequest): Promise<Code | null> {
+    return (await this.connection.post(`/codes/${id}`, codeReplySchema, request)).code;
   }
 }

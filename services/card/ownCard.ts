@@ -10,6 +10,7 @@ import {
   type ShareField,
 } from "@/protocol/card";
 import { MAIN_CODE_ID, parseSwitchId, switchId } from "@/protocol/codes";
+import { CARD_TYPES } from "@/protocol/recordTypes";
 import { assembleCard, switchesOn } from "@/protocol/sharing";
 import type { Database } from "@/types/storage";
 import { parseInput, UserError } from "@/utils/errors";
@@ -28,15 +29,13 @@ export interface CodeCard {
   stillShared: ShareField[];
 }
 
-interface OwnCardState extends CodeCard {
+interface OwnCardState {
   values: CardValues;
-  /** Main, and every other code that has had a switch set. */
+  /** Every code that has a record or a switch, but for the removed ones. */
   codeIds: string[];
   forCode: (codeId: string) => CodeCard;
   unsent: RecordKey[];
 }
-
-const CARD_TYPES: RecordKey["type"][] = ["card", "share"];
 
 async function readState(sql: Database): Promise<OwnCardState> {
   const rows = await readRecords(sql, CARD_TYPES);
@@ -49,12 +48,14 @@ async function readState(sql: Database): Promise<OwnCardState> {
     );
     return { card, onServer, stillShared };
   }
+  const codeIds = new Set([
+    MAIN_CODE_ID,
+    ...rows.flatMap(({ type, id }) => (type === "code" ? id : (parseSwitchId(id)?.codeId ?? []))),
+  ]);
+  for (const { type, id, payload } of rows) if (type === "code" && !payload) codeIds.delete(id);
   return {
-    ...forCode(MAIN_CODE_ID),
     values: assembleCard(rows).values,
-    codeIds: [
-      ...new Set([MAIN_CODE_ID, ...rows.flatMap(({ id }) => parseSwitchId(id)?.codeId ?? [])]),
-    ],
+    codeIds: [...codeIds],
     forCode,
     unsent: rows.filter((row) => row.isUnsent).map(({ type, id }) => ({ type, id })),
   };

@@ -3,7 +3,7 @@ import type { ServiceDevice } from "@/types/device";
 
 import type { Api } from "../api/api";
 import { Book } from "../book/book";
-import { CardCode } from "../card/cardCode";
+import { Codes } from "../card/codes";
 import { OwnCard } from "../card/ownCard";
 import { Exchange } from "../exchange/exchange";
 import { SwapInbox } from "../exchange/swapInbox";
@@ -26,7 +26,7 @@ export interface Account {
   records: Records;
   book: Book;
   card: OwnCard;
-  code: CardCode;
+  codes: Codes;
   exchange: Exchange;
   inbox: SwapInbox;
   reminders: Reminders;
@@ -58,17 +58,17 @@ export async function openAccount(
     await takeUpFile(records, cursor, session);
     const lastSynced = await openLastSynced(file, storage);
     const card = await OwnCard.open(records);
-    const code = await CardCode.open(file, api, cursor.position);
+    const codes = await Codes.open({ api, records, card });
     const book = await Book.open(records, device.newId);
-    const parts = { device, userId: user.id, api, records, book, card, code, newId: device.newId };
+    const parts = { device, userId: user.id, api, records, book, card, codes, newId: device.newId };
     const inbox = await SwapInbox.open(parts);
-    const exchangeParts = { ...parts, inbox };
+    const exchangeParts = { ...parts, inbox, code: codes };
     const exchange = await Exchange.open(exchangeParts, storage);
     const reminders = await Reminders.open({ book, records, storage, device });
     const held = await HeldChanges.open(records, exchange);
     const sync = await Sync.start({ ...exchangeParts, cursor, outbox, exchange, held, lastSynced });
     const countUnsent = async (): Promise<number> =>
-      exchange.countUnsent() + (await outbox.counts()).unsent;
+      exchange.countUnsent() + codes.pendingCount + (await outbox.counts()).unsent;
     return {
       user,
       installationId,
@@ -76,7 +76,7 @@ export async function openAccount(
       records,
       book,
       card,
-      code,
+      codes,
       exchange,
       inbox,
       reminders,

@@ -26,6 +26,11 @@ export async function inTransaction<T>(sql: Database, work: () => Promise<T>): P
   }
 }
 
+export async function readMeta(sql: Database, key: string): Promise<string | null> {
+  const [row] = await sql.query<{ value: string }>("SELECT value FROM meta WHERE key = ?", [key]);
+  return row?.value ?? null;
+}
+
 export async function writeMeta(sql: Database, key: string, value: string): Promise<void> {
   await sql.query("INSERT OR REPLACE INTO meta (key, value) VALUES (?, ?)", [key, value]);
 }
@@ -71,11 +76,8 @@ export class BookFile {
     return this.queue.run(() => task(this.sql)).catch(StorageFailure.raise);
   }
 
-  async get(key: string): Promise<string | null> {
-    const [row] = await this.use((sql) =>
-      sql.query<{ value: string }>("SELECT value FROM meta WHERE key = ?", [key]),
-    );
-    return row?.value ?? null;
+  get(key: string): Promise<string | null> {
+    return this.use((sql) => readMeta(sql, key));
   }
 
   set(key: string, value: string): Promise<void> {

@@ -3,7 +3,6 @@ import type { PullQuery, PullReply } from "@/protocol/sync";
 import { yieldToScreen } from "@/utils/slices";
 
 import type { Api } from "../api/api";
-import type { CardCode } from "../card/cardCode";
 import type { Records } from "../storage/records";
 import type { Cursor, Position } from "./cursor";
 import { takeServerCopies, toCopy } from "./incoming";
@@ -16,19 +15,13 @@ interface DownloaderParts {
   api: Api;
   records: Records;
   cursor: Cursor;
-  code: CardCode;
-}
-
-interface AskedPage {
-  reply: Promise<PullReply>;
-  takeToken: ReturnType<CardCode["expectToken"]>;
 }
 
 /** Pulls the server's changes, in pages that fit the link. */
 export class Downloader {
   private readonly pageSize: TransferSize;
   /** The next page travels while the one before it is saved. */
-  private nextPage: AskedPage | undefined;
+  private nextPage: Promise<PullReply> | undefined;
   private cardCheckedAt = -Infinity;
 
   constructor(private readonly parts: DownloaderParts) {
@@ -48,7 +41,7 @@ export class Downloader {
       this.nextPage ??
       this.ask({ since: position.cursor, deletedSince: position.deletedSince, people: true });
     this.nextPage = undefined;
-    const page = await asked.reply;
+    const page = await asked;
     if (position.cursor > 0 && page.epoch !== position.epoch) {
       await startOver(records, cursor, "silentRestore");
       this.startRound();
@@ -62,7 +55,6 @@ export class Downloader {
       await yieldToScreen();
     }
     await this.save(page, { cursor: page.cursor, epoch: page.epoch, deletedSince });
-    if (!page.more) await asked.takeToken(page.cardToken);
     return page;
   }
 
@@ -77,14 +69,12 @@ export class Downloader {
     this.cardCheckedAt = now;
     const changes: PullReply["changes"] = [];
     for (let since = cursor.position.cursor; ;) {
-      const asked = this.ask({ since, deletedSince: 0, people: false });
-      const page = await asked.reply;
+      const page = await this.ask({ since, deletedSince: 0, people: false });
       if (page.epoch !== epoch) return;
       changes.push(...page.changes);
       since = page.cursor;
       if (page.more) continue;
-      await this.save({ ...page, changes }, {});
-      return asked.takeToken(page.cardToken);
+      return this.save({ ...page, changes }, {});
     }
   }
 
@@ -98,15 +88,14 @@ export class Downloader {
     });
   }
 
-  private ask({ since, ...query }: Omit<PullQuery, "bytes">): AskedPage {
-    const { api, records, code } = this.parts;
-    const takeToken = code.expectToken();
+  private ask({ since, ...query }: Omit<PullQuery, "bytes">): Promise<PullReply> {
+    const { api, records } = this.parts;
     const bytes = this.pageSize.value;
     const request = (): Promise<PullReply> => api.sync.pull(since, { ...query, bytes });
     // A last page may be far smaller than was asked for, and so no reason to ask for more.
     const reply = records.clock.hear(this.pageSize.measure(bytes, request, ({ more }) => more));
     // It may fail before it is awaited, or never be.
     reply.catch(() => undefined);
-    return { reply, takeToken };
+    return reply;
   }
 }

@@ -1,5 +1,5 @@
 import type { Api } from "../api/api";
-import type { CardCode } from "../card/cardCode";
+import type { Codes } from "../card/codes";
 import { TryLater } from "../errors";
 import type { Exchange } from "../exchange/exchange";
 import type { SwapInbox } from "../exchange/swapInbox";
@@ -14,7 +14,7 @@ export interface RoundParts {
   records: Records;
   cursor: Cursor;
   outbox: Outbox;
-  code: CardCode;
+  codes: Codes;
   exchange: Exchange;
   inbox: SwapInbox;
 }
@@ -43,7 +43,7 @@ export class Round {
     const { downloader, uploader, progress } = this;
     downloader.startRound();
     uploader.batchSize.startSmall();
-    await uploader.sendCard();
+    await this.sendCard();
     let undelivered: unknown;
     let inboxVersion = 0;
     this.isBehind = true;
@@ -53,13 +53,18 @@ export class Round {
         ({ inboxVersion, more: this.isBehind } = page);
         progress.onPage(page.more);
       }
-      await uploader.sendCard();
+      await this.sendCard();
       undelivered ??= await this.deliver();
       const hasUploaded = await uploader.sendBatch(!this.isBehind);
       if (hasUploaded) await progress.onBatch();
       hasMore = (await this.parts.inbox.catchUp(inboxVersion)) || hasUploaded || this.isBehind;
     }
     return { undelivered };
+  }
+
+  private async sendCard(): Promise<void> {
+    await this.uploader.sendCard();
+    await this.parts.codes.deliver();
   }
 
   private deliver(): Promise<unknown> {

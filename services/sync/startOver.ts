@@ -12,7 +12,7 @@ import type { Cursor } from "./cursor";
 /** Set while the changes that an earlier sign-in left wait for the user's word. */
 export const HELD_KEY = "held";
 
-const FORGET_FETCHED = "DELETE FROM meta WHERE key IN ('code', 'codeReplies', 'inboxVersion')";
+const FORGET_FETCHED = "DELETE FROM meta WHERE key IN ('codeReplies', 'inboxVersion')";
 const ROWS_OF_OTHER_TYPES = `SELECT rowid AS row, type, id FROM records WHERE type NOT ${IN_LISTED}`;
 const DOUBT_SENT_ROWS = `
   INSERT OR IGNORE INTO unconfirmed SELECT rowid FROM records

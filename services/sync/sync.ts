@@ -45,7 +45,7 @@ export class Sync {
   private failuresWhileOnline = 0;
 
   private constructor(private readonly parts: SyncParts) {
-    const { device, records, cursor, exchange, held, lastSynced } = parts;
+    const { device, records, cursor, codes, exchange, held, lastSynced } = parts;
     this.store = createStore<SyncState>(() => ({
       ...lastSynced.value,
       offline: !device.connected.current(),
@@ -66,6 +66,7 @@ export class Sync {
       if (cause === "written") this.noticeWork();
     });
     this.subscriptions = [
+      codes.store.subscribe(() => this.noticeWork()),
       exchange.store.subscribe(() => this.noticeWork()),
       held.store.subscribe(() => this.noticeWork()),
       device.foreground.subscribe((isInFront) => isInFront && this.soon()),
@@ -116,11 +117,11 @@ export class Sync {
   }
 
   private async recount(): Promise<void> {
-    const { outbox, exchange } = this.parts;
+    const { outbox, codes, exchange } = this.parts;
     const { unsent, failed: failedCount } = await outbox.counts();
     const failed = failedCount > 0 ? await outbox.firstFailed() : [];
     this.store.setState((state) => ({
-      pending: unsent - failedCount + exchange.countUnsent(),
+      pending: unsent - failedCount + codes.pendingCount + exchange.countUnsent(),
       failed: isSame(state.failed, failed) ? state.failed : failed,
       failedCount,
     }));

@@ -1,21 +1,12 @@
-import { scanGrayBuffer } from "@undecaf/zbar-wasm";
 import { readFile } from "node:fs/promises";
 import sharp from "sharp";
 
+import { codeIn, codeShownOn, greyPixels } from "./cardSteps";
 import { MAYA, openTab, ownCode, pictureOfCode, regenerate, toggle } from "./exchangeSteps";
 import { expect, expectAccessible, test } from "./support/fixtures";
 import { button, shown } from "./support/locators";
 
 const CODE_MODULES = 29;
-
-const greyPixels = (picture) =>
-  picture.removeAlpha().greyscale().raw().toBuffer({ resolveWithObject: true });
-
-/** Reads with ZBar, which is not the decoder that the app uses. */
-async function codeIn(picture) {
-  const { data, info } = await greyPixels(picture);
-  return (await scanGrayBuffer(Uint8Array.from(data).buffer, info.width, info.height))[0];
-}
 
 /** The white margin on the code's narrowest side, in modules. */
 async function quietZoneOf(screenshot) {
@@ -32,7 +23,6 @@ async function quietZoneOf(screenshot) {
 }
 
 const linkOf = async (account) => `evermet://card/${await account.cardToken()}`;
-const linkShownOn = async (phone) => (await codeIn(sharp(await phone.page.screenshot())))?.decode();
 
 for (const colorScheme of ["light", "dark"]) {
   test(`another decoder reads the ${colorScheme} screen, also small and turned`, async ({
@@ -55,7 +45,8 @@ for (const colorScheme of ["light", "dark"]) {
 
     await ownCode(phone).click();
     await expect(shown(phone.page, "Tap to close")).toBeVisible();
-    await expect.poll(() => linkShownOn(phone)).toBe(await linkOf(account));
+    await expect.poll(() => codeShownOn(phone)).toBe(await linkOf(account));
+    await expect(shown(phone.page, "Maya Okafor")).toBeVisible();
     expect(await phone.recorded("brightnessHolds")).toBe(1);
     await expectAccessible(phone.page);
     await button(phone.page, /Tap to close/).click();
@@ -72,9 +63,9 @@ test("the code stays whole in a wide window and a narrow one", async ({ newAccou
   await openTab(phone, "My card");
   await ownCode(phone).click();
   await expect(shown(phone.page, "Tap to close")).toBeVisible();
-  await expect.poll(() => linkShownOn(phone)).toBe(link);
+  await expect.poll(() => codeShownOn(phone)).toBe(link);
   await phone.page.setViewportSize({ width: 280, height: 568 });
-  await expect.poll(() => linkShownOn(phone)).toBe(link);
+  await expect.poll(() => codeShownOn(phone)).toBe(link);
 });
 
 test("a new card asks for a name, checks its values and starts with every switch off", async ({
@@ -92,6 +83,7 @@ test("a new card asks for a name, checks its values and starts with every switch
   await expectAccessible(page);
   await phone.setOffline(true);
   await type("Your name", "李娜");
+  await button(page, "Make my card").click();
   await expect(shown(phone.page, "Your code is on its way")).toBeVisible();
   await phone.setOffline(false);
   await expect(shown(phone.page, "A scan shares only your name")).toBeVisible();
@@ -118,6 +110,7 @@ test("a new card asks for a name, checks its values and starts with every switch
 
   const preview = page.getByRole("group", { name: "Card of 李娜" });
   await toggle(phone, "Share phone").click();
+  await button(page, /^Everyone with this code/).click();
   await toggle(phone, "Share X").click();
   await expect(preview).toContainText(/\+1 415 555 0132.*@sam_k/);
   await expectAccessible(page);
@@ -135,6 +128,69 @@ test("a new card asks for a name, checks its values and starts with every switch
   expect(contactFile).not.toContain(phone.email);
 });
 
+test("one form sets up a name, values and switches, and asks nothing more", async ({
+  newAccount,
+  newPhone,
+}) => {
+  const account = await newAccount();
+  const phone = await newPhone({ email: account.email, width: 320, height: 568 });
+  const { page } = phone;
+  const box = (name) => page.getByRole("textbox", { name, exact: true });
+  await openTab(phone, "My card");
+  await box("Your name").fill("Noor Haddad");
+  await box("Phone").fill("415 555 017");
+  await expect(shown(page, "This number doesn't look complete.")).toBeVisible();
+  await expectAccessible(page);
+  await box("Phone").pressSequentially("7");
+  await expect(shown(page, "This number doesn't look complete.")).toHaveCount(0);
+  await box("Email").fill("noor@example");
+  await box("City").fill("Leeds");
+  await box("Handle").fill("@noor.h");
+  await button(page, "Add another handle").click();
+  await box("Handle").last().fill("https://www.linkedin.com/in/noor-h");
+  for (const field of ["phone", "email", "Instagram", "LinkedIn"])
+    await toggle(phone, `Share ${field}`).click();
+  await button(page, "Make my card").click();
+  await expect(shown(page, "Enter an email address like")).toBeInViewport();
+  await box("Email").fill("noor@example.com");
+  await button(page, "Make my card").click();
+
+  await expect(ownCode(phone)).toBeVisible();
+  expect(await account.request("GET", `/cards/${await account.cardToken()}`)).toEqual({
+    ownerId: account.user.id,
+    displayName: "Noor Haddad",
+    phone: "+14155550177",
+    email: "noor@example.com",
+    handles: [
+      { platform: "instagram", username: "noor.h" },
+      { platform: "linkedin", username: "noor-h" },
+    ],
+  });
+});
+
+test("Copy gives a web link, and the picture holds the code and where to get the app", async ({
+  newAccount,
+  newPhone,
+}) => {
+  const account = await newAccount(MAYA);
+  const phone = await newPhone({ email: account.email });
+  const { page } = phone;
+  await openTab(phone, "My card");
+  await button(page, "Share").click();
+  await button(page, /^Copy link/).click();
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toMatch(new RegExp(`^https?://[^/]+/c#${await account.cardToken()}$`));
+
+  await button(page, "Share").click();
+  const download = page.waitForEvent("download");
+  await button(page, /^As a picture/).click();
+  expect((await codeIn(sharp(await (await download).path())))?.decode()).toBe(
+    await linkOf(account),
+  );
+  await expect(page.getByText(/^Get the app at \S+\/c$/)).toBeAttached();
+});
+
 test("offline, the code stays until a switch-off is waiting", async ({ newAccount, newPhone }) => {
   const account = await newAccount(MAYA);
   const phone = await newPhone({ email: account.email });
@@ -145,7 +201,7 @@ test("offline, the code stays until a switch-off is waiting", async ({ newAccoun
   await button(phone.page, "Share").click();
   await button(phone.page, /As a link/).click();
   expect(await phone.recorded("sharedTexts")).toEqual([
-    expect.stringContaining(await linkOf(account)),
+    expect.stringMatching(`https?://\\S+/c#${await account.cardToken()}$`),
   ]);
   await regenerate(phone);
   await expect(shown(phone.page, "You need a connection to regenerate.")).toBeVisible();
@@ -156,7 +212,7 @@ test("offline, the code stays until a switch-off is waiting", async ({ newAccoun
   await button(phone.page, "Back").click();
   await expect(shown(phone.page, /^Phone is still shared until you're online$/)).toBeVisible();
   await expect(shares).toContainText("Phone");
-  expect(await linkShownOn(phone)).toBeUndefined();
+  expect(await codeShownOn(phone)).toBeUndefined();
   await expectAccessible(phone.page);
   await button(phone.page, "Show anyway").click();
   await expect(ownCode(phone)).toBeVisible();
@@ -174,20 +230,21 @@ test("after a lost reply no code shows until the server says which is live", asy
   const tablet = await newPhone({ email: account.email });
   await Promise.all([phone, tablet].map(pictureOfCode));
   const oldLink = await linkOf(account);
-  await phone.page.route("**/cards/regenerate", async (route) => {
+  await phone.page.route("**/codes/main", async (route) => {
+    if (route.request().postDataJSON()?.action !== "regenerate") return route.fallback();
     await route.fetch();
     await phone.setOffline(true);
     await route.abort();
   });
   await regenerate(phone);
   await expect(shown(phone.page, "The connection dropped.")).toBeVisible();
-  await button(phone.page, "Cancel").click();
+  await button(phone.page, "Close").click();
   await expect(shown(phone.page, "Checking which code is live")).toBeVisible();
 
   await phone.setOffline(false);
   const newLink = await linkOf(account);
   expect(newLink).not.toBe(oldLink);
   await expect
-    .poll(() => Promise.all([phone, tablet].map(linkShownOn)))
+    .poll(() => Promise.all([phone, tablet].map(codeShownOn)))
     .toEqual([newLink, newLink]);
 });

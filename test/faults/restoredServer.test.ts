@@ -53,7 +53,7 @@ async function setShared(phone: TestPhone, field: "city" | "email", on: boolean)
 async function expectOnlyTheNameShared() {
   const { card } = await ben.account.exchange.lookUp(maya.token);
   expect(card).toEqual({ ownerId: maya.account.user.id, displayName: "Maya", handles: [] });
-  expect(Object.values(maya.account.card.store.getState().card.switches)).not.toContain(true);
+  expect(Object.values(maya.account.card.forCode("main").card.switches)).not.toContain(true);
 }
 
 beforeEach(async () => {
@@ -85,7 +85,7 @@ test("a restored server gets back what its backup lacks", async () => {
   await restoreAndSignIn(maya);
   const newPhone = await phoneOf(MAYA);
   expect(namesOn(newPhone)).toEqual(["Anna", "Cy", "Dov"]);
-  expect(newPhone.account.card.store.getState().card.values.city).toBe("York");
+  expect(newPhone.account.card.forCode("main").card.values.city).toBe("York");
 });
 
 test("an account made after the backup gets its book back under its new id", async () => {
@@ -101,7 +101,7 @@ test("an account made after the backup gets its book back under its new id", asy
   expect(cher.account.user.id).not.toBe(lostId);
   expect(cher.account.reminders.settings.getState().time).toBe("07:30");
   for (const phone of [cher, await phoneOf("cher@example.com")]) {
-    const { values, switches } = phone.account.card.store.getState().card;
+    const { values, switches } = phone.account.card.forCode("main").card;
     expect([namesOn(phone), values.city, switches]).toEqual([["Dov"], "York", {}]);
   }
 
@@ -120,7 +120,7 @@ test("an account deleted after the restore still has its old book removed", asyn
 
 test("no switch comes back on, and no revoked code works again", async () => {
   const revoked = maya.token;
-  await maya.account.code.regenerate();
+  await maya.account.codes.regenerate();
   maya.device.clock.set(Date.now() + DAY_MS);
   await setShared(maya, "city", false);
   await setShared(maya, "email", true);

@@ -34,9 +34,12 @@ async function expectBenToHaveNothing() {
   const { user, card, exchange } = phone.account;
   expect(user.email).toBe(BEN);
   expect(phone.people).toEqual([]);
-  expect(card.store.getState().card).toEqual({ values: { email: BEN }, switches: {} });
+  expect(card.forCode("main").card).toEqual({ values: { email: BEN }, switches: {} });
   expect(exchange.store.getState()).toEqual({ scans: [], swaps: [] });
-  expect(server().store.recordsOf(user.id)).toMatchObject([{ payload: { value: BEN } }]);
+  expect(server().store.recordsOf(user.id)).toMatchObject([
+    { payload: { value: BEN } },
+    { type: "code" },
+  ]);
 }
 
 test("an ended session waits for each open form, and keeps what it saves", async () => {

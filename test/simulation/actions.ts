@@ -60,7 +60,7 @@ async function importContacts(
 
 /** Does what a screen would. It tells the model only what the user was told had worked. */
 export async function act(action: Action, { phone, account, model, check, serial }: Hands) {
-  const { book, card, code, exchange, inbox } = account;
+  const { book, card, codes, exchange, inbox } = account;
   const people = book.store.getState().entries.map(({ person }) => person);
   const person = "pick" in action ? picked(people, action.pick) : undefined;
   const howMet = `Met <${serial}>`;
@@ -99,10 +99,10 @@ export async function act(action: Action, { phone, account, model, check, serial
       model.owedSwitchOffs[action.on ? "delete" : "add"](action.field);
       return checkSaved(saved(`share/${action.field}`).on === action.on);
     case "regenerate": {
-      const shown = code.store.getState().live?.token;
-      const failure = await code.regenerate().catch((error) => error);
+      const shown = codes.get("main")?.token;
+      const failure = await codes.regenerate().catch((error) => error);
       if (failure) return check(failure instanceof UserError, "A failed regenerate says why");
-      const stillThere = [model.own.liveToken, code.store.getState().live?.token];
+      const stillThere = [model.own.liveToken, codes.get("main")?.token];
       return check(!stillThere.includes(shown), "Regenerate never pretends");
     }
     case "scan": {

@@ -30,11 +30,11 @@ function judgeServer(world: World, account: AccountModel) {
 }
 
 function judgeScreens(world: World, { phone, model: { own } }: Seat) {
-  const { book, card, code, inbox } = phone.account!;
+  const { book, card, codes, inbox } = phone.account!;
   const people = book.store.getState().entries.map(({ person: { id, ...fields } }) => [id, fields]);
-  const { card: mine, onServer } = card.store.getState();
+  const { card: mine, onServer } = card.forCode("main");
   const fields = FIELDS.map((field) => [own.valueOf(field), own.isOn(field)]);
-  const { live, inDoubt } = code.store.getState();
+  const main = codes.get("main");
   checkSame(
     world,
     "Every phone shows what the server holds",
@@ -43,7 +43,7 @@ function judgeScreens(world: World, { phone, model: { own } }: Seat) {
       cards: [mine, onServer].map(({ values, switches }) =>
         FIELDS.map((field) => [values[field], switches[field] === true]),
       ),
-      token: !inDoubt && live?.token,
+      token: !main?.inDoubt && main?.token,
       swaps: inbox.store.getState().swaps.map(({ id }) => id),
     },
     {

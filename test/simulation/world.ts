@@ -95,7 +95,7 @@ export class World {
       await this.settle();
       await this.signIn(phone);
       const { id } = phone.account!.user;
-      const { token } = this.server.store.accountOf(id).cardToken;
+      const { token } = this.server.store.accountOf(id).codes.get("main")!;
       this.accounts.set(phone.email, new AccountModel(id, phone.email, token));
     }
     for (const { phone, model } of this.seats) {

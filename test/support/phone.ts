@@ -86,7 +86,8 @@ export class TestPhone {
 
   /** The token that My card shows. */
   get token() {
-    return this.account.code.store.getState().live!.token;
+    const { codes } = this.account;
+    return codes.get(codes.store.getState().chosenId)!.token;
   }
 
   async enterCode(email: string) {

@@ -45,8 +45,6 @@ export function labelOf(field: CardField): FieldLabel {
   return isHandleField(field) ? SOCIAL_PLATFORMS[platformOfField(field)] : PLAIN_FIELDS[field];
 }
 
-export const lookOf = labelOf;
-
 export function valueText(
   values: CardValues,
   field: CardField,
@@ -74,8 +72,12 @@ export function fieldsInWords(fields: readonly CardField[]): string {
   return [words.slice(0, -1).join(", "), words.at(-1)].filter(Boolean).join(" and ");
 }
 
+export function capitalized(words: string): string {
+  return words.replace(/^./, (initial) => initial.toUpperCase());
+}
+
 export function stillSharedMessage(fields: readonly ShareField[]): string {
-  const subject = fieldsInWords(fields).replace(/^./, (initial) => initial.toUpperCase());
+  const subject = capitalized(fieldsInWords(fields));
   return `${subject} ${fields.length > 1 ? "are" : "is"} still shared until you're online`;
 }
 

@@ -21,7 +21,7 @@ interface Props {
 
 /** A new user's name, values and switches, in one form. */
 export function SetupForm({ title, onDone }: Props): ReactElement {
-  const { card } = useAccount();
+  const { codes } = useAccount();
   const form = useSetupForm();
   const { lines, shared, freePlatforms } = form;
   const [nextPlatform] = freePlatforms;
@@ -29,7 +29,7 @@ export function SetupForm({ title, onDone }: Props): ReactElement {
   const save = useAction(async () => {
     const values = form.read();
     if (!values) return;
-    await card.setUp(values, shared);
+    await codes.setUpCard(values, shared);
     setSaved(true);
   });
   useOpenForm(useIsFocused() && form.isTouched);

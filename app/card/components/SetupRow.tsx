@@ -16,9 +16,9 @@ interface Props {
   children: ReactNode;
 }
 
-/** A box with its switch beside it, or under it where the switch would squeeze a box of several parts. */
+/** A box with its switch beside it, or under it where the switch would squeeze a date's three boxes. */
 export function SetupRow({ line: { draft, on }, onSwitch, children }: Props): ReactElement {
-  const isStacked = useIsNarrow() && (draft.kind === "birthday" || draft.kind === "handle");
+  const isStacked = useIsNarrow() && draft.kind === "birthday";
   return (
     <View style={!isStacked && styles.row}>
       <View style={!isStacked && styles.box}>

@@ -2,6 +2,7 @@ import { useRef, useState, type ReactElement } from "react";
 import type { View } from "react-native";
 
 import { Menu, showToast, useToastedAction, type MenuItem } from "@/components";
+import type { CodeWithCard } from "@/hooks/useCodes";
 import { useDevice } from "@/hooks/useServices";
 import type { SharedCard } from "@/protocol/card";
 import { shareLink } from "@/utils/card/link";
@@ -11,16 +12,17 @@ import { CodePoster } from "./CodePoster";
 import { Tile } from "./Tile";
 
 interface Props {
+  code: CodeWithCard;
   card: SharedCard;
-  /** Absent while the code may not be shown, and so may not be shared either. */
-  token: string | undefined;
+  /** A token that may not be shown may not be shared either. */
+  isLive: boolean;
 }
 
-export function ShareTile({ card, token }: Props): ReactElement {
+export function ShareTile({ code, card, isLive }: Props): ReactElement {
   const { shareSheet, clipboard, viewCapture, serverUrl } = useDevice();
   const poster = useRef<View>(null);
   const [menu, setMenu] = useState<"unopened" | "open" | "closed">("unopened");
-  const link = shareLink(token ?? "", serverUrl);
+  const link = shareLink(code.token, serverUrl);
 
   const sharePicture = useToastedAction(async () => {
     const png = await viewCapture.toPng(poster);
@@ -67,12 +69,12 @@ export function ShareTile({ card, token }: Props): ReactElement {
       <Tile icon="share-outline" label="Share" onPress={() => setMenu("open")} />
       <Menu
         visible={menu === "open"}
-        title="Share your card"
-        items={token ? [...codeItems, contactFileItem] : [contactFileItem]}
+        title={`Share your ${code.isOnlyOne ? "card" : code.label}`}
+        items={isLive ? [...codeItems, contactFileItem] : [contactFileItem]}
         onClose={() => setMenu("closed")}
       />
-      {!!token && menu !== "unopened" && (
-        <CodePoster ref={poster} name={card.displayName} token={token} />
+      {isLive && menu !== "unopened" && (
+        <CodePoster ref={poster} name={card.displayName} token={code.token} />
       )}
     </>
   );

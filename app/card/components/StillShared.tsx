@@ -13,9 +13,9 @@ import { stillSharedMessage } from "@/utils/card/describe";
 import { Unseen } from "./Unseen";
 
 /** Lies over the foot of the screen. In the layout, it would move the switches as it came and went. */
-export function StillShared(): ReactElement | null {
+export function StillShared({ codeId }: { codeId: string }): ReactElement | null {
   const { card, sync } = useAccount();
-  const { stillShared } = useStore(card.store);
+  const { stillShared } = useStore(card.store).forCode(codeId);
   const isStalled = useStore(sync.store, ({ problem }) => problem !== null);
   const backgroundColor = usePalette().sheet;
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.md;
@@ -29,7 +29,7 @@ export function StillShared(): ReactElement | null {
 
 /** Ends the content, so that its last row can be scrolled clear of the longest such notice. */
 export function RoomForStillShared(): ReactElement {
-  const { values } = useStore(useAccount().card.store).card;
+  const { values } = useStore(useAccount().card.store);
   return (
     <Unseen>
       <Notice message={`${stillSharedMessage(SHARE_FIELDS.filter((field) => values[field]))}.`} />

@@ -18,7 +18,7 @@ interface Props {
 
 /** Edits or removes one of the card's values. It is open for as long as it is mounted. */
 export function ValueDialog({ field, onClose }: Props): ReactElement {
-  const { card } = useAccount();
+  const { card, codes } = useAccount();
   const { locale, clock } = useDevice();
   const [values] = useState(card.values);
   const [draft, setDraft] = useState(() => draftOf(values, field, locale.languageTag));
@@ -40,6 +40,9 @@ export function ValueDialog({ field, onClose }: Props): ReactElement {
       visible
       icon={labelOf(fieldOfDraft(draft)).icon}
       title={draft.kind === "handle" && !isSet ? "Add a handle" : `Your ${fieldsInWords([field])}`}
+      message={
+        isSet && codes.all.length > 1 ? "A change here holds for all your codes." : undefined
+      }
       confirmLabel="Save"
       busy={change.busy}
       onConfirm={save}

@@ -1,3 +1,4 @@
+import { CODES } from "./codes";
 import { EXCHANGE_TABLE } from "./exchange";
 import { IMPORT_UNDO } from "./importUndo";
 import { SWAPS } from "./swaps";
@@ -22,4 +23,5 @@ export const MIGRATIONS: readonly string[] = [
   EXCHANGE_TABLE,
   SWAPS,
   IMPORT_UNDO,
+  CODES,
 ];

@@ -76,7 +76,8 @@ onBothStores((server) => {
           const switched = round.edits.filter(({ kind }) => !kind.endsWith("value"));
           for (const { field, stamp } of removals.splice(0)) {
             if (switched.some((edit) => edit.field === field)) continue;
-            play({ kind: "off", field, text: "", stamp });
+            const switchedAt = winners.get(`share ${field}`)?.stamp ?? 0;
+            play({ kind: "off", field, text: "", stamp: Math.max(stamp, switchedAt + 1) });
           }
           const shown = new Map<ShareField, unknown>();
           for (const field of SHARE_FIELDS) {

@@ -127,7 +127,7 @@ onBothStores((server) => {
     const [full, cut] = [await ana.pull(cursor), await ana.pull()];
     expect([full.changes.length, full.more]).toEqual([1000, false]);
     expect([cut.changes.length, cut.more]).toEqual([1000, true]);
-    expect((await ana.pull(cut.cursor)).changes).toEqual(full.changes.slice(-1));
+    expect((await ana.pull(cut.cursor)).changes).toEqual(full.changes.slice(-cursor));
   });
 
   test("a page of large people stops at about 1 MB, and the next pages hold the rest", async () => {

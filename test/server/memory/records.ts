@@ -3,6 +3,7 @@ import { bytesOf, LIMITS } from "@/protocol/limits";
 import { recordKey } from "@/protocol/recordTypes";
 import type { Store } from "@/server/store";
 
+import { mainTokenOf } from "./cards";
 import { inboxVersionOf, pendingSwapIds, settleSwaps } from "./swaps";
 import type { Tables } from "./tables";
 
@@ -57,7 +58,7 @@ export function recordStore(tables: Tables): Store["records"] {
       return planned;
     },
     async pull(userId, { since, bytes, deletedSince, people }) {
-      const { records, counter, epoch = 0, cardToken } = accountOf(userId);
+      const { records, counter, epoch = 0 } = accountOf(userId);
       const wanted = [...records.values()].filter(
         ({ seq, change }) =>
           seq > since && (!isPerson(change) || (people && (!change.deleted || seq > deletedSince))),
@@ -69,7 +70,7 @@ export function recordStore(tables: Tables): Store["records"] {
         counter,
         epoch,
         inboxVersion: inboxVersionOf(tables, userId),
-        cardToken,
+        cardToken: mainTokenOf(tables, userId),
       };
     },
     async read(userId, keys, bytes) {

@@ -1,6 +1,6 @@
 import type { User } from "@/protocol/auth";
-import type { LiveToken } from "@/protocol/card";
 import type { Change } from "@/protocol/changes";
+import type { Code } from "@/protocol/codes";
 import { recordKey } from "@/protocol/recordTypes";
 import { assembleCard } from "@/protocol/sharing";
 import { ApiError } from "@/server/errors";
@@ -11,7 +11,8 @@ import type { PendingSwap } from "@/server/store/swaps";
 
 interface MemoryAccount {
   user: User;
-  cardToken: LiveToken;
+  /** Null for one that was removed. */
+  codes: Map<string, Code | null>;
   counter: number;
   livingPeople: number;
   bookBytes?: number;
@@ -43,7 +44,9 @@ export function createTables() {
     Array.from(accountOf(userId).records.values(), ({ change }) => change);
   const cardOf = (userId: string) => assembleCard(recordsOf(userId));
   const holderOf = (token: string) =>
-    [...accounts.values()].find(({ cardToken }) => cardToken.token === token);
+    [...accounts.values()].find((account) =>
+      [...account.codes.values()].some((code) => code?.token === token && !code.ended),
+    );
 
   function write(account: MemoryAccount, change: Change) {
     account.records.delete(recordKey(change));

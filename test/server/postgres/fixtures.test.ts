@@ -12,6 +12,19 @@ import { serverForSuite, startPostgresServer } from "../servers";
 const FIXTURES = join(__dirname, "../../fixtures");
 const folders = readdirSync(FIXTURES).filter((name) => name.startsWith("server-"));
 
+/** The one token of 1.0.0 has become a record: a Main code that counts as shown. */
+function withMainCode(page) {
+  if (page.changes.some(({ type }) => type === "code")) return page;
+  const payload = expect.objectContaining({
+    name: "Main",
+    token: page.cardToken.token,
+    endsAt: null,
+    shown: true,
+  });
+  const main = expect.objectContaining({ type: "code", id: "main", payload });
+  return { ...page, changes: [...page.changes, main], cursor: page.cursor + 1 };
+}
+
 describe.each(folders)("the database of %s", (folder) => {
   const read = (name: string) => readFileSync(join(FIXTURES, folder, name), "utf8");
   const contents: ServerContents = JSON.parse(read("contents.json"));
@@ -29,7 +42,9 @@ describe.each(folders)("the database of %s", (folder) => {
 
   test("gives each session its whole book, card and inbox", async () => {
     const views = await Promise.all(members().map((member) => member.view()));
-    expect(views).toEqual(contents.accounts.map(({ view }) => view));
+    expect(views).toEqual(
+      contents.accounts.map(({ view }) => ({ ...view, page: withMainCode(view.page) })),
+    );
   });
 
   test("still takes the mailed code and the passkey", async () => {

@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from "react";
+
+import { Dialog, Field, KEYPADS } from "@/components";
+import { useAction } from "@/hooks/useAction";
+import { useOpenForm } from "@/hooks/useOpenForm";
+
+interface Props {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  initialName?: string;
+  save: (name: string) => Promise<void>;
+  onClose: () => void;
+}
+
+/** Asks for a code's name. It is open for as long as it is mounted. */
+export function CodeNameDialog({ initialName = "", save, onClose, ...words }: Props): ReactElement {
+  const [name, setName] = useState(initialName);
+  const saving = useAction(async () => {
+    await save(name);
+    onClose();
+  });
+  useOpenForm();
+  return (
+    <Dialog
+      visible
+      icon="qr-code-outline"
+      busy={saving.busy}
+      onConfirm={saving.run}
+      onCancel={onClose}
+      {...words}
+    >
+      <Field
+        autoFocus
+        label="Name, seen only by you"
+        placeholder="Such as Work or Friends"
+        value={name}
+        error={saving.error}
+        onChange={saving.clearError}
+        onChangeText={setName}
+        onSubmitEditing={() => saving.run()}
+        {...KEYPADS.name}
+      />
+    </Dialog>
+  );
+}
