@@ -15,8 +15,6 @@ export interface BookEntry extends Searchable {
   sortKey: string;
 }
 
-export type { DuplicatePair };
-
 function byName(left: BookEntry, right: BookEntry): number {
   return compareKeys(left.sortKey, right.sortKey) || byId(left.person, right.person);
 }

@@ -10,7 +10,7 @@ import { groupRepeats, inFixedOrder, repeatKeyOf } from "@/utils/identity/repeat
 import type { Details } from "@/utils/people/details";
 import { fullName } from "@/utils/people/fields";
 import { importIdOf } from "@/utils/people/importIds";
-import { mapPaced, yieldToScreen } from "@/utils/slices";
+import { mapPaced, Turn, yieldToScreen } from "@/utils/slices";
 
 import type { PersonWrite } from "../book/book";
 import type { ImportTarget, KnownPeople } from "./knownPeople";
@@ -58,6 +58,7 @@ export class ImportPlan {
   readonly reversals: [string, Reversal][] = [];
   private readonly namesakes = new Map<string, ReadPick[]>();
   private readonly drafts = new Map<string, Draft>();
+  private readCount = 0;
 
   constructor(
     private readonly target: ImportTarget,
@@ -72,12 +73,19 @@ export class ImportPlan {
     const read = this.target.read(contact);
     if (!read) return append(this.remarks, "failed", row.name);
     const { details } = read;
+    this.readCount += 1;
     append(this.namesakes, repeatKeyOf(details), { row, tick, contact, read, details });
   }
 
   async place(known: KnownPeople, onProgress: (share: number) => void): Promise<PersonWrite[]> {
-    const groups = [...this.namesakes.values()];
-    await mapPaced(groups, (namesakes) => this.placeNamesakes(namesakes, known), onProgress);
+    const turn = new Turn();
+    let placed = 0;
+    for (const count of this.placeAll(known)) {
+      placed += count;
+      if (!turn.isOver) continue;
+      onProgress(placed / this.readCount);
+      await turn.waitForNext();
+    }
     const writes: PersonWrite[] = [];
     await mapPaced([...this.drafts], ([id, { fields, hasNewContact }]) => {
       const held = this.target.book.get(id);
@@ -102,14 +110,22 @@ export class ImportPlan {
     });
   }
 
-  private placeNamesakes(namesakes: readonly ReadPick[], known: KnownPeople): void {
-    const strangers: ReadPick[] = [];
-    for (const pick of inFixedOrder(namesakes)) {
-      if (!this.updateEntry(pick, known)) strangers.push(pick);
-    }
-    for (const repeats of groupRepeats(strangers)) {
-      const id = this.newId();
-      for (const pick of repeats) this.apply(id, pick, true);
+  /** Yields how many contacts each step placed, so that a thousand namesakes can't hold the screen. */
+  private *placeAll(known: KnownPeople): Generator<number> {
+    for (const namesakes of this.namesakes.values()) {
+      const strangers: ReadPick[] = [];
+      for (const pick of inFixedOrder(namesakes)) {
+        const isPlaced = this.updateEntry(pick, known);
+        if (!isPlaced) strangers.push(pick);
+        yield Number(isPlaced);
+      }
+      for (const repeats of groupRepeats(strangers)) {
+        const id = this.newId();
+        for (const pick of repeats) {
+          this.apply(id, pick, true);
+          yield 1;
+        }
+      }
     }
   }
 

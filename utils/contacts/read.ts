@@ -1,6 +1,5 @@
 import { LIMITS, TEXT_LIMITS } from "@/protocol/limits";
 import type { EmailEntry, PhoneEntry } from "@/protocol/person";
-import { cleanText } from "@/protocol/text";
 import type { Contact } from "@/types/addressBook";
 import type { CalendarDate } from "@/utils/dates/dates";
 import { readEmail } from "@/utils/forms/contactText";
@@ -13,7 +12,7 @@ import { readBirthday } from "./dates";
 import { Leftovers, type Remark } from "./leftovers";
 import { readHandles } from "./links";
 import { nameOf, type ContactName } from "./names";
-import { cutTo, joinParts, oneLine, readableLabel, type RawText } from "./text";
+import { composed, cutTo, joinParts, oneLine, readableLabel, type RawText } from "./text";
 
 /** What a contact is read by: the phone's region, and the day. */
 export interface ReadingContext {
@@ -124,7 +123,7 @@ export function readContact(contact: Contact, { region, today }: ReadingContext)
     lastName: leftovers.fit("Last name", whole.lastName, "name"),
     isMakeshift: whole.isMakeshift,
   };
-  const note = cleanText(contact.note ?? "").replace(/\r\n?/g, "\n");
+  const note = composed(contact.note ?? "").replace(/\r\n?/g, "\n");
   const notesSoFar = (): string => [...leftovers.lines, note].filter(Boolean).join("\n");
   const details: Details = {
     name: name.isMakeshift ? undefined : fullName(name),

@@ -5,6 +5,7 @@ export type RawText = string | null | undefined;
 // Most text is plain, and this is far quicker than cleaning it.
 const UNTIDY = /[^ -~]|^ | $| {2}/;
 const BREAKS_AND_BLANKS = /[\s\p{Cc}]+/gu;
+const DECOMPOSED = /[\p{M}\u1100-\u11ff]/u;
 const VISIBLE = /[^\s\p{Cf}]/u;
 const APPLE_WRAPPER = /^_\$!<(.*)>!\$_$/;
 const CAMEL_CASE = /^[a-z]{2,}(?:[A-Z][a-z]+)*$/;
@@ -21,10 +22,17 @@ const KNOWN_LABELS = new Map([
   ["ttyTdd", "TTY"],
 ]);
 
+/** Storable text with its accents composed, since Macs save "é" as a letter and a mark. */
+export function composed(text: string): string {
+  const clean = cleanText(text);
+  // Normalising crosses into Java on Android.
+  return DECOMPOSED.test(clean) ? clean.normalize("NFC") : clean;
+}
+
 /** Storable text on one line, or nothing if none of it would show. */
 export function oneLine(text: RawText): string {
   if (!text || !UNTIDY.test(text)) return text ?? "";
-  const line = cleanText(text.replace(BREAKS_AND_BLANKS, " "));
+  const line = composed(text.replace(BREAKS_AND_BLANKS, " "));
   return VISIBLE.test(line) ? line : "";
 }
 

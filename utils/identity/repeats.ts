@@ -33,8 +33,10 @@ export function inFixedOrder<T extends { details: Details }>(contacts: readonly 
  * Sorts contacts with one `repeatKeyOf` into people, since address books repeat them. A contact
  * joins a person if it is surely one of their contacts, and differs from none.
  */
-export function groupRepeats<T extends { details: Details }>(contacts: readonly T[]): T[][] {
-  if (contacts.length < 2) return contacts.map((contact) => [contact]);
+export function* groupRepeats<T extends { details: Details }>(
+  contacts: readonly T[],
+): Generator<T[]> {
+  if (contacts.length < 2) return yield* contacts.map((contact) => [contact]);
   const waiting = new Set(contacts);
   const byLink = new Groups<T>();
   for (const contact of contacts) {
@@ -46,7 +48,6 @@ export function groupRepeats<T extends { details: Details }>(contacts: readonly 
     return contact;
   };
 
-  const people: T[][] = [];
   for (const first of waiting) {
     const person = [take(first)];
     for (const { details } of person) {
@@ -59,7 +60,6 @@ export function groupRepeats<T extends { details: Details }>(contacts: readonly 
         if (fits) person.push(take(other));
       }
     }
-    people.push(person);
+    yield person;
   }
-  return people;
 }

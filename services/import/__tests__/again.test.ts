@@ -96,3 +96,12 @@ test("Book offers to combine someone whom two phones imported apart, until the u
   for (const phone of [a, b]) await phone.sync();
   expect([offers(a), offers(b)]).toEqual([[], []]);
 });
+
+test("a contact whose accents are saved in another way has not changed", async () => {
+  const zoe = { ...contact(1, "Zoé Müller"), company: "Café Nørd", note: "Née à Sète" };
+  const phone = await newPhone([zoe]);
+  await runImport(phone);
+  await edit(phone, "Zoé", { notes: "" });
+  phone.device.addressBook.contacts = [JSON.parse(JSON.stringify(zoe).normalize("NFD"))];
+  expect(await runImport(phone, [1])).toMatchObject({ unchanged: 1 });
+});
