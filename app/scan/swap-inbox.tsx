@@ -11,14 +11,14 @@ import { DismissAllDialog } from "./components/DismissAllDialog";
 import { SwapList } from "./components/SwapList";
 
 const OFFLINE_MESSAGE = "You're offline. New cards arrive when you reconnect.";
-const FAILING_MESSAGE = "Syncing isn't working just now, so there may be more cards than these.";
+const FAILING_MESSAGE = "Sync isn't working, so new cards may be missing here.";
 
 export function SwapInboxScreen(): ReactElement {
   const { inbox, sync } = useAccount();
   const hasSeveral = useStore(inbox.store, ({ count }) => count > 1);
   const downloading = useStore(inbox.store, (state) => state.downloading);
   const offline = useStore(sync.store, (state) => state.offline);
-  const isStalled = useStore(sync.store, ({ problem }) => offline || problem !== null);
+  const isStalled = useStore(sync.store, (state) => state.offline || state.isFailing);
   const [asked, ask] = useState<"acceptAll" | "dismissAll">();
   useFocusEffect(useCallback(() => sync.watch(), [sync]));
 
