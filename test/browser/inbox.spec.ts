@@ -45,6 +45,24 @@ test("a long inbox scrolls to its end, and Accept all leaves the possible match,
   await expect.poll(async () => (await maya.request("GET", "/swaps")).swaps).toHaveLength(1);
 });
 
+test("Accept all takes the occasion's line and place", async ({ newAccount, newPhone, stack }) => {
+  const maya = await newAccount({ card });
+  await sendFromAudience(stack, await maya.cardToken(), listenerCards(2));
+  const { page } = await newPhone({ email: maya.email });
+  await page.getByRole("tab", { name: "Scan" }).click();
+  await button(page, /^Start an occasion/).click();
+  await page.getByRole("textbox", { name: "How you're meeting people" }).fill("Slush 2027");
+  await page.getByRole("textbox", { name: "Place" }).fill("Helsinki");
+  await button(page, "Start").click();
+  await page.getByRole("tab", { name: "Book" }).click();
+
+  await button(page, "2 cards sent back").click();
+  await button(page, "Accept all").click();
+  await page.getByRole("dialog").getByRole("button", { name: "Accept all" }).click();
+  const met = { howMet: "Slush 2027", metPlace: "Helsinki" };
+  await expect.poll(() => maya.people()).toMatchObject([met, met]);
+});
+
 test("Dismiss all asks first", async ({ newAccount, newPhone, stack }) => {
   const maya = await newAccount({ card });
   await sendFromAudience(stack, await maya.cardToken(), listenerCards(3));

@@ -70,10 +70,7 @@ describe("a long inbox", () => {
     const idle = await trafficOfRound();
     await send([{ displayName: "Late" }]);
     const withOneMore = await trafficOfRound();
-    expect([idle, withOneMore].map(pathsOf)).toEqual([
-      ["/sync/pull"],
-      ["/sync/pull", "/swaps"],
-    ]);
+    expect([idle, withOneMore].map(pathsOf)).toEqual([["/sync/pull"], ["/sync/pull", "/swaps"]]);
     expect([...idle, ...withOneMore].filter(({ bytes }) => bytes >= 1000)).toEqual([]);
     expect(state().count).toBe(251);
   });
@@ -183,10 +180,7 @@ test("Accept all updates those it knows, and leaves possible matches and full no
 test("a card that can't be saved doesn't stop Accept all", async () => {
   const handle = { username: "big", url: `https://example.com/${"𠮷".repeat(1980)}` };
   const handles = Object.fromEntries(HANDLE_PLATFORMS.map((name) => [handleField(name), handle]));
-  await receive([
-    { displayName: "Big", ...handles },
-    { displayName: "New" },
-  ]);
+  await receive([{ displayName: "Big", ...handles }, { displayName: "New" }]);
   await maya.account.inbox.acceptAll(TALK);
   expect([maya.people.map(fullName), names()]).toEqual([["New"], ["Big"]]);
 });
