@@ -19,22 +19,27 @@ export function ScannerScreen(): ReactElement {
   const isFocused = useIsFocused();
   const { camera } = useDevice();
   const { exchange } = useAccount();
-  const { overlay, closeOffer, see, take, open } = useCodeReader();
+  const { overlay, onCameraCode, openOrOffer, open, closeOffer } = useCodeReader();
   // Without icons the buttons still share a line, and leave the camera its room.
   const isNarrow = useIsNarrow();
   const [isPasting, setPasting] = useState(false);
 
   const readFromPhoto = useToastedAction(async () => {
-    const codes = await camera.readPhoto();
+    const codes = await camera.readPhoto().catch((cause: unknown) => {
+      // Android can't read a photo without Google Play.
+      throw new UserError("This phone couldn't read the photo. Use the camera, or paste a link.", {
+        cause,
+      });
+    });
     if (codes?.length === 0) throw new UserError("No code was found in this photo.");
-    if (codes) take(exchange.readCodes(codes));
+    if (codes) openOrOffer(exchange.readCodes(codes));
   });
 
   return (
     <Screen title="Scan" subtitle="Point the camera at their code">
       <OccasionRow />
       <View style={styles.camera}>
-        {isFocused && <CameraArea onCode={(content) => isPasting || see(content)} />}
+        {isFocused && <CameraArea onCode={(content) => isPasting || onCameraCode(content)} />}
         {overlay?.kind === "refusal" && <CameraHint message={overlay.message} />}
         {overlay?.kind === "repeat" && (
           <CameraHint message="You've scanned this code." onOpenAgain={() => open(overlay.code)} />
@@ -63,7 +68,7 @@ export function ScannerScreen(): ReactElement {
       </ButtonRow>
       {isPasting && (
         <PasteLinkDialog
-          onText={(text) => take(exchange.readPasted(text))}
+          onText={(text) => openOrOffer(exchange.readPasted(text))}
           onClose={() => setPasting(false)}
         />
       )}

@@ -3,11 +3,13 @@ import { useEffect, useRef, useState } from "react";
 
 import { useAccount, useDevice } from "@/hooks/useServices";
 import type { ForeignScan, ScannedCode } from "@/services/exchange/scannedCode";
+import { isCardLink } from "@/utils/card/link";
 import { messageOf } from "@/utils/errors";
 
-const HINT_SHOWN_MS = 2500;
+/** A code counts as in view for this long after the camera last reported it. */
+const IN_VIEW_MS = 2000;
 
-/** What is shown over the camera. An offer stays, and the others go soon after their code does. */
+/** What is shown over the camera. An offer stays, and the others go once their code has. */
 type Overlay =
   | { kind: "offer"; code: ForeignScan }
   | { kind: "repeat"; code: ScannedCode }
@@ -15,20 +17,21 @@ type Overlay =
 
 interface CodeReader {
   overlay: Overlay | undefined;
-  closeOffer: (code: ScannedCode) => void;
   /** For the camera, which reports a code many times a second. */
-  see: (content: string) => void;
+  onCameraCode: (content: string) => void;
   /** Opens an Evermet code, and offers to add from any other. */
-  take: (code: ScannedCode) => void;
+  openOrOffer: (code: ScannedCode) => void;
   open: (code: ScannedCode) => void;
+  closeOffer: (code: ScannedCode) => void;
 }
 
 export function useCodeReader(): CodeReader {
   const navigation = useNavigation();
-  const { clock, haptics } = useDevice();
+  const { clock, haptics, serverUrl } = useDevice();
   const { exchange } = useAccount();
   const [overlay, setOverlay] = useState<Overlay>();
-  // On coming back from a result, the code that gave it is often still in view.
+  const offered = useRef<{ text: string; seenAt: number }>(undefined);
+  // After a result, the code that gave it is often still in view, and must not open again.
   const handled = useRef(new Set<string>());
   const { key } = useRoute();
   const isChosenTab = useNavigationState(({ routes, index }) => routes[index]?.key === key);
@@ -37,13 +40,19 @@ export function useCodeReader(): CodeReader {
     if (!isChosenTab) handled.current.clear();
   }, [isChosenTab]);
   useEffect(() => {
-    if (overlay && overlay.kind !== "offer")
-      return clock.after(HINT_SHOWN_MS, () => setOverlay(undefined));
+    if (!overlay || overlay.kind === "offer") return undefined;
+    return clock.after(IN_VIEW_MS, () => setOverlay(undefined));
   }, [clock, overlay]);
+
+  function show(next: Overlay | undefined): void {
+    offered.current =
+      next?.kind === "offer" ? { text: next.code.text, seenAt: clock.elapsed() } : undefined;
+    setOverlay(next);
+  }
 
   function closeOffer(code: ScannedCode): void {
     handled.current.add(code.text);
-    setOverlay(undefined);
+    show(undefined);
   }
 
   function open(code: ScannedCode): void {
@@ -52,24 +61,32 @@ export function useCodeReader(): CodeReader {
     else navigation.navigate("ContactResult", { code: code.text });
   }
 
-  function take(code: ScannedCode): void {
+  function openOrOffer(code: ScannedCode): void {
     haptics.success();
     if ("token" in code) open(code);
-    else setOverlay({ kind: "offer", code });
+    else show({ kind: "offer", code });
   }
 
-  function see(content: string): void {
-    const isOffered = overlay?.kind === "offer" && overlay.code.text === content;
+  /** A printed card may show two codes, and the offer must not flicker between them. */
+  function yieldsToOffer(content: string): boolean {
+    const offer = offered.current;
+    if (!offer) return false;
+    if (content === offer.text) offer.seenAt = clock.elapsed();
+    const isOfferInView = clock.elapsed() - offer.seenAt < IN_VIEW_MS;
+    return handled.current.has(content) || (isOfferInView && !isCardLink(content, serverUrl));
+  }
+
+  function onCameraCode(content: string): void {
     // Unlike state, `isFocused` changes as soon as a result is opened.
-    if (isOffered || !navigation.isFocused()) return;
+    if (!navigation.isFocused() || yieldsToOffer(content)) return;
     try {
       const code = exchange.readCodes([content]);
-      if (!handled.current.has(content)) return take(code);
-      setOverlay({ kind: "repeat", code });
+      if (handled.current.has(content)) show({ kind: "repeat", code });
+      else openOrOffer(code);
     } catch (error) {
-      setOverlay({ kind: "refusal", message: messageOf(error) });
+      show({ kind: "refusal", message: messageOf(error) });
     }
   }
 
-  return { overlay, closeOffer, see, take, open };
+  return { overlay, onCameraCode, openOrOffer, open, closeOffer };
 }

@@ -5,9 +5,8 @@ import { useStore } from "zustand";
 
 import { EmptyState, LongList, PanelSlice, Screen } from "@/components";
 import { SPACE } from "@/constants/theme";
-import { useAccount, useDevice } from "@/hooks/useServices";
+import { useAccount } from "@/hooks/useServices";
 import { isWaiting, type PendingScan } from "@/services/exchange/exchangeState";
-import { formatCount } from "@/utils/text/count";
 
 import { FailedScanNotice } from "./components/FailedScanNotice";
 import { OutgoingSwapNotice } from "./components/OutgoingSwapNotice";
@@ -15,7 +14,6 @@ import { WaitingScanRow } from "./components/WaitingScanRow";
 
 export function WaitingScansScreen(): ReactElement {
   const { scans, swaps } = useStore(useAccount().exchange.store);
-  const { languageTag } = useDevice().locale;
   const newestFirst = scans.filter(isWaiting).reverse();
   const count = newestFirst.length;
   const notices = [
@@ -28,7 +26,7 @@ export function WaitingScansScreen(): ReactElement {
   // The list recycles its rows, so the key keeps an open question from passing to another scan.
   const renderRow = ({ item, index }: ListRenderItemInfo<PendingScan>): ReactElement => (
     <PanelSlice first={index === 0} last={index === count - 1}>
-      <WaitingScanRow key={item.id} scan={item} />
+      <WaitingScanRow key={item.id} scan={item} brief />
     </PanelSlice>
   );
 
@@ -36,9 +34,7 @@ export function WaitingScansScreen(): ReactElement {
     <Screen
       back
       title="Waiting scans"
-      subtitle={
-        count > 0 ? `${formatCount(count, "scan", languageTag)}. Tap one to edit it.` : undefined
-      }
+      subtitle={count > 0 ? "Tap one to edit it" : undefined}
       scroll={false}
     >
       {count + notices.length > 0 ? (

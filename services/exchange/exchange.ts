@@ -50,7 +50,7 @@ export class Exchange {
 
   static async open(parts: ExchangeParts, storage: KeyValueStore): Promise<Exchange> {
     const table = await ExchangeTable.open(parts.records.file);
-    await migrateQueues(storage, table);
+    await migrateQueues(storage, table, parts.device.log);
     return new Exchange(parts, table);
   }
 

@@ -1,6 +1,8 @@
 import { z } from "zod";
 
 import type { KeyValueStore } from "@/types/storage";
+import type { Logger } from "@/types/system";
+import { logError } from "@/utils/logError";
 
 import { outgoingSwapSchema, pendingScanSchema, upsert, type Failure } from "./exchangeState";
 import type { ExchangeTable } from "./exchangeTable";
@@ -28,14 +30,28 @@ const queuesSchema = z.object({
   cardsBack: z.array(outgoingSwapSchema.extend({ failure })),
 });
 
+/** A damaged value stays where it is, and must not keep the book from opening. */
+function readQueues(saved: string, log: Logger): z.infer<typeof queuesSchema> | undefined {
+  try {
+    return queuesSchema.parse(JSON.parse(saved));
+  } catch (error) {
+    logError(log, "read 1.0.0's waiting scans", error);
+    return undefined;
+  }
+}
+
 /**
  * Moves the queues that 1.0.0 kept in key-value storage into the table. Nothing else uses the table
  * until the key is gone, so a move that a kill cuts short is simply made again.
  */
-export async function migrateQueues(storage: KeyValueStore, table: ExchangeTable): Promise<void> {
+export async function migrateQueues(
+  storage: KeyValueStore,
+  table: ExchangeTable,
+  log: Logger,
+): Promise<void> {
   const saved = await storage.get(KEY);
-  if (saved === null) return;
-  const old = queuesSchema.parse(JSON.parse(saved));
+  const old = saved !== null && readQueues(saved, log);
+  if (!old) return;
   await table.update(({ scans, swaps }) => ({
     scans: old.scans.reduce(upsert, scans),
     swaps: old.cardsBack.reduce(upsert, swaps),

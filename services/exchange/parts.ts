@@ -8,7 +8,7 @@ import type { SwapInbox } from "./swapInbox";
 
 /** The account's services that the scanner's side works with. */
 export interface ExchangeParts {
-  device: Pick<ServiceDevice, "clock" | "newId" | "locale" | "serverUrl">;
+  device: Pick<ServiceDevice, "clock" | "newId" | "locale" | "serverUrl" | "log">;
   userId: string;
   api: Api;
   records: Records;

@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.control,
-    backgroundColor: FIXED_COLORS.cameraScrim,
+    backgroundColor: FIXED_COLORS.viewfinder,
   },
   again: { marginVertical: -SPACE.sm },
   link: { textDecorationLine: "underline" },

@@ -30,7 +30,7 @@ export function HowMetField({ draft, autoFocus = true }: Props): ReactElement {
   return (
     <>
       <Field
-        autoFocus={autoFocus && isSuggestion}
+        autoFocus={autoFocus && isSuggestion && !needsReading}
         selectTextOnFocus={isSuggestion}
         label="How did you meet?"
         returnKeyType="done"

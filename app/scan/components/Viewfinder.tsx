@@ -34,7 +34,7 @@ export function Viewfinder({ onCode, onFailure }: Props): ReactElement {
 const styles = StyleSheet.create({
   viewfinder: {
     flex: 1,
-    minHeight: 260,
+    minHeight: 220,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADIUS.card,

@@ -13,7 +13,13 @@ import { fullName } from "@/utils/people/fields";
 import { usePersonWithToken } from "../usePersonWithToken";
 import { linesOf, waitingOutcome } from "../wording";
 
-export function WaitingScanRow({ scan }: { scan: PendingScan }): ReactElement {
+interface Props {
+  scan: PendingScan;
+  /** Leaves out what will become of it, which the row that opens the list has said. */
+  brief?: boolean;
+}
+
+export function WaitingScanRow({ scan, brief }: Props): ReactElement {
   const navigation = useNavigation();
   const { exchange } = useAccount();
   const { locale } = useDevice();
@@ -21,7 +27,7 @@ export function WaitingScanRow({ scan }: { scan: PendingScan }): ReactElement {
   const known = usePersonWithToken(scan.token);
   const [title, ...lines] = [known ? fullName(known) : scan.name, linesOf(scan)].filter(Boolean);
   const time = formatMoment(Date.parse(scan.scannedAt), useNow(), locale);
-  const notes = [`${waitingOutcome(known)}.`, ...(scan.sendBack ? ["Sends your card back."] : [])];
+  const notes = [!brief && `${waitingOutcome(known)}.`, scan.sendBack && "Sends your card back."];
   const cancel = useConfirmation(() => exchange.dismiss(scan.id));
   return (
     <>
@@ -29,7 +35,7 @@ export function WaitingScanRow({ scan }: { scan: PendingScan }): ReactElement {
         icon={isNarrow ? undefined : "time-outline"}
         overline={time}
         title={title}
-        subtitle={[...lines, ...notes].join("\n")}
+        subtitle={[...lines, ...notes].filter(Boolean).join("\n")}
         onPress={() => navigation.navigate("EditScan", { scanId: scan.id })}
         control={
           <IconButton

@@ -224,3 +224,12 @@ test("the scans that 1.0.0 queued move over once, though the app is killed halfw
   expect(ben.people).toMatchObject([{ howMet: "Night train", metDate: "2027-01-03" }]);
   expect(inbox(dev)).toHaveLength(1);
 });
+
+test("a damaged queue from 1.0.0 is left where it is, and the book opens", async () => {
+  const key = `account/${ben.account.user.id}/exchange`;
+  await scan(ben, dev.token);
+  await ben.device.storage.set(key, '{"scans":[{"howMet":"Night');
+  await ben.restart();
+  expect(ben.people).toHaveLength(1);
+  expect(await ben.device.storage.get(key)).toContain("Night");
+});
