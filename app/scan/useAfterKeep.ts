@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
 
-import { showToast } from "@/components";
+import { hideToast, showToast } from "@/components";
 
 import { useOccasion } from "./useOccasion";
 
@@ -14,6 +15,8 @@ interface AfterKeep {
 export function useAfterKeep(): AfterKeep {
   const navigation = useNavigation();
   const scansNext = useOccasion() !== undefined;
+  // The last scan's confirmation would read as this one's.
+  useEffect(hideToast, []);
 
   function leave(message: string, personId?: string): void {
     navigation.dispatch(

@@ -14,8 +14,6 @@ export interface SwapDraft {
   /** The codes to pick from. None until this phone has fetched the card. */
   codes: CodeWithCard[];
   code: CodeWithCard | undefined;
-  /** Whether the user has several codes, and so needs to be told which one this is. */
-  namesCode: boolean;
   change: (choice: SwapChoice) => void;
 }
 
@@ -31,5 +29,5 @@ export function useSwapDraft(preset: SwapChoice | undefined): SwapDraft {
   // Another code may share more, so none is sent in place of one that was removed or has ended.
   const sendBack = !!code?.shared && code.id === wanted?.codeId && wanted.sendBack;
   const choice = { sendBack, codeId: code?.id ?? MAIN_CODE_ID };
-  return { choice, codes, code, namesCode: all.length > 1, change };
+  return { choice, codes, code, change };
 }

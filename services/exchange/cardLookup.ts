@@ -10,8 +10,8 @@ import type { ExchangeParts } from "./parts";
 
 export type ScannedCard = Required<CardReceipt>;
 
-export function refuseOwnCode({ code }: ExchangeParts, token: string): void {
-  if (code.isOwnToken(token)) throw new OwnCodeError();
+export function refuseOwnCode({ codes }: ExchangeParts, token: string): void {
+  if (codes.isOwnToken(token)) throw new OwnCodeError();
 }
 
 export async function lookUpCard(parts: ExchangeParts, token: string): Promise<ScannedCard> {

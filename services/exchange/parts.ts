@@ -2,6 +2,7 @@ import type { ServiceDevice } from "@/types/device";
 
 import type { Api } from "../api/api";
 import type { Book } from "../book/book";
+import type { Codes } from "../card/codes";
 import type { OwnCard } from "../card/ownCard";
 import type { Records } from "../storage/records";
 import type { SwapInbox } from "./swapInbox";
@@ -14,6 +15,6 @@ export interface ExchangeParts {
   records: Records;
   book: Book;
   card: OwnCard;
-  code: { isOwnToken(token: string): boolean };
+  codes: Codes;
   inbox: SwapInbox;
 }

@@ -1,4 +1,3 @@
-import type { SharedCard } from "@/protocol/card";
 import { TEXT_LIMITS } from "@/protocol/limits";
 import { howMetSchema, personFieldSchemas, type PersonFields } from "@/protocol/person";
 import { countCharacters } from "@/protocol/text";
@@ -7,7 +6,6 @@ import { UserError } from "@/utils/errors";
 import { readText, readWords } from "@/utils/forms/contactText";
 import { blankPerson, fullName } from "@/utils/people/fields";
 import { canTakeCardOf } from "@/utils/identity/compare";
-import type { Match } from "@/utils/identity/matches";
 import { nameWordsOf } from "@/utils/people/match";
 import { withMeeting } from "@/utils/people/meeting";
 import { addToNotes } from "@/utils/people/notes";
@@ -47,10 +45,6 @@ export function checkHowMet(howMet: string): string {
 
 export function checkName(name: string): string {
   return readText(personFieldSchemas.firstName, readWords(name));
-}
-
-export function lookAlikesOf(book: Book, card: SharedCard): Match[] {
-  return candidatesForCard(book, card).matches;
 }
 
 export function withTaggedMeeting(

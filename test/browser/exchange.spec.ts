@@ -34,10 +34,11 @@ async function keep(phone, label = "Save") {
 }
 
 test("Acceptance 4: Field switches", async ({ maya, ben }) => {
-  await openTab(maya, "My card");
+  await pictureOfCode(maya);
   await button(maya.page, "Card settings").click();
   await toggle(maya, "Share phone").click();
   await toggle(maya, "Share Instagram").click();
+  await button(maya.page, /^Everyone with this code/).click();
   await expect(mayasCard(maya)).toContainText("@maya.climbs");
   const preview = await mayasCard(maya).innerText();
   await button(maya.page, "Back").click();

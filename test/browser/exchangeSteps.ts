@@ -31,10 +31,14 @@ export async function pictureOfCode(phone: Phone) {
   return phone.page.screenshot();
 }
 
+/** A browser camera that is closed while it starts stays open, and keeps its old picture. */
+export function expectCameraOn({ page }: Phone) {
+  return expect(page.locator("video")).toHaveJSProperty("readyState", 4);
+}
+
 export async function scan(phone: Phone, picture: Buffer | undefined) {
-  // A browser camera that is closed while it starts stays open, and keeps its old picture.
   if (await phone.page.getByRole("tab", { name: "Scan", selected: true }).isVisible()) {
-    await expect(phone.page.locator("video")).toHaveJSProperty("readyState", 4);
+    await expectCameraOn(phone);
   }
   await openTab(phone, "Book");
   await phone.film(picture);

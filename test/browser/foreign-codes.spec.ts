@@ -1,4 +1,13 @@
-import { BEN, drawCode, howMetField, MAYA, nameField, openTab, scan } from "./exchangeSteps";
+import {
+  BEN,
+  drawCode,
+  expectCameraOn,
+  howMetField,
+  MAYA,
+  nameField,
+  openTab,
+  scan,
+} from "./exchangeSteps";
 import { expect, expectAccessible, test } from "./support/fixtures";
 import { button, shown } from "./support/locators";
 
@@ -28,7 +37,7 @@ test("a contact code is added through the camera with no signal, and twice makes
   await expectAccessible(page);
 
   await scan(phone, undefined);
-  await expect(page.locator("video")).toHaveJSProperty("readyState", 4);
+  await expectCameraOn(phone);
   await takeOffer(phone);
   await expect(page.getByRole("group", { name: "What the code holds" })).toHaveText(
     /Tom Berg.*555 0150.*tom@example\.com.*Acme; Sons/,
@@ -126,7 +135,7 @@ test("two phones with no signal swap by their plain codes, and each knows its ow
     await expect(shown(scanner.page, city)).toBeVisible();
     await button(scanner.page, "Back").click();
     // The phones share one camera, which keeps its picture for as long as either has it open.
-    await expect(scanner.page.locator("video")).toHaveJSProperty("readyState", 4);
+    await expectCameraOn(scanner);
     await openTab(scanner, "Book");
   }
 

@@ -3,6 +3,7 @@ import { cardLink } from "@/utils/card/link";
 import {
   BEN,
   drawCode,
+  expectCameraOn,
   howMetField,
   MAYA,
   nameField,
@@ -18,13 +19,18 @@ const SLUSH = { howMet: "Slush 2027", metPlace: "Helsinki", tags: ["Work"] };
 
 const box = ({ page }, name) => page.getByRole("textbox", { name });
 
-async function startOccasion(phone) {
+async function fillInOccasion(phone) {
   await openTab(phone, "Scan");
+  await expectCameraOn(phone);
   await button(phone.page, /^Start an occasion/).click();
   await box(phone, "How you're meeting people").fill(SLUSH.howMet);
   await box(phone, "Place").fill(SLUSH.metPlace);
   await box(phone, "Tag").fill("Work");
   await toggle(phone, "Send my card back").click();
+}
+
+async function startOccasion(phone) {
+  await fillInOccasion(phone);
   await button(phone.page, "Start").click();
   await expect(shown(phone.page, "Helsinki · Work · sends your card back")).toBeVisible();
 }
@@ -112,6 +118,47 @@ test("an occasion fills in Add person and an accepted card, until it is ended", 
   await expect(button(page, "Save")).toBeVisible();
 });
 
+test("a card back comes from the code that is picked, and never from another in its place", async ({
+  newAccount,
+  newPhone,
+}) => {
+  const ben = await newAccount(BEN);
+  const work = await ben.addCode("Work", ["email"]);
+  const guests = await Promise.all(
+    NAMES.slice(0, 3).map((displayName) => newAccount({ card: { displayName } })),
+  );
+  const phone = await newPhone({ email: ben.email });
+  const { page } = phone;
+  const pick = (name) => page.getByRole("radio", { name }).click();
+  const sentTo = async (guest) => (await guest.request("GET", "/swaps")).swaps[0]?.cardSnapshot;
+  const card = { ownerId: ben.user.id, displayName: "Ben Adeyemi", handles: [] };
+  async function open(index) {
+    await phone.deliverLink(cardLink(await guests[index].cardToken()));
+    await expect(shown(page, `Add ${NAMES[index]} to your book`)).toBeVisible();
+  }
+
+  await fillInOccasion(phone);
+  await pick("Work");
+  await button(page, "Start").click();
+  await expect(shown(page, "sends your Work code back")).toBeVisible();
+  await open(0);
+  await expect(shown(page, "Work: name and email")).toBeVisible();
+  await expectAccessible(page);
+  await button(page, "Save and scan next").click();
+  await expect.poll(() => sentTo(guests[0])).toEqual({ ...card, email: ben.email });
+
+  await open(1);
+  await pick("Main");
+  await button(page, "Save and scan next").click();
+  await expect.poll(() => sentTo(guests[1])).toEqual({ ...card, city: "Porto" });
+
+  await ben.request("DELETE", `/codes/${work.id}`);
+  await phone.leaveAndReturn();
+  await expect(shown(page, "no longer sends your card back")).toBeVisible();
+  await open(2);
+  await expect(toggle(phone, "Send my card back")).not.toBeChecked();
+});
+
 test("an occasion is gone when the app is opened 18 hours later", async ({
   newAccount,
   newPhone,
@@ -142,7 +189,7 @@ test("three waiting scans fold into one row, whose list edits and cancels them",
   await expectAccessible(page);
   await button(page, /^Cancel the scan: Kofi/).click();
   await button(page, "Cancel scan").click();
-  await button(page, /Yui Will be added/).click();
+  await button(page, /Yui Met on/).click();
   await nameField(phone).fill("Yui, red scarf");
   await howMetField(phone).fill("Sauna queue");
   await expectAccessible(page);

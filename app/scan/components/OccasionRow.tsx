@@ -11,12 +11,12 @@ import type { Occasion } from "@/services/exchange/exchangeState";
 import { useOccasion } from "../useOccasion";
 import { useSwapDraft, type SwapDraft } from "../useSwapDraft";
 
-function describeSwap(occasion: Occasion, { choice, code, namesCode }: SwapDraft): string {
+function describeSwap(occasion: Occasion, { choice, code }: SwapDraft): string {
   if (!choice.sendBack) return occasion.sendBack ? "no longer sends your card back" : "";
-  return namesCode ? `sends your ${code?.name} code back` : "sends your card back";
+  return `sends your ${code?.isOnlyOne ? "card" : code?.label} back`;
 }
 
-function describe(occasion: Occasion, swap: SwapDraft): string {
+function describeOccasion(occasion: Occasion, swap: SwapDraft): string {
   const details = [occasion.metPlace, ...occasion.tags].filter(Boolean);
   const words = describeSwap(occasion, swap);
   if (details.length === 0) return words.replace(/^./, (initial) => initial.toUpperCase());
@@ -38,7 +38,7 @@ export function OccasionRow(): ReactElement {
         <Row
           icon={isNarrow ? undefined : "flag-outline"}
           title={occasion?.howMet ?? "Start an occasion"}
-          subtitle={occasion ? describe(occasion, swap) : "For meeting many people"}
+          subtitle={occasion ? describeOccasion(occasion, swap) : "For meeting many people"}
           lines={2}
           accessory={!occasion && <Icon name="chevron-forward" color="muted" />}
           control={

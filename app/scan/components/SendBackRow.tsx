@@ -11,12 +11,12 @@ import type { SwapDraft } from "../useSwapDraft";
 
 const LABEL = "Send my card back";
 
-function describeSwap({ code, namesCode }: SwapDraft): string {
+function describeSwap({ code }: SwapDraft): string {
   if (!code) return "Your card isn't here yet";
   if (!code.shared) return "Set up your card first";
   const fields = fieldsOf(code.shared);
   const words = fieldsInWords(["displayName", ...fields]);
-  if (namesCode) return `${code.name}: ${fields.length > 0 ? words : "only your name"}`;
+  if (!code.isOnlyOne) return `${code.name}: ${fields.length > 0 ? words : "only your name"}`;
   return fields.length > 0 ? `Your ${words}` : "Only your name";
 }
 

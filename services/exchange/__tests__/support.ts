@@ -10,4 +10,4 @@ export function queue(phone, token, choices = {}) {
 export const queued = (phone) => phone.account.exchange.store.getState();
 export const inbox = (phone) => phone.account.inbox.store.getState().swaps;
 export const duplicates = (phone) => phone.account.book.store.getState().duplicates;
-export const regenerate = (phone) => phone.account.code.regenerate();
+export const regenerate = (phone) => phone.account.codes.regenerate();
