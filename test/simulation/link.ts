@@ -10,10 +10,14 @@ export interface Reply {
   status: number;
   body: string;
   retryAfter?: string;
+  date?: string | null;
 }
 
+/** Takes one request to the server, as often as it is called. */
+type Delivery = () => Promise<Reply>;
+
 interface Call {
-  request: Request;
+  deliver: Delivery;
   /** Set once the server has answered. */
   reply?: Reply;
   resolve(reply: HttpReply): void;
@@ -31,13 +35,13 @@ const BUSY: Reply = {
 export class Link {
   private calls: Call[] = [];
   /** Requests that nobody waits for any more, and that can still arrive. */
-  private readonly strays: Request[] = [];
+  private readonly strays: Delivery[] = [];
 
-  constructor(private readonly serve: (request: Request) => Promise<Reply>) {}
+  constructor(private readonly deliveryOf: (request: Request) => Delivery) {}
 
   readonly transport: Transport = (path, { signal, ...request }) =>
     new Promise((resolve, reject) => {
-      const call = { request: { path, ...request }, resolve, reject };
+      const call = { deliver: this.deliveryOf({ path, ...request }), resolve, reject };
       this.calls.push(call);
       signal.addEventListener("abort", () => this.abandon([call]));
     });
@@ -54,15 +58,15 @@ export class Link {
     const call = this.calls.shift();
     if (!call) return;
     if (call.reply) return answer(call, call.reply);
-    call.reply = await this.serve(call.request);
+    call.reply = await call.deliver();
     this.calls.push(call);
   }
 
   async deliverStray(index: number) {
-    const request = picked(this.strays, index);
-    if (!request) return;
-    this.strays.splice(this.strays.indexOf(request), 1);
-    await this.serve(request);
+    const deliver = picked(this.strays, index);
+    if (!deliver) return;
+    this.strays.splice(this.strays.indexOf(deliver), 1);
+    await deliver();
   }
 
   /** Strikes the oldest call: its request if that has not arrived yet, and otherwise its reply. */
@@ -73,8 +77,8 @@ export class Link {
     if (fault === "loginPage") return answer(call, LOGIN_PAGE);
     if (fault === "busy") return answer(call, BUSY);
     if (fault === "repeat") {
-      call.reply = await this.serve(call.request);
-      this.strays.push(call.request);
+      call.reply = await call.deliver();
+      this.strays.push(call.deliver);
     }
     // Later calls overtake it.
     this.calls.push(call);
@@ -83,12 +87,12 @@ export class Link {
   /** The app timed out or died, but what it sent is still on its way. */
   abandon(calls = this.calls) {
     for (const call of this.calls) {
-      if (calls.includes(call) && !call.reply) this.strays.push(call.request);
+      if (calls.includes(call) && !call.reply) this.strays.push(call.deliver);
     }
     this.calls = this.calls.filter((call) => !calls.includes(call));
   }
 }
 
-function answer(call: Call, { status, body, retryAfter }: Reply) {
-  call.resolve({ status, headers: { get: () => retryAfter ?? null }, text: async () => body });
+function answer(call: Call, { status, body, retryAfter, date }: Reply) {
+  call.resolve({ status, headers: { get: (name) => (name === "Date" ? date : retryAfter) ?? null }, text: async () => body });
 }

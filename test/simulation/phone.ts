@@ -4,14 +4,16 @@ import type { ServiceDevice } from "@/types/device";
 import type { Database } from "@/types/storage";
 
 import type { Link } from "./link";
-import type { Version } from "./model/version";
+import type { DiskRow } from "./model/phone";
 import type { StorageFault } from "./steps";
 
 const NEEDS_SPACE = /^(set|exec COMMIT|query\s+(INSERT|UPDATE))/;
-const ROWS = "SELECT type || '/' || id AS key, updated_at AS stamp, payload FROM records";
+const ROWS = "SELECT type, id, payload FROM records WHERE type = 'person'";
+
+export const DISK_FULL = new Error("database or disk is full");
 
 /** Hears what a phone's file holds after each commit, and when it is removed. */
-type DiskWitness = (rows: Version[]) => void;
+type DiskWitness = (rows: DiskRow[]) => void;
 
 /** A phone whose app can die at any storage call. Its disk and its clock outlive the app. */
 export class MortalPhone {
@@ -30,7 +32,7 @@ export class MortalPhone {
     let ids = 0;
     this.hardware = {
       ...createFakeDevice(link.transport),
-      newId: () => `0000000${number}-0000-4000-8000-${String(++ids).padStart(12, "0")}`,
+      newId: () => `0000000${number}-0000-4000-8000-0000${number}${String(++ids).padStart(7, "0")}`,
     };
   }
 
@@ -93,7 +95,7 @@ export class MortalPhone {
     if (!fuse || (fuse.fault === "diskFull" && !NEEDS_SPACE.test(call))) return;
     this.fuse = fuse.afterCalls > 0 ? { ...fuse, afterCalls: fuse.afterCalls - 1 } : undefined;
     if (this.fuse) return;
-    if (fuse.fault === "diskFull") throw new Error("database or disk is full");
+    if (fuse.fault === "diskFull") throw DISK_FULL;
     this.kill();
   }
 
@@ -103,7 +105,7 @@ export class MortalPhone {
       exec: async (script) => {
         await sql.exec(script);
         if (script !== "COMMIT") return;
-        const rows = await sql.query<Version>(ROWS);
+        const rows = await sql.query<DiskRow>(ROWS);
         this.witness(rows.map((row) => ({ ...row, payload: JSON.parse(row.payload ?? "null") })));
       },
     };

@@ -2,41 +2,43 @@ import fc from "fast-check";
 
 import { startMemoryServer, type MemoryServer } from "@/test/server/memoryServer";
 
-import { FIELDS, OWNERS, scenarios, type Scenario } from "./steps";
+import { perform } from "./perform";
+import { FIELDS, OWNERS, scenarios, type Scenario, type Step } from "./steps";
 import { judge } from "./verdict";
-import { TRUE_TIME, World } from "./world";
+import { START_TIME, World } from "./world";
 
-const HOUR_MS = 3_600_000;
+const traffic = (phone: number): Step => ({ topic: "event", kind: "traffic", phone, hops: 100 });
 
-/** Gives both users a card with everything on and a person to fight over, and one of them a swap. */
-async function furnish(world: World) {
-  const sync = (phone: number) => world.perform({ kind: "traffic", phone, hops: 100 });
-  for (const owner of new Set(OWNERS)) {
-    const phone = OWNERS.indexOf(owner);
-    await world.seats[phone]!.phone.account!.card.setValue("displayName", owner);
-    await world.perform({ kind: "add", phone });
-    for (const field of FIELDS) {
-      await world.perform({ kind: "setValue", phone, field });
-      await world.perform({ kind: "switch", phone, field, on: true });
-    }
-    await sync(phone);
-  }
-  const { phone: sender, model } = world.seats.at(-1)!;
-  const token = model.friend.liveToken!;
-  model.sawCardBackOffered(token);
-  void sender.account!.api.swaps.send(token, sender.hardware.newId(), [...FIELDS]);
-  for (const phone of [...OWNERS.keys()].reverse()) await sync(phone);
+/** Gives a user a full card, a second code and a person to fight over. */
+function furnishing(phone: number): Step[] {
+  return [
+    { topic: "book", kind: "add", phone },
+    ...(["addTag", "addPhone", "addLine"] as const).map((part): Step => ({ topic: "book", kind: "edit", phone, pick: 0, part })),
+    ...FIELDS.flatMap((field): Step[] => [
+      { topic: "card", kind: "setValue", phone, field },
+      { topic: "card", kind: "switch", phone, pick: 0, field, on: true },
+    ]),
+    { topic: "card", kind: "makeCode", phone, fields: ["email"] },
+    traffic(phone),
+  ];
 }
 
-async function play(server: MemoryServer, { clockErrorsMs, steps }: Scenario) {
-  const world = new World(server);
+const BENS_PHONE = OWNERS.indexOf("ben");
+const OPENING: Step[] = [
+  ...[0, BENS_PHONE].flatMap((phone) => [traffic(phone), ...furnishing(phone)]),
+  { topic: "exchange", kind: "scan", phone: BENS_PHONE, pick: 0, sendBack: true, waitForCard: false },
+  ...[...OWNERS.keys()].reverse().map(traffic),
+];
+
+async function play(server: MemoryServer, time: { now: number }, { clockErrorsMs, steps }: Scenario) {
+  const world = new World(server, time);
   try {
+    for (const { phone } of world.seats) phone.hardware.clock.set(START_TIME + clockErrorsMs[phone.number]!);
     await world.open();
-    await furnish(world);
-    for (const [phone, errorMs] of clockErrorsMs.entries()) {
-      await world.perform({ kind: "setClock", phone, errorMs });
+    for (const phone of [0, BENS_PHONE]) {
+      await world.seats[phone]!.phone.account!.card.setValue("displayName", OWNERS[phone]!);
     }
-    for (const step of steps) await world.perform(step);
+    for (const [serial, step] of [...OPENING, ...steps].entries()) await perform(world, step, serial);
     await world.calm();
     await judge(world);
   } finally {
@@ -44,18 +46,12 @@ async function play(server: MemoryServer, { clockErrorsMs, steps }: Scenario) {
   }
 }
 
-/** Its clock leaps before each sign-in, so that the limit on mailed codes is never met. */
-async function startServer(): Promise<MemoryServer & { rewind(): void }> {
-  let signIns = 0;
-  const server = await startMemoryServer({ now: () => TRUE_TIME + signIns * 2 * HOUR_MS });
-  return {
-    ...server,
-    rewind: () => void (signIns = 0),
-    transport(path, request) {
-      if (path === "/auth/otp/request") signIns += 1;
-      return server.transport(path, request);
-    },
-  };
+/** A long job pauses on a real timer, which must not decide the order of things. */
+function skipPauses() {
+  const real = globalThis.setTimeout;
+  const skipping = (task: () => void, ms: number) => (ms === 0 ? queueMicrotask(task) : real(task, ms));
+  globalThis.setTimeout = skipping as typeof real;
+  return () => void (globalThis.setTimeout = real);
 }
 
 interface Simulation {
@@ -69,10 +65,10 @@ interface Simulation {
 
 /** Rejects with the first rule that a scenario breaks. */
 export async function simulate({ runs, seed, shrink = false, onRun }: Simulation) {
-  const server = await startServer();
-  const property = fc
-    .asyncProperty(scenarios, (scenario) => play(server, scenario))
-    .beforeEach(server.rewind);
+  const time = { now: START_TIME };
+  const server = await startMemoryServer({ now: () => time.now });
+  const property = fc.asyncProperty(scenarios, (scenario) => play(server, time, scenario));
+  const restorePauses = skipPauses();
   try {
     for (let run = 0; run < runs; run++) {
       const options = { seed: seed + run, numRuns: 1, unbiased: true, endOnFailure: !shrink };
@@ -81,6 +77,7 @@ export async function simulate({ runs, seed, shrink = false, onRun }: Simulation
       onRun?.(run + 1);
     }
   } finally {
+    restorePauses();
     await server.close();
   }
 }

@@ -1,80 +1,73 @@
 import { isDeepStrictEqual } from "node:util";
 
-import type { AccountModel } from "./model/account";
-import { plain, versionOf, type Version } from "./model/version";
+import { plain } from "./model/check";
+import { switchKey } from "./model/sharing";
+import type { UserModel } from "./model/user";
 import { FIELDS } from "./steps";
 import type { Seat, World } from "./world";
-
-const isSwapAnswer = ({ key }: Version) => key.startsWith("swap/");
-
-function byKey(versions: Iterable<Version>) {
-  const records = [...versions].filter((version) => !isSwapAnswer(version));
-  return Object.fromEntries(records.map((version) => [version.key, version]));
-}
 
 function checkSame(world: World, rule: string, found: unknown, expected: unknown) {
   world.check(isDeepStrictEqual(plain(found), plain(expected)), rule, { found, expected });
 }
 
-function judgeServer(world: World, account: AccountModel) {
-  const { store } = world.server;
-  const records = store.recordsOf(account.id).map(versionOf);
-  const held = byKey(account.held.values());
-  checkSame(world, "The later stamp wins, and the first on a tie", byKey(records), held);
-
-  const waiting = store.accountOf(account.id).inbox.map(({ id }) => `swap/${id}`);
-  for (const write of account.written) {
-    if (isSwapAnswer(write)) world.check(!waiting.includes(write.key), "An answered swap is gone");
-    else world.check(write.stamp <= (held[write.key]?.stamp ?? -1), "No write is lost", write);
-  }
+function judgeUser(world: World, user: UserModel) {
+  const failedScans = world.seats
+    .filter(({ model }) => model.user === user)
+    .map(({ phone }) => phone.account!.exchange.store.getState().scans.filter(({ lineKeptFor }) => lineKeptFor !== "entry"));
+  user.ledger.judge(Object.values(user.payloadsOf("person")), failedScans, world.check);
+  const isOfLivingCode = (key: string) => !key.includes("/") || user.payloadsOf("code")[key.split("/")[0]!];
+  checkSame(world, "Every switch-off is sent", [...user.sharing.unsentOffs].filter(({ key }) => isOfLivingCode(key)), []);
 }
 
-function judgeScreens(world: World, { phone, model: { own } }: Seat) {
+function judgeScreens(world: World, { phone, model: { user } }: Seat) {
   const { book, card, codes, inbox } = phone.account!;
+  const [values, switches] = [user.payloadsOf("card"), user.payloadsOf("share")];
   const people = book.store.getState().entries.map(({ person: { id, ...fields } }) => [id, fields]);
-  const { card: mine, onServer } = card.forCode("main");
-  const fields = FIELDS.map((field) => [own.valueOf(field), own.isOn(field)]);
-  const main = codes.get("main");
+  const shownCodes = codes.all.map(({ id, token, endsAt, inDoubt }) => {
+    const cards = [card.forCode(id).card, card.forCode(id).onServer].map((shown) =>
+      FIELDS.map((field) => [shown.values[field], shown.switches[field] === true]),
+    );
+    return [id, { token: !inDoubt && token, endsAt, cards }];
+  });
+  const heldCodes = Object.entries(user.payloadsOf("code")).map(([id, { token, endsAt }]) => {
+    const fields = FIELDS.map((field) => [values[field]?.value, switches[switchKey(id, field)]?.on === true]);
+    return [id, { token, endsAt, cards: [fields, fields] }];
+  });
   checkSame(
     world,
     "Every phone shows what the server holds",
     {
       people: Object.fromEntries(people),
-      cards: [mine, onServer].map(({ values, switches }) =>
-        FIELDS.map((field) => [values[field], switches[field] === true]),
-      ),
-      token: !main?.inDoubt && main?.token,
+      codes: Object.fromEntries(shownCodes),
       swaps: inbox.store.getState().swaps.map(({ id }) => id),
     },
     {
-      people: own.payloadsOf("person"),
-      cards: [fields, fields],
-      token: own.liveToken,
-      swaps: world.server.store.accountOf(own.id).inbox.map(({ id }) => id),
+      people: user.payloadsOf("person"),
+      codes: Object.fromEntries(heldCodes),
+      swaps: user.onServer.inbox.map(({ id }) => id),
     },
   );
 }
 
 function judgePhone(world: World, { phone, model }: Seat) {
   const { exchange, sync } = phone.account!;
-  const { disk, own, friend, owedSwitchOffs, owedScans, owedCardsBack } = model;
-  checkSame(world, "Every phone equals the server", byKey(disk.values()), byKey(own.held.values()));
-  checkSame(world, "Every switch-off takes effect", [...owedSwitchOffs], []);
+  const stored = model.disk.filter(({ type, payload }) => type === "person" && payload);
+  const people = Object.fromEntries(stored.map(({ id, payload }) => [id, payload]));
+  checkSame(world, "Every phone equals the server", people, model.user.payloadsOf("person"));
 
   const { pending, failed, problem } = sync.store.getState();
   checkSame(world, "Nothing is pending", [pending, failed, problem], [0, [], null]);
 
-  const traces = JSON.stringify([own.written, exchange.store.getState().scans]);
-  for (const howMet of owedScans) world.check(traces.includes(howMet), "No scan is lost", howMet);
-  world.check(!owedCardsBack.has(friend.liveToken!), "A card to send back is delivered");
+  const isExcused = exchange.store.getState().scans.length > 0;
+  world.check(!model.owesSwap || isExcused, "A card to send back is delivered");
 }
 
 /** The rules that must hold once all is calm. The model checks the others as things happen. */
 export function judge(world: World) {
-  for (const account of world.accounts.values()) judgeServer(world, account);
   for (const seat of world.seats) {
     judgePhone(world, seat);
     judgeScreens(world, seat);
   }
+  for (const user of world.users) judgeUser(world, user);
   return world.settle();
 }

@@ -1,114 +1,66 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 
-import { Refusal, TryLater } from "@/services/errors";
+import { StorageFailure } from "@/services/errors";
 import type { MemoryServer } from "@/test/server/memoryServer";
+import { UserError } from "@/utils/errors";
 
-import { act } from "./actions";
 import { Link, type Reply, type Request } from "./link";
-import { AccountModel } from "./model/account";
+import type { Check } from "./model/check";
 import { PhoneModel } from "./model/phone";
-import type { Check } from "./model/version";
-import { MortalPhone } from "./phone";
-import { OWNERS, type Action, type Step } from "./steps";
+import { UserModel } from "./model/user";
+import { DISK_FULL, MortalPhone } from "./phone";
+import { MINUTE_MS, OWNERS } from "./steps";
 
-export const TRUE_TIME = Date.UTC(2030, 2, 3, 12);
-const REQUEST_TIMEOUT_MS = 10_000;
-const MINUTE_MS = 60_000;
+export const START_TIME = Date.UTC(2030, 2, 3, 12);
 /** Far more than any backlog needs. */
 const MOST_HOPS = 500;
 
 export interface Seat {
   phone: MortalPhone;
   model: PhoneModel;
+  /** The user's answer, the next time that this phone asks whether to send or discard. */
+  willDiscard: boolean;
 }
 
 /** Four phones and a server. After each step, every app has run until it waits for something. */
 export class World {
+  readonly check: Check = (holds, rule, evidence) => {
+    if (!holds) this.violations.push(new Error(`Broken: ${rule}. ${JSON.stringify(evidence ?? "")}`));
+  };
   readonly seats = OWNERS.map((owner, number) => this.seat(number, `${owner}@example.com`));
-  readonly accounts = new Map<string, AccountModel>();
+  readonly users: UserModel[] = [];
   private readonly violations: Error[] = [];
-  private actions = 0;
 
-  constructor(readonly server: MemoryServer) {}
-
-  check(...[holds, rule, evidence]: Parameters<Check>) {
-    if (!holds)
-      this.violations.push(new Error(`Broken: ${rule}. ${JSON.stringify(evidence ?? "")}`));
-  }
-
-  async perform(step: Step) {
-    const { phone } = this.seats[step.phone]!;
-    switch (step.kind) {
-      case "traffic":
-        await this.carry(phone, step.hops);
-        break;
-      case "networkFault":
-        await this.carry(phone, step.afterHops);
-        if (step.fault === "timeOut") phone.hardware.clock.advance(REQUEST_TIMEOUT_MS);
-        else await phone.link.strike(step.fault);
-        break;
-      case "lateArrival":
-        await phone.link.deliverStray(step.pick);
-        break;
-      case "wait":
-        for (const seat of this.seats) seat.phone.hardware.clock.advance(MINUTE_MS);
-        break;
-      case "setClock":
-        phone.hardware.clock.set(TRUE_TIME + step.errorMs);
-        break;
-      case "kill":
-        phone.kill();
-        break;
-      case "storageFault":
-        phone.fuse = step;
-        break;
-      default:
-        await this.use(this.seats[step.phone]!, step);
-    }
-    await this.settle();
-  }
-
-  /** Ends the faults, and lets every phone sync until a whole pass changes nothing on the server. */
-  async calm() {
-    for (const { phone } of this.seats) phone.fuse = undefined;
-    for (const { phone } of this.seats) {
-      await this.drain(phone);
-      // A book that would not open may turn out to have an ended session, for the passes to mend.
-      await this.signIn(phone);
-      await this.drain(phone);
-    }
-    for (let passes = 0, before; before !== this.serverState(); passes++) {
-      this.check(passes < 10, "Sync comes to rest");
-      before = this.serverState();
-      for (const { phone } of this.seats) {
-        phone.hardware.clock.advance(MINUTE_MS);
-        await this.drain(phone);
-        await this.signIn(phone);
-        await this.drain(phone);
-      }
-    }
+  constructor(
+    readonly server: MemoryServer,
+    /** The true time, which is the server's. */
+    readonly time: { now: number },
+  ) {
+    time.now = START_TIME;
   }
 
   /** Signs in every phone. Their first syncs are then on their way. */
   async open() {
-    for (const { phone } of this.seats) {
+    for (const seat of this.seats) {
       await this.settle();
-      await this.signIn(phone);
-      const { id } = phone.account!.user;
-      const { token } = this.server.store.accountOf(id).codes.get("main")!;
-      this.accounts.set(phone.email, new AccountModel(id, phone.email, token));
+      await this.signIn(seat);
+      const { id } = seat.phone.account!.user;
+      if (this.users.at(-1)?.id !== id) this.users.push(new UserModel(id, this.server.store, this.check));
+      seat.model.user = this.users.at(-1)!;
     }
-    for (const { phone, model } of this.seats) {
-      model.own = this.accounts.get(phone.email)!;
-      model.friend = [...this.accounts.values()].find((account) => account !== model.own)!;
-    }
+    for (const user of this.users) user.friend = this.users.find((other) => other !== user)!;
   }
 
   async close() {
     for (const { phone } of this.seats) await phone.discard();
-    for (const { id } of this.accounts.values()) {
-      await this.server.store.accounts.remove({ userId: id, tokenHash: "" }, new Date(TRUE_TIME));
+    for (const { id } of this.users) {
+      await this.server.store.accounts.remove({ userId: id, tokenHash: "" }, new Date(START_TIME));
     }
+  }
+
+  pass(ms: number) {
+    this.time.now += ms;
+    for (const { phone } of this.seats) phone.hardware.clock.advance(ms);
   }
 
   /** Launches dead apps, runs whatever is due, and throws the first rule that was broken. */
@@ -116,47 +68,100 @@ export class World {
     do {
       for (const { phone } of this.seats) if (!phone.isAlive) phone.launch();
       await nextTurn();
-      for (const { phone } of this.seats) phone.hardware.clock.advance(0);
+      this.pass(0);
       await nextTurn();
     } while (this.seats.some(({ phone }) => !phone.isAlive));
+    for (const { phone, model } of this.seats) {
+      const shown = phone.account?.codes.all.find(({ token, inDoubt }) => !inDoubt && model.revoked.has(token));
+      this.check(!shown, "My card never shows a token that this phone has revoked", shown);
+    }
     if (this.violations[0]) throw this.violations[0];
   }
 
-  private serverState() {
-    const accounts = [...this.accounts.values()].map(({ id }) => this.server.store.accountOf(id));
-    return JSON.stringify(accounts.map(({ counter, inbox }) => [counter, inbox]));
-  }
-
-  private seat(number: number, email: string): Seat {
-    const model = new PhoneModel(this.check.bind(this));
-    const link = new Link((request) => this.serve(request, model));
-    const phone: MortalPhone = new MortalPhone(number, email, link, (rows) =>
-      model.sawDisk(rows, phone.hardware.clock.now()),
-    );
-    phone.hardware.clock.set(TRUE_TIME);
-    // Faults in signing in only keep the user at the form, so those requests go straight through.
-    phone.hardware.transport = (path, request) =>
-      (path.startsWith("/auth/otp/") ? this.server : link).transport(path, request);
-    return { phone, model };
-  }
-
-  private async serve(request: Request, model: PhoneModel): Promise<Reply> {
-    const { signal } = new AbortController();
-    const inbox = () => this.server.store.accountOf(model.friend.id).inbox;
-    const waiting = inbox().map(({ id }) => id);
-    const served = await this.server.transport(request.path, { ...request, signal });
-    const reply = { status: served.status, body: await served.text() };
-    model.sawServed(request, reply);
-    const made = inbox().find(({ id }) => !waiting.includes(id));
-    if (made) model.sawSnapshotMade(request, made.snapshot);
-    return reply;
-  }
-
-  private async carry({ link }: MortalPhone, hops: number) {
+  async carry({ link }: MortalPhone, hops: number) {
     for (let hop = 0; hop < hops && !link.isIdle; hop++) {
       await link.hop();
       await this.settle();
     }
+  }
+
+  /** Ends the faults, and lets every phone sync until a whole pass changes nothing on the server. */
+  async calm() {
+    for (const { phone } of this.seats) phone.fuse = undefined;
+    // A book that would not open may turn out to have an ended session, so there are two at least.
+    for (let passes = 0, before; passes < 2 || before !== this.serverState(); passes++) {
+      this.check(passes < 10, "Sync comes to rest");
+      before = this.serverState();
+      this.pass(MINUTE_MS);
+      for (const seat of this.seats) {
+        await this.drain(seat.phone);
+        await this.signIn(seat);
+        seat.phone.account?.sync.soon();
+        await this.drain(seat.phone);
+      }
+    }
+  }
+
+  /** Takes the user as far as their book, unless a fault gets in the way. */
+  async signIn(seat: Seat) {
+    const { phone, model } = seat;
+    const { session, email } = phone;
+    const enter = async () => {
+      const { status } = session.store.getState();
+      if (status === "broken") await session.start();
+      else if (status !== "signedIn") {
+        // Forgets the codes mailed so far, so that their limit is never met.
+        await this.server.store.signInCodes.update(email, () => ({ next: { mailedAt: [] }, outcome: null }));
+        await session.requestCode(email);
+        await session.signInWithCode(email, this.server.lastCodeFor(email));
+      }
+      const held = phone.account?.held;
+      if (!held?.count) return;
+      if (!seat.willDiscard) return held.send();
+      model.user.ledger.discard(model.number);
+      model.owesSwap = false;
+      await held.discard();
+    };
+    if (phone.account?.held.count === 0) return;
+    await this.untilOver(this.shown(enter()), phone);
+    await this.settle();
+  }
+
+  /** As a screen would, takes an error that is fit to show. */
+  shown(work: Promise<unknown>) {
+    return work.catch((error) =>
+      this.check(
+        error instanceof StorageFailure ? error.cause === DISK_FULL : error instanceof UserError,
+        "An action fails only by a fault or a refusal",
+        [error.stack, error.cause?.stack],
+      ),
+    );
+  }
+
+  private serverState() {
+    return JSON.stringify(this.users.map(({ onServer }) => [onServer.counter, onServer.inbox]));
+  }
+
+  private seat(number: number, email: string): Seat {
+    const model = new PhoneModel(number, this.check);
+    const link = new Link((request) => this.deliveryOf(request, model));
+    const phone = new MortalPhone(number, email, link, (rows) => model.sawDisk(rows));
+    // Faults in signing in only keep the user at the form, so those requests go straight through.
+    phone.hardware.transport = (path, request) =>
+      (path.startsWith("/auth/otp/") ? this.server : link).transport(path, request);
+    return { phone, model, willDiscard: false };
+  }
+
+  private deliveryOf(request: Request, model: PhoneModel) {
+    const sawServed = model.sawSent(request);
+    return async (): Promise<Reply> => {
+      const { signal } = new AbortController();
+      const served = await this.server.transport(request.path, { ...request, signal });
+      const reply = { status: served.status, body: await served.text(), date: served.headers.get("Date") };
+      sawServed(reply, this.time.now);
+      if (request.method !== "GET") await model.user.inspect(this.time.now);
+      return reply;
+    };
   }
 
   private async drain(phone: MortalPhone) {
@@ -168,43 +173,9 @@ export class World {
     } while (phone.link.hasStrays);
   }
 
-  private async signIn(phone: MortalPhone) {
-    const { session, email } = phone;
-    const { status } = session.store.getState();
-    if (status === "signedIn") return;
-    const enter = async () => {
-      if (status === "broken") return session.start();
-      await session.requestCode(email);
-      await session.signInWithCode(email, this.server.lastCodeFor(email));
-    };
-    await this.untilOver(this.shown(enter()), phone);
-    await this.settle();
-  }
-
-  /** An action that needs the network goes on while later steps happen. */
-  private async use({ phone, model }: Seat, action: Action) {
-    await this.signIn(phone);
-    const { account } = phone;
-    if (!account) return;
-    const check = this.check.bind(this);
-    const work = this.shown(act(action, { phone, account, model, check, serial: ++this.actions }));
-    // An import pauses on real timers, which must not decide the order of things.
-    if (action.kind === "import") await this.untilOver(work, phone);
-  }
-
   private async untilOver(work: Promise<unknown>, phone: MortalPhone) {
     let isOver = false;
     void work.then(() => (isOver = true));
     while (!isOver && phone.isAlive) await nextTurn();
-  }
-
-  private shown(work: Promise<unknown>) {
-    return work.catch((error) =>
-      this.check(
-        error instanceof TryLater || error instanceof Refusal,
-        "An action fails only by a fault or a refusal",
-        error.stack,
-      ),
-    );
   }
 }
