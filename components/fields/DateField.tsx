@@ -55,7 +55,7 @@ export function DateField({ label, hint, value, onChange, error, ref }: Props): 
           style={[styles.number, boxOf(46)]}
           {...KEYPADS.number}
         />
-        <Select
+        <Select title="Month"
           label={`${label}, month`}
           placeholder="Month"
           options={months}
