@@ -55,7 +55,8 @@ export function DateField({ label, hint, value, onChange, error, ref }: Props): 
           style={[styles.number, boxOf(46)]}
           {...KEYPADS.number}
         />
-        <Select title="Month"
+        <Select
+          title="Month"
           label={`${label}, month`}
           placeholder="Month"
           options={months}

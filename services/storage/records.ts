@@ -107,8 +107,12 @@ export class Records {
 
   /** Call it once the change has committed. */
   async announce(event: RecordEvent, sql: Database): Promise<void> {
-    for (const observer of this.observers) await observer(event, sql);
+    // One that fails must not keep the others from hearing of it.
+    const failures: unknown[] = [];
+    for (const observer of this.observers)
+      await observer(event, sql)?.catch((error) => failures.push(error));
     if (event.cause !== "acknowledged" && event.records.some(isDeletedPerson)) await eraseLog(sql);
+    if (failures.length > 0) throw failures[0];
   }
 
   /**

@@ -94,5 +94,9 @@ export class Link {
 }
 
 function answer(call: Call, { status, body, retryAfter, date }: Reply) {
-  call.resolve({ status, headers: { get: (name) => (name === "Date" ? date : retryAfter) ?? null }, text: async () => body });
+  call.resolve({
+    status,
+    headers: { get: (name) => (name === "Date" ? date : retryAfter) ?? null },
+    text: async () => body,
+  });
 }

@@ -13,7 +13,9 @@ async function undergo(world: World, seat: Seat, event: Event) {
       return world.carry(phone, event.hops);
     case "networkFault":
       await world.carry(phone, event.afterHops);
-      return event.fault === "timeOut" ? world.pass(REQUEST_TIMEOUT_MS) : phone.link.strike(event.fault);
+      return event.fault === "timeOut"
+        ? world.pass(REQUEST_TIMEOUT_MS)
+        : phone.link.strike(event.fault);
     case "lateArrival":
       return phone.link.deliverStray(event.pick);
     case "wait":
@@ -35,7 +37,8 @@ async function undergo(world: World, seat: Seat, event: Event) {
       return void (phone.fuse = event);
     case "signOut":
       for (const each of world.seats) each.willDiscard = event.thenDiscard;
-      if (phone.account) void world.shown(event.others ? phone.session.signOutOthers() : phone.session.signOut());
+      if (phone.account)
+        void world.shown(event.others ? phone.session.signOutOthers() : phone.session.signOut());
   }
 }
 

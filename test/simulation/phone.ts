@@ -1,3 +1,5 @@
+import type { Statement } from "node-sqlite3-wasm";
+
 import { Session } from "@/services/session/session";
 import { createFakeDevice } from "@/test/support/phone";
 import type { ServiceDevice } from "@/types/device";
@@ -21,6 +23,7 @@ export class MortalPhone {
   session!: Session;
   /** What will strike a coming storage call. */
   fuse: StorageFault | undefined;
+  private readonly statements = new Map<string, Statement>();
   private app = { isAlive: false };
 
   constructor(
@@ -58,8 +61,26 @@ export class MortalPhone {
 
   async discard() {
     this.kill();
+    for (const name of this.hardware.databases.files.keys()) await this.removeFile(name);
+  }
+
+  /** Preparing each statement afresh would take a third of a run's time. */
+  private async openPrepared(name: string): Promise<Database> {
     const { databases } = this.hardware;
-    for (const name of databases.files.keys()) await databases.remove(name);
+    const sql = await databases.open(name);
+    const query = async (text: string, parameters = []) => {
+      const key = `${name} ${text}`;
+      if (!this.statements.has(key))
+        this.statements.set(key, databases.files.get(name)!.prepare(text));
+      return this.statements.get(key)!.all(parameters);
+    };
+    return { ...sql, query } as Database;
+  }
+
+  private removeFile(name: string) {
+    for (const statement of this.statements.values()) statement.finalize();
+    this.statements.clear();
+    return this.hardware.databases.remove(name);
   }
 
   /** A dead app's calls never return and its timers never fire, so none of its clean-up runs. */
@@ -84,8 +105,9 @@ export class MortalPhone {
       storage: mortal(storage),
       secrets: mortal(secrets),
       databases: mortal({
-        open: async (name: string) => mortal(this.witnessed(await databases.open(name))),
-        remove: (name: string) => databases.remove(name).then(() => this.witness([])),
+        open: async (name: string) => mortal(this.witnessed(await this.openPrepared(name))),
+        list: () => databases.list(),
+        remove: (name: string) => this.removeFile(name).then(() => this.witness([])),
       }),
     };
   }

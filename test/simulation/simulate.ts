@@ -13,7 +13,13 @@ const traffic = (phone: number): Step => ({ topic: "event", kind: "traffic", pho
 function furnishing(phone: number): Step[] {
   return [
     { topic: "book", kind: "add", phone },
-    ...(["addTag", "addPhone", "addLine"] as const).map((part): Step => ({ topic: "book", kind: "edit", phone, pick: 0, part })),
+    ...(["addTag", "addPhone", "addLine"] as const).map((part): Step => ({
+      topic: "book",
+      kind: "edit",
+      phone,
+      pick: 0,
+      part,
+    })),
     ...FIELDS.flatMap((field): Step[] => [
       { topic: "card", kind: "setValue", phone, field },
       { topic: "card", kind: "switch", phone, pick: 0, field, on: true },
@@ -26,19 +32,32 @@ function furnishing(phone: number): Step[] {
 const BENS_PHONE = OWNERS.indexOf("ben");
 const OPENING: Step[] = [
   ...[0, BENS_PHONE].flatMap((phone) => [traffic(phone), ...furnishing(phone)]),
-  { topic: "exchange", kind: "scan", phone: BENS_PHONE, pick: 0, sendBack: true, waitForCard: false },
+  {
+    topic: "exchange",
+    kind: "scan",
+    phone: BENS_PHONE,
+    pick: 0,
+    sendBack: true,
+    waitForCard: false,
+  },
   ...[...OWNERS.keys()].reverse().map(traffic),
 ];
 
-async function play(server: MemoryServer, time: { now: number }, { clockErrorsMs, steps }: Scenario) {
+async function play(
+  server: MemoryServer,
+  time: { now: number },
+  { clockErrorsMs, steps }: Scenario,
+) {
   const world = new World(server, time);
   try {
-    for (const { phone } of world.seats) phone.hardware.clock.set(START_TIME + clockErrorsMs[phone.number]!);
+    for (const { phone } of world.seats)
+      phone.hardware.clock.set(START_TIME + clockErrorsMs[phone.number]!);
     await world.open();
     for (const phone of [0, BENS_PHONE]) {
       await world.seats[phone]!.phone.account!.card.setValue("displayName", OWNERS[phone]!);
     }
-    for (const [serial, step] of [...OPENING, ...steps].entries()) await perform(world, step, serial);
+    for (const [serial, step] of [...OPENING, ...steps].entries())
+      await perform(world, step, serial);
     await world.calm();
     await judge(world);
   } finally {
@@ -49,7 +68,8 @@ async function play(server: MemoryServer, time: { now: number }, { clockErrorsMs
 /** A long job pauses on a real timer, which must not decide the order of things. */
 function skipPauses() {
   const real = globalThis.setTimeout;
-  const skipping = (task: () => void, ms: number) => (ms === 0 ? queueMicrotask(task) : real(task, ms));
+  const skipping = (task: () => void, ms: number) =>
+    ms === 0 ? queueMicrotask(task) : real(task, ms);
   globalThis.setTimeout = skipping as typeof real;
   return () => void (globalThis.setTimeout = real);
 }

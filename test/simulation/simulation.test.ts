@@ -21,7 +21,9 @@ describe("the simulation catches", () => {
   const { shareCard, assembleCard } = sharing;
 
   test("a later edit that wins whole", async () => {
-    jest.spyOn(merging, "mergePersonVersions").mockImplementation(({ later }) => ({ merged: later }));
+    jest
+      .spyOn(merging, "mergePersonVersions")
+      .mockImplementation(({ later }) => ({ merged: later }));
     await expect(run()).rejects.toThrow("Broken: Each saved value is still in the book");
   });
 
@@ -29,7 +31,9 @@ describe("the simulation catches", () => {
     const { resolveConflict } = reconcile;
     jest
       .spyOn(reconcile, "resolveConflict")
-      .mockImplementation((conflict, now) => resolveConflict({ ...conflict, ancestors: conflict.ancestors.slice(0, 1) }, now));
+      .mockImplementation((conflict, now) =>
+        resolveConflict({ ...conflict, ancestors: conflict.ancestors.slice(0, 1) }, now),
+      );
     await expect(run()).rejects.toThrow("Broken: What was removed stays removed");
   });
 
@@ -53,12 +57,16 @@ describe("the simulation catches", () => {
 
   test("a token that outlives its end", async () => {
     const { resolveToken } = resolving;
-    jest.spyOn(resolving, "resolveToken").mockImplementation((store, token) => resolveToken(store, token, 0));
+    jest
+      .spyOn(resolving, "resolveToken")
+      .mockImplementation((store, token) => resolveToken(store, token, 0));
     await expect(run()).rejects.toThrow("Broken: A token works until it is dead");
   });
 
   test("a card back that takes whatever is on when it goes", async () => {
-    jest.spyOn(sharing, "shareCard").mockImplementation((ownerId, card) => shareCard(ownerId, card));
+    jest
+      .spyOn(sharing, "shareCard")
+      .mockImplementation((ownerId, card) => shareCard(ownerId, card));
     await expect(run()).rejects.toThrow("Broken: A card back carries at most what was named");
   });
 });

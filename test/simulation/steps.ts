@@ -9,7 +9,19 @@ export const OWNERS = ["ana", "ana", "ana", "ben"] as const;
 /** Few enough that phones often fight over one. */
 export const FIELDS = ["phone", "email", "handle:x"] as const;
 
-const EDITED_PARTS = ["city", "noCity", "name", "howMet", "addTag", "removeTag", "addPhone", "removePhone", "addLine", "addLongLine", "removeLine"] as const;
+const EDITED_PARTS = [
+  "city",
+  "noCity",
+  "name",
+  "howMet",
+  "addTag",
+  "removeTag",
+  "addPhone",
+  "removePhone",
+  "addLine",
+  "addLongLine",
+  "removeLine",
+] as const;
 
 export type Field = (typeof FIELDS)[number];
 export type EditedPart = (typeof EDITED_PARTS)[number];
@@ -31,7 +43,11 @@ function step<Kind extends string, Shape extends object>(
   };
 }
 
-function onTopic<Topic extends string, Value>(weight: number, topic: Topic, steps: fc.Arbitrary<Value>) {
+function onTopic<Topic extends string, Value>(
+  weight: number,
+  topic: Topic,
+  steps: fc.Arbitrary<Value>,
+) {
   return { weight, arbitrary: steps.map((value) => ({ topic, ...value })) };
 }
 
@@ -56,7 +72,11 @@ const cardAction = fc.oneof(
 );
 
 const exchangeAction = fc.oneof(
-  step(5, "scan", { pick, sendBack: fc.boolean(), waitForCard: fc.constantFrom(true, true, false) }),
+  step(5, "scan", {
+    pick,
+    sendBack: fc.boolean(),
+    waitForCard: fc.constantFrom(true, true, false),
+  }),
   step(1, "refresh", {}),
   step(3, "answerSwap", { accept: fc.boolean() }),
 );

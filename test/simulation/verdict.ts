@@ -13,10 +13,20 @@ function checkSame(world: World, rule: string, found: unknown, expected: unknown
 function judgeUser(world: World, user: UserModel) {
   const failedScans = world.seats
     .filter(({ model }) => model.user === user)
-    .map(({ phone }) => phone.account!.exchange.store.getState().scans.filter(({ lineKeptFor }) => lineKeptFor !== "entry"));
+    .map(({ phone }) =>
+      phone
+        .account!.exchange.store.getState()
+        .scans.filter(({ lineKeptFor }) => lineKeptFor !== "entry"),
+    );
   user.ledger.judge(Object.values(user.payloadsOf("person")), failedScans, world.check);
-  const isOfLivingCode = (key: string) => !key.includes("/") || user.payloadsOf("code")[key.split("/")[0]!];
-  checkSame(world, "Every switch-off is sent", [...user.sharing.unsentOffs].filter(({ key }) => isOfLivingCode(key)), []);
+  const isOfLivingCode = (key: string) =>
+    !key.includes("/") || user.payloadsOf("code")[key.split("/")[0]!];
+  checkSame(
+    world,
+    "Every switch-off is sent",
+    [...user.sharing.unsentOffs].filter(({ key }) => isOfLivingCode(key)),
+    [],
+  );
 }
 
 function judgeScreens(world: World, { phone, model: { user } }: Seat) {
@@ -30,7 +40,10 @@ function judgeScreens(world: World, { phone, model: { user } }: Seat) {
     return [id, { token: !inDoubt && token, endsAt, cards }];
   });
   const heldCodes = Object.entries(user.payloadsOf("code")).map(([id, { token, endsAt }]) => {
-    const fields = FIELDS.map((field) => [values[field]?.value, switches[switchKey(id, field)]?.on === true]);
+    const fields = FIELDS.map((field) => [
+      values[field]?.value,
+      switches[switchKey(id, field)]?.on === true,
+    ]);
     return [id, { token, endsAt, cards: [fields, fields] }];
   });
   checkSame(

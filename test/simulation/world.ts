@@ -25,7 +25,8 @@ export interface Seat {
 /** Four phones and a server. After each step, every app has run until it waits for something. */
 export class World {
   readonly check: Check = (holds, rule, evidence) => {
-    if (!holds) this.violations.push(new Error(`Broken: ${rule}. ${JSON.stringify(evidence ?? "")}`));
+    if (!holds)
+      this.violations.push(new Error(`Broken: ${rule}. ${JSON.stringify(evidence ?? "")}`));
   };
   readonly seats = OWNERS.map((owner, number) => this.seat(number, `${owner}@example.com`));
   readonly users: UserModel[] = [];
@@ -45,7 +46,8 @@ export class World {
       await this.settle();
       await this.signIn(seat);
       const { id } = seat.phone.account!.user;
-      if (this.users.at(-1)?.id !== id) this.users.push(new UserModel(id, this.server.store, this.check));
+      if (this.users.at(-1)?.id !== id)
+        this.users.push(new UserModel(id, this.server.store, this.check));
       seat.model.user = this.users.at(-1)!;
     }
     for (const user of this.users) user.friend = this.users.find((other) => other !== user)!;
@@ -72,7 +74,9 @@ export class World {
       await nextTurn();
     } while (this.seats.some(({ phone }) => !phone.isAlive));
     for (const { phone, model } of this.seats) {
-      const shown = phone.account?.codes.all.find(({ token, inDoubt }) => !inDoubt && model.revoked.has(token));
+      const shown = phone.account?.codes.all.find(
+        ({ token, inDoubt }) => !inDoubt && model.revoked.has(token),
+      );
       this.check(!shown, "My card never shows a token that this phone has revoked", shown);
     }
     if (this.violations[0]) throw this.violations[0];
@@ -111,7 +115,10 @@ export class World {
       if (status === "broken") await session.start();
       else if (status !== "signedIn") {
         // Forgets the codes mailed so far, so that their limit is never met.
-        await this.server.store.signInCodes.update(email, () => ({ next: { mailedAt: [] }, outcome: null }));
+        await this.server.store.signInCodes.update(email, () => ({
+          next: { mailedAt: [] },
+          outcome: null,
+        }));
         await session.requestCode(email);
         await session.signInWithCode(email, this.server.lastCodeFor(email));
       }
@@ -157,7 +164,11 @@ export class World {
     return async (): Promise<Reply> => {
       const { signal } = new AbortController();
       const served = await this.server.transport(request.path, { ...request, signal });
-      const reply = { status: served.status, body: await served.text(), date: served.headers.get("Date") };
+      const reply = {
+        status: served.status,
+        body: await served.text(),
+        date: served.headers.get("Date"),
+      };
       sawServed(reply, this.time.now);
       if (request.method !== "GET") await model.user.inspect(this.time.now);
       return reply;

@@ -30,10 +30,14 @@ const EDITS: Record<EditedPart, (person: Person, serial: number) => Partial<Pers
   howMet: (_person, serial) => ({ howMet: textValue(serial) }),
   addTag: ({ tags }, serial) => ({ tags: [...tags, textValue(serial)] }),
   removeTag: ({ tags }) => ({ tags: tags.slice(1) }),
-  addPhone: ({ phones }, serial) => ({ phones: [...phones, { label: "", number: phoneValue(serial) }] }),
+  addPhone: ({ phones }, serial) => ({
+    phones: [...phones, { label: "", number: phoneValue(serial) }],
+  }),
   removePhone: ({ phones }) => ({ phones: phones.slice(1) }),
   addLine: (person, serial) => ({ notes: [...linesOf(person), textValue(serial)].join("\n") }),
-  addLongLine: (person, serial) => ({ notes: [...linesOf(person), textValue(serial) + PADDING].join("\n") }),
+  addLongLine: (person, serial) => ({
+    notes: [...linesOf(person), textValue(serial) + PADDING].join("\n"),
+  }),
   removeLine: (person) => ({ notes: linesOf(person).slice(1).join("\n") }),
 };
 
@@ -68,7 +72,10 @@ async function importContacts(hands: Hands, picks: number[]) {
   for (const pick of picks) visit.selection.toggle(CONTACTS[pick]!.id);
   await visit.run({ howMet: textValue(serial), tags: "" });
   const onDisk = JSON.stringify(model.disk);
-  check(picks.every((pick) => onDisk.includes(CONTACTS[pick]!.emails[0]!.address)), "What is ticked is imported");
+  check(
+    picks.every((pick) => onDisk.includes(CONTACTS[pick]!.emails[0]!.address)),
+    "What is ticked is imported",
+  );
   noteSavedInBook(hands, textValue(serial));
 }
 
@@ -95,7 +102,10 @@ export async function actOnBook(action: BookAction, hands: Hands) {
       ledger.delete(person.id, model.unheardClockChange ? Infinity : trueTime);
       return releasing(hands, valuesIn(person), () => book.remove([person.id]));
     case "combine": {
-      const { kept, other } = picked(duplicates, action.pick) ?? { kept: entries[0]?.person, other: person };
+      const { kept, other } = picked(duplicates, action.pick) ?? {
+        kept: entries[0]?.person,
+        other: person,
+      };
       if (!kept || !other || kept === other) return;
       const combined = combinePeople(kept, other);
       if (combined.notes.length > TEXT_LIMITS.notes) return;

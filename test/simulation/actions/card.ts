@@ -7,7 +7,10 @@ function valueFor(field: Field, serial: number) {
   return field === "email" ? `me${serial}@example.com` : { username: `me_${serial}` };
 }
 
-export async function actOnCard(action: CardAction, { phone, account, model, check, serial, trueTime }: Hands) {
+export async function actOnCard(
+  action: CardAction,
+  { phone, account, model, check, serial, trueTime }: Hands,
+) {
   const { card, codes } = account;
   const { sharing } = model.user;
   // My card offers nothing until the codes have been fetched.
@@ -37,7 +40,10 @@ export async function actOnCard(action: CardAction, { phone, account, model, che
     case "showCode":
       return codes.markShown(code);
     case "endCode":
-      return codes.setEnd(code.id, action.inMs ? new Date(trueTime + action.inMs).toISOString() : null);
+      return codes.setEnd(
+        code.id,
+        action.inMs ? new Date(trueTime + action.inMs).toISOString() : null,
+      );
     case "regenerate":
     case "removeCode":
       if (action.kind === "regenerate") await codes.regenerate(code.id);

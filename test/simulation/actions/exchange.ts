@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
+
 import { isFinal } from "@/services/errors";
 
 import { textValue } from "../model/ledger";
@@ -13,6 +15,7 @@ async function scan(action: Extract<ExchangeAction, { kind: "scan" }>, hands: Ha
   const { card, codes, exchange } = account;
   const token = picked([...model.user.friend.sharing.codeOf.keys()].reverse(), action.pick)!;
   const scanned = action.waitForCard && (await exchange.lookUp(token).catch(rethrowIfFinal));
+  await nextTurn();
   if (phone.account !== account) return;
 
   const codeId = picked(codes.all, action.pick)?.id ?? "main";

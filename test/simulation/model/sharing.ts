@@ -1,12 +1,18 @@
 import type { Check } from "./check";
 
 /** The fields that a received card holds, by the names of their switches. */
-export function fieldsIn({ ownerId: _id, displayName: _name, handles = [], ...fields }: any): string[] {
+export function fieldsIn({
+  ownerId: _id,
+  displayName: _name,
+  handles = [],
+  ...fields
+}: any): string[] {
   return [...Object.keys(fields), ...handles.map(({ platform }) => `handle:${platform}`)];
 }
 
 /** The id that docs/api.md gives a switch. */
-export const switchKey = (codeId: string, field: string) => (codeId === "main" ? field : `${codeId}/${field}`);
+export const switchKey = (codeId: string, field: string) =>
+  codeId === "main" ? field : `${codeId}/${field}`;
 
 interface SwitchOff {
   key: string;
@@ -82,7 +88,11 @@ export class SharingModel {
   }
 
   checkScan(token: string, card: object | undefined, now: number) {
-    this.check(!card === this.isDead(token, now), "A token works until it is dead, and never after", { token, card });
+    this.check(
+      !card === this.isDead(token, now),
+      "A token works until it is dead, and never after",
+      { token, card },
+    );
     if (card) this.checkGiven(this.codeOf.get(token)!, fieldsIn(card));
   }
 }

@@ -28,7 +28,9 @@ export class UserModel {
 
   /** The living records of one type on the server, by id. */
   payloadsOf(type: string): Record<string, any> {
-    const living = this.store.recordsOf(this.id).filter((record) => record.type === type && record.payload);
+    const living = this.store
+      .recordsOf(this.id)
+      .filter((record) => record.type === type && record.payload);
     return Object.fromEntries(living.map(({ id, payload }) => [id, payload]));
   }
 
@@ -36,7 +38,8 @@ export class UserModel {
   async inspect(now: number) {
     const { sharing, ledger } = this;
     ledger.sawOnServer(this.payloadsOf("person"));
-    for (const [id, { token }] of Object.entries(this.payloadsOf("code"))) sharing.codeOf.set(token, id);
+    for (const [id, { token }] of Object.entries(this.payloadsOf("code")))
+      sharing.codeOf.set(token, id);
     if (!this.payloadsOf("card").displayName) return;
     for (const token of sharing.codeOf.keys()) {
       const card = await resolveToken(this.store, token, now).catch((error) => {
