@@ -30,13 +30,14 @@ interface Codes {
 }
 
 /** Draws the screen again when the next of these codes ends. */
-function useRedrawAtEnd(running: CodeWithCard[], now: number): void {
+function useRedrawAtEnd(codes: OwnCode[], now: number): void {
   const { clock, foreground } = useDevice();
   const [, redraw] = useReducer((count: number) => count + 1, 0);
-  const waits = running.flatMap(({ endsAt }) => (endsAt ? Date.parse(endsAt) - now : []));
-  useEffect(() =>
-    waits.length > 0 ? clock.after(Math.min(LONGEST_WAIT_MS, ...waits), redraw) : undefined,
+  const waits = codes.flatMap(({ endsAt, ended }) =>
+    endsAt && !ended ? Date.parse(endsAt) - now : [],
   );
+  const wait = Math.min(LONGEST_WAIT_MS, ...waits.filter((ms) => ms > 0));
+  useEffect(() => (waits.length > 0 ? clock.after(wait, redraw) : undefined));
   // Timers stand still while the app is in the background.
   useEffect(() => foreground.subscribe(() => redraw()), [foreground]);
 }
@@ -54,10 +55,7 @@ export function useCodes(): Codes {
     isOnlyOne,
     label: isOnlyOne ? "code" : `${code.name.replace(/ code$/i, "")} code`,
   }));
-  useRedrawAtEnd(
-    codes.filter((code) => !code.hasEnded),
-    now,
-  );
+  useRedrawAtEnd(codes, now);
   return {
     codes,
     chosen: codes.find(({ id }) => id === state.chosenId),

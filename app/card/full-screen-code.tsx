@@ -35,7 +35,6 @@ export function FullScreenCodeScreen({ navigation }: ScreenProps<"FullScreenCode
   return (
     <Pressable
       role="button"
-      aria-label="Your code. Tap to close"
       onPress={() => navigation.isFocused() && navigation.goBack()}
       style={styles.screen}
     >

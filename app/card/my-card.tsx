@@ -1,5 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
@@ -73,12 +73,26 @@ function ChosenCode({ code, wanted }: { code: CodeWithCard; wanted: SharedCard }
   );
 }
 
+/** Changes when another screen picks a code, so that My card starts at the top to show it. */
+function useScreenKey(chosenId: string | undefined): number {
+  const isFocused = useIsFocused();
+  const [seen, setSeen] = useState({ chosenId, key: 0 });
+  if (seen.chosenId !== chosenId) setSeen({ chosenId, key: isFocused ? seen.key : seen.key + 1 });
+  return seen.key;
+}
+
 export function MyCardScreen(): ReactElement {
   const { chosen, needsSetup } = useCodes();
+  const key = useScreenKey(chosen?.id);
   useWatchForSwaps();
   if (needsSetup) return <SetupForm title="My card" />;
   return (
-    <Screen title="My card" subtitle="Let someone scan this with Evermet" actions={<SwapCount />}>
+    <Screen
+      key={key}
+      title="My card"
+      subtitle="Let someone scan this with Evermet"
+      actions={<SwapCount />}
+    >
       {chosen?.shared ? (
         <>
           <CodeChips />

@@ -1,26 +1,19 @@
 import type { StoreApi } from "zustand/vanilla";
 
 import type { CardValues, ShareField } from "@/protocol/card";
-import {
-  codeNameSchema,
-  hasEnded,
-  MAIN_CODE_ID,
-  type Code,
-  type CodeRequest,
-} from "@/protocol/codes";
+import { codeNameSchema, hasEnded, MAIN_CODE_ID, type Code } from "@/protocol/codes";
 import { switchesOn } from "@/protocol/sharing";
 import { parseInput, UserError } from "@/utils/errors";
 import { readWords } from "@/utils/forms/contactText";
-import { isSame } from "@/utils/same";
 import { fold } from "@/utils/text/fold";
 
 import type { Api } from "../api/api";
-import { isFinal, Unreachable } from "../errors";
 import type { Records } from "../storage/records";
-import { KnownCodes, type CodesState, type CodeTask, type OwnCode } from "./knownCodes";
+import { CodeRequests } from "./codeRequests";
+import { KnownCodes, type CodesState, type OwnCode } from "./knownCodes";
 import type { OwnCard } from "./ownCard";
 
-const REMOVED_MESSAGE = "This code has been removed.";
+const ENDED_MESSAGE = "This code has already ended. Get a new one on My card.";
 const CHANGED_ELSEWHERE_MESSAGE = "This code was just changed on another phone. Try again.";
 
 interface CodesParts {
@@ -29,25 +22,24 @@ interface CodesParts {
   card: OwnCard;
 }
 
-function ifUnreachable(message: string): (error: unknown) => never {
-  return (error) => {
-    throw error instanceof Unreachable ? new UserError(message, { cause: error }) : error;
-  };
-}
-
-function withoutTask(tasks: CodeTask[], unwanted: CodeTask): CodeTask[] {
-  return tasks.filter((task) => !isSame(task, unwanted));
+function living(code: Code | null): Code {
+  if (!code) throw new UserError("This code has been removed.");
+  return code;
 }
 
 /** The user's own codes. Only the server makes, changes or removes one. */
 export class Codes {
   readonly store: StoreApi<CodesState>;
+  private readonly requests: CodeRequests;
+  /** Made or set up on this phone since its launch, and not shown here. */
+  private readonly unshownTokens = new Set<string>();
 
   private constructor(
     private readonly parts: CodesParts,
     private readonly known: KnownCodes,
   ) {
     this.store = known.store;
+    this.requests = new CodeRequests(parts.api, known);
   }
 
   static async open(parts: CodesParts): Promise<Codes> {
@@ -82,76 +74,72 @@ export class Codes {
     return this.known.remember(() => ({ chosenId }));
   }
 
+  /** False only where this phone is sure that the code has never been shown or shared. */
+  mayBeInOtherHands({ id, token, shown }: OwnCode): boolean {
+    // Until the server has the card's name, no phone shows a code.
+    const hasName = !!this.parts.card.forCode(id).onServer.values.displayName;
+    return shown || (hasName && !this.unshownTokens.has(token));
+  }
+
   /** Notes that a token has been on screen, and has the next sync tell the user's other phones. */
-  markShown({ id: codeId, token, shown }: Pick<OwnCode, "id" | "token" | "shown">): Promise<void> {
-    const task: CodeTask = { codeId, request: { action: "markShown", token } };
-    return this.known.remember(({ unanswered, unshownTokens }) => ({
-      unanswered: shown ? unanswered : [...withoutTask(unanswered, task), task],
-      unshownTokens: unshownTokens.filter((other) => other !== token),
-    }));
+  async markShown({ id, token, shown }: Pick<OwnCode, "id" | "token" | "shown">): Promise<void> {
+    this.unshownTokens.delete(token);
+    if (!shown) await this.requests.queue({ codeId: id, request: { action: "markShown", token } });
   }
 
   /** The first set-up. A card with no name has had no code to show. */
   async setUpCard(values: CardValues, shared: readonly ShareField[]): Promise<void> {
-    const { card } = this.parts;
-    const main = this.get(MAIN_CODE_ID);
-    if (main && !card.values.displayName) await this.markUnshown(main);
-    await card.setUp(values, shared);
+    await this.parts.card.setUp(values, shared);
+    for (const { token } of this.all) this.unshownTokens.add(token);
   }
 
   /** Makes a code with these fields on. Trying again with the same `id` makes no second one. */
   async create(id: string, typedName: string, shared: readonly ShareField[] = []): Promise<void> {
     const name = this.readName(id, typedName);
-    await this.parts.api.cards
-      .readCode(id)
-      .catch(ifUnreachable("You need a connection to make a code."));
-    const code = await this.submit(id, { action: "create", name });
-    if (!code) throw new UserError(REMOVED_MESSAGE);
-    await this.markUnshown(code);
+    const code = await this.requests.submit(id, "make a code", () => ({ action: "create", name }));
+    this.unshownTokens.add(living(code).token);
     await this.parts.card.save({ switches: switchesOn(shared) }, id);
-    if (code.name !== name) await this.rename(id, name);
+    if (code?.name !== name) await this.rename(id, name);
   }
 
   async rename(id: string, typedName: string): Promise<void> {
     const name = this.readName(id, typedName);
-    const { revision } = await this.fetchToChange(id, "You need a connection to rename a code.");
-    const code = await this.submit(id, { action: "rename", revision, name });
-    if (code?.name !== name) throw new UserError(CHANGED_ELSEWHERE_MESSAGE);
+    const code = await this.requests.submit(id, "rename a code", (held) => ({
+      action: "rename",
+      revision: living(held).revision,
+      name,
+    }));
+    if (living(code).name !== name) throw new UserError(CHANGED_ELSEWHERE_MESSAGE);
   }
 
   async setEnd(id: string, endsAt: string | null): Promise<void> {
-    const { revision } = await this.fetchToChange(
-      id,
-      "You need a connection to change when a code stops working.",
-    );
-    const code = await this.submit(id, { action: "setEnd", revision, endsAt });
-    if (code?.endsAt === endsAt) return;
-    throw new UserError(
-      code?.ended ? "This code has already ended. Renew it on My card." : CHANGED_ELSEWHERE_MESSAGE,
-    );
+    const code = await this.requests.submit(id, "change when a code stops working", (held) => ({
+      action: "setEnd",
+      revision: living(held).revision,
+      endsAt,
+    }));
+    if (living(code).endsAt === endsAt) return;
+    throw new UserError(code?.ended ? ENDED_MESSAGE : CHANGED_ELSEWHERE_MESSAGE);
   }
 
   /** Resolves only when the old token is known to be dead. */
   async regenerate(id: string = MAIN_CODE_ID): Promise<void> {
-    const { token } = await this.fetchToChange(
-      id,
-      "You need a connection to regenerate. Your code hasn't changed.",
-    );
-    if (!(await this.submit(id, { action: "regenerate", token })))
-      throw new UserError(REMOVED_MESSAGE);
+    await this.requests
+      .submit(id, "regenerate", (held) => ({ action: "regenerate", token: living(held).token }))
+      .then(living);
   }
 
   async remove(id: string): Promise<void> {
-    await this.fetch(id).catch(ifUnreachable("You need a connection to remove a code."));
-    await this.submit(id, { action: "remove" });
+    await this.requests.submit(id, "remove a code", () => ({ action: "remove" }));
   }
 
   /** A sync round's step. It makes no request unless something is unsettled. */
   async deliver(): Promise<void> {
-    for (const task of this.store.getState().tasks) await this.send(task);
+    await this.requests.sendUnanswered();
     // Once My card says that a code has ended, the server must write that down too.
-    for (const code of this.all)
-      if (!code.ended && hasEnded(code, this.now())) await this.fetch(code.id);
+    for (const code of this.all) {
+      if (!code.ended && hasEnded(code, this.now())) await this.requests.fetch(code.id);
+    }
   }
 
   private readName(id: string, typed: string): string {
@@ -159,61 +147,5 @@ export class Codes {
     const namesake = this.all.find((code) => code.id !== id && fold(code.name) === fold(name));
     if (namesake) throw new UserError(`You already have a code called ${namesake.name}.`);
     return name;
-  }
-
-  private markUnshown({ token }: Code): Promise<void> {
-    return this.known.remember(({ unshownTokens }) => ({
-      unshownTokens: [...unshownTokens.filter((other) => this.isOwnToken(other)), token],
-    }));
-  }
-
-  private async fetch(id: string): Promise<Code | null> {
-    const code = await this.parts.api.cards.readCode(id);
-    await this.known.takeReply(id, code);
-    return code;
-  }
-
-  /** Asking first keeps a good code on screen when there is simply no connection. */
-  private async fetchToChange(id: string, ifOffline: string): Promise<Code> {
-    const code = await this.deliver()
-      .then(() => this.fetch(id))
-      .catch(
-        ifUnreachable(
-          this.get(id)?.inDoubt
-            ? "You need a connection. Your last change to this code is still waiting."
-            : ifOffline,
-        ),
-      );
-    if (!code) throw new UserError(REMOVED_MESSAGE);
-    return code;
-  }
-
-  /** A request that got no answer may still arrive, so it is repeated until its result is known. */
-  private async submit(codeId: string, request: CodeRequest): Promise<Code | null> {
-    const task = { codeId, request };
-    await this.known.remember(({ unanswered }) => ({
-      unanswered: [...withoutTask(unanswered, task), task],
-    }));
-    return this.send(task)
-      .catch((error: unknown) =>
-        error instanceof Unreachable ? this.send(task) : Promise.reject(error),
-      )
-      .catch(
-        ifUnreachable("The connection dropped. Evermet will finish this as soon as you're online."),
-      );
-  }
-
-  private async send(task: CodeTask): Promise<Code | null> {
-    try {
-      const code = await this.parts.api.cards.changeCode(task.codeId, task.request);
-      await this.known.takeReply(task.codeId, code, task);
-      return code;
-    } catch (error) {
-      if (isFinal(error))
-        await this.known.remember(({ unanswered }) => ({
-          unanswered: withoutTask(unanswered, task),
-        }));
-      throw error;
-    }
   }
 }

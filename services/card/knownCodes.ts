@@ -27,8 +27,6 @@ const memorySchema = z.object({
   chosenId: z.string().default(MAIN_CODE_ID),
   /** Sent again until the server answers, since each may yet arrive. */
   unanswered: z.array(codeTaskSchema).default([]),
-  /** Tokens that began on this phone, which has not shown them. */
-  unshownTokens: z.array(z.string()).default([]),
   /** The newest version of each code ever heard of. It tells what a backup has brought back. */
   latest: codesByIdSchema.default({}),
 });
@@ -42,8 +40,6 @@ export interface OwnCode extends Code {
   id: string;
   /** The token may be dead, or should be, so it must not be shown. */
   inDoubt: boolean;
-  /** False only while this phone is sure that the token has never been shown or shared. */
-  mayBeInOtherHands: boolean;
 }
 
 export interface CodesState {
@@ -56,10 +52,7 @@ export interface CodesState {
 
 const MAY_KILL_TOKEN: CodeRequest["action"][] = ["regenerate", "setEnd", "remove"];
 
-function stateOf(
-  current: CodesById,
-  { chosenId, unanswered, unshownTokens, latest }: Memory,
-): CodesState {
+function stateOf(current: CodesById, { chosenId, unanswered, latest }: Memory): CodesState {
   // Main is pulled together with the switches. Without them, what a code gives isn't known.
   if (!current[MAIN_CODE_ID]) return { codes: [], chosenId: MAIN_CODE_ID, tasks: [] };
   const tasks = [...unanswered];
@@ -70,14 +63,7 @@ function stateOf(
     const inDoubt = tasks.some(
       ({ codeId, request }) => codeId === id && MAY_KILL_TOKEN.includes(request.action),
     );
-    return [
-      {
-        ...code,
-        id,
-        inDoubt,
-        mayBeInOtherHands: code.shown || !unshownTokens.includes(code.token),
-      },
-    ];
+    return [{ ...code, id, inDoubt }];
   });
   const placeOf = ({ id, createdAt }: OwnCode): number =>
     id === MAIN_CODE_ID ? 0 : Date.parse(createdAt);
@@ -85,69 +71,96 @@ function stateOf(
   return { codes, chosenId: current[chosenId] ? chosenId : MAIN_CODE_ID, tasks };
 }
 
-type MemoryChange = (memory: Memory) => Partial<Memory>;
+async function readSaved<T>(sql: Database, key: string, schema: z.ZodType<T>): Promise<T> {
+  return schema.parse(JSON.parse((await readMeta(sql, key)) ?? "{}"));
+}
 
-/** What this phone's file holds of the user's codes. */
+async function readPulled(sql: Database): Promise<CodesById> {
+  const rows = await readRecords(sql, ["code"]);
+  return codesByIdSchema.parse(Object.fromEntries(rows.map(({ id, payload }) => [id, payload])));
+}
+
+/** What this phone knows of the user's codes. */
 export class KnownCodes {
-  readonly store: StoreApi<CodesState> = createStore(() => stateOf({}, memorySchema.parse({})));
+  readonly store: StoreApi<CodesState>;
 
-  private constructor(private readonly records: Records) {}
+  private constructor(
+    private readonly records: Records,
+    private pulled: CodesById,
+    private replies: CodesById,
+    private memory: Memory,
+  ) {
+    this.store = createStore(() => stateOf({}, memory));
+    this.publish();
+  }
 
   static async open(records: Records): Promise<KnownCodes> {
-    const known = new KnownCodes(records);
-    await records.file.use((sql) => known.refresh(sql));
+    const known = await records.file.use(
+      async (sql) =>
+        new KnownCodes(
+          records,
+          await readPulled(sql),
+          await readSaved(sql, REPLIES_KEY, codesByIdSchema),
+          await readSaved(sql, MEMORY_KEY, memorySchema),
+        ),
+    );
     records.observe(async (event, sql) => {
-      if (event.cause === "startedOver" || event.records.some(({ type }) => type === "code"))
-        await known.refresh(sql);
+      if (event.cause === "startedOver") known.replies = {};
+      else if (!event.records.some(({ type }) => type === "code")) return;
+      known.pulled = await readPulled(sql);
+      await known.publishThenSave(sql);
     });
     return known;
   }
 
-  remember(change: MemoryChange): Promise<void> {
-    return this.records.file.use((sql) => this.refresh(sql, change));
+  /** A change of the user's, which counts only once it is saved. */
+  remember(change: (memory: Memory) => Partial<Memory>): Promise<void> {
+    return this.records.file.use(async (sql) => {
+      const memory = { ...this.memory, ...change(this.memory) };
+      if (isSame(memory, this.memory)) return;
+      await this.save(sql, memory);
+      this.memory = memory;
+      this.publish();
+    });
   }
 
   /** Takes in a code as the server gave it, and settles the task that it answers. */
   takeReply(codeId: string, code: Code | null, answered?: CodeTask): Promise<void> {
-    const settle: MemoryChange = ({ unanswered, latest }) => {
-      const rest = unanswered.filter((task) => !isSame(task, answered));
-      const isRepair =
-        rest.length === unanswered.length &&
-        this.store.getState().tasks.some((task) => isSame(task, answered));
-      return { unanswered: rest, latest: isRepair ? { ...latest, [codeId]: code } : latest };
-    };
+    const isAnswered = (task: CodeTask): boolean => isSame(task, answered);
     return this.records.file.use(async (sql) => {
+      const { codes, tasks } = this.store.getState();
       // A start-over has come between the request and its reply.
-      if (this.store.getState().codes.length === 0) return;
-      await this.refresh(sql, settle, { [codeId]: code });
+      if (codes.length === 0) return;
+      const { unanswered, latest } = this.memory;
+      const isRepair = tasks.some(isAnswered) && !unanswered.some(isAnswered);
+      this.replies = newestOf(this.replies, { [codeId]: code });
+      this.memory = {
+        ...this.memory,
+        unanswered: unanswered.filter((task) => !isAnswered(task)),
+        // A restored server's clock may be behind, and its answer must end the repair all the same.
+        latest: isRepair ? { ...latest, [codeId]: code } : latest,
+      };
+      await this.publishThenSave(sql);
     });
   }
 
-  private async refresh(
-    sql: Database,
-    change?: MemoryChange,
-    reply: CodesById = {},
-  ): Promise<void> {
-    const rows = await readRecords(sql, ["code"]);
-    const pulled = codesByIdSchema.parse(
-      Object.fromEntries(rows.map(({ id, payload }) => [id, payload])),
-    );
-    const savedReplies = codesByIdSchema.parse(
-      JSON.parse((await readMeta(sql, REPLIES_KEY)) ?? "{}"),
-    );
-    const saved = memorySchema.parse(JSON.parse((await readMeta(sql, MEMORY_KEY)) ?? "{}"));
+  /** In this order, so that a full disk can't keep a dead token on screen. */
+  private publishThenSave(sql: Database): Promise<void> {
+    this.publish();
+    return this.save(sql, this.memory);
+  }
 
-    const replies = newestOf(savedReplies, reply);
-    const current = newestOf(pulled, replies);
-    const memory = { ...saved, ...change?.(saved) };
-    memory.latest = newestOf(memory.latest, current);
-    if (!isSame([memory, replies], [saved, savedReplies])) {
-      await inTransaction(sql, async () => {
-        await writeMeta(sql, REPLIES_KEY, JSON.stringify(replies));
-        await writeMeta(sql, MEMORY_KEY, JSON.stringify(memory));
-      });
-    }
-    const state = stateOf(current, memory);
+  private publish(): void {
+    const current = newestOf(this.pulled, this.replies);
+    this.memory = { ...this.memory, latest: newestOf(this.memory.latest, current) };
+    const state = stateOf(current, this.memory);
     if (!isSame(state, this.store.getState())) this.store.setState(state);
+  }
+
+  private save(sql: Database, memory: Memory): Promise<void> {
+    return inTransaction(sql, async () => {
+      await writeMeta(sql, REPLIES_KEY, JSON.stringify(this.replies));
+      await writeMeta(sql, MEMORY_KEY, JSON.stringify(memory));
+    });
   }
 }

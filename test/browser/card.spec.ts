@@ -241,6 +241,7 @@ test("after a lost reply no code shows until the server says which is live", asy
   await button(phone.page, "Close").click();
   await expect(shown(phone.page, "Checking which code is live")).toBeVisible();
 
+  await phone.page.unrouteAll();
   await phone.setOffline(false);
   const newLink = await linkOf(account);
   expect(newLink).not.toBe(oldLink);

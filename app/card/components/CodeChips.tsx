@@ -45,6 +45,7 @@ export function CodeChips(): ReactElement {
           {codes.map(({ id, name }) => (
             <View
               key={id}
+              style={styles.chip}
               onLayout={({ nativeEvent: { layout } }) =>
                 setOffsets((all) => ({ ...all, [id]: layout.x }))
               }
@@ -79,5 +80,6 @@ export function CodeChips(): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: SPACE.sm, marginVertical: -SPACE.xs },
   strip: { flexGrow: 0 },
+  chip: { maxWidth: 150 },
   chips: { gap: SPACE.sm },
 });

@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 
-import { hasEnded } from "@/protocol/codes";
-import { DAY_MS } from "@/test/faults/helpers";
+import { hasEnded, liveTokenOf } from "@/protocol/codes";
+import { CODES } from "@/services/storage/migrations/codes";
+import { DAY_MS, reply } from "@/test/faults/helpers";
 import { loseReplies, twoFriends } from "@/test/support/friends";
 import { fieldsOf } from "@/utils/card/describe";
 
@@ -112,17 +113,16 @@ describe("several codes", () => {
 });
 
 describe("a code may be in other hands", () => {
+  const asks = (phone, id) => phone.account.codes.mayBeInOtherHands(codeOn(phone, id));
+
   test("unless this phone made it and has not shown it", async () => {
     const work = await make("Work");
     const tablet = await phoneOf("maya");
-    await maya.restart();
-    expect([maya, tablet].map((phone) => codeOn(phone, work.id).mayBeInOtherHands)).toEqual([
-      false,
-      true,
-    ]);
+    expect([asks(maya, work.id), asks(tablet, work.id)]).toEqual([false, true]);
     maya.setOnline(false);
-    await maya.account.codes.markShown(work);
-    expect(codeOn(maya, work.id).mayBeInOtherHands).toBe(true);
+    const saved = maya.account.codes.markShown(work);
+    expect(asks(maya, work.id)).toBe(true);
+    await saved;
     expect(await maya.account.countUnsent()).toBe(0);
   });
 
@@ -130,13 +130,13 @@ describe("a code may be in other hands", () => {
     const cher = await phoneOf("cher");
     await cher.account.codes.setUpCard({ displayName: "Cher" }, []);
     await cher.sync();
-    expect(codeOn(cher).mayBeInOtherHands).toBe(false);
+    expect(asks(cher)).toBe(false);
     const tablet = await phoneOf("cher");
     await tablet.account.codes.markShown(codeOn(tablet));
     await tablet.restart();
     await tablet.sync();
     await cher.sync();
-    expect(codeOn(cher).mayBeInOtherHands).toBe(true);
+    expect(asks(cher)).toBe(true);
   });
 });
 
@@ -234,6 +234,43 @@ test("making a code again after its reply was lost makes one code", async () => 
   await maya.account.codes.create(id, "Office", ["city"]);
   await maya.sync();
   expect([namesOn(maya), await givenBy(codeOn(maya, id))]).toEqual([["Main", "Office"], ["city"]]);
+});
+
+test("a gateway's failure is not called a lost connection, and the change is finished later", async () => {
+  const old = codeOn(maya);
+  interceptChanges(async () => reply(502, "Bad Gateway"));
+  await expect(maya.account.codes.regenerate()).rejects.toThrow(/^This isn't confirmed yet/);
+  expect(codeOn(maya).inDoubt).toBe(true);
+  maya.intercept = undefined;
+  await maya.sync();
+  expect([await givenBy(old), codeOn(maya).inDoubt]).toEqual([DEAD, false]);
+});
+
+test("a token that another phone revoked leaves the screen though the disk fills up", async () => {
+  const tablet = await phoneOf("maya");
+  await tablet.account.codes.regenerate();
+  await maya.account.records.file.use((sql) =>
+    sql.exec(`CREATE TRIGGER full BEFORE INSERT ON meta WHEN new.key LIKE 'code%'
+      BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`),
+  );
+  await maya.sync();
+  expect(maya.token).toBe(tablet.token);
+});
+
+test("a regenerate that 1.0.0 left unanswered stays covered after the update, and is finished", async () => {
+  const old = codeOn(maya);
+  const saved = JSON.stringify({ live: liveTokenOf(old), inDoubt: true });
+  await maya.account.records.file.use((sql) =>
+    sql.exec(`DELETE FROM records WHERE type = 'code'; DELETE FROM meta WHERE key LIKE 'code%';
+      INSERT INTO meta VALUES ('code', '${saved}'); ${CODES}`),
+  );
+  await maya.restart();
+  expect(codeOn(maya)).toMatchObject({ token: old.token, inDoubt: true, shown: true });
+  await maya.sync();
+  expect([await givenBy(old), await givenBy(codeOn(maya))]).toEqual([
+    DEAD,
+    ["phone", "email", "city"],
+  ]);
 });
 
 describe("an end", () => {
