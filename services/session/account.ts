@@ -62,7 +62,7 @@ export async function openAccount(
     const book = await Book.open(records, device.newId);
     const parts = { device, userId: user.id, api, records, book, card, codes, newId: device.newId };
     const inbox = await SwapInbox.open(parts);
-    const exchangeParts = { ...parts, inbox, code: codes };
+    const exchangeParts = { ...parts, inbox };
     const exchange = await Exchange.open(exchangeParts, storage);
     const reminders = await Reminders.open({ book, records, storage, device });
     const held = await HeldChanges.open(records, exchange);

@@ -67,6 +67,7 @@ test("A book that won't open shows its screen, and opens on Try again", async ({
 
   await mendDisk();
   await page.getByRole("button", { name: "Try again" }).click();
+  await page.getByRole("button", { name: "Send 1 change" }).click();
   await expect(page.getByRole("button", { name: "Ana" })).toBeVisible();
   await expect.poll(() => account.people()).toMatchObject([{ firstName: "Ana" }]);
 });
