@@ -50,13 +50,30 @@ test.each(
     ],
     android: [
       ["Passkey Get", "NoCredentials", /no passkey for Evermet/],
-      ["Passkey Create", "DomError: InvalidStateError - excluded", /already has a passkey/],
       ["Passkey Get", "NotConfigured", /Something went wrong/],
     ],
   }),
 )("%s (%s) is put in the user's words", async (code, message, shown) => {
   get.mockRejectedValue(nativeError(code, message));
   expect(await passkeys.get(request).catch(messageOf)).toMatch(shown);
+});
+
+test("a phone that holds one of the account's passkeys says so", async () => {
+  create.mockRejectedValue(
+    Platform.select({
+      ios: nativeError("ERR_UNKNOWN", "An unknown exception occured"),
+      android: nativeError("Passkey Create", "DomError: InvalidStateError - Not NotAllowedError"),
+    }),
+  );
+  const excludeCredentials = [{ id: "bWFkZQ", type: "public-key" }];
+  expect(await passkeys.create({ ...creation, excludeCredentials }).catch(messageOf)).toMatch(
+    /already has/,
+  );
+});
+
+test("an account with no passkey is never told that it has one", async () => {
+  create.mockRejectedValue(nativeError("ERR_UNKNOWN", "An unknown exception occured"));
+  expect(await passkeys.create(creation).catch(messageOf)).toMatch(/Something went wrong/);
 });
 
 test("options that would crash or block iOS never reach it", async () => {
