@@ -13,6 +13,7 @@ import { notifier } from "@/device/notifier";
 import { createPortableAdapters } from "@/device/portable";
 import { secrets } from "@/device/secrets";
 import { shareSheet } from "@/device/shareSheet";
+import { startServices } from "@/services";
 import type { Device } from "@/types/device";
 
 const portable = createPortableAdapters(Constants.expoConfig?.extra?.serverUrl);
@@ -30,4 +31,6 @@ const device: Device = {
   shareSheet,
 };
 
-registerRootComponent(() => createElement(App, { device }));
+const services = startServices(device);
+
+registerRootComponent(() => createElement(App, { device, services }));

@@ -10,8 +10,9 @@ import { ErrorBoundary, ToastHost } from "@/components";
 import { FONTS } from "@/constants/theme";
 import { SchemeProvider } from "@/context/SchemeProvider";
 import { AccountContext, ServicesProvider } from "@/context/ServicesContext";
-import { useAccount, useServices } from "@/hooks/useServices";
-import type { SessionPhase } from "@/services/session/session";
+import { useAccount, useDevice, useServices } from "@/hooks/useServices";
+import type { Services } from "@/services";
+import type { SessionPhase } from "@/services/session/phase";
 import type { Device } from "@/types/device";
 
 import { Navigator } from "./navigation/Navigator";
@@ -36,7 +37,7 @@ function SessionScreens(state: SessionPhase): ReactElement | null {
     case "starting":
       return null;
     case "signedOut":
-      return <SignInScreen endedFor={state.endedFor} unsent={state.unsent} />;
+      return <SignInScreen ending={state.ending} unsent={state.unsent} />;
     case "broken":
       return <UnopenedBookScreen reason={state.message} />;
     case "signedIn":
@@ -51,6 +52,7 @@ function SessionScreens(state: SessionPhase): ReactElement | null {
 /** The splash screen stays up until there is a screen to show and fonts to show it in. */
 function Root(): ReactElement {
   const { session, appearance } = useServices();
+  const { log } = useDevice();
   const state = useStore(session.store);
   const { choice } = useStore(appearance.store);
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
@@ -63,15 +65,19 @@ function Root(): ReactElement {
 
   return (
     <SchemeProvider choice={choice}>
-      <ErrorBoundary>{ready && <SessionScreens {...state} />}</ErrorBoundary>
+      <ErrorBoundary log={log}>{ready && <SessionScreens {...state} />}</ErrorBoundary>
       <ToastHost />
     </SchemeProvider>
   );
 }
 
-export function App({ device }: { device: Device }): ReactElement {
+/**
+ * The entry point starts the services. Android mounts the app afresh when the text size or the
+ * language changes, in a runtime that lives on, and a book must have only one session.
+ */
+export function App({ device, services }: { device: Device; services: Services }): ReactElement {
   return (
-    <ServicesProvider device={device}>
+    <ServicesProvider device={device} services={services}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <Root />

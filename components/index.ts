@@ -28,6 +28,7 @@ export { Mark } from "./Mark";
 export { Menu, type MenuItem } from "./Menu";
 export { Notice } from "./Notice";
 export { Panel, PanelSlice } from "./Panel";
+export { PrivacyLink } from "./PrivacyLink";
 export { Row } from "./Row";
 export { Screen } from "./Screen";
 export { Section, SectionLabel } from "./Section";

@@ -1,6 +1,6 @@
-import { createContext, useState, type ReactElement, type ReactNode } from "react";
+import { createContext, type ReactElement, type ReactNode } from "react";
 
-import { startServices, type Services } from "@/services";
+import type { Services } from "@/services";
 import type { Account } from "@/services/session/account";
 import type { Device } from "@/types/device";
 
@@ -11,11 +11,15 @@ export const AccountContext = createContext<Account | null>(null);
 
 interface ServicesProviderProps {
   device: Device;
+  services: Services;
   children: ReactNode;
 }
 
-export function ServicesProvider({ device, children }: ServicesProviderProps): ReactElement {
-  const [services] = useState(() => startServices(device));
+export function ServicesProvider({
+  device,
+  services,
+  children,
+}: ServicesProviderProps): ReactElement {
   return (
     <DeviceContext value={device}>
       <ServicesContext value={services}>{children}</ServicesContext>

@@ -4,9 +4,11 @@ import decoderUrl from "zxing-wasm/reader/zxing_reader.wasm";
 
 import { App } from "@/app/App";
 import { createPortableAdapters } from "@/device/portable";
+import { startServices } from "@/services";
 import type { Device } from "@/types/device";
 
 import { addressBook } from "./standIns/addressBook";
+import { databases } from "./standIns/databases";
 import { display } from "./standIns/display";
 import { filePicker } from "./standIns/filePicker";
 import { haptics } from "./standIns/haptics";
@@ -34,6 +36,7 @@ async function start(): Promise<void> {
   const device: Device = {
     ...createPortableAdapters(serverUrl),
     addressBook,
+    databases,
     display,
     filePicker,
     haptics,
@@ -43,7 +46,8 @@ async function start(): Promise<void> {
     secrets,
     shareSheet,
   };
-  registerRootComponent(() => <App device={device} />);
+  const services = startServices(device);
+  registerRootComponent(() => <App device={device} services={services} />);
 }
 
 // Left alone, expo-camera fetches its decoder from a CDN, and reads nothing without the internet.

@@ -1,4 +1,5 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
+import { Directory } from "expo-file-system";
+import { defaultDatabaseDirectory, deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
 import type { DatabaseFiles } from "@/types/storage";
 
@@ -11,6 +12,11 @@ function ignoreMissing(error: Error): void {
 }
 
 export const databases: DatabaseFiles = {
+  async list() {
+    // expo-sqlite gives a bare path, and makes the folder only when a database is first opened.
+    const folder = new Directory(`file://${defaultDatabaseDirectory}`);
+    return folder.exists ? folder.list().map(({ name }) => name) : [];
+  },
   async open(name) {
     // On Android, a shared connection dies when any object that wrapped it is collected.
     const connection = await openDatabaseAsync(name, { useNewConnection: true });

@@ -10,6 +10,9 @@ export interface Database {
 }
 
 export interface DatabaseFiles {
+  /** The names of the files that are there, journals among them. */
+  list(): Promise<string[]>;
+  /** Makes the database if it is missing. */
   open(name: string): Promise<Database>;
   /** Removes a closed database and its journal files. A missing one is no error. */
   remove(name: string): Promise<void>;

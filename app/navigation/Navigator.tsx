@@ -4,6 +4,7 @@ import { useContext, useMemo, useState, type ComponentType, type ReactElement } 
 
 import { PALETTES, type ColorScheme } from "@/constants/theme";
 import { SchemeContext } from "@/context/SchemeContext";
+import { useHasSessionEnded } from "@/hooks/useHasSessionEnded";
 
 import { cardScreens } from "../card";
 import { importScreens } from "../import";
@@ -11,6 +12,7 @@ import { personScreens } from "../person";
 import { CardLinkOpener, scanScreens } from "../scan";
 import { ReminderOpener, settingsScreens } from "../settings";
 import type { FlowScreens, StackRoutes } from "./routes";
+import { gateScreen } from "./ScreenGate";
 import { SecondTapShield } from "./SecondTapShield";
 import { Tabs } from "./Tabs";
 
@@ -38,6 +40,7 @@ function navigationTheme(scheme: ColorScheme): Theme {
 export function Navigator(): ReactElement {
   const scheme = useContext(SchemeContext);
   const theme = useMemo(() => navigationTheme(scheme), [scheme]);
+  const hasEnded = useHasSessionEnded();
   const [ready, setReady] = useState(false);
   const [screenKey, setScreenKey] = useState<string>();
 
@@ -49,7 +52,11 @@ export function Navigator(): ReactElement {
       onStateChange={(state) => setScreenKey(state?.routes.at(-1)?.key)}
     >
       <SecondTapShield screenKey={screenKey}>
-        <Stack.Navigator initialRouteName="Tabs" screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          initialRouteName="Tabs"
+          screenLayout={gateScreen}
+          screenOptions={{ headerShown: false }}
+        >
           {Object.entries(SCREENS).map(([name, screen]) => (
             <Stack.Screen
               key={name}
@@ -59,8 +66,8 @@ export function Navigator(): ReactElement {
           ))}
         </Stack.Navigator>
       </SecondTapShield>
-      {ready && <ReminderOpener />}
-      {ready && <CardLinkOpener />}
+      {ready && !hasEnded && <ReminderOpener />}
+      {ready && !hasEnded && <CardLinkOpener />}
     </NavigationContainer>
   );
 }

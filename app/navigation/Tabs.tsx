@@ -12,6 +12,7 @@ import { BookScreen } from "../book";
 import { MyCardScreen } from "../card";
 import { ScannerScreen } from "../scan";
 import type { TabRoutes } from "./routes";
+import { gateScreen, useTabGate } from "./ScreenGate";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -41,8 +42,11 @@ function tabOptions(
 
 export function Tabs(): ReactElement {
   const height = BAR_HEIGHT + useSafeAreaInsets().bottom;
+  const tabPress = useTabGate();
   return (
     <Tab.Navigator
+      screenLayout={gateScreen}
+      screenListeners={{ tabPress }}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: "below-icon",

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 
-import { Panel, Row, Screen } from "@/components";
+import { Panel, PrivacyLink, Row, Screen } from "@/components";
 import { useAccount } from "@/hooks/useServices";
 
 import { AppearanceSection } from "./components/AppearanceSection";
 import { DeleteAccount } from "./components/DeleteAccount";
 import { FailedChanges } from "./components/FailedChanges";
-import { SignInSection } from "./components/SignInSection";
+import { SignInSections } from "./components/SignInSections";
 import { SignOut } from "./components/SignOut";
 import { SyncSection } from "./components/SyncSection";
 
@@ -20,9 +20,10 @@ export function AccountScreen(): ReactElement {
       <SyncSection />
       <FailedChanges />
       <AppearanceSection />
-      <SignInSection />
+      <SignInSections />
       <SignOut />
       <DeleteAccount />
+      <PrivacyLink />
     </Screen>
   );
 }

@@ -3,25 +3,29 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Mark, Text } from "@/components";
+import { Mark, PrivacyLink, Text } from "@/components";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
+import { useServices } from "@/hooks/useServices";
+import type { SignedOutState } from "@/services/session/phase";
 
 import { CodeStep } from "./components/CodeStep";
 import { EmailStep } from "./components/EmailStep";
-import { SignedOutNotice, type SignedOutState } from "./components/SignedOutNotice";
+import { SignedOutNotice } from "./components/SignedOutNotice";
 import { WaitingCardNotice } from "./components/WaitingCardNotice";
 
 // Keeps the field's error and the button under it above the keyboard.
 const ROOM_UNDER_CARET = 140;
 const WELCOME_SHARE_OF_HEIGHT = 0.38;
 
-export function SignInScreen({ endedFor, unsent }: SignedOutState): ReactElement {
+export function SignInScreen({ ending, unsent }: SignedOutState): ReactElement {
+  const { signInCodes } = useServices().session;
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const minHeight = useWindowDimensions().height * WELCOME_SHARE_OF_HEIGHT;
-  const [email, setEmail] = useState(endedFor ?? unsent?.email ?? "");
-  const [sentTo, setSentTo] = useState<string>();
+  const [awaited, setAwaited] = useState(() => signInCodes.latest());
+  const returning = ending && ending.kind !== "deleted" ? ending : unsent;
+  const [email, setEmail] = useState((awaited ?? returning)?.email ?? "");
   const sheet = { backgroundColor: palette.sheet, paddingBottom: insets.bottom + SPACE.lg };
 
   return (
@@ -43,15 +47,18 @@ export function SignInScreen({ endedFor, unsent }: SignedOutState): ReactElement
         </View>
         <View style={[styles.sheet, sheet]}>
           <WaitingCardNotice />
-          {!sentTo && <SignedOutNotice endedFor={endedFor} unsent={unsent} />}
-          {sentTo ? (
-            <CodeStep email={sentTo} onChangeAddress={() => setSentTo(undefined)} />
+          <SignedOutNotice ending={ending} unsent={unsent} isCodeStep={!!awaited} />
+          {awaited ? (
+            <CodeStep awaited={awaited} onChangeAddress={() => setAwaited(undefined)} />
           ) : (
-            <EmailStep email={email} onChangeEmail={setEmail} onSent={setSentTo} />
+            <EmailStep email={email} onChangeEmail={setEmail} onAwaitCode={setAwaited} />
           )}
-          <Text variant="caption" color="muted" centered style={styles.promise}>
-            No feed, no followers, no public profile.
-          </Text>
+          <View style={styles.promise}>
+            <Text variant="caption" color="muted" centered>
+              No feed, no followers, no public profile.
+            </Text>
+            <PrivacyLink />
+          </View>
         </View>
       </KeyboardAwareScrollView>
     </View>

@@ -3,12 +3,27 @@ import { Platform } from "react-native";
 
 import { databases } from "../databases";
 
-jest.mock("expo-sqlite", () => ({ deleteDatabaseAsync: jest.fn(), openDatabaseAsync: jest.fn() }));
+jest.mock("expo-sqlite", () => ({
+  defaultDatabaseDirectory: "/app/SQLite",
+  deleteDatabaseAsync: jest.fn(),
+  openDatabaseAsync: jest.fn(),
+}));
+
+const mockFolders = new Map();
+jest.mock("expo-file-system", () => ({
+  Directory: function (uri) {
+    this.exists = mockFolders.has(uri);
+    this.list = () => [...mockFolders.get(uri)].map((name) => ({ name }));
+  },
+}));
+
+beforeEach(() => mockFolders.clear());
 
 const quoted = (name) => Platform.select({ ios: name, android: `'${name}'` });
 
 function onDisk(names, open?) {
   const files = new Set(names);
+  mockFolders.set("file:///app/SQLite", files);
   deleteDatabaseAsync.mockImplementation(async (name) => {
     if (name === open)
       throw new Error(`Unable to delete database ${quoted(name)} that is currently open.`);
@@ -16,6 +31,13 @@ function onDisk(names, open?) {
   });
   return files;
 }
+
+test("the files are listed, and there are none before SQLite has made its folder", async () => {
+  expect(await databases.list()).toEqual([]);
+  onDisk(["a.db", "b.db"]);
+  await databases.remove("a.db");
+  expect(await databases.list()).toEqual(["b.db"]);
+});
 
 test("removing a database takes its journals, and can be done twice", async () => {
   const files = onDisk(["a.db", "a.db-wal", "a.db-shm", "b.db"]);

@@ -30,7 +30,7 @@ export class AuthRoutes {
   }
 
   /** A code that was spent by a call whose reply got lost works again under the same `attemptId`. */
-  verifyCode(email: string, code: string, attemptId?: string): Promise<SignedIn> {
+  verifyCode(email: string, code: string, attemptId: string): Promise<SignedIn> {
     return this.connection.post("/auth/otp/verify", signedInSchema, { email, code, attemptId });
   }
 

@@ -4,6 +4,7 @@ import { signedInSchema } from "@/protocol/auth";
 import type { ServiceDevice } from "@/types/device";
 
 import { StorageFailure } from "../errors";
+import { ENDED_SESSIONS_KEY } from "./endedSessions";
 
 const SESSION_KEY = "session";
 const INSTALLATION_KEY = "installation";
@@ -17,11 +18,12 @@ export type SavedSession = z.infer<typeof savedSessionSchema>;
 
 type SessionDevice = Pick<ServiceDevice, "secrets" | "storage" | "newId">;
 
-/** This copy of the app's id. A new copy drops the session, which on iOS outlives the app. */
+/** This copy of the app's id. A new copy drops the sessions, which on iOS outlive the app. */
 export async function installationIdOf(device: SessionDevice): Promise<string> {
   const known = await device.storage.get(INSTALLATION_KEY);
   if (known) return known;
   await forgetSession(device);
+  await device.secrets.remove(ENDED_SESSIONS_KEY);
   const id = device.newId();
   await device.storage.set(INSTALLATION_KEY, id);
   return id;

@@ -1,17 +1,20 @@
 import { createStore } from "zustand/vanilla";
 
-import { signInEmailSchema, type SignedIn } from "@/protocol/auth";
+import type { SignedIn, User } from "@/protocol/auth";
 import type { ServiceDevice } from "@/types/device";
-import type { Unsubscribe } from "@/types/system";
-import { parseInput, UserError } from "@/utils/errors";
+import { UserError } from "@/utils/errors";
 import { logError } from "@/utils/logError";
 
 import { Api } from "../api/api";
 import { AccountDeleted } from "../api/reply";
-import { isFinal, TryLater, Unreachable } from "../errors";
+import { isFinal } from "../errors";
 import { TaskQueue } from "../storage/taskQueue";
 import { openAccount, type Account } from "./account";
-import { LocalAccounts, type UnsentChanges } from "./localAccounts";
+import { requestDeletion } from "./deletion";
+import { EndedSessions } from "./endedSessions";
+import { LocalAccounts } from "./localAccounts";
+import { OpenForms } from "./openForms";
+import type { EndingKind, SessionPhase, SignedOutState } from "./phase";
 import {
   forgetSession,
   installationIdOf,
@@ -19,47 +22,46 @@ import {
   saveSession,
   type SavedSession,
 } from "./savedSession";
-
-export type SessionPhase =
-  | { status: "starting" }
-  /** `endedFor` is the address whose session the server ended. Its book is still on the phone. */
-  | { status: "signedOut"; endedFor?: string; unsent?: UnsentChanges }
-  | { status: "signedIn"; account: Account }
-  /** The book would not open. Nothing has been removed. */
-  | { status: "broken"; message: string };
-
-const DELETION_UNANSWERED_MESSAGE =
-  "Can't reach Evermet. Check your connection and try again. If the deletion did get through, this phone signs out once it is back online.";
+import { SignInCodes, type AwaitedCode } from "./signInCodes";
 
 /** Who is signed in, and the ways in and out. */
 export class Session {
   readonly store = createStore<SessionPhase>(() => ({ status: "starting" }));
+  readonly openForms = new OpenForms();
+  readonly signInCodes: SignInCodes;
   private readonly transitions = new TaskQueue();
   private readonly accounts: LocalAccounts;
+  private readonly endedSessions: EndedSessions;
   private readonly visitor: Api;
   private saved: SavedSession | null = null;
   private account: Account | undefined;
-  private screenKeepers = 0;
+  /** The user has confirmed Delete in this session, and must be told how that came out. */
+  private wasDeleteConfirmed = false;
 
   constructor(private readonly device: ServiceDevice) {
     this.accounts = new LocalAccounts(device);
+    this.endedSessions = new EndedSessions(device);
     this.visitor = new Api(device);
+    this.signInCodes = new SignInCodes(device, this.visitor.auth);
+    this.openForms.store.subscribe(() => this.account && this.leaveIfEnded(this.account.api));
+    for (const signal of [device.connected, device.foreground]) {
+      signal.subscribe((isOn) => isOn && this.checkEndedSessions());
+    }
   }
 
   /** Takes up the saved session, if there is one. Call it again to retry a broken start. */
-  start(): Promise<void> {
-    return this.transitions.run(() => this.resume());
+  async start(): Promise<void> {
+    await this.transition(() => this.resume());
+    void this.checkEndedSessions();
   }
 
-  /** Mails a code, and gives the address as the server knows it. */
-  async requestCode(typedEmail: string): Promise<string> {
-    const email = parseInput(signInEmailSchema, typedEmail);
-    await this.visitor.auth.requestCode(email);
-    return email;
+  /** Mails a new code, which ends the one before it. */
+  requestCode(typedEmail: string): Promise<AwaitedCode> {
+    return this.signInCodes.request(typedEmail);
   }
 
   async signInWithCode(email: string, code: string): Promise<void> {
-    await this.begin(await this.visitor.auth.verifyCode(email, code));
+    await this.begin(await this.signInCodes.verify(email, code));
   }
 
   /** Does nothing if the user cancels. */
@@ -70,53 +72,40 @@ export class Session {
     if (credential) await this.begin(await this.visitor.auth.signInWithPasskey(credential));
   }
 
-  /** False if the user cancels. */
-  async addPasskey(): Promise<boolean> {
-    const { api } = this.signedIn();
-    const credential = await this.device.passkeys.create(await api.auth.passkeyOptions("register"));
-    if (credential) await api.auth.registerPasskey(credential);
-    return credential !== null;
-  }
-
   async signOutOthers(): Promise<void> {
     await this.signedIn().api.auth.signOut({ others: true });
   }
 
   /** Removes the local book, unless it holds something unsent or could not be read. */
   async signOut(): Promise<void> {
-    const token = this.saved?.token;
-    await this.transitions.run(async () => {
+    const { saved } = this;
+    await this.transition(async () => {
       // The screens go first, so that nothing is saved between the count and the removal.
       this.show({ status: "starting" });
       const isAllOnServer = await this.account?.isAllOnServer().catch(() => false);
       await this.leave({ removeBook: isAllOnServer === true });
     });
+    if (!saved) return;
     // Without a connection the server's half lives on, but its token is gone from this phone.
-    if (token) await new Api(this.device, { token }).auth.signOut().catch(() => undefined);
-  }
-
-  async deleteAccount(): Promise<void> {
-    const { api, sync } = this.signedIn();
-    await api.auth.deleteAccount().catch((error: unknown) => {
-      // Another request may have heard it first.
-      if (api.connection.ending instanceof AccountDeleted) return;
-      // If only the reply was lost, this round hears so, which finishes the job.
-      void sync.now();
-      throw error instanceof Unreachable ? new TryLater(DELETION_UNANSWERED_MESSAGE) : error;
+    await new Api(this.device, saved).auth.signOut().catch(async (error) => {
+      if (error instanceof AccountDeleted) await this.eraseDeleted(saved.user);
     });
-    await this.whileOpen(api, () => this.leave({ removeBook: true }));
   }
 
-  /**
-   * Puts off the return to sign-in, should the server end the session, until the returned function
-   * is called. Meanwhile the book works as it does offline.
-   */
-  keepScreens(): Unsubscribe {
-    this.screenKeepers += 1;
-    return () => {
-      this.screenKeepers -= 1;
-      if (this.account?.api.connection.ending) this.leaveEnded(this.account.api);
-    };
+  /** If the session ends instead, Sign-in says whether the account was deleted. */
+  async deleteAccount(): Promise<void> {
+    const { api, sync, user } = this.signedIn();
+    this.wasDeleteConfirmed = true;
+    try {
+      await requestDeletion(api.auth);
+    } catch (error) {
+      // Any request may have been the one to hear of the ending.
+      if (api.connection.ending) return this.leaveIfEnded(api);
+      // If only the replies were lost, this round hears so, which finishes the job.
+      void sync.now();
+      throw error;
+    }
+    await this.eraseDeleted(user);
   }
 
   private signedIn(): Account {
@@ -127,77 +116,100 @@ export class Session {
   private begin(signedIn: SignedIn): Promise<void> {
     return this.transitions.run(async () => {
       await saveSession(this.device, { ...signedIn, signInId: this.device.newId() });
-      await this.resume();
+      await Promise.allSettled([
+        this.signInCodes.forgetAll(),
+        this.endedSessions.forget(signedIn.user.email),
+      ]);
+      await this.resume().catch((error) => this.showBroken(error));
     });
   }
 
   private async resume(): Promise<void> {
-    try {
-      await this.closeAccount();
-      await installationIdOf(this.device);
-      this.saved = await loadSession(this.device);
-      if (!this.saved) return await this.showSignedOut();
-      const api: Api = new Api(this.device, {
-        token: this.saved.token,
-        onEnded: () => this.leaveEnded(api),
-      });
-      this.account = await openAccount(this.device, this.saved, api);
-      this.account.book
-        .whenLoaded()
-        .catch((error) => this.handle(api, () => Promise.reject(error)));
-      this.show({ status: "signedIn", account: this.account });
-    } catch (error) {
-      await this.showBroken(error);
+    await this.closeAccount();
+    await installationIdOf(this.device);
+    this.saved = await loadSession(this.device);
+    if (!this.saved) {
+      await this.signInCodes.load();
+      return this.showSignedOut();
     }
+    const api: Api = new Api(this.device, {
+      token: this.saved.token,
+      onEnded: () => this.leaveIfEnded(api),
+    });
+    this.account = await openAccount(this.device, this.saved, api);
+    this.account.book
+      .whenLoaded()
+      .catch((error) => this.whileOpen(api, () => this.showBroken(error)));
+    this.wasDeleteConfirmed = false;
+    this.show({ status: "signedIn", account: this.account, hasEnded: false });
+  }
+
+  /** Runs after the transitions before it. One that fails shows the book as broken. */
+  private transition(work: () => Promise<void>): Promise<void> {
+    return this.transitions.run(() => work().catch((error) => this.showBroken(error)));
   }
 
   /** Runs a transition, unless the account that asked for it has closed by then. */
-  private whileOpen(api: Api, transition: () => Promise<void>): Promise<void> {
-    return this.transitions.run(async () => {
-      if (this.account?.api === api) await transition();
+  private whileOpen(api: Api, work: (account: Account) => Promise<void>): Promise<void> {
+    return this.transition(async () => {
+      if (this.account?.api === api) await work(this.account);
     });
   }
 
-  /** For a transition that no screen is waiting on. */
-  private handle(api: Api, transition: () => Promise<void>): void {
-    void this.whileOpen(api, () => transition().catch((error) => this.showBroken(error)));
+  /** Open forms put this off, and meanwhile save as they do offline. A deletion waits for none. */
+  private leaveIfEnded(api: Api): Promise<void> {
+    return this.whileOpen(api, async (account) => {
+      const { ending } = api.connection;
+      if (!ending) return;
+      if (ending instanceof AccountDeleted)
+        return this.leave({ removeBook: true, kind: "deleted" });
+      if (this.openForms.count > 0)
+        return this.show({ status: "signedIn", account, hasEnded: true });
+      const kind = this.wasDeleteConfirmed ? "notDeleted" : "signedOutElsewhere";
+      await this.leave({ removeBook: false, kind });
+    });
   }
 
-  private leaveEnded(api: Api): void {
-    this.handle(api, async () => {
-      if (api.connection.ending instanceof AccountDeleted) await this.leave({ removeBook: true });
-      else if (this.screenKeepers === 0) {
-        await this.leave({ removeBook: false, endedFor: this.signedIn().user.email });
-      }
+  /** Erases the hidden books of accounts that were deleted after this phone was signed out. */
+  private async checkEndedSessions(): Promise<void> {
+    try {
+      for (const user of await this.endedSessions.findDeletedUsers()) await this.eraseDeleted(user);
+    } catch (error) {
+      logError(this.device.log, "check ended sessions", error);
+    }
+  }
+
+  /** Someone else may have signed in by now, and is left undisturbed. */
+  private eraseDeleted({ id, email }: User): Promise<void> {
+    return this.transition(async () => {
+      if (this.saved?.user.id === id) return this.leave({ removeBook: true, kind: "deleted" });
+      await this.accounts.remove(id);
+      await this.endedSessions.forget(email);
+      if (!this.saved) await this.showSignedOut({ kind: "deleted", email });
     });
   }
 
   private async leave({
     removeBook,
-    endedFor,
+    kind,
   }: {
     removeBook: boolean;
-    endedFor?: string;
+    kind?: EndingKind;
   }): Promise<void> {
-    try {
-      const unsent = await this.account?.countUnsent().catch(() => undefined);
-      await this.closeAccount();
-      const userId = this.saved?.user.id ?? "";
-      if (removeBook) await this.accounts.remove(userId);
-      // Even a book that would not open has reminders. None of this may block the way out.
-      const { notifier, shareSheet } = this.device;
-      await Promise.allSettled([
-        notifier.cancelAll(),
-        notifier.dismissShown(),
-        shareSheet.clearFiles(),
-        unsent === undefined || this.accounts.noteUnsent(userId, unsent),
-      ]);
-      await forgetSession(this.device);
-      this.saved = null;
-      await this.showSignedOut(endedFor);
-    } catch (error) {
-      await this.showBroken(error);
-    }
+    const { saved } = this;
+    await this.closeAccount();
+    if (saved && removeBook) await this.accounts.remove(saved.user.id);
+    // Even a book that would not open has reminders. None of this may block the way out.
+    const { notifier, shareSheet } = this.device;
+    await Promise.allSettled([
+      notifier.cancelAll(),
+      notifier.dismissShown(),
+      shareSheet.clearFiles(),
+      saved && kind && !removeBook && this.endedSessions.keep(saved),
+    ]);
+    await forgetSession(this.device);
+    this.saved = null;
+    await this.showSignedOut(saved && kind ? { kind, email: saved.user.email } : undefined);
   }
 
   private async closeAccount(): Promise<void> {
@@ -206,8 +218,12 @@ export class Session {
     await account?.close();
   }
 
-  private async showSignedOut(endedFor?: string): Promise<void> {
-    this.show({ status: "signedOut", endedFor, unsent: await this.accounts.findUnsent(endedFor) });
+  private async showSignedOut(ending?: SignedOutState["ending"]): Promise<void> {
+    this.show({
+      status: "signedOut",
+      ending,
+      unsent: await this.accounts.findUnsent(ending?.email),
+    });
   }
 
   /** Closes the account, so that a book that can't be read is neither synced nor removed. */

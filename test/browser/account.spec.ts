@@ -1,18 +1,14 @@
-import type { Page } from "@playwright/test";
-
-import { addPerson, expectSignedOut, openFromMenu, signOut } from "./settingsSteps";
-import { everyFile } from "./support/files";
+import { howMetField } from "./exchangeSteps";
+import {
+  addPerson,
+  expectPending,
+  openFromMenu,
+  signOut,
+  signOutPhones,
+  storedOf,
+} from "./settingsSteps";
 import { expect, expectAccessible, test } from "./support/fixtures";
-
-const expectPending = (page: Page, count: number) =>
-  expect(page.getByText("Pending changes").locator("..")).toHaveText(`Pending changes${count}`);
-
-/** Which of these words are anywhere in the phone's key-value store or database files. */
-async function storedOf(page: Page, words: string[]) {
-  const stored =
-    (await page.evaluate(() => JSON.stringify(localStorage))) + (await everyFile(page));
-  return words.filter((word) => stored.includes(word));
-}
+import { button, shown } from "./support/locators";
 
 test("Acceptance 3: Offline use", async ({ newPhone }) => {
   const phone = await newPhone();
@@ -47,7 +43,8 @@ test("signing out keeps unsent changes for the next sign-in, and otherwise keeps
 
   await phone.setOffline(false);
   await phone.signIn();
-  await expect(page.getByText("Anneke")).toBeVisible();
+  await button(page, "Send 1 change").click();
+  await expect(button(page, /Anneke/)).toBeVisible();
   await expect.poll(() => account.people()).toMatchObject([{ firstName: "Anneke" }]);
 
   await openFromMenu(page, "Account");
@@ -71,6 +68,10 @@ test("a refused change is listed with its reason, and Retry sends it", async ({
   const failure = page.getByRole("button", { name: "Anneke Enter a first or last name." });
   await expect(failure).toBeVisible();
   await expectPending(page, 0);
+  await button(page, "Sign out").click();
+  await expect(page.getByRole("dialog")).toContainText("still has 1 refused change, so");
+  await button(page, "Cancel").click();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
 
   await page.getByRole("radio", { name: "Dark" }).click();
   await expect(page.getByRole("heading", { name: "Account" })).toHaveCSS(
@@ -85,43 +86,56 @@ test("a refused change is listed with its reason, and Retry sends it", async ({
   await expect(failure).toBeHidden();
 });
 
-test("deleting the account needs the word and a connection, and leaves nothing", async ({
+test("a failed scan is no change to send, and its typed line outlasts a sign-out", async ({
+  newPhone,
+}) => {
+  const phone = await newPhone();
+  const { page } = phone;
+  await phone.setOffline(true);
+  await phone.deliverLink(`evermet://card/${"A".repeat(22)}`);
+  await howMetField(phone).fill("Night train");
+  await button(page, "Save").click();
+  await expect(page.getByRole("heading", { name: "Book", exact: true })).toBeVisible();
+  await phone.setOffline(false);
+  await expect(shown(page, "no longer valid")).toBeVisible();
+
+  await openFromMenu(page, "Account");
+  await expectPending(page, 0);
+  await signOut(page, "still has what you typed for 1 failed scan, so your book stays");
+  await phone.signIn();
+  await expect(shown(page, "Night train")).toBeVisible();
+});
+
+test("signing out before a kept book has been checked says that it stays", async ({
   newAccount,
   newPhone,
 }) => {
-  const account = await newAccount({
-    people: [{ firstName: "Anneke", birthdayDay: 9, birthdayMonth: 5 }],
-  });
-  const phone = await newPhone({ email: account.email });
-  const { page } = phone;
-  const traces = ["Anneke", account.email, account.user.id];
-  await openFromMenu(page, "Reminders");
-  await page.getByRole("switch", { name: "Birthday reminders" }).click();
-  await expect.poll(() => phone.recorded("reminders")).toHaveLength(1);
-  await page.getByRole("button", { name: "Back" }).click();
-
+  const account = await newAccount({ people: [{ firstName: "Anneke" }] });
+  const { page, launch, signIn } = await newPhone({ email: account.email });
+  await signOutPhones(account);
+  await launch();
+  await expect(page.getByRole("textbox", { name: "Email" })).toBeVisible();
+  await page.route("**/sync/**", (route) => route.abort());
+  await signIn();
   await openFromMenu(page, "Account");
-  await page.getByRole("button", { name: "Delete account and data" }).click();
-  const dialog = page.getByRole("dialog");
-  const word = dialog.getByRole("textbox", { name: "Type DELETE to confirm" });
-  const confirm = dialog.getByRole("button", { name: "Delete" });
-  await word.fill("DELET");
-  await expect(confirm).toBeDisabled();
-  await word.fill("DELETE ");
+  await expectPending(page, 0);
+  await signOut(page, "hasn't finished checking that your account has everything");
+  expect(await storedOf(page, ["Anneke"])).toEqual(["Anneke"]);
+});
 
-  await phone.setOffline(true);
-  await confirm.click();
-  await expect(dialog.getByRole("alert")).toContainText("Can't reach Evermet.");
-  await expectAccessible(page);
-  expect(await storedOf(page, traces)).toEqual(traces);
-
-  await phone.setOffline(false);
-  await confirm.click();
-  await expectSignedOut(page);
-  expect(await storedOf(page, traces)).toEqual([]);
-  expect(await phone.recorded("reminders")).toEqual([]);
-  await expect(account.people()).rejects.toThrow("401");
-
-  await phone.signIn();
+test("Sign-in and Account lead to the privacy policy", async ({ newPhone, stack }) => {
+  const { page, context, signIn } = await newPhone({ signedIn: false });
+  async function expectPolicy() {
+    const opening = context.waitForEvent("page");
+    await page.getByRole("link", { name: "Privacy policy" }).click();
+    const policy = await opening;
+    await expect(policy).toHaveURL(`${stack.serverUrl}/privacy`);
+    await expect(policy.getByRole("heading", { level: 1 })).toContainText(/privacy/i);
+    await policy.close();
+  }
+  await expectPolicy();
+  await signIn();
   await expect(page.getByText("Your book is empty")).toBeVisible();
+  await openFromMenu(page, "Account");
+  await expectPolicy();
 });

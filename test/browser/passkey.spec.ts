@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
 
 import { expectSignedOut, openFromMenu, signOut } from "./settingsSteps";
-import { expect, test } from "./support/fixtures";
+import { expect, expectAccessible, test } from "./support/fixtures";
+import { button } from "./support/locators";
 import { expectToast } from "./support/toasts";
 
 async function addAuthenticator(page: Page) {
@@ -61,6 +62,35 @@ test("a passkey is added and signs in, and cancelling either is quiet", async ({
   await expect(page.getByText("Anneke")).toBeVisible();
 });
 
+test("a passkey is listed with its dates, and once removed signs in no more", async ({
+  newPhone,
+}) => {
+  const { page, setOffline } = await newPhone();
+  await addAuthenticator(page);
+  await openFromMenu(page, "Account");
+  await addPasskey(page);
+  await expect(page.getByText(/^Added \w+ \d+, \d{4}$/)).toBeVisible();
+  await expect(page.getByText("Not used yet")).toBeVisible();
+
+  await signOut(page);
+  await button(page, "Sign in with a passkey").click();
+  await expect(page.getByText("Your book is empty")).toBeVisible();
+  await setOffline(true);
+  await openFromMenu(page, "Account");
+  await expect(page.getByText("Your passkeys can't be listed right now.")).toBeVisible();
+  await setOffline(false);
+  await expect(page.getByText(/^Last used \w+ \d+, \d{4}$/)).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, /^Remove the passkey/).click();
+  await button(page, "Remove").click();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  await expect(page.getByText(/^Added /)).toHaveCount(0);
+  await signOut(page);
+  await button(page, "Sign in with a passkey").click();
+  await expect(page.getByRole("alert")).toContainText("That passkey was removed");
+});
+
 test("signing out other phones shuts a lost one out, passkey and all", async ({ newPhone }) => {
   const lost = await newPhone();
   await addAuthenticator(lost.page);
@@ -69,11 +99,13 @@ test("signing out other phones shuts a lost one out, passkey and all", async ({ 
 
   const { page } = await newPhone({ email: lost.email });
   await openFromMenu(page, "Account");
+  await expect(page.getByText(/^Added /)).toBeVisible();
   await page.getByRole("button", { name: "Sign out other phones" }).click();
   await expectToast(page, "Your other phones are signed out.", () =>
     page.getByRole("button", { name: "Sign them out" }).click(),
   );
   await expect(page.getByRole("dialog")).toHaveCount(0);
+  await expect(page.getByText(/^Added /)).toHaveCount(0);
 
   await lost.launch();
   await lost.page.getByRole("button", { name: "Sign in with a passkey" }).click();

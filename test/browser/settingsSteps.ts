@@ -1,5 +1,8 @@
 import type { Page } from "@playwright/test";
 
+import type { ApiAccount } from "@/dev/samples/apiAccount";
+
+import { everyFile } from "./support/files";
 import { expect } from "./support/fixtures";
 
 export async function openFromMenu(page: Page, name: "Reminders" | "Export" | "Account") {
@@ -37,3 +40,17 @@ export async function signOut(page: Page, warning = "removed from this phone") {
 export async function expectSignedOut(page: Page) {
   await expect(page.getByRole("button", { name: "Send me a code" })).toBeVisible();
 }
+
+export const expectPending = (page: Page, count: number) =>
+  expect(page.getByText("Pending changes").locator("..")).toHaveText(`Pending changes${count}`);
+
+/** Which of these words are anywhere in the phone's key-value store or database files. */
+export async function storedOf(page: Page, words: string[]) {
+  const stored =
+    (await page.evaluate(() => JSON.stringify(localStorage))) + (await everyFile(page));
+  return words.filter((word) => stored.includes(word));
+}
+
+/** Ends the session of every phone of this account. */
+export const signOutPhones = (account: ApiAccount) =>
+  account.request("POST", "/auth/sign-out", { others: true });

@@ -1,4 +1,4 @@
-import { rmSync } from "node:fs";
+import { readdirSync, rmSync } from "node:fs";
 import { join } from "node:path";
 
 import { Database as Sqlite } from "node-sqlite3-wasm";
@@ -27,6 +27,7 @@ export function createMemoryDatabases() {
   const files = new Map<string, Sqlite>();
   return {
     files,
+    list: async () => [...files.keys()],
     async open(name: string) {
       const sqlite = files.get(name) ?? new Sqlite();
       files.set(name, sqlite);
@@ -43,6 +44,7 @@ export function createMemoryDatabases() {
 /** Real SQLite files in a folder. This driver has a write-ahead log only if it holds its lock. */
 export function createDiskDatabases(folder: string, { wal = false } = {}): DatabaseFiles {
   return {
+    list: async () => readdirSync(folder),
     async open(name) {
       const sqlite = new Sqlite(join(folder, name));
       if (wal) sqlite.exec("PRAGMA locking_mode = EXCLUSIVE");

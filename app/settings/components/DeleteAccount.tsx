@@ -1,6 +1,7 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 
-import { Button, Dialog, Field, showToast } from "@/components";
+import { Button, Dialog, Field } from "@/components";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { useServices } from "@/hooks/useServices";
 
@@ -8,15 +9,9 @@ const CONFIRMING_WORD = "DELETE";
 
 export function DeleteAccount(): ReactElement {
   const { session } = useServices();
+  const navigation = useNavigation();
   const [typed, setTyped] = useState("");
-
-  const deleting = useConfirmation(
-    async () => {
-      await session.deleteAccount();
-      showToast("Your account and its data are deleted.");
-    },
-    { leavesScreen: true },
-  );
+  const deleting = useConfirmation(() => session.deleteAccount());
 
   function ask(): void {
     setTyped("");
@@ -34,11 +29,18 @@ export function DeleteAccount(): ReactElement {
       <Dialog
         destructive
         title="Delete your account?"
-        message="Your book, your card and your code are erased for good, here and on the server. Export your book first if you want a copy. People who already saved your card keep what they have."
+        message="Your book, your card and your code are erased for good, here and on the server. Your other signed-in phones erase their copies when they next go online. People who already saved your card keep what they have."
         confirmLabel="Delete"
         confirmDisabled={typed.trim().toUpperCase() !== CONFIRMING_WORD}
         {...deleting.dialog}
       >
+        <Button
+          variant="secondary"
+          icon="share-outline"
+          label="Export your book first"
+          disabled={deleting.dialog.busy}
+          onPress={() => navigation.navigate("Export")}
+        />
         <Field
           label={`Type ${CONFIRMING_WORD} to confirm`}
           autoCapitalize="characters"

@@ -1,43 +1,46 @@
-import { useState, type ReactElement } from "react";
+import { useCallback, useEffect, useState, type ReactElement } from "react";
+import { useStore } from "zustand";
 
 import { Button, Dialog } from "@/components";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { useAccount, useDevice, useServices } from "@/hooks/useServices";
-import { formatCount } from "@/utils/text/count";
 
-const ALL_SENT_MESSAGE =
-  "Your book and its reminders are removed from this phone. The book stays in your account, and comes back when you sign in.";
+import { signOutMessage } from "../signOutMessage";
 
 export function SignOut(): ReactElement {
   const { session } = useServices();
   const account = useAccount();
+  const { exchange, sync, user } = account;
   const { languageTag } = useDevice().locale;
-  /** Undefined if the book could not be read, in which case it is kept too. */
-  const [unsent, setUnsent] = useState<number>();
+  const { pending, failedCount } = useStore(sync.store);
+  const failedScansWithText = useStore(exchange.store, () => exchange.countFailedScansWithText());
+  const [isAllOnServer, setAllOnServer] = useState(false);
   const leaving = useConfirmation(() => session.signOut(), { leavesScreen: true });
+  const { visible } = leaving.dialog;
 
-  async function recount(): Promise<void> {
-    setUnsent(await account.countUnsent().catch(() => undefined));
-  }
+  // A book that can't be read is kept too.
+  const check = useCallback(
+    () => account.isAllOnServer().then(setAllOnServer, () => setAllOnServer(false)),
+    [account],
+  );
+  useEffect(() => (visible ? sync.store.subscribe(check) : undefined), [check, sync, visible]);
 
   /** Makes a last try at sending while the user reads, so a bad connection never holds them up. */
   async function ask(): Promise<void> {
-    await recount();
+    await check();
     leaving.ask();
-    await account.sync.now();
-    await recount();
+    await sync.now();
+    await check();
   }
 
-  const changes = unsent ? formatCount(unsent, "change", languageTag) : "changes";
-  const unsentMessage = `This phone still has ${changes} to send, so your book stays on it, out of sight. Sign in here as ${account.user.email} to finish syncing. Your reminders stop until then.`;
-
+  const local = { pending, failedCount, failedScansWithText, isAllOnServer };
   return (
     <>
       <Button variant="secondary" icon="log-out-outline" label="Sign out" onPress={ask} />
       <Dialog
         icon="log-out-outline"
         title="Sign out?"
-        message={unsent === 0 ? ALL_SENT_MESSAGE : unsentMessage}
+        message={signOutMessage(local, user.email, languageTag)}
         confirmLabel="Sign out"
         {...leaving.dialog}
       />

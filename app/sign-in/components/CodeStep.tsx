@@ -5,17 +5,31 @@ import { Button, ButtonRow, ErrorNotice, Field, KEYPADS, Notice } from "@/compon
 import { useAction } from "@/hooks/useAction";
 import { useServices } from "@/hooks/useServices";
 import { SIGN_IN_CODE_LENGTH } from "@/protocol/auth";
+import { needsNewCode, type AwaitedCode } from "@/services/session/signInCodes";
 import { UserError } from "@/utils/errors";
 
 interface Props {
-  email: string;
+  awaited: AwaitedCode;
   onChangeAddress: () => void;
 }
 
-export function CodeStep({ email, onChangeAddress }: Props): ReactElement {
+function MailNotice({ code, isResent }: { code: AwaitedCode; isResent: boolean }): ReactElement {
+  const { email, isNew, notice } = code;
+  if (notice) return <Notice tone="warning" icon="mail-outline" title={email} message={notice} />;
+  if (isResent) {
+    return (
+      <Notice tone="success" icon="mail-outline" message={`We sent a new code to ${email}.`} />
+    );
+  }
+  const message = isNew ? `We sent a code to ${email}.` : `Enter the latest code sent to ${email}.`;
+  return <Notice icon="mail-outline" message={message} />;
+}
+
+export function CodeStep({ awaited, onChangeAddress }: Props): ReactElement {
+  const { email } = awaited;
   const { session } = useServices();
   const [code, setCode] = useState("");
-  const [resent, setResent] = useState(false);
+  const [resent, setResent] = useState<AwaitedCode>();
 
   const signIn = useAction(async (digits: string) => {
     if (digits.length !== SIGN_IN_CODE_LENGTH) {
@@ -25,9 +39,8 @@ export function CodeStep({ email, onChangeAddress }: Props): ReactElement {
   });
 
   const resend = useAction(async () => {
-    setResent(false);
-    await session.requestCode(email);
-    setResent(true);
+    setResent(undefined);
+    setResent(await session.requestCode(email));
     setCode("");
     signIn.clearError();
   });
@@ -40,13 +53,19 @@ export function CodeStep({ email, onChangeAddress }: Props): ReactElement {
     if (digits.length === SIGN_IN_CODE_LENGTH && digits !== code) void signIn.run(digits);
   }
 
+  if (needsNewCode(signIn.failure)) {
+    return (
+      <>
+        <ErrorNotice message={resend.error ?? signIn.error} />
+        <Button label="Send a new code" busy={resend.busy} onPress={resend.run} />
+        <Button variant="plain" label="Change address" onPress={onChangeAddress} />
+      </>
+    );
+  }
+
   return (
     <>
-      <Notice
-        tone={resent ? "success" : "info"}
-        icon="mail-outline"
-        message={`We sent ${resent ? "a new code" : "a code"} to ${email}.`}
-      />
+      <MailNotice code={resent ?? awaited} isResent={!!resent} />
       <Field
         autoFocus
         label="Code"

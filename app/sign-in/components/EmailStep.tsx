@@ -3,18 +3,29 @@ import type { ReactElement } from "react";
 import { Button, ErrorNotice, Field, KEYPADS } from "@/components";
 import { useAction } from "@/hooks/useAction";
 import { useDevice, useServices } from "@/hooks/useServices";
+import { TryLater, Unreachable } from "@/services/errors";
+import { codeInHand, type AwaitedCode } from "@/services/session/signInCodes";
 import { readEmail } from "@/utils/forms/contactText";
 
 interface Props {
   email: string;
   onChangeEmail: (email: string) => void;
-  onSent: (address: string) => void;
+  onAwaitCode: (code: AwaitedCode) => void;
 }
 
-export function EmailStep({ email, onChangeEmail, onSent }: Props): ReactElement {
+/** After a lost reply a code may be on its way, and after "too many" the last may still be good. */
+function mayHaveCode(failure: unknown): boolean {
+  return (
+    failure instanceof Unreachable || (failure instanceof TryLater && failure.retryAfterMs > 0)
+  );
+}
+
+export function EmailStep({ email, onChangeEmail, onAwaitCode }: Props): ReactElement {
   const { session } = useServices();
   const { passkeys } = useDevice();
-  const send = useAction(async () => onSent(await session.requestCode(readEmail(email))));
+  const send = useAction(async () =>
+    onAwaitCode(await session.signInCodes.findOrRequest(readEmail(email))),
+  );
   const passkey = useAction(() => session.signInWithPasskey());
 
   function change(text: string): void {
@@ -37,6 +48,14 @@ export function EmailStep({ email, onChangeEmail, onSent }: Props): ReactElement
         {...KEYPADS.email}
       />
       <Button label="Send me a code" busy={send.busy} disabled={passkey.busy} onPress={send.run} />
+      {mayHaveCode(send.failure) && (
+        <Button
+          variant="secondary"
+          icon="mail-outline"
+          label="I already have a code"
+          onPress={() => onAwaitCode(codeInHand(readEmail(email)))}
+        />
+      )}
       {passkeys.isSupported() && (
         <Button
           variant="secondary"
