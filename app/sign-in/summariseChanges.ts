@@ -38,12 +38,13 @@ export function summariseChanges(
       subtitle,
     });
   }
-  for (const type of new Set(changes.map((change) => change.type))) {
-    if (type !== "person") lines.push({ icon: "create-outline", title: RECORD_TYPES[type].name });
+  const addLine = (icon: IconName, title: string, count: number): void => {
+    if (count > 0) lines.push({ icon, title, subtitle: formatCount(count, "change", languageTag) });
+  };
+  for (const [type, { name }] of Object.entries(RECORD_TYPES)) {
+    if (type === "person") continue;
+    addLine("create-outline", name, changes.filter((change) => change.type === type).length);
   }
-  if (exchanges > 0) {
-    const subtitle = `${exchanges.toLocaleString(languageTag)} waiting`;
-    lines.push({ icon: "scan-outline", title: "Scans and cards to send back", subtitle });
-  }
+  addLine("scan-outline", "Scans and cards to send back", exchanges);
   return lines;
 }

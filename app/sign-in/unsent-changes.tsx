@@ -23,7 +23,7 @@ export function UnsentChangesScreen(): ReactElement {
   return (
     <Screen
       title="Send or discard?"
-      subtitle={`This phone has ${changes} from before it was signed out`}
+      subtitle={`${changes} that this phone never sent`}
       footer={
         <>
           <ErrorNotice message={sending.error} />
@@ -45,7 +45,7 @@ export function UnsentChangesScreen(): ReactElement {
         destructive
         icon="trash-outline"
         title={`Discard ${changes}?`}
-        message="Whatever this phone has not sent is lost for good."
+        message="This can't be undone. Anything that you stopped sharing stays switched off."
         confirmLabel="Discard"
         {...discarding.dialog}
       />

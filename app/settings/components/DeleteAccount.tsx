@@ -29,7 +29,7 @@ export function DeleteAccount(): ReactElement {
       <Dialog
         destructive
         title="Delete your account?"
-        message="Your book, your card and your code are erased for good, here and on the server. Your other signed-in phones erase their copies when they next go online. People who already saved your card keep what they have."
+        message="Your book, your card and your codes are erased for good, here and on the server. Your other signed-in phones erase their copies when they next go online. People who already saved your card keep what they have."
         confirmLabel="Delete"
         confirmDisabled={typed.trim().toUpperCase() !== CONFIRMING_WORD}
         {...deleting.dialog}

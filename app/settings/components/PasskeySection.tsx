@@ -1,52 +1,13 @@
 import { useEffect, useState, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
-import {
-  Button,
-  Dialog,
-  ErrorNotice,
-  Icon,
-  Notice,
-  Panel,
-  Row,
-  Section,
-  showToast,
-} from "@/components";
-import { SPACE } from "@/constants/theme";
+import { Dialog, ErrorNotice, Icon, Notice, Panel, Row, Section, showToast } from "@/components";
 import { useAction } from "@/hooks/useAction";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { useDevice } from "@/hooks/useServices";
-import type { ListedPasskey } from "@/protocol/auth";
 import type { PasskeyList } from "@/services/session/passkeyList";
-import { formatFullDate, localDate } from "@/utils/dates/dates";
 
-interface RowProps {
-  passkey: ListedPasskey;
-  onRemove: () => void;
-}
-
-function PasskeyRow({ passkey: { createdAt, lastUsedAt }, onRemove }: RowProps): ReactElement {
-  const { languageTag } = useDevice().locale;
-  const dayOf = (time: string): string => formatFullDate(localDate(Date.parse(time)), languageTag);
-  // 1.0.0 noted neither when a passkey was added nor when it was used.
-  const added = createdAt ? dayOf(createdAt) : "earlier";
-  return (
-    <Row
-      title={`Added ${added}`}
-      subtitle={lastUsedAt ? `Last used ${dayOf(lastUsedAt)}` : createdAt && "Not used yet"}
-      control={
-        <Button
-          variant="plain"
-          label="Remove"
-          aria-label={`Remove the passkey added ${added}`}
-          onPress={onRemove}
-          style={styles.remove}
-        />
-      }
-    />
-  );
-}
+import { PasskeyRow } from "./PasskeyRow";
 
 export function PasskeySection({ list }: { list: PasskeyList }): ReactElement | null {
   const device = useDevice();
@@ -109,7 +70,3 @@ export function PasskeySection({ list }: { list: PasskeyList }): ReactElement | 
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  remove: { paddingHorizontal: SPACE.sm },
-});
