@@ -43,15 +43,6 @@ async function readOwner(store: Pick<KeyValueStore, "get">): Promise<User | unde
   return saved ? userSchema.parse(JSON.parse(saved)) : undefined;
 }
 
-async function countUnsent(file: BookFile, storage: KeyValueStore): Promise<number> {
-  const exchange = await ExchangeTable.open(file);
-  await migrateQueues(storage, exchange);
-  const [outbox] = await file.use((sql) =>
-    sql.query<{ count: number }>("SELECT count(*) AS count FROM outbox"),
-  );
-  return (outbox?.count ?? 0) + waitingIn(exchange.state).length;
-}
-
 /**
  * Where each account's book lives on this phone. A book's id is the id of the account that it was
  * made for. Its owner is noted twice: in the file, which is all that an iOS backup brings back,
@@ -110,10 +101,19 @@ export class LocalAccounts {
     const found: UnsentChanges[] = [];
     for (const { id, owner, hasFile } of await this.books()) {
       if (!owner || !hasFile) continue;
-      const count = await this.readFile(id, (file) => countUnsent(file, this.storageOf(id)));
+      const count = await this.readFile(id, (file) => this.countUnsent(id, file));
       if (count) found.push({ email: owner.email, count });
     }
     return found.find(({ email }) => email === preferredEmail) ?? found[0];
+  }
+
+  private async countUnsent(bookId: string, file: BookFile): Promise<number> {
+    const exchange = await ExchangeTable.open(file);
+    await migrateQueues(this.storageOf(bookId), exchange, this.device.log);
+    const [outbox] = await file.use((sql) =>
+      sql.query<{ count: number }>("SELECT count(*) AS count FROM outbox"),
+    );
+    return (outbox?.count ?? 0) + waitingIn(exchange.state).length;
   }
 
   private async books(): Promise<LocalBook[]> {
