@@ -6,7 +6,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
-import { ErrorBoundary, ToastHost } from "@/components";
+import { DoubleTapShield, ErrorBoundary, ToastHost } from "@/components";
 import { FONTS } from "@/constants/theme";
 import { SchemeProvider } from "@/context/SchemeProvider";
 import { AccountContext, ServicesProvider } from "@/context/ServicesContext";
@@ -67,6 +67,7 @@ function Root(): ReactElement {
     <SchemeProvider choice={choice}>
       <ErrorBoundary log={log}>{ready && <SessionScreens {...state} />}</ErrorBoundary>
       <ToastHost />
+      <DoubleTapShield />
     </SchemeProvider>
   );
 }
