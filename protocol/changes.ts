@@ -6,8 +6,6 @@ import { RECORD_TYPES, recordTypesWhere } from "./recordTypes";
 import { timeSchema } from "./text";
 import { versionSchema } from "./versions";
 
-export type { RecordType, SwapAnswer } from "./recordTypes";
-
 /** A record as a pull gives it. Its type may be one that only a later release knows. */
 export const pulledChangeSchema = z.object({
   type: z.string(),

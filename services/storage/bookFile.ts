@@ -5,13 +5,15 @@ import { StorageFailure } from "../errors";
 import { MIGRATIONS } from "./migrations";
 import { TaskQueue } from "./taskQueue";
 
-// Without secure_delete, a deleted person's details would linger in the file's free pages.
+// Without secure_delete, a deleted person's details would linger in the file's free pages, and
+// without temp_store in temporary files.
 // The cache is 16 MB at most, which holds a full book's indexes.
 const CONNECTION_SETTINGS = `
   PRAGMA busy_timeout = 5000;
   PRAGMA cache_size = -16000;
   PRAGMA journal_mode = WAL;
-  PRAGMA secure_delete = ON`;
+  PRAGMA secure_delete = ON;
+  PRAGMA temp_store = MEMORY`;
 
 export async function inTransaction<T>(sql: Database, work: () => Promise<T>): Promise<T> {
   await sql.exec("BEGIN IMMEDIATE");

@@ -1,4 +1,4 @@
-import { CARD_TYPES, recordKey } from "@/protocol/recordTypes";
+import { recordKey } from "@/protocol/recordTypes";
 import { latestTrueStamp, nextVersion, NO_VERSION } from "@/protocol/versions";
 import type { ServiceDevice } from "@/types/device";
 import type { Database } from "@/types/storage";
@@ -55,10 +55,6 @@ const MARK_NEW = `${INTO_OUTBOX}, '' FROM records ORDER BY rowid DESC LIMIT ?`;
 const CORRECT_STAMPS = `
   UPDATE records SET updated_at = iif(phone_at + ?2 BETWEEN earliest_at AND ?1, phone_at + ?2, min(earliest_at, ?3))
   FROM outbox WHERE records.rowid = record AND updated_at > ?1`;
-
-export function isCardRecord({ type }: RecordKey): boolean {
-  return CARD_TYPES.includes(type);
-}
 
 function isDeletedPerson({ type, payload }: RecordKey & { payload?: unknown }): boolean {
   return type === "person" && payload === null;

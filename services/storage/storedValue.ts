@@ -18,19 +18,6 @@ export class StoredValue<T extends object> {
     readonly store: StoreApi<T>,
   ) {}
 
-  static async load<T extends object>(
-    storage: ValueStore,
-    key: string,
-    defaults: T,
-  ): Promise<StoredValue<T>> {
-    const saved = JSON.parse((await storage.get(key)) ?? "{}") as Partial<T>;
-    return new StoredValue(
-      storage,
-      key,
-      createStore<T>(() => ({ ...defaults, ...saved })),
-    );
-  }
-
   /** With nothing saved, `schema` is given `{}`, so it must have a default for each key. */
   static async open<T extends object>(
     storage: ValueStore,

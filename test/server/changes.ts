@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 
 import type { CardField, ShareField } from "@/protocol/card";
-import type { Change, RecordType, SwapAnswer } from "@/protocol/changes";
+import type { Change } from "@/protocol/changes";
+import type { RecordType, SwapAnswer } from "@/protocol/recordTypes";
 
 let lastStamp = Date.UTC(2026, 0, 1);
 

@@ -26,7 +26,7 @@ export function recordStore(tables: Tables): Store["records"] {
   return {
     async push(userId, changes, plan) {
       const account = accountOf(userId);
-      const { counter, livingPeople, bookBytes = 0, epoch = 0 } = account;
+      const { counter, livingPeople, bookBytes, epoch } = account;
       const held = [
         ...changes
           .filter(isPerson)
@@ -58,7 +58,7 @@ export function recordStore(tables: Tables): Store["records"] {
       return planned;
     },
     async pull(userId, { since, bytes, deletedSince, people }) {
-      const { records, counter, epoch = 0 } = accountOf(userId);
+      const { records, counter, epoch } = accountOf(userId);
       const wanted = [...records.values()].filter(
         ({ seq, change }) =>
           seq > since && (!isPerson(change) || (people && (!change.deleted || seq > deletedSince))),

@@ -15,8 +15,8 @@ interface MemoryAccount {
   codes: Map<string, Code | null>;
   counter: number;
   livingPeople: number;
-  bookBytes?: number;
-  epoch?: number;
+  bookBytes: number;
+  epoch: number;
   /** By "type/id", in the order of `seq`. */
   records: Map<string, { seq: number; change: Change }>;
   /** Swaps that wait for this user's answer. */
@@ -33,7 +33,6 @@ export function createTables() {
   const deletionReceipts = new Set<string>();
   const passkeys = new Map<string, Passkey & { userId: string }>();
   const challenges = new Map<string, Challenge>();
-  const partiesBySwapId = new Map<string, string[]>();
 
   function accountOf(userId: string) {
     const account = accounts.get(userId);
@@ -67,7 +66,6 @@ export function createTables() {
     deletionReceipts,
     passkeys,
     challenges,
-    partiesBySwapId,
     accountOf,
     recordsOf,
     cardOf,
