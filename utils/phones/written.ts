@@ -17,8 +17,8 @@ export const COUNTRY_CODE =
 
 const BEFORE_AREA_CODE = new RegExp(`^(?:${EXIT_PREFIX}${COUNTRY_CODE})?0?`);
 const LONGEST_AREA_CODE = 5;
-// Slashes between short groups, as in 415/555/0132, part nothing.
-const BRACKET_OR_SLASH = /[([]|\/(?<!\/\d{1,4}\/)/g;
+// Slashes between short groups, as in 415/555/0132 and (415) 555/0132, part nothing.
+const BRACKET_OR_SLASH = /[([]|\/(?<!\/\d{1,4}\/)(?!(?<=\b\d{3}\W{1,2}\d{3}\/)\d{4}\b)/g;
 const COULD_BE_TWO = /^.{6,}[([/]/s;
 const PLAIN = /^[ -~]*$/;
 const FULL_WIDTH = /[！-～]/g;
