@@ -2,7 +2,7 @@ import { LIMITS } from "@/protocol/limits";
 import type { Person, PersonFields } from "@/protocol/person";
 
 import { fullName } from "../people/fields";
-import { importingPhonesOf } from "../people/importIds";
+import { importingPhonesOf, wasImportedBy } from "../people/importIds";
 import { canTakeCardOf, compare, isUnreachable } from "./compare";
 import { candidatesAmong, type PeopleLookup } from "./matches";
 import { nameFingerprint, reachKeysOf, traitsOf } from "./traits";
@@ -44,17 +44,24 @@ function areAlike(one: Person, other: Person): boolean {
   return isSure || (shared.includes("name") && !difference && [one, other].every(isUnreachable));
 }
 
+/** For each phone, email and handle that is not this entry's alone, all who have it. */
+function sharingGroupsOf(person: Person, people: PeopleLookup): ReadonlySet<Person>[] {
+  return reachKeysOf(person)
+    .map((key) => people.withContactKey(key))
+    .filter(({ size }) => size > 1);
+}
+
 /** The entry that an import would have updated, had the two phones synced in time. */
 export function importedTwinOf(person: Person, people: PeopleLookup): Person | undefined {
   if (!person.importedContactId) return undefined;
   const namesakes = people.withContactKey(nameFingerprint(fullName(person)));
   if (namesakes.size < 2) return undefined;
   const phones = importingPhonesOf(person);
-  const sharers = reachKeysOf(person).map((key) => people.withContactKey(key));
-  return candidatesAmong(sharers, namesakes).find(
+  return candidatesAmong(sharingGroupsOf(person, people), namesakes).find(
     (other) =>
+      other !== person &&
       other.importedContactId &&
-      !importingPhonesOf(other).some((phone) => phones.includes(phone)) &&
+      !phones.some((phone) => wasImportedBy(other, phone)) &&
       !wereToldApart(person, other) &&
       areAlike(person, other),
   );
@@ -62,8 +69,7 @@ export function importedTwinOf(person: Person, people: PeopleLookup): Person | u
 
 /** The entries that share a phone, email or handle with this one, and show no sign of being another. */
 export function sharersWith(person: Person, people: PeopleLookup): Person[] {
-  const groups = reachKeysOf(person).map((key) => people.withContactKey(key));
-  return candidatesAmong(groups.filter(({ size }) => size > 1)).filter(
+  return candidatesAmong(sharingGroupsOf(person, people)).filter(
     (other) =>
       other !== person &&
       !wereToldApart(person, other) &&

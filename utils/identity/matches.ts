@@ -39,6 +39,7 @@ function firstFew<T>(group: ReadonlySet<T>, alsoIn: ReadonlySet<T> = group): T[]
 /** Who is worth comparing: a few from each group, and the namesakes within each. */
 export function candidatesAmong<T>(groups: ReadonlySet<T>[], namesakes?: ReadonlySet<T>): T[] {
   const candidates = namesakes ? firstFew(namesakes) : [];
+  if (groups.length === 0) return candidates;
   for (const group of groups) {
     candidates.push(...firstFew(group));
     if (namesakes && group.size > MOST_FROM_A_GROUP) candidates.push(...firstFew(group, namesakes));

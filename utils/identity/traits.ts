@@ -14,9 +14,16 @@ export function traitsOf(person: PersonFields): Details {
   return { name, birthday, phones, emails, handles, city, howMet, metDate, metPlace, notes };
 }
 
+// Indexing an entry and looking for its twin ask for the same name in a row.
+const last = { name: "", fingerprint: fingerprint(nameKeyOf("")) };
+
 /** A fingerprint, so that the name which a contact once gave is looked up like the entry's own. */
 export function nameFingerprint(name: string): string {
-  return fingerprint(nameKeyOf(name));
+  if (name !== last.name) {
+    last.name = name;
+    last.fingerprint = fingerprint(nameKeyOf(name));
+  }
+  return last.fingerprint;
 }
 
 /** A key for each phone, email and handle. */
@@ -30,8 +37,11 @@ export function reachKeysOf({ phones, emails, handles }: Details): string[] {
 /** Every key under which an entry is indexed. Those who share one may be the same person. */
 export function identityKeysOf(person: PersonFields): string[] {
   const keys = reachKeysOf(person);
-  keys.push(nameFingerprint(fullName(person)));
+  const name = nameFingerprint(fullName(person));
+  keys.push(name);
   // What a contact gave begins with its signature and its name: see `keysToRecognise`.
-  for (const { gave } of person.lastContacts ?? []) keys.push(...gave.split(" ", 2));
+  for (const { gave } of person.lastContacts ?? []) {
+    for (const key of gave.split(" ", 2)) if (key !== name) keys.push(key);
+  }
   return keys;
 }

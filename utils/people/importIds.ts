@@ -19,6 +19,13 @@ export function importingPhonesOf(person: PersonFields): string[] {
   return importIdsOf(person).map((importId) => importId.slice(0, importId.lastIndexOf(":")));
 }
 
+export function wasImportedBy(
+  { importedContactId }: PersonFields,
+  installationId: string,
+): boolean {
+  return `${SEPARATOR}${importedContactId}`.includes(SEPARATOR + importIdOf(installationId, ""));
+}
+
 /** The person's `importedContactId` with more ids. The oldest give way when it is full. */
 export function withImportIds(person: PersonFields, importIds: string[]): string {
   const ids = [...new Set([...importIdsOf(person), ...importIds])];

@@ -4,16 +4,19 @@ import { MOST_FINGERPRINT_CHARACTERS, type PersonFields } from "@/protocol/perso
 export type LastContact = NonNullable<PersonFields["lastContacts"]>[number];
 
 const BASE_32 = "0123456789abcdefghijklmnopqrstuv";
-const HALF_LENGTH = 5;
-const MOST_FINGERPRINTS = Math.floor(MOST_FINGERPRINT_CHARACTERS / (2 * HALF_LENGTH + 1));
+const LENGTH = 10;
+const MOST_FINGERPRINTS = Math.floor(MOST_FINGERPRINT_CHARACTERS / (LENGTH + 1));
 
+/** The top 25 bits, made into text in one call: adding digit to digit makes a string for each. */
 function digitsOf(hash: number): string {
   const mixed = Math.imul(hash ^ (hash >>> 15), 0x85ebca6b);
-  let digits = "";
-  for (let place = 1; place <= HALF_LENGTH; place += 1) {
-    digits += BASE_32.charAt((mixed >>> (32 - 5 * place)) & 31);
-  }
-  return digits;
+  return String.fromCharCode(
+    BASE_32.charCodeAt(mixed >>> 27),
+    BASE_32.charCodeAt((mixed >>> 22) & 31),
+    BASE_32.charCodeAt((mixed >>> 17) & 31),
+    BASE_32.charCodeAt((mixed >>> 12) & 31),
+    BASE_32.charCodeAt((mixed >>> 7) & 31),
+  );
 }
 
 /**

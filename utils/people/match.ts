@@ -9,6 +9,8 @@ interface Reachable {
 // After more than one word, a comma leads to a suffix: "John Smith, Jr."
 const SURNAME_FIRST = /^([^\s,]+),(.+)/;
 const NAME_WORD = /[\p{L}\p{M}\p{N}]+/gu;
+// Most folded names are like this, and Unicode's classes are slow to match.
+const PLAIN_WORDS = /^[a-z]+(?: [a-z]+)*$/;
 const DIGIT_OR_AT = /[@\p{Nd}]/u;
 const TITLES = new Set(
   "dr dra prof mr mrs ms miss mx sir dame rev herr frau mme sr sra".split(" "),
@@ -17,6 +19,7 @@ const TITLES = new Set(
 /** A name's words, with any title. "Ruiz, Ana" is read as "Ana Ruiz". */
 export function titledWordsOf(name: string): string[] {
   const folded = fold(name);
+  if (PLAIN_WORDS.test(folded)) return folded.split(" ");
   return folded.replace(SURNAME_FIRST, "$2 $1").match(NAME_WORD) ?? [folded];
 }
 

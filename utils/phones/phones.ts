@@ -77,6 +77,7 @@ export function formatPhone(number: string): string {
 
 /** Equal for two stored numbers that differ only in how they are punctuated. */
 export function phoneKey(number: string): string {
+  if (BARE_NUMBER.test(number)) return number;
   if (PLAIN_NUMBER.test(number)) return number.replace(PLAIN_SEPARATORS, "");
   return fold(number).replace(EXTENSION, "$1,").replace(SEPARATORS, "") || number;
 }
