@@ -32,10 +32,11 @@ test("no switch moves when one is toggled, online or offline", async ({ newAccou
   const places = () =>
     page.getByRole("switch").evaluateAll((all) => all.map((one) => one.getBoundingClientRect().y));
 
-  async function expectSteady(name, on, notices) {
+  async function expectSteady(name, on, notices, answer?) {
     await toggle(phone, name).click({ trial: true });
     const before = await places();
     await toggle(phone, name).click();
+    if (answer) await button(page, answer).click();
     await expect(toggle(phone, name)).toBeChecked({ checked: on });
     await expect(page.getByRole("status")).toHaveText(notices);
     expect(await places()).toEqual(before);
@@ -47,7 +48,7 @@ test("no switch moves when one is toggled, online or offline", async ({ newAccou
   await expectAccessible(page);
   await button(page, "Add a handle").evaluate((row) => row.scrollIntoView());
   await expectSteady("Share city", false, [/^Phone and city are/]);
-  await expectSteady("Share city", true, [/^Phone is/]);
+  await expectSteady("Share city", true, [/^Phone is/], /^Everyone with this code/);
   await expectSteady("Share phone", true, []);
   await phone.setOffline(false);
   await expectSteady("Share Instagram", true, []);

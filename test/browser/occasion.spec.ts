@@ -152,7 +152,7 @@ test("a card back comes from the code that is picked, and never from another in 
   await button(page, "Save and scan next").click();
   await expect.poll(() => sentTo(guests[1])).toEqual({ ...card, city: "Porto" });
 
-  await ben.request("DELETE", `/codes/${work.id}`);
+  await ben.request("POST", `/codes/${work.id}`, { action: "remove" });
   await phone.leaveAndReturn();
   await expect(shown(page, "no longer sends your card back")).toBeVisible();
   await open(2);
