@@ -28,6 +28,8 @@ export interface KeepDraft {
   /** The entry that saving would update. */
   target: Person | undefined;
   choices: KeepChoices & Pick<ScanChoices, "earlierScanId">;
+  /** The line that the box holds until the user types. */
+  offered: Pick<Line, "howMet" | "isSuggestion">;
   metDate: string;
   isEdited: boolean;
   howMetError: string | undefined;
@@ -77,6 +79,7 @@ export function useKeepDraft({ findCandidates, metDate, earlier }: Subject): Kee
       intoId: target?.id,
       earlierScanId: resumed?.id,
     },
+    offered: { howMet: offered.howMet, isSuggestion: offered.isSuggestion },
     metDate,
     isEdited,
     howMetError: errorIn(howMet, checkHowMet),

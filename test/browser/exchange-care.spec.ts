@@ -130,9 +130,11 @@ test("a line that was being typed when the code proved revoked fills in the next
   const { page } = phone;
   const release = await holdCards(phone);
   await openCardOf(maya, phone);
-  await howMetField(phone).fill("Rooftop jazz");
+  await howMetField(phone).fill("Rooftop jazz".padEnd(141, "z"));
   await maya.request("POST", "/cards/regenerate");
   release();
+  await expect(shown(page, "Shorten your text to keep it.")).toBeVisible();
+  await howMetField(phone).fill("Rooftop jazz");
   await expect(shown(page, "What you wrote is kept for the next scan.")).toBeVisible();
   await button(page, "Scan another code").click();
 

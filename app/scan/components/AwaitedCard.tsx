@@ -15,6 +15,7 @@ const NOTICES = {
     message: "No connection. Save now, and their card follows.",
   },
   unavailable: { tone: "warning", message: "No answer yet. Save now, and their card follows." },
+  refused: { tone: "warning", message: "This code gives no card. Shorten your text to keep it." },
   found: { icon: "arrow-down", message: "Their card has arrived, and is shown below." },
 } as const;
 

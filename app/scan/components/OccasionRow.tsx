@@ -39,7 +39,7 @@ export function OccasionRow(): ReactElement {
           icon={isNarrow ? undefined : "flag-outline"}
           title={occasion?.howMet ?? "Start an occasion"}
           subtitle={occasion ? describeOccasion(occasion, swap) : "For meeting many people"}
-          lines={2}
+          lines={3}
           accessory={!occasion && <Icon name="chevron-forward" color="muted" />}
           control={
             occasion && <Button variant="plain" label="End" onPress={end} style={styles.end} />

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { Chip, Dialog, Field, KEYPADS } from "@/components";
 import { useAction } from "@/hooks/useAction";
@@ -37,6 +38,7 @@ export function PasteLinkDialog({ onText, onClose }: Props): ReactElement {
         // A pasted vCard needs its line breaks.
         multiline
         blurOnSubmit
+        style={styles.box}
         returnKeyType="go"
         value={text}
         error={open.error}
@@ -55,3 +57,7 @@ export function PasteLinkDialog({ onText, onClose }: Props): ReactElement {
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  box: { minHeight: 68, maxHeight: 120 },
+});
