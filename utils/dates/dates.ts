@@ -18,6 +18,7 @@ const STYLES = {
   date: { day: "numeric", month: "long", year: "numeric" },
   dayAndMonth: { day: "numeric", month: "long" },
   weekday: { weekday: "long", day: "numeric", month: "long" },
+  monthAndYear: { month: "long", year: "numeric" },
   month: { month: "long" },
   time: { hour: "numeric", minute: "2-digit" },
   timeTo12: { hour: "numeric", minute: "2-digit", hourCycle: "h12" },
@@ -97,6 +98,11 @@ export function formatIsoDate(iso: string, languageTag: string): string {
 /** Such as "3 March". */
 export function formatDayAndMonth(day: number, month: number, languageTag: string): string {
   return format("dayAndMonth", utcMidnight({ year: ANY_LEAP_YEAR, month, day }), languageTag);
+}
+
+/** Such as "March 2027". */
+export function formatMonthAndYear(date: CalendarDate, languageTag: string): string {
+  return format("monthAndYear", utcMidnight(date), languageTag);
 }
 
 /** Such as "Wednesday 3 March". */

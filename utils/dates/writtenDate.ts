@@ -17,14 +17,15 @@ const DAY_NUMBER = /^\d{5}$/;
 const FILLER_WORD =
   /^(?:st|nd|rd|th|the|of|de|er|[年月日년월일]|(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?)$/;
 
-let monthsByLanguage: string[][] | undefined;
+const monthsByLanguage = new Map<string, string[]>();
 
-/** From 1 to 12, or 0 if the word starts no month's name. */
-function monthNamed(word: string): number {
-  if (word.length < SHORTEST_MONTH_NAME) return 0;
-  monthsByLanguage ??= MONTH_LANGUAGES.map((language) => monthNames(language).map(fold));
-  for (const names of monthsByLanguage) {
-    const index = names.findIndex((name) => name.startsWith(word));
+/** From 1 to 12, or 0 if the word starts no month's name in this language or a common one. */
+export function monthNamed(foldedWord: string, languageTag?: string): number {
+  if (foldedWord.length < SHORTEST_MONTH_NAME) return 0;
+  for (const language of languageTag ? [languageTag, ...MONTH_LANGUAGES] : MONTH_LANGUAGES) {
+    let names = monthsByLanguage.get(language);
+    if (!names) monthsByLanguage.set(language, (names = monthNames(language).map(fold)));
+    const index = names.findIndex((name) => name.startsWith(foldedWord));
     if (index >= 0) return index + 1;
   }
   return 0;

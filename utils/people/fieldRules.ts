@@ -27,6 +27,14 @@ export interface SourceMemory {
   brought(value: Required<SourceValue>): boolean;
 }
 
+export interface SearchRule {
+  /** A phone is matched by its digits, a met date by its year and month. Long text is shown in part. */
+  kind: "text" | "longText" | "phone" | "metDate";
+  values(person: PersonFields): readonly string[];
+  /** What a search result says when this value matched, such as "Lives in Lisbon". */
+  describe(value: string, person: PersonFields, languageTag: string): string;
+}
+
 /** How one field is merged and searched. The user's own fields can also come from a source. */
 export interface FieldRule {
   /** Merges the earlier version into `merged`, which starts as the later one. */
@@ -34,7 +42,7 @@ export interface FieldRule {
   /** Merges what a source gives into `merged`, which starts as the entry. */
   receive?(merged: Merged, given: PersonFields, memory: SourceMemory): void;
   sourceValues?(person: PersonFields): SourceValue[];
-  searchText?(person: PersonFields): string | undefined;
+  search?: SearchRule;
 }
 
 export interface SingleField<T> {
@@ -50,12 +58,12 @@ export interface SingleField<T> {
   mergeParts?(kept: T, other: T, base: T): T;
   /** Set for the fields that a card has, whose changes are listed for the user. */
   change?(replacement: Replacement<T>): DetailChange;
-  searchText?: FieldRule["searchText"];
+  search?: SearchRule;
 }
 
 /** The rule for a field with room for one value. What differs from it goes to notes. */
 export function singleField<T>(field: SingleField<T>): FieldRule {
-  const { label, read, write, show, reconcile, mergeParts, change, searchText } = field;
+  const { label, read, write, show, reconcile, mergeParts, change, search } = field;
   const lineOf = (value: T): string => `${label}: ${show(value)}`;
   const sourceValueOf = (value: T): Required<SourceValue> => {
     const key = lineOf(value);
@@ -69,7 +77,7 @@ export function singleField<T>(field: SingleField<T>): FieldRule {
   }
 
   return {
-    searchText,
+    search,
     merge(merged, versions) {
       const values = mapVersions(versions, read);
       const value = mergeValue(values, (later, earlier, base) =>
@@ -110,15 +118,15 @@ export interface ListField<T> {
   /** Settles two versions of one item. */
   reconcile?(kept: T, other: T, base?: T): { item: T; displaced?: string };
   change?(replacement: Replacement<T>): DetailChange;
-  searchText?(item: T): string;
+  search?: SearchRule;
 }
 
 export function listField<T>(field: ListField<T>): FieldRule {
-  const { read, write, keyOf, aliasOf, slotOf, replace, reconcile, change, searchText } = field;
+  const { read, write, keyOf, aliasOf, slotOf, replace, reconcile, change, search } = field;
   const slotKeyOf = (slot: string, key: string): string => `${slot}\n${key}`;
 
   return {
-    searchText: searchText && ((person) => read(person).map(searchText).join("\n")),
+    search,
     merge(merged, versions) {
       const items = mergeList(mapVersions(versions, read), keyOf, (later, earlier, base) => {
         const { item = later, displaced } = reconcile?.(later, earlier, base) ?? {};
@@ -174,7 +182,11 @@ const noteKey = (line: string): string => `Note: ${line}`;
 
 /** The rule for notes, where each line counts by itself. */
 export const NOTES: FieldRule = {
-  searchText: ({ notes }) => notes,
+  search: {
+    kind: "longText",
+    values: ({ notes }) => [notes],
+    describe: (text) => `Notes: ${text}`,
+  },
   merge({ fields }, versions) {
     fields.notes = mergeLines(mapVersions(versions, ({ notes }) => notes));
   },

@@ -1,12 +1,13 @@
+import { SOCIAL_PLATFORMS } from "@/constants/socialPlatforms";
 import type { Birthday } from "@/protocol/birthday";
 import type { Handle } from "@/protocol/handle";
 import { LIMITS } from "@/protocol/limits";
 import type { EmailEntry, PersonFields, PhoneEntry } from "@/protocol/person";
 
 import { birthdaysAgree } from "../birthdays/birthdays";
-import { fromIsoDate } from "../dates/dates";
-import { handleKey } from "../handles/handles";
-import { phoneKey } from "../phones/phones";
+import { formatMonthAndYear, fromIsoDate } from "../dates/dates";
+import { formatHandle, handleKey } from "../handles/handles";
+import { formatPhone, phoneKey } from "../phones/phones";
 import { fold } from "../text/fold";
 import { CARD_LINK } from "./cardLink";
 import {
@@ -45,6 +46,16 @@ function textField(name: "metDate" | "metPlace" | "city", label: string): Single
   };
 }
 
+/** Such as "Met in Lisbon, April 2025". */
+function describeMeeting(
+  _matched: string,
+  { metPlace, metDate }: PersonFields,
+  languageTag: string,
+): string {
+  const month = metDate && formatMonthAndYear(fromIsoDate(metDate), languageTag);
+  return `Met in ${[metPlace, month].filter(Boolean).join(", ")}`;
+}
+
 /** What phones and emails have in common: each has a label, which is the user's to choose. */
 function labelled<T extends { label: string }>(
   show: (item: T) => string,
@@ -67,7 +78,11 @@ function labelled<T extends { label: string }>(
 export const CITY_FIELD: SingleField<string> = {
   ...textField("city", "City"),
   change: (replacement) => ({ field: "city", ...replacement }),
-  searchText: ({ city }) => city,
+  search: {
+    kind: "text",
+    values: ({ city = "" }) => [city],
+    describe: (city) => `Lives in ${city}`,
+  },
 };
 
 // One value, since one side's day with the other's month would be a date that nobody gave.
@@ -89,6 +104,15 @@ export const PHONES_FIELD: ListField<PhoneEntry> = {
   // The same text, read on a phone in another region, is not a new number.
   aliasOf: ({ original }) => original && phoneKey(original),
   change: (replacement) => ({ field: "phone", ...replacement }),
+  search: {
+    kind: "phone",
+    values({ phones }) {
+      const numbers = phones.map(({ number }) => number);
+      for (const { original } of phones) if (original) numbers.push(original);
+      return numbers;
+    },
+    describe: formatPhone,
+  },
 };
 
 export const EMAILS_FIELD: ListField<EmailEntry> = {
@@ -97,7 +121,11 @@ export const EMAILS_FIELD: ListField<EmailEntry> = {
   write: (emails) => ({ emails }),
   keyOf: ({ address }) => emailKey(address),
   change: (replacement) => ({ field: "email", ...replacement }),
-  searchText: ({ address }) => address,
+  search: {
+    kind: "text",
+    values: ({ emails }) => emails.map(({ address }) => address),
+    describe: String,
+  },
 };
 
 export const HANDLES_FIELD: ListField<Handle> = {
@@ -106,7 +134,15 @@ export const HANDLES_FIELD: ListField<Handle> = {
   keyOf: handleKey,
   slotOf: ({ platform }) => platform,
   change: (replacement) => ({ field: "handle", ...replacement }),
-  searchText: ({ username }) => `@${username}`,
+  search: {
+    kind: "text",
+    values: ({ handles }) => handles.map(({ username }) => `@${username}`),
+    describe: (value, { handles }) =>
+      handles
+        .filter(({ username }) => value === `@${username}`)
+        .map((handle) => `${SOCIAL_PLATFORMS[handle.platform].name}: ${formatHandle(handle)}`)
+        .join(" · "),
+  },
 };
 
 const NAME = singleField(NAME_FIELD);
@@ -123,13 +159,13 @@ const HOW_MET = singleField<Pick<PersonFields, "howMet" | "howMetSuggested">>({
     if (kept.howMetSuggested) return other;
     return isSameText(kept.howMet, other.howMet) ? kept : undefined;
   },
-  searchText: ({ howMet }) => howMet,
+  search: { kind: "text", values: ({ howMet }) => [howMet], describe: String },
 });
 
 /**
  * How each of a person's fields is compared, merged, shown in notes and searched. Edit, Combine,
- * import, a card and sync all go by it. Keys that make up one value share a rule. The name and the
- * phones have no `searchText`, since search ranks by the one and matches the others by their digits.
+ * import, a card and sync all go by it. Keys that make up one value share a rule. The name has no
+ * `search` rule, since every search looks at it first.
  */
 const PERSON_FIELDS: Record<keyof PersonFields, FieldRule> = {
   firstName: NAME,
@@ -139,10 +175,11 @@ const PERSON_FIELDS: Record<keyof PersonFields, FieldRule> = {
   metDate: singleField({
     ...textField("metDate", "Met on"),
     show: (date) => dateForNotes(fromIsoDate(date)),
+    search: { kind: "metDate", values: ({ metDate = "" }) => [metDate], describe: describeMeeting },
   }),
   metPlace: singleField({
     ...textField("metPlace", "Met at"),
-    searchText: ({ metPlace }) => metPlace,
+    search: { kind: "text", values: ({ metPlace = "" }) => [metPlace], describe: describeMeeting },
   }),
   phones: listField(PHONES_FIELD),
   emails: listField(EMAILS_FIELD),
@@ -155,7 +192,7 @@ const PERSON_FIELDS: Record<keyof PersonFields, FieldRule> = {
     read: ({ tags }) => tags,
     write: (tags) => ({ tags }),
     keyOf: (tag) => `Tag: ${tagKey(tag)}`,
-    searchText: String,
+    search: { kind: "text", values: ({ tags }) => tags, describe: (tag) => `Tag: ${tag}` },
   }),
   notes: NOTES,
   remindersOn: laterWins("remindersOn"),

@@ -12,6 +12,18 @@ const SPELLED_DIGITS = /\d[-.]?[A-Z][A-Z\d-]+\b/g;
 const KEYPAD = "22233344455566677778889999";
 // As in "2nd line" and "Office 2 - ".
 const DIGITS_OF_WORDS = /\s\d\d?\p{Ll}|\p{L} ?[1-9] [-–/] /gu;
+const HOUR = "(?:2[0-4]|1\\d|0?[1-9])";
+const UNTIL = "(?: ?[-–] ?| to )";
+// As in "9AM", "9:30", "9h" and "9-5pm".
+const TIME_OF_DAY = new RegExp(
+  `\\s(?:${HOUR}${UNTIL})?${HOUR}(?::\\d\\d|(?:\\.\\d\\d)? ?[ap]\\.?m\\b|h(?![a-z]))`,
+  "gi",
+);
+// A number can end in "10-18" too, so such a range counts as hours only after enough digits.
+const OPENING_HOURS = new RegExp(
+  `\\s(?:(?<=(?:\\d\\D*){7})${HOUR}(?:${UNTIL}[1-9]| to ${HOUR})|(?<=(?:\\d\\D*){10})${HOUR}${UNTIL}${HOUR})(?![\\d-])`,
+  "g",
+);
 // Before a space and a full number a comma parts a list, unless that is a code which ends in #.
 const LIST_COMMA = /(\d)[,;]\s(?=(?:\D*\d){7})(?!.*#)/g;
 const NUMBER_AND_PAUSES = new RegExp(
@@ -39,6 +51,8 @@ function firstOfPair(keys: string): string {
 function keysToPress(text: string): { number: string; pauses: string } {
   const keys = plainKeys(text)
     .replace(EXTENSION, "$1,")
+    .replace(TIME_OF_DAY, "|")
+    .replace(OPENING_HOURS, "|")
     .replace(SPELLED_DIGITS, toKeypad)
     .replace(DIGITS_OF_WORDS, "|")
     .replace(LIST_COMMA, "$1|");

@@ -1,6 +1,6 @@
 import { plainDigits } from "@/utils/text/digits";
 
-import { COUNTRY_CODE, EXIT_PREFIX, SHORTEST_FULL_NUMBER } from "./written";
+import { COUNTRY_CODE, EXIT_PREFIX, SEPARATORS, SHORTEST_FULL_NUMBER } from "./written";
 
 export interface SoughtNumber {
   /** What every match holds, which is far quicker to look for than the pattern. */
@@ -10,6 +10,7 @@ export interface SoughtNumber {
 }
 
 const NOT_IN_LINE = /[^\d+|]+/g;
+const NUMBER_IN_TEXT = new RegExp(`\\+?\\d(?:(?:(?!\\n)${SEPARATORS.source}){0,3}\\d)+`, "gu");
 const INTERNATIONAL = new RegExp(`^${EXIT_PREFIX}(${COUNTRY_CODE})0?(\\d+)`);
 const WITH_TRUNK = /^0[1-9]/;
 const ANY_START = "[+\\d]*";
@@ -18,6 +19,11 @@ const LONGEST_SHARED_ENDING = 10;
 /** Someone's numbers as a search looks through them, such as "|+14155550132|5550133". */
 export function numberLine(numbers: readonly string[]): string {
   return plainDigits(`|${numbers.join("|")}`).replace(NOT_IN_LINE, "");
+}
+
+/** Whatever in a text may be a phone number, as it is written there. */
+export function numbersIn(text: string): string[] {
+  return text.match(NUMBER_IN_TEXT) ?? [];
 }
 
 function after(start: string, digits: string): SoughtNumber {

@@ -3,6 +3,8 @@ import { fold } from "./fold";
 // Sorts after every letter, for names that begin with a digit or hold no letter.
 const NOT_A_LETTER = "\u{10ffff}";
 const FIRST_LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+// Most names are like this, and need no folding.
+const PLAIN_NAME = /^[A-Za-z][A-Za-z .-]*$/;
 const STARTS_WITH_LETTER = /^\p{L}/u;
 
 // Unicode lists these apart from their alphabets. Each key is the letter that it follows, a mark
@@ -40,6 +42,7 @@ const FIRST_HANGUL_INITIAL = 0x1100;
 
 /** A key whose plain order is alphabetical. Collators are too slow on phones for a whole book. */
 export function sortKeyOf(name: string): string {
+  if (PLAIN_NAME.test(name)) return name.toLowerCase();
   const folded = fold(name);
   const key = folded
     .slice(Math.max(0, folded.search(FIRST_LETTER_OR_DIGIT)))

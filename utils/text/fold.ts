@@ -35,8 +35,9 @@ const OPTIONAL_MARKS = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]|\ufe0f|\
 const WHOLE_LETTERS = /[йїўѓќ]/;
 const KATAKANA = /[\u30a1-\u30f6]/g;
 const KATAKANA_TO_HIRAGANA = -0x60;
-// A Cyrillic letter is taken with its mark, since the two may spell a whole letter.
-const FOLDABLE = /[иіугк][\u0301\u0306\u0308]|'|[^\0-\x7f]/gu;
+// An apostrophe or any character beyond ASCII. A Cyrillic letter is taken with its mark, since the
+// two may spell a whole letter. It starts with one class and has no `u` flag, which halves its time.
+const FOLDABLE = /['\x80-\uffff](?:[\udc00-\udfff]|(?<=[иіугк])[\u0301\u0306\u0308])?/g;
 
 // Normalising crosses into Java on Android, so each character is worked out once.
 const foldedCharacters = new Map<string, string>();

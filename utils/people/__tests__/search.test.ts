@@ -1,13 +1,19 @@
 import type { PersonFields } from "@/protocol/person";
 import { parsePhone } from "@/utils/phones/phones";
+import { parseQuery } from "@/utils/search/query";
 import { search } from "@/utils/search/search";
 
 import { blankPerson } from "../fields";
-import { searchableOf } from "../search";
+import { describeSearchMatch, searchableOf } from "../search";
 
-function finds(query: string, fields: Partial<PersonFields>) {
-  const person = { ...blankPerson("manual"), firstName: "Ana", ...fields };
-  return search([searchableOf(person)], query).length > 0;
+const personWith = (fields: Partial<PersonFields>) => ({
+  ...blankPerson("manual"),
+  firstName: "Ana",
+  ...fields,
+});
+
+function finds(query: string, fields: Partial<PersonFields>, languageTag = "en") {
+  return search([searchableOf(personWith(fields))], query, { languageTag }).length > 0;
 }
 
 const withNumber = (number: string) => ({ phones: [{ label: "", number }] });
@@ -74,4 +80,113 @@ test.each([
   ["+14155550132", "wa.me/14155550132"],
 ])("%s finds %s in notes", (query, notes) => {
   expect(finds(query, { notes })).toBe(true);
+});
+
+const ZOE = { handles: [{ platform: "instagram" as const, username: "zoe.r" }] };
+const PICARD = { lastName: "Picard", metDate: "2018-06-01" };
+
+test("a name ranks above other text, and the start of a word above its middle", () => {
+  const people = [
+    { firstName: "Abe", notes: "Grows bananas" },
+    { firstName: "Adriana", lastName: "Cole" },
+    { firstName: "Ana", lastName: "Ruiz" },
+    { firstName: "Ben", notes: "Sells bananas to Ana" },
+    { firstName: "Diana", lastName: "Anand" },
+  ].map((fields) => ({ ...fields, ...searchableOf(personWith(fields)) }));
+  expect(search(people, "ana").map(({ firstName }) => firstName)).toEqual([
+    "Ana",
+    "Diana",
+    "Adriana",
+    "Ben",
+    "Abe",
+  ]);
+});
+
+test.each([
+  ["Jean-Luc", { firstName: "Jean Luc" }],
+  ["jean luc", { firstName: "Jean-Luc" }],
+  ["marykate", { firstName: "Mary Kate" }],
+  ["marykate", { firstName: "Mary-Kate" }],
+  ["mary-kate", { firstName: "Marykate" }],
+  ["devries", { lastName: "de Vries" }],
+  ["St. Louis", { city: "St Louis" }],
+  ["st louis", { city: "St. Louis" }],
+  ["#climbing", { tags: ["climbing"] }],
+  ['"dog park"', { howMet: "At the dog park" }],
+  ["“dog park”", { howMet: "At the dog park" }],
+  ["mueller", { lastName: "Müller" }],
+  ["muller", { lastName: "Müller" }],
+  ["Müller", { lastName: "Mueller" }],
+  ["soeren", { firstName: "Søren" }],
+  ["muenchen", { city: "München" }],
+  ["c++", { notes: "Teaches C++" }],
+  ["ana.ruiz@example.com", { emails: [{ label: "", address: "ana.ruiz@example.com" }] }],
+])("%s finds %j at each key", (query, fields) => {
+  const typed = Array.from(query, (_, index) => query.slice(0, index + 1));
+  expect(typed.filter((text) => !finds(text, fields))).toEqual([]);
+});
+
+test.each([
+  ["9175550100", { notes: "Office 917.555.0100" }],
+  ["+1 917 555 0100", { notes: "Office (917) 555-0100" }],
+  ["06 62 65 25 62", withNumber("+33662652562")],
+  ["instagram.com/zoe.r", ZOE],
+  ["https://www.instagram.com/Zoe.R/?hl=en", ZOE],
+  ["2018", PICARD],
+  ["june 2018", PICARD],
+  ["2018 Jun", PICARD],
+  ["picard 2018", PICARD],
+  ["6/2018", PICARD],
+  ["2018-06", PICARD],
+  ["2018年6月", PICARD],
+  ["june 2018", { firstName: "June", metDate: "2018-03-01" }],
+])("%s finds %j", (query, fields) => {
+  expect(finds(query, fields)).toBe(true);
+});
+
+test.each([
+  ["06 62 65 25 62", withNumber("+33625650662")],
+  ["ana", { firstName: "Dan", lastName: "Abel" }],
+  ["joe", { firstName: "John" }],
+  ["c++", { notes: "Teaches chess" }],
+  ["a*b-c", { notes: "b c" }],
+  ["2019", PICARD],
+  ["july 2018", PICARD],
+  ["june", PICARD],
+  ["june 2019", { ...PICARD, notes: "Moved in 2019" }],
+])("%s leaves out %j", (query, fields) => {
+  expect(finds(query, fields)).toBe(false);
+});
+
+test("a month is known in the phone's language and in English", () => {
+  expect([finds("июнь 2018", PICARD, "ru"), finds("june 2018", PICARD, "ru")]).toEqual([
+    true,
+    true,
+  ]);
+});
+
+test.each([
+  ["ana", { city: "Havana" }, "At the gym"],
+  ["gym", { tags: ["gym"] }, "At the gym"],
+  ["lisbon", { city: "Lisbon" }, "Lives in Lisbon"],
+  ["ana lisbon", { metPlace: "Lisbon", metDate: "2025-04-12" }, "Met in Lisbon, April 2025"],
+  ["june 2018", PICARD, "Met in June 2018"],
+  [
+    "lisbon",
+    { notes: "Sails a lot.\nHe says he never took to Lisbon" },
+    "Notes: …never took to Lisbon",
+  ],
+  ["muenchen", { notes: "From München" }, "Notes: From München"],
+  [
+    "9175550100",
+    { notes: "On weekdays try the office, 917.555.0100" },
+    "Notes: …office, 917.555.0100",
+  ],
+  ["555-0132", withNumber("+14155550132"), "+1 415 555 0132"],
+  ["instagram.com/zoe.r", ZOE, "Instagram: @zoe.r"],
+  ["acme", { emails: [{ label: "", address: "ar@acme.com" }] }, "ar@acme.com"],
+  ["#work porto", { tags: ["Work"], city: "Porto" }, "Tag: Work · Lives in Porto"],
+])("the row that %s finds in %j says %j", (query, fields, line) => {
+  const person = personWith({ howMet: "At the gym", ...fields });
+  expect(describeSearchMatch(person, parseQuery(query), "en")).toBe(line);
 });

@@ -1,0 +1,108 @@
+import { numberLine, numbersIn, soughtNumber } from "../phones/search";
+import type { Searchable } from "./searchable";
+
+/** Where a search term was found. The lower ranks are listed first. */
+const NAME_WORD_START = 0;
+const NAME_MID_WORD = 1;
+const WORD_START = 2;
+const MID_WORD = 3;
+export const NO_MATCH = 4;
+
+/** Gives the rank at which an item holds one term of a search. */
+export type Matcher = (item: Searchable) => number;
+
+const WORD_BREAKS = new Set(' \n\t-_.,;:!?/&+@#"()[]«»·・');
+const WORD_BREAK = `[${[...WORD_BREAKS].map((mark) => `\\${mark}`).join("")}]`;
+const BETWEEN_WORDS = new RegExp(`${WORD_BREAK}+`);
+
+function startsWord(text: string, index: number): boolean {
+  return index === 0 || WORD_BREAKS.has(text[index - 1] as string);
+}
+
+/** Where `sought`, first found at `index`, starts a word. -1 if it starts none. */
+function wordStartFrom(text: string, sought: string, index: number): number {
+  while (index >= 0 && !startsWord(text, index)) index = text.indexOf(sought, index + 1);
+  return index;
+}
+
+export function anyOf(first: Matcher, ...others: Matcher[]): Matcher {
+  return others.reduce((left, right) => (item) => Math.min(left(item), right(item)), first);
+}
+
+function rankInName({ foldedName, foldedText }: Searchable, sought: string, index: number): number {
+  if (startsWord(foldedText, index)) return NAME_WORD_START;
+  const inName = foldedName.indexOf(sought);
+  if (inName >= 0) {
+    return wordStartFrom(foldedName, sought, inName) >= 0 ? NAME_WORD_START : NAME_MID_WORD;
+  }
+  // Words are run together only from the start of one, so that "ana" doesn't find Dan Abel.
+  const words = foldedName.split(BETWEEN_WORDS);
+  const isRunTogether = words.some((_, first) => words.slice(first).join("").startsWith(sought));
+  return isRunTogether ? NAME_WORD_START : NO_MATCH;
+}
+
+/** Finds folded text as it is. */
+export function textMatcher(sought: string): Matcher {
+  // Nearly everyone has a word that starts with any one letter, so looking for it would tell nothing.
+  const ranksOtherText = sought.length > 1;
+  return (item) => {
+    const { foldedText } = item;
+    let index = foldedText.indexOf(sought);
+    if (index < 0) return NO_MATCH;
+    const nameEnd = foldedText.indexOf("\n");
+    if (index < nameEnd) {
+      const rank = rankInName(item, sought, index);
+      if (rank !== NO_MATCH) return rank;
+      index = foldedText.indexOf(sought, nameEnd);
+      if (index < 0) return NO_MATCH;
+    }
+    return ranksOtherText && wordStartFrom(foldedText, sought, index) >= 0 ? WORD_START : MID_WORD;
+  };
+}
+
+/** Also finds a word that is punctuated in another way: "jean-luc" finds Jean Luc. */
+export function wordMatcher(word: string): Matcher {
+  const exact = textMatcher(word);
+  const parts = word.split(BETWEEN_WORDS).filter(Boolean);
+  if (parts.length < 2) return exact;
+  const escaped = parts.map((part) => part.replace(/[$*\\^{|}]/g, "\\$&"));
+  const loose = new RegExp(`(?:^|${WORD_BREAK})${escaped.join(`${WORD_BREAK}*`)}`);
+  return (item) => {
+    for (const part of parts) if (!item.foldedText.includes(part)) return NO_MATCH;
+    if (loose.test(item.foldedName)) return NAME_WORD_START;
+    const rank = exact(item);
+    return rank === NO_MATCH && loose.test(item.foldedText) ? MID_WORD : rank;
+  };
+}
+
+/** Finds a part of a phone number among an item's phones, with or without its prefix. */
+export function phoneMatcher(number: string): Matcher {
+  const { digits, pattern } = soughtNumber(number);
+  return ({ foldedText }) =>
+    foldedText.includes(digits) && pattern.test(foldedText.slice(foldedText.indexOf("\n") + 1))
+      ? WORD_START
+      : NO_MATCH;
+}
+
+/** Finds a number among an item's phones or in its text, however it is punctuated there. */
+export function numberMatcher(number: string): Matcher {
+  const { digits, pattern } = soughtNumber(number);
+  const isIn = (text: string): boolean => pattern.test(numberLine(numbersIn(text)));
+  return ({ foldedName, foldedText }) => {
+    const phonesStart = foldedText.indexOf("\n") + 1;
+    const textStart = foldedText.indexOf("\n", phonesStart);
+    const phones = foldedText.slice(phonesStart, textStart);
+    if (phones.includes(digits) && pattern.test(phones)) return WORD_START;
+    if (foldedName.includes(digits[0] as string) && isIn(foldedName)) return NAME_MID_WORD;
+    // Few texts have all the digits, and looking for those is far quicker than reading the numbers.
+    for (let index = 0; index < digits.length; index++) {
+      if (!foldedText.includes(digits[index] as string, textStart)) return NO_MATCH;
+    }
+    return isIn(foldedText.slice(textStart)) ? MID_WORD : NO_MATCH;
+  };
+}
+
+/** Finds those met in a year, "2018", or in a month, "2018-06". */
+export function metDateMatcher(period: string): Matcher {
+  return ({ metDate }) => (metDate?.startsWith(period) ? WORD_START : NO_MATCH);
+}
