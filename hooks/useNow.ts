@@ -2,8 +2,11 @@ import { useEffect, useState } from "react";
 
 import { useDevice } from "./useServices";
 
-/** The time in milliseconds, read again at midnight and whenever the app comes to the front. */
-export function useNow(): number {
+/**
+ * The time in milliseconds. It is read again at midnight, at each of the given moments, and
+ * whenever the app comes to the front.
+ */
+export function useNow(moments: readonly number[] = []): number {
   const { clock, foreground } = useDevice();
   const [now, setNow] = useState(() => clock.now());
 
@@ -15,10 +18,9 @@ export function useNow(): number {
     [clock, foreground],
   );
 
-  useEffect(() => {
-    const midnight = new Date(now).setHours(24, 0, 0, 0);
-    return clock.after(midnight - clock.now(), () => setNow(clock.now()));
-  }, [clock, now]);
+  const midnight = new Date(now).setHours(24, 0, 0, 0);
+  const next = Math.min(midnight, ...moments.filter((moment) => moment > now));
+  useEffect(() => clock.after(next - clock.now(), () => setNow(clock.now())), [clock, next, now]);
 
   return now;
 }

@@ -19,7 +19,8 @@ const QUIET_MS = 500;
 interface RemindersState {
   /** "blocked": the phone does not allow notifications. "incomplete": it failed to take some. */
   status: "off" | "blocked" | "set" | "incomplete";
-  next: Reminder | undefined;
+  /** Soonest first. The first of them may have fired since they were planned. */
+  planned: readonly Reminder[];
 }
 
 type RemindersDevice = Pick<ServiceDevice, "clock" | "foreground" | "locale" | "log" | "notifier">;
@@ -33,7 +34,7 @@ interface RemindersParts {
 
 /** Keeps the phone's waiting notifications in step with one account's birthdays. */
 export class Reminders {
-  readonly store = createStore<RemindersState>(() => ({ status: "off", next: undefined }));
+  readonly store = createStore<RemindersState>(() => ({ status: "off", planned: [] }));
   readonly settings: StoreApi<ReminderSettings>;
   private readonly queue = new TaskQueue();
   private readonly subscriptions: Unsubscribe[];
@@ -120,7 +121,7 @@ export class Reminders {
 
   private fail(error: unknown): void {
     logError(this.device.log, "reminders", error);
-    this.store.setState({ status: "incomplete", next: undefined });
+    this.store.setState({ status: "incomplete", planned: [] });
   }
 
   private async plan(): Promise<void> {
@@ -147,6 +148,6 @@ export class Reminders {
       if (failure) throw failure.reason;
       this.heldPlan = json;
     }
-    this.store.setState({ status, next: plan[0] });
+    this.store.setState({ status, planned: plan });
   }
 }

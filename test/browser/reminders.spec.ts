@@ -94,3 +94,21 @@ test("with notifications denied a banner explains, and allowing them later is en
     await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(3);
   });
 });
+
+test("a reminder that has fired is no longer the next one", async ({ newAccount, newPhone }) => {
+  const { email } = await newAccount({
+    people: [ANA, { firstName: "Kofi", birthdayDay: 10, birthdayMonth: 5 }],
+  });
+  const { page } = await newPhone({
+    email,
+    timezoneId: "UTC",
+    beforeLoad: (blank) => blank.clock.install({ time: "2025-05-09T08:00Z" }),
+  });
+  await openFromMenu(page, "Reminders");
+  await masterSwitch(page).click();
+  await expect(page.getByRole("button", { name: /Ana Today at 9:00/ })).toBeVisible();
+  // Whatever replanning the sign-in set off is over before the reminder fires.
+  await page.clock.runFor(5000);
+  await page.clock.fastForward("01:01:00");
+  await expect(page.getByRole("button", { name: /Kofi Tomorrow at 9:00/ })).toBeVisible();
+});

@@ -13,8 +13,9 @@ export function NextReminder(): ReactElement {
   const { book, reminders } = useAccount();
   const { locale } = useDevice();
   const navigation = useNavigation();
-  const now = useNow();
-  const next = useStore(reminders.store, (state) => state.next);
+  const planned = useStore(reminders.store, (state) => state.planned);
+  const now = useNow(planned.map(({ at }) => at.getTime()));
+  const next = planned.find(({ at }) => at.getTime() > now);
   const person = useStore(book.store, () => next && book.get(next.personId));
   const hasLeads = useStore(reminders.settings, ({ leadDays }) => leadDays.length > 0);
 

@@ -47,7 +47,7 @@ test("reminders follow birthdays, the person's switch and the settings", async (
   ]);
   await settle(phone);
   expect(notifier.scheduled).toMatchObject([{ personId: ana, at: new Date("2027-01-07T18:30") }]);
-  expect(reminders.store.getState()).toEqual({ status: "set", next: notifier.scheduled[0] });
+  expect(reminders.store.getState()).toEqual({ status: "set", planned: notifier.scheduled });
 
   await reminders.setEnabled(false);
   await settle(phone);
