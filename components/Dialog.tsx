@@ -61,7 +61,7 @@ export function Dialog({
       visible={visible}
       label={title}
       onClose={cancel}
-      waits={!destructive}
+      staysOpenOnBlur={!destructive}
       onPressOutside={Keyboard.dismiss}
     >
       <View style={[styles.dialog, margins, colors]}>

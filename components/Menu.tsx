@@ -63,7 +63,7 @@ export function Menu({ visible, title, items, onClose }: Props): ReactElement {
       label={title}
       onClose={onClose}
       onPressOutside={onClose}
-      onGone={runWaiting}
+      onDismiss={runWaiting}
     >
       <View style={[styles.sheet, { backgroundColor: palette.card }]}>
         <View style={styles.header}>

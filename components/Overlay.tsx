@@ -12,34 +12,35 @@ import { Modal, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import { FIXED_COLORS } from "@/constants/theme";
-import { useIsSettled } from "@/hooks/useIsSettled";
+
+import { DoubleTapShield, useSingleTap } from "./DoubleTapShield";
 
 interface Props {
   visible: boolean;
   label: string;
   /** The system's back button or escape gesture, or another screen opening over this one. */
   onClose: () => void;
-  /** Under another screen it waits instead of closing, since it may hold typed text. */
-  waits?: boolean;
+  /** Hides under another screen instead of closing, for a modal that may hold typed text. */
+  staysOpenOnBlur?: boolean;
   onPressOutside: () => void;
-  /** Called once it has faded out. Android never calls it. */
-  onGone?: () => void;
+  /** Called once the modal has faded out, except on Android. */
+  onDismiss?: () => void;
   children: ReactNode;
 }
 
-/** Tells a layer that another stands on it, such as a picker on a dialog. */
+/** Tells a modal that another is open over it, such as a picker on a dialog. */
 const CoverContext = createContext<((isCovered: boolean) => void) | null>(null);
 
-/** Takes the second half of the double tap that opened the layer, or of the one that closed it. */
-function FadeCover({ visible }: { visible: boolean }): ReactElement | null {
-  const isSettled = useIsSettled(String(visible));
-  if (visible && isSettled) return null;
-  return <View onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />;
+const ShownContext = createContext<boolean | undefined>(undefined);
+
+/** Whether the modal around the caller has appeared. Undefined outside a modal. */
+export function useIsOverlayShown(): boolean | undefined {
+  return useContext(ShownContext);
 }
 
 /**
- * Closes an open layer when another screen covers its own, and tells whether to show it. One that
- * doesn't close waits out of sight.
+ * Whether to show a modal. When its screen loses focus it is closed or, with no `onClose`, hidden
+ * until that screen is back.
  */
 function useShownOnOwnScreen(isOpen: boolean, onClose?: () => void): boolean {
   // Absent for the screens that stand outside the navigator.
@@ -55,20 +56,23 @@ function useShownOnOwnScreen(isOpen: boolean, onClose?: () => void): boolean {
   return isOpen && !isLeftBehind;
 }
 
-/** The dimmed layer that a dialog or a menu stands on, ending where the keyboard begins. */
+/** The modal with a dimmed backdrop that holds a dialog or a menu, ending where the keyboard begins. */
 export function Overlay({
   visible: isOpen,
   label,
   onClose,
-  waits,
+  staysOpenOnBlur,
   onPressOutside,
-  onGone,
+  onDismiss,
   children,
 }: Props): ReactElement {
-  const visible = useShownOnOwnScreen(isOpen, waits ? undefined : onClose);
+  const visible = useShownOnOwnScreen(isOpen, staysOpenOnBlur ? undefined : onClose);
   const [isCovered, setCovered] = useState(false);
-  const coverLayerBelow = useContext(CoverContext);
-  useEffect(() => coverLayerBelow?.(visible), [coverLayerBelow, visible]);
+  const coverModalBelow = useContext(CoverContext);
+  useEffect(() => coverModalBelow?.(visible), [coverModalBelow, visible]);
+  const [isShown, setShown] = useState(false);
+  if (isShown && !visible) setShown(false);
+  const pressOutside = useSingleTap(onPressOutside);
 
   return (
     <Modal
@@ -80,17 +84,24 @@ export function Overlay({
       aria-hidden={isCovered}
       visible={visible}
       onRequestClose={() => onClose()}
-      onDismiss={onGone}
+      onShow={() => setShown(true)}
+      onDismiss={onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={styles.scrim}>
         <View
           aria-hidden
           onStartShouldSetResponder={() => true}
-          onResponderRelease={() => onPressOutside()}
+          onResponderRelease={pressOutside}
           style={StyleSheet.absoluteFill}
         />
-        <CoverContext value={setCovered}>{children}</CoverContext>
-        <FadeCover visible={visible} />
+        <CoverContext value={setCovered}>
+          <ShownContext value={isShown}>{children}</ShownContext>
+        </CoverContext>
+        {/* A modal that is fading out has had its answer, and takes no other. */}
+        {!visible && (
+          <View onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />
+        )}
+        <DoubleTapShield />
       </KeyboardAvoidingView>
     </Modal>
   );

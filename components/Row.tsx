@@ -5,6 +5,7 @@ import { OPACITY, SPACE, type ColorRole } from "@/constants/theme";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { usePalette } from "@/hooks/usePalette";
 
+import { useSingleTap } from "./DoubleTapShield";
 import { IconDisc, type IconName } from "./Icon";
 import { Text } from "./Text";
 
@@ -47,6 +48,7 @@ export function Row({
 }: RowProps): ReactElement {
   const palette = usePalette();
   const isNarrow = useIsNarrow();
+  const press = useSingleTap(onPress);
   const trailing = accessory || (!isNarrow && badge);
   const bodyStyle = [styles.body, !!control && styles.beforeControl, disabled && styles.disabled];
   const fit = { numberOfLines: lines, style: styles.text };
@@ -79,7 +81,7 @@ export function Row({
         <Pressable
           role="button"
           disabled={disabled}
-          onPress={() => onPress()}
+          onPress={press}
           style={({ pressed }) => [bodyStyle, pressed && { backgroundColor: palette.pressed }]}
           {...accessibility}
         >

@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { NavigationContext } from "@react-navigation/native";
 import { useContext, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import {
@@ -12,7 +13,7 @@ import { RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
-import { useToastsAbove } from "./Toast";
+import { ToastScope, useToastsAbove } from "./Toast";
 
 // Enough for the rest of a field and its error.
 const ROOM_UNDER_CARET = 56;
@@ -38,6 +39,7 @@ export function Screen({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const isInNavigator = useContext(NavigationContext) !== undefined;
   const [footerHeight, setFooterHeight] = useState(0);
 
   // A tab bar keeps clear of the home bar itself.
@@ -84,6 +86,7 @@ export function Screen({
           {footer}
         </KeyboardStickyView>
       )}
+      {isInNavigator && <ToastScope />}
     </KeyboardAvoidingView>
   );
 }

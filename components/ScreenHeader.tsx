@@ -25,11 +25,7 @@ export interface ScreenHeaderProps {
 }
 
 function BackButton(): ReactElement {
-  const navigation = useNavigation();
-  function goBack(): void {
-    // A second tap would close the screen underneath too.
-    if (navigation.isFocused()) navigation.goBack();
-  }
+  const { goBack } = useNavigation();
   return <IconButton icon="chevron-back" label="Back" onPress={goBack} style={styles.back} />;
 }
 

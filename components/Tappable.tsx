@@ -9,6 +9,8 @@ import {
 
 import { OPACITY, TOUCH_SIZE } from "@/constants/theme";
 
+import { useSingleTap } from "./DoubleTapShield";
+
 interface Props extends Omit<PressableProps, "style" | "onPress"> {
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
@@ -19,7 +21,7 @@ export function Tappable({ onPress, style, ...rest }: Props): ReactElement {
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={useSingleTap(onPress)}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...rest}
     />

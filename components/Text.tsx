@@ -20,20 +20,12 @@ export function Text({
   const palette = usePalette();
   return (
     <NativeText
-      style={[
-        styles.text,
-        TYPE_SCALE[variant],
-        { color: palette[color] },
-        centered && styles.centered,
-        style,
-      ]}
+      style={[TYPE_SCALE[variant], { color: palette[color] }, centered && styles.centered, style]}
       {...rest}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  // Lets a word that is wider than its row break, in a browser as on a phone.
-  text: { minWidth: 0 },
   centered: { textAlign: "center" },
 });

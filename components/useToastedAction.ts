@@ -1,27 +1,21 @@
-import { useState } from "react";
-
+import { useDevice } from "@/hooks/useServices";
+import { isFinal } from "@/services/errors";
 import { messageOf } from "@/utils/errors";
+import { logError } from "@/utils/logError";
 
 import { showToast } from "./Toast";
 
-/**
- * An action with no place of its own to show a failure, so a toast tells of it. A call that repeats
- * one still under way is a double tap, and does nothing.
- */
-export function useToastedAction<Args extends (string | number | boolean)[]>(
+/** An action with no place of its own to show a failure, so a toast tells of it. */
+export function useToastedAction<Args extends unknown[]>(
   perform: (...args: Args) => Promise<unknown>,
 ): (...args: Args) => Promise<void> {
-  const [underWay] = useState(() => new Set<string>());
-
+  const { log } = useDevice();
   return async (...args) => {
-    const call = JSON.stringify(args);
-    if (underWay.has(call)) return;
-    underWay.add(call);
     try {
       await perform(...args);
     } catch (error) {
+      if (!isFinal(error)) logError(log, "action", error);
       showToast(messageOf(error), "danger");
     }
-    underWay.delete(call);
   };
 }

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 
 import { isFinal } from "@/services/errors";
 import { messageOf } from "@/utils/errors";
@@ -26,15 +26,12 @@ export function useAction<Args extends unknown[]>(
   perform: (...args: Args) => unknown,
   { leavesScreen = false }: ActionOptions = {},
 ): Action<Args> {
-  // State alone would let two taps in one frame through.
-  const running = useRef(false);
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<unknown>();
   const { log } = useDevice();
 
   async function run(...args: Args): Promise<void> {
-    if (running.current) return;
-    running.current = true;
+    if (busy) return;
     setBusy(true);
     setFailure(undefined);
     try {
@@ -44,7 +41,6 @@ export function useAction<Args extends unknown[]>(
       if (!isFinal(thrown)) logError(log, "action", thrown);
       setFailure(thrown ?? null);
     }
-    running.current = false;
     setBusy(false);
   }
 

@@ -13,7 +13,6 @@ import { CardLinkOpener, scanScreens } from "../scan";
 import { ReminderOpener, settingsScreens } from "../settings";
 import type { FlowScreens, StackRoutes } from "./routes";
 import { gateScreen } from "./ScreenGate";
-import { SecondTapShield } from "./SecondTapShield";
 import { Tabs } from "./Tabs";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -42,30 +41,27 @@ export function Navigator(): ReactElement {
   const theme = useMemo(() => navigationTheme(scheme), [scheme]);
   const hasEnded = useHasSessionEnded();
   const [ready, setReady] = useState(false);
-  const [screenKey, setScreenKey] = useState<string>();
 
   return (
     <NavigationContainer
       theme={theme}
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
-      onStateChange={(state) => setScreenKey(state?.routes.at(-1)?.key)}
     >
-      <SecondTapShield screenKey={screenKey}>
-        <Stack.Navigator
-          initialRouteName="Tabs"
-          screenLayout={gateScreen}
-          screenOptions={{ headerShown: false }}
-        >
-          {Object.entries(SCREENS).map(([name, screen]) => (
-            <Stack.Screen
-              key={name}
-              name={name as keyof StackRoutes}
-              component={screen as ComponentType}
-            />
-          ))}
-        </Stack.Navigator>
-      </SecondTapShield>
+      <Stack.Navigator
+        initialRouteName="Tabs"
+        screenLayout={gateScreen}
+        screenOptions={{ headerShown: false }}
+      >
+        {Object.entries(SCREENS).map(([name, screen]) => (
+          <Stack.Screen
+            key={name}
+            name={name as keyof StackRoutes}
+            component={screen as ComponentType}
+          />
+        ))}
+      </Stack.Navigator>
+
       {ready && !hasEnded && <ReminderOpener />}
       {ready && !hasEnded && <CardLinkOpener />}
     </NavigationContainer>

@@ -1,9 +1,19 @@
-import { useContext, useState, type ReactElement, type Ref } from "react";
-import { Platform, StyleSheet, TextInput, type TextInputProps } from "react-native";
+import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from "react";
+import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { RADIUS, SPACE, TYPE_SCALE } from "@/constants/theme";
 import { SchemeContext } from "@/context/SchemeContext";
 import { usePalette } from "@/hooks/usePalette";
+
+import { useIsOverlayShown } from "../Overlay";
 
 /** The keypad and the typing aids for each kind of value. Spread one on a field. */
 export const KEYPADS = {
@@ -48,6 +58,8 @@ export function Input({
   style,
   onFocus,
   onBlur,
+  autoFocus,
+  ref,
   ...rest
 }: InputProps): ReactElement {
   const palette = usePalette();
@@ -55,8 +67,19 @@ export function Input({
   const [focused, setFocused] = useState(false);
   const restingEdge = focused ? palette.primary : palette.border;
   const edge = invalid ? palette.danger : restingEdge;
+
+  const box = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => box.current, []);
+  // On Android a modal's window can't take focus until it is shown, so `autoFocus` opens no keyboard.
+  const isOverlayShown = useIsOverlayShown();
+  useEffect(() => {
+    if (autoFocus && isOverlayShown) box.current?.focus();
+  }, [autoFocus, isOverlayShown]);
+
   return (
     <TextInput
+      ref={box}
+      autoFocus={autoFocus && isOverlayShown === undefined}
       aria-invalid={invalid}
       keyboardAppearance={scheme}
       placeholderTextColor={palette.muted}
@@ -73,9 +96,7 @@ export function Input({
         styles.input,
         { color: palette.text, backgroundColor: palette.card },
         { borderColor: edge, outlineColor: edge, outlineWidth: focused ? 1 : 0 },
-        styles.withItsError,
         rest.multiline && styles.multiline,
-        wraps && styles.growing,
         style,
       ]}
       {...rest}
@@ -93,9 +114,5 @@ const styles = StyleSheet.create({
     fontSize: TYPE_SCALE.body.fontSize,
     outlineStyle: "solid",
   },
-  // Brings the lines under the box into view with it. On a phone the screen's scroller does.
-  withItsError: Platform.select<object>({ web: { scrollMarginBottom: 80 }, default: {} }),
   multiline: { minHeight: 120, textAlignVertical: "top" },
-  // On a phone the box grows by itself.
-  growing: Platform.select<object>({ web: { fieldSizing: "content" }, default: {} }),
 });

@@ -40,6 +40,22 @@
         display: flex;
         overflow: hidden;
       }
+      /* On a phone, a word that is wider than its row breaks, and a text box grows with its text. */
+      :where([dir="auto"]) {
+        min-width: 0;
+      }
+      textarea {
+        field-sizing: content;
+      }
+      /* On a phone, the screen's scroller brings a box's error into view with the box. */
+      input,
+      textarea {
+        scroll-margin-bottom: 80px;
+      }
+      /* A tap's place is counted from the window's edge, which a wide window puts left of the body. */
+      body [data-testid="double-tap-shield"] {
+        margin-left: calc((100% - 100vw) / 2);
+      }
       body[data-announcement]::after {
         content: attr(data-announcement);
         position: fixed;

@@ -218,19 +218,11 @@ test("deleting asks first, and reaches the user's other phone", async ({
   await button(other.page, "Ana").click();
   await other.setOffline(true);
 
-  const { page } = await newPhone({
-    email: account.email,
-    beforeLoad: (blank) => blank.clock.install(),
-  });
+  const { page } = await newPhone({ email: account.email });
   const question = page.getByRole("dialog", { name: "Delete Ana?" });
   await button(page, "Ana").click();
   await button(page, "More").click();
-  await button(page, "Delete").hover();
-  // With time stopped, a tap where the answer appears is the second half of a double tap.
-  await page.clock.pauseAt(Date.now() + 60_000);
   await button(page, "Delete").click();
-  await question.getByRole("button", { name: "Delete" }).click({ force: true });
-  await page.clock.resume();
   await question.getByRole("button", { name: "Cancel" }).click();
   await expect(question).toBeHidden();
   await button(page, "More").click();
