@@ -5,11 +5,13 @@ import {
   type BarcodeScanningResult,
   type BarcodeSettings,
 } from "expo-camera";
+import { File } from "expo-file-system";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { useLayoutEffect, useRef, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 
 import type { Camera, CameraFeedProps } from "@/types/camera";
+import { UserError } from "@/utils/errors";
 
 const QR_ONLY: BarcodeSettings = { barcodeTypes: ["qr"] };
 
@@ -38,14 +40,28 @@ function Feed(props: CameraFeedProps): ReactElement {
   );
 }
 
+async function readPhoto(): Promise<string[] | null> {
+  // On Android this is the check that `scanFromURLAsync` makes. The camera works without Google Play.
+  if (Platform.OS === "android" && !CameraView.isModernBarcodeScannerAvailable) {
+    throw new UserError("Reading a photo needs Google Play. Use the camera, or paste a link.");
+  }
+  // The system's picker hands over a copy of the one photo, so it needs no permission.
+  const photo = (await launchImageLibraryAsync({ mediaTypes: "images" })).assets?.[0];
+  if (!photo) return null;
+  try {
+    return (await scanFromURLAsync(photo.uri, QR_ONLY.barcodeTypes)).map(contentOf);
+  } catch (cause) {
+    throw new UserError("This phone couldn't read the photo. Use the camera, or paste a link.", {
+      cause,
+    });
+  } finally {
+    if (photo.uri.startsWith("file:")) new File(photo.uri).delete();
+  }
+}
+
 export const camera: Camera = {
   permission: async () => (await ExpoCamera.getCameraPermissionsAsync()).status,
   requestPermission: async () => (await ExpoCamera.requestCameraPermissionsAsync()).status,
   Feed,
-  async readPhoto() {
-    // The system's picker hands over the one photo, so it needs no permission.
-    const photo = (await launchImageLibraryAsync({ mediaTypes: "images" })).assets?.[0];
-    if (!photo) return null;
-    return (await scanFromURLAsync(photo.uri, QR_ONLY.barcodeTypes)).map(contentOf);
-  },
+  readPhoto,
 };

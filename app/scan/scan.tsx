@@ -25,12 +25,7 @@ export function ScannerScreen(): ReactElement {
   const [isPasting, setPasting] = useState(false);
 
   const readFromPhoto = useToastedAction(async () => {
-    const codes = await camera.readPhoto().catch((cause: unknown) => {
-      // Android can't read a photo without Google Play.
-      throw new UserError("This phone couldn't read the photo. Use the camera, or paste a link.", {
-        cause,
-      });
-    });
+    const codes = await camera.readPhoto();
     if (codes?.length === 0) throw new UserError("No code was found in this photo.");
     if (codes) openOrOffer(exchange.readCodes(codes));
   });
