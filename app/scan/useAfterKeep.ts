@@ -1,7 +1,6 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
 
-import { hideToast, showToast } from "@/components";
+import { showToast } from "@/components";
 
 import { useOccasion } from "./useOccasion";
 
@@ -15,8 +14,6 @@ interface AfterKeep {
 export function useAfterKeep(): AfterKeep {
   const navigation = useNavigation();
   const scansNext = useOccasion() !== undefined;
-  // The last scan's confirmation would read as this one's.
-  useEffect(hideToast, []);
 
   function leave(message: string, personId?: string): void {
     navigation.dispatch(

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
-import { DoubleTapGuard, Notice, useToastedAction } from "@/components";
+import { Notice, useToastedAction } from "@/components";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import { toldApartFrom, type DuplicatePair } from "@/utils/identity/duplicates";
 import { fullName } from "@/utils/people/fields";
@@ -32,14 +32,11 @@ function PairNotice({ pair, others }: { pair: DuplicatePair; others: number }): 
   };
   const rest = others > 0 ? ` ${formatCount(others, "more pair", languageTag)} to check.` : "";
   return (
-    // The next pair takes this one's place under the finger.
-    <DoubleTapGuard action={kept.id + other.id}>
-      <Notice
-        icon="git-merge-outline"
-        message={describePair(pair) + rest}
-        actions={cause === "sameCard" ? [combine] : [combine, keepBoth]}
-      />
-    </DoubleTapGuard>
+    <Notice
+      icon="git-merge-outline"
+      message={describePair(pair) + rest}
+      actions={cause === "sameCard" ? [combine] : [combine, keepBoth]}
+    />
   );
 }
 

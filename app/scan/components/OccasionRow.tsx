@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { Button, DoubleTapGuard, Icon, Panel, Row, useToastedAction } from "@/components";
+import { Button, Icon, Panel, Row, useToastedAction } from "@/components";
 import { SPACE } from "@/constants/theme";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useAccount } from "@/hooks/useServices";
@@ -33,21 +33,19 @@ export function OccasionRow(): ReactElement {
   const end = useToastedAction(() => exchange.occasion.end());
 
   return (
-    <DoubleTapGuard action={occasion ? "end" : "start"}>
-      <Panel>
-        <Row
-          icon={isNarrow ? undefined : "flag-outline"}
-          title={occasion?.howMet ?? "Start an occasion"}
-          subtitle={occasion ? describeOccasion(occasion, swap) : "For meeting many people"}
-          lines={3}
-          accessory={!occasion && <Icon name="chevron-forward" color="muted" />}
-          control={
-            occasion && <Button variant="plain" label="End" onPress={end} style={styles.end} />
-          }
-          onPress={() => navigation.navigate("Occasion")}
-        />
-      </Panel>
-    </DoubleTapGuard>
+    <Panel>
+      <Row
+        icon={isNarrow ? undefined : "flag-outline"}
+        title={occasion?.howMet ?? "Start an occasion"}
+        subtitle={occasion ? describeOccasion(occasion, swap) : "For meeting many people"}
+        lines={3}
+        accessory={!occasion && <Icon name="chevron-forward" color="muted" />}
+        control={
+          occasion && <Button variant="plain" label="End" onPress={end} style={styles.end} />
+        }
+        onPress={() => navigation.navigate("Occasion")}
+      />
+    </Panel>
   );
 }
 

@@ -1,9 +1,9 @@
 import type { ListRenderItem } from "@shopify/flash-list";
 import { useCallback, useEffect, useMemo, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import { DoubleTapGuard, LoadingState, LongList, useToastedAction } from "@/components";
+import { LoadingState, LongList, useToastedAction } from "@/components";
 import { SPACE } from "@/constants/theme";
 import { useNow } from "@/hooks/useNow";
 import { useAccount } from "@/hooks/useServices";
@@ -35,18 +35,14 @@ export function SwapList({ header, whenEmpty, isFetching }: Props): ReactElement
   useEffect(() => () => inbox.resetList(), [inbox]);
 
   const renderRow = useCallback<ListRenderItem<Swap>>(
-    ({ item, index }) => (
-      // When a card goes or shrinks, the next one moves under the finger.
-      <DoubleTapGuard
-        action={`answer in place ${index} after ${dismissed.length}`}
-        style={styles.block}
-      >
+    ({ item }) => (
+      <View style={styles.block}>
         {dismissed.includes(item) ? (
           <DismissedSwapRow swap={item} />
         ) : (
           <SwapRow swap={item} now={now} />
         )}
-      </DoubleTapGuard>
+      </View>
     ),
     [dismissed, now],
   );

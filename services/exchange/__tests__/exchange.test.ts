@@ -7,8 +7,9 @@ import { candidatesForCard } from "../candidates";
 import { duplicates, inbox, queue, queued, regenerate, scan } from "./support";
 
 let server, maya, ben, phoneOf;
-let serverTime = Date.now();
+let serverTime;
 beforeEach(async () => {
+  serverTime = Date.now();
   ({ server, maya, ben, phoneOf } = await twoFriends({ now: () => (serverTime += 1000) }));
 });
 afterEach(() => server.close());
@@ -366,6 +367,17 @@ describe("a swap", () => {
     expect(inbox(maya).map(({ cardSnapshot }) => cardSnapshot)).toEqual([
       { ownerId: ben.account.user.id, displayName: "Ben Adeyemi", handles: [] },
     ]);
+  });
+
+  test("from a scan on 3 January that syncs on the 8th gives the receiver 3 January", async () => {
+    ben.device.clock.set(new Date(2027, 0, 3, 22).getTime());
+    await queue(ben, maya.token, { sendBack: true });
+    serverTime = new Date(2027, 0, 8, 9).getTime();
+    ben.device.clock.set(serverTime);
+    await ben.sync();
+    await maya.sync();
+    await maya.account.inbox.accept(inbox(maya)[0], { howMet: "He scanned me" });
+    expect(maya.people).toMatchObject([{ metDate: "2027-01-03" }]);
   });
 
   test("can be cancelled while it waits, and the person stays", async () => {
