@@ -43,7 +43,7 @@ export function survivesStartOver(
   { payload, isUnsent }: { payload: unknown; isUnsent: boolean },
   reason: StartOverReason,
 ): boolean {
-  return isOn(payload) ? isUnsent && reason === "signIn" : isUnsent || reason === "silentRestore";
+  return isOn(payload) ? isUnsent && reason === "signIn" : isUnsent || reason !== "declaredRestore";
 }
 
 /** A switch goes off with its value: Main's, and that of each code which has one among `held`. */
@@ -54,6 +54,11 @@ export function switchesOfRemovedValue(change: AnyRecord, held: Iterable<AnyReco
     if (type === "share" && parseSwitchId(id)?.field === change.id) ids.add(id);
   }
   return [...ids];
+}
+
+/** The field that a switch-on opens. It was meant for the value that the user saw, and no other. */
+export function fieldSwitchedOn({ type, id, payload }: AnyRecord): string | undefined {
+  return type === "share" && isOn(payload) ? parseSwitchId(id)?.field : undefined;
 }
 
 /** The code that a switch belongs to, if that is one that can be removed. */

@@ -42,6 +42,8 @@ export const pullReplySchema = z.object({
 
 export interface PullQuery {
   since: number;
+  /** The epoch in which `since` counts. */
+  epoch?: number;
   /** About how large the page may be. It holds at least one change. */
   bytes: number;
   /** Leaves out people who were deleted up to this number, whom a new phone never had. */

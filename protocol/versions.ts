@@ -12,6 +12,8 @@ export const NO_VERSION: Version = "";
 /** Stands for the server, and for any client that keeps no versions. */
 export const ANONYMOUS_WRITER = "0";
 
+const COMBINE_PREFIX = "_";
+
 /** Past this, the writer who edited longest ago is forgotten. */
 const MOST_WRITERS = 40;
 
@@ -63,6 +65,18 @@ export function joinVersions(left: Version, right: Version): Version {
     counts.set(writer, Math.max(count, counts.get(writer) ?? 0));
   }
   return fromCounts(counts);
+}
+
+/** Marks a version as written by Combine, as the edit of a writer of its own. */
+export function markCombined(version: Version, writer: string): Version {
+  return nextVersion(version, COMBINE_PREFIX + writer.slice(COMBINE_PREFIX.length));
+}
+
+/** Whether `version` includes a Combine that `other` knows nothing of. */
+export function hasCombineUnknownTo(version: Version, other: Version): boolean {
+  return version
+    .split(" ")
+    .some((entry) => entry.startsWith(COMBINE_PREFIX) && !includesVersion(other, entry));
 }
 
 /** The latest stamp that can be believed when the server's clock reads `now`. */

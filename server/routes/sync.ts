@@ -23,6 +23,7 @@ const pushSchema = z.object({
 const queryNumberSchema = z.coerce.number().pipe(cursorSchema);
 const pullSchema: z.ZodType<PullQuery> = z.object({
   since: queryNumberSchema.default(0),
+  epoch: queryNumberSchema.optional(),
   bytes: queryNumberSchema.pipe(z.int().min(1).max(LIMITS.pullBytes)).default(LIMITS.pullBytes),
   deletedSince: queryNumberSchema.default(0),
   people: z.stringbool().default(true),
@@ -117,7 +118,7 @@ export async function syncRoutes(app: FastifyInstance, { store, now }: Context):
     const { userId } = sessionOf(request);
     const query = parseRequest(pullSchema, request.query);
     const { changesJson, ...page } = await store.records.pull(userId, query);
-    if (query.since > page.counter) {
+    if (query.since > page.counter && query.epoch === page.epoch) {
       page.epoch = randomInt(1, EPOCHS);
       await store.records.startEpoch(userId, page.epoch);
     }

@@ -37,13 +37,17 @@ export function judgeChange(change: Change, held: Stamped | undefined, now: numb
   const current = held ? versionOf(held) : NO_VERSION;
   if (current === version) return { outcome: "held" };
   const isFromFuture = Date.parse(change.updatedAt) > latestTrueStamp(now);
-  if (base === current && !isFromFuture) return { outcome: "store", change };
-  if (!isSwitchOff(change) || includesVersion(current, version)) {
-    return { outcome: "stale", current };
+  if (!isSwitchOff(change)) {
+    return base === current && !isFromFuture
+      ? { outcome: "store", change }
+      : { outcome: "stale", current };
   }
-  const updatedAt = isFromFuture ? new Date(now).toISOString() : change.updatedAt;
+  if (includesVersion(current, version)) return { outcome: "stale", current };
+  const own = isFromFuture ? new Date(now).toISOString() : change.updatedAt;
+  // Its stamp never falls, or a repeat of a switch-on that named no base would beat it.
+  const updatedAt = held && held.updatedAt > own ? held.updatedAt : own;
   return {
     outcome: "store",
-    change: { ...change, updatedAt, version: joinVersions(current, version) },
+    change: { ...change, updatedAt, version: joinVersions(version, current) },
   };
 }

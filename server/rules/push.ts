@@ -2,8 +2,14 @@ import type { Change } from "@/protocol/changes";
 import { parseSwitchId, type SwitchKey } from "@/protocol/codes";
 import { ACCOUNT_FULL_MESSAGE, BOOK_FULL_MESSAGE, LIMITS } from "@/protocol/limits";
 import { recordKey, type SwapAnswer } from "@/protocol/recordTypes";
-import { isSwitchOff, removableCodeOf, switchesOfRemovedValue } from "@/protocol/switches";
+import {
+  fieldSwitchedOn,
+  isSwitchOff,
+  removableCodeOf,
+  switchesOfRemovedValue,
+} from "@/protocol/switches";
 import type { PushResult } from "@/protocol/sync";
+import { NO_VERSION, versionOf } from "@/protocol/versions";
 
 import { judgeChange, type Stamped } from "./conflicts";
 
@@ -53,10 +59,10 @@ const APPLIED: Outcome = { status: "applied" };
 
 function usageOf(record: HeldRecord | undefined): Usage {
   if (record?.type !== "person") return { livingPeople: 0, bookBytes: 0 };
-  const { payloadBytes } = record;
+  const { payloadBytes, version } = record;
   return {
     livingPeople: payloadBytes === null ? 0 : 1,
-    bookBytes: LIMITS.recordOverheadBytes + (payloadBytes ?? 0),
+    bookBytes: LIMITS.recordOverheadBytes + (version?.length ?? 0) + (payloadBytes ?? 0),
   };
 }
 
@@ -73,6 +79,7 @@ export function planPush(state: PushState, changes: Change[], now: number): Push
   const writes = new Map<string, RecordWrite>();
   const swapAnswers: PushPlan["swapAnswers"] = [];
   const switchedOff: SwitchKey[] = [];
+  const unappliedValues = new Set<string | undefined>();
   let { livingPeople, bookBytes } = state;
   let hasNews = false;
 
@@ -88,8 +95,8 @@ export function planPush(state: PushState, changes: Change[], now: number): Push
     const people = livingPeople + after.livingPeople - before.livingPeople;
     const bytes = bookBytes + after.bookBytes - before.bookBytes;
     if (people > LIMITS.people) return { status: "rejected", message: BOOK_FULL_MESSAGE };
-    if (bytes > bookBytes && bytes > LIMITS.bookBytes) {
-      // A tombstone takes more room only if its person never arrived, so nobody needs it.
+    if (bytes > bookBytes && bytes > LIMITS.bookBytes && people >= livingPeople) {
+      // Nobody needs the tombstone of a person whom the server doesn't hold.
       return write.payloadJson ? { status: "rejected", message: ACCOUNT_FULL_MESSAGE } : APPLIED;
     }
     [livingPeople, bookBytes] = [people, bytes];
@@ -116,12 +123,16 @@ export function planPush(state: PushState, changes: Change[], now: number): Push
       return APPLIED;
 
     const key = recordKey(pushed);
-    const verdict = judgeChange(pushed, records.get(key), now);
+    const held = records.get(key);
+    if (pushed.base !== undefined && unappliedValues.has(fieldSwitchedOn(pushed))) {
+      return { status: "stale", current: held ? versionOf(held) : NO_VERSION };
+    }
+    const verdict = judgeChange(pushed, held, now);
     if (verdict.outcome === "held") return APPLIED;
     if (verdict.outcome === "stale") return { status: "stale", current: verdict.current };
 
     const { change } = verdict;
-    hasNews ||= pushed.base !== undefined && change !== pushed;
+    hasNews ||= pushed.base !== undefined && change.version !== pushed.version;
     const switchKey = isSwitchOff(change) && parseSwitchId(change.id);
     if (switchKey) switchedOff.push(switchKey);
     const outcome = storeWithinLimits(key, toWrite(change));
@@ -129,11 +140,12 @@ export function planPush(state: PushState, changes: Change[], now: number): Push
     return outcome;
   }
 
-  const results = changes.map((change) => ({
-    type: change.type,
-    id: change.id,
-    ...(change.type === "swap" ? answerSwap(change) : apply(change)),
-  }));
+  const results = changes.map((change): PushResult => {
+    const { type, id } = change;
+    const { status, message, current } = type === "swap" ? answerSwap(change) : apply(change);
+    if (type === "card" && status !== "applied") unappliedValues.add(id);
+    return { type, id, status, message, current };
+  });
   return {
     results,
     counterBefore: state.counter,

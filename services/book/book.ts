@@ -7,14 +7,13 @@ import { combinePeople } from "@/utils/combine/combine";
 import { UserError } from "@/utils/errors";
 import type { DuplicatePair } from "@/utils/identity/duplicates";
 import { fromPayload, toPayload } from "@/utils/people/payload";
-import { tagKey } from "@/utils/people/tags";
 import { mergeWithinLimits } from "@/utils/people/threeWayMerge";
 import { isSame } from "@/utils/same";
 import { inSlices, yieldToScreen } from "@/utils/slices";
-import { search } from "@/utils/search/search";
 
 import type { Edit, LocalRecord, Records, WriteOptions } from "../storage/records";
 import { BookIndex, type BookEntry } from "./bookIndex";
+import { filterBook, type BookFilter } from "./filter";
 
 const FIRST_SCREENFUL = 30;
 const PAGE_SIZE = 500;
@@ -37,18 +36,10 @@ interface BookState {
   duplicates: readonly DuplicatePair[];
 }
 
-interface BookFilter {
-  query?: string;
-  tag?: string;
-  birthdayMonth?: number;
-}
-
-export interface PersonWrite extends Pick<Edit, "yields"> {
+export interface PersonWrite extends Pick<Edit, "isCombine"> {
   id: string;
   /** Null deletes the person. */
   fields: PersonFields | null;
-  /** Makes a new version although nothing differs. */
-  evenIfUnchanged?: boolean;
 }
 
 /** Null for a row that can't be read, which stays on the disk and must not stop the rest. */
@@ -120,16 +111,8 @@ export class Book {
     return this.index.birthdayGroups();
   }
 
-  search({ query = "", tag, birthdayMonth }: BookFilter): readonly BookEntry[] {
-    let { entries } = this.store.getState();
-    if (tag) {
-      const tagged = this.index.byTag.get(tagKey(tag));
-      entries = entries.filter(({ person }) => tagged.has(person));
-    }
-    if (birthdayMonth) {
-      entries = entries.filter(({ person }) => person.birthdayMonth === birthdayMonth);
-    }
-    return search(entries, query);
+  search(filter: BookFilter): readonly BookEntry[] {
+    return filterBook(this.store.getState().entries, this.index, filter);
   }
 
   async add(fields: PersonFields): Promise<string> {
@@ -155,13 +138,10 @@ export class Book {
         earlier: combinePeople(kept, this.get(other.id) ?? other),
         later: edited,
       });
-      // Another phone may be combining them the other way round, and its tombstone must meet an edit.
-      const writes = this.planEdit(kept, merged).map((write) => ({
-        ...write,
-        evenIfUnchanged: true,
-      }));
+      const writes = this.planEdit(kept, merged);
       // Without room for what the sync brought, the second entry stays.
-      return overflow ? writes : [...writes, { id: other.id, fields: null, yields: true }];
+      if (!overflow) writes.push({ id: other.id, fields: null });
+      return writes.map((write) => ({ ...write, isCombine: true }));
     });
   }
 
@@ -192,16 +172,17 @@ export class Book {
     const changed: Edit[] = [];
     let growth = 0;
     await inSlices(writes, (slice) => {
-      for (const { id, fields, yields, evenIfUnchanged } of slice) {
+      for (const { id, fields, isCombine } of slice) {
         const held = this.get(id);
         // A plan that builds its person afresh doesn't know of the parts that were set aside.
         const unknownParts = fields?.unknownParts ?? held?.unknownParts;
         const payload = fields && toPayload(unknownParts ? { ...fields, unknownParts } : fields);
         if (payload && !unknownParts) this.checked.add(payload);
         const isUnchanged = held ? isSame(held, { ...this.fieldsOf(payload), id }) : !payload;
-        if (isUnchanged && !evenIfUnchanged) continue;
+        // Another phone may be combining the other way round, and its tombstone must meet an edit.
+        if (isUnchanged && !isCombine) continue;
         growth += (payload ? 1 : 0) - (held ? 1 : 0);
-        changed.push({ type: "person", id, payload, yields });
+        changed.push({ type: "person", id, payload, isCombine });
       }
     });
     if (growth > 0 && this.index.size + growth > LIMITS.people) {

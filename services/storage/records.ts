@@ -1,5 +1,5 @@
 import { recordKey } from "@/protocol/recordTypes";
-import { latestTrueStamp, nextVersion, NO_VERSION } from "@/protocol/versions";
+import { latestTrueStamp, markCombined, nextVersion, NO_VERSION } from "@/protocol/versions";
 import type { ServiceDevice } from "@/types/device";
 import type { Database } from "@/types/storage";
 import { inSlices } from "@/utils/slices";
@@ -26,8 +26,8 @@ export type RecordEvent =
 type Observer = (event: RecordEvent, sql: Database) => void | Promise<void>;
 
 export interface Edit extends LocalRecord {
-  /** It loses to any change that it did not know of, as the tombstone of a combined entry must. */
-  yields?: boolean;
+  /** One of the two writes of a Combine, which a conflict with a deletion treats apart. */
+  isCombine?: boolean;
 }
 
 export interface WriteOptions {
@@ -53,8 +53,14 @@ const MARK_NEW = `${INTO_OUTBOX}, '' FROM records ORDER BY rowid DESC LIMIT ?`;
 
 // If the phone's clock is still as wrong as it was at the edit, today's offset gives the true time.
 const CORRECT_STAMPS = `
-  UPDATE records SET updated_at = iif(phone_at + ?2 BETWEEN earliest_at AND ?1, phone_at + ?2, min(earliest_at, ?3))
-  FROM outbox WHERE records.rowid = record AND updated_at > ?1`;
+  UPDATE records SET updated_at = iif(is_possible, by_offset, min(earliest_at, ?3))
+  FROM (
+    SELECT record, earliest_at, phone_at + ?2 AS by_offset,
+      phone_at + ?2 BETWEEN earliest_at AND ?1 AS is_possible
+    FROM outbox
+  )
+  WHERE records.rowid = record
+    AND (updated_at > ?1 OR is_possible AND abs(by_offset - updated_at) > ?1 - ?3)`;
 
 function isDeletedPerson({ type, payload }: RecordKey & { payload?: unknown }): boolean {
   return type === "person" && payload === null;
@@ -69,8 +75,8 @@ function stampOver(held: HeldRow | undefined, now: number, madeAt: number | unde
 /** The one way in for local edits: it stamps them, marks them unsent and tells the services. */
 export class Records {
   private readonly observers: Observer[] = [];
-  /** No unsent stamp is later than this. */
-  private latestStamp = Infinity;
+  /** Some unsent stamp may be wrong, and `correctStamps` has yet to look. */
+  hasDoubtfulStamps = true;
 
   private constructor(
     readonly file: BookFile,
@@ -140,7 +146,9 @@ export class Records {
     const rowsOf = (listed: readonly LocalRecord[]): string =>
       JSON.stringify(listed.flatMap((edit) => held.get(recordKey(edit))?.row ?? []));
     const now = this.clock.now();
-    const times = [this.clock.phone.now(), this.clock.earliest()];
+    const isDoubtful = madeAt === undefined && !this.clock.isSure();
+    this.hasDoubtfulStamps ||= isDoubtful;
+    const times = [isDoubtful ? this.clock.phone.now() : null, this.clock.earliest()];
     if (held.size > 0) {
       await sql.query(KEEP_AS_ANCESTORS, [rowsOf(edits)]);
       // A deletion is never merged, so it needs no base, and the person must leave the disk.
@@ -151,30 +159,24 @@ export class Records {
     }
     const firstVersion = nextVersion(NO_VERSION, this.writer);
     const newKeys = new Set<string>();
-    const copies = edits.map(({ type, id, payload, yields }) => {
+    const copies = edits.map(({ type, id, payload, isCombine }) => {
       const key = recordKey({ type, id });
       const before = held.get(key);
       if (!before) newKeys.add(key);
-      const stamp = yields ? 0 : stampOver(before, now, madeAt);
-      this.latestStamp = Math.max(this.latestStamp, stamp);
-      return {
-        type,
-        id,
-        payload,
-        stamp,
-        version: before ? nextVersion(before.version, this.writer) : firstVersion,
-      };
+      const next = before ? nextVersion(before.version, this.writer) : firstVersion;
+      const version = isCombine ? markCombined(next, this.writer) : next;
+      return { type, id, payload, version, stamp: stampOver(before, now, madeAt) };
     });
     await putRows(sql, copies);
     if (newKeys.size > 0) await sql.query(MARK_NEW, [...times, newKeys.size]);
   }
 
-  /** Brings back the unsent stamps that the server's time shows to be from the future. */
+  /** Checks the stamps that were taken from the phone's clock, once the server's has been heard. */
   async correctStamps(sql: Database): Promise<void> {
+    if (!this.hasDoubtfulStamps || !this.clock.isSure()) return;
     const now = this.clock.now();
-    const latest = latestTrueStamp(now);
-    if (this.latestStamp <= latest) return;
-    await sql.query(CORRECT_STAMPS, [latest, now - this.clock.phone.now(), now]);
-    this.latestStamp = latest;
+    await sql.query(CORRECT_STAMPS, [latestTrueStamp(now), now - this.clock.phone.now(), now]);
+    await sql.query("UPDATE outbox SET phone_at = NULL WHERE phone_at IS NOT NULL");
+    this.hasDoubtfulStamps = false;
   }
 }

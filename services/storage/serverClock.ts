@@ -22,6 +22,7 @@ type Reading = z.infer<typeof readingSchema>;
 export class ServerClock {
   private reading: Reading;
   private elapsedAtReading: number;
+  private hasHeard = false;
 
   private constructor(
     readonly phone: Clock,
@@ -44,6 +45,12 @@ export class ServerClock {
     return Math.floor(this.reading.heardAt + this.phone.elapsed() - this.elapsedAtReading);
   }
 
+  /** False from a launch, a sleep or a change of the phone's clock until the server is next heard. */
+  isSure(): boolean {
+    const drift = this.phone.now() + this.reading.offset - this.earliest();
+    return this.hasHeard && Math.abs(drift) <= NOTABLE_SHIFT_MS;
+  }
+
   /** Takes the time from the reply to a request that has just been sent. */
   async hear<Reply extends { now: string }>(request: Promise<Reply>): Promise<Reply> {
     const sentAt = this.phone.now();
@@ -52,6 +59,7 @@ export class ServerClock {
     if (Math.abs(receivedAt - sentAt) <= SLOWEST_REPLY_MS) {
       this.reading = { heardAt, offset: heardAt - receivedAt };
       this.elapsedAtReading = this.phone.elapsed();
+      this.hasHeard = true;
     }
     return reply;
   }

@@ -89,9 +89,10 @@ export class Downloader {
   }
 
   private ask({ since, ...query }: Omit<PullQuery, "bytes">): Promise<PullReply> {
-    const { api, records } = this.parts;
+    const { api, records, cursor } = this.parts;
+    const { epoch } = cursor.position;
     const bytes = this.pageSize.value;
-    const request = (): Promise<PullReply> => api.sync.pull(since, { ...query, bytes });
+    const request = (): Promise<PullReply> => api.sync.pull(since, { ...query, epoch, bytes });
     // A last page may be far smaller than was asked for, and so no reason to ask for more.
     const reply = records.clock.hear(this.pageSize.measure(bytes, request, ({ more }) => more));
     // It may fail before it is awaited, or never be.

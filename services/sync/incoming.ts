@@ -1,9 +1,12 @@
 import type { PulledChange } from "@/protocol/changes";
-import { recordKey, type RecordType } from "@/protocol/recordTypes";
+import { CARD_TYPES, recordKey, type RecordType } from "@/protocol/recordTypes";
+import { fieldSwitchedOn } from "@/protocol/switches";
 import { includesVersion, joinVersions, nextVersion, versionOf } from "@/protocol/versions";
 import type { Database } from "@/types/storage";
+import { isSame } from "@/utils/same";
 import { Turn } from "@/utils/slices";
 
+import { readRecords } from "../storage/readRecords";
 import {
   markSent,
   parsePayload,
@@ -89,6 +92,23 @@ async function keepLocalWork(
   return [merged, second];
 }
 
+/** Takes back the unsent switch-ons that were meant for a value which `remote` is about to replace. */
+async function withdrawSwitchOns(
+  sql: Database,
+  records: Records,
+  remote: RecordCopy,
+): Promise<LocalRecord[]> {
+  const card = await readRecords(sql, CARD_TYPES);
+  const isUnchanged = card.some(
+    (held) => recordKey(held) === recordKey(remote) && isSame(held.payload, remote.payload),
+  );
+  const offs = card
+    .filter((held) => !isUnchanged && held.isUnsent && fieldSwitchedOn(held) === remote.id)
+    .map(({ type, id }) => ({ type, id, payload: { on: false } }));
+  await records.saveEdits(sql, offs);
+  return offs;
+}
+
 /**
  * Takes the server's copies into the file, and gives the records that changed. A page can be older
  * than what a push has told the phone since; a push's own reply can't.
@@ -119,6 +139,8 @@ export async function takeServerCopies(
     const written = hasLocalWork ? await keepLocalWork(sql, records, held, remote) : [];
     kept.push(...written);
     if (written.length === 0) {
+      if (hasLocalWork && remote.type === "card")
+        kept.push(...(await withdrawSwitchOns(sql, records, remote)));
       settledRows.push(row);
       if (isUnsent || remote.version !== version) taken.push(remote);
     } else if (kept.length % 100 === 0 && turn.isOver) await turn.waitForNext();

@@ -33,7 +33,7 @@ const COLUMNS = "record AS row, records.type, id, updated_at AS stamp, version, 
 const WITH_RECORDS = "outbox CROSS JOIN records ON records.rowid = record";
 const UNSENT_CARD = `
   SELECT ${COLUMNS}, refusal FROM records CROSS JOIN outbox ON record = records.rowid
-  WHERE records.type ${IN_LISTED}`;
+  WHERE records.type ${IN_LISTED} ORDER BY records.type`;
 const UNSENT_OF_TYPE = `
   SELECT ${COLUMNS} FROM ${WITH_RECORDS}
   WHERE outbox.type = ? AND refusal IS NULL AND record > ? AND (base IS NOT NULL OR ?) ORDER BY record LIMIT ?`;
@@ -62,7 +62,7 @@ export class Outbox {
     await this.query("UPDATE outbox SET refusal = NULL WHERE refusal IS NOT NULL");
   }
 
-  /** In one read, so that a value is never parted from the switch that was written with it. */
+  /** In one read, so that a value is never parted from the switch that was written with it. Values come first. */
   unsentCard(): Promise<(UnsentRow & { refusal: string | null })[]> {
     return this.query(UNSENT_CARD, [JSON.stringify(CARD_TYPES)]);
   }

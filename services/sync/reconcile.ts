@@ -1,6 +1,6 @@
 import { RECORD_TYPES, type RecordRules } from "@/protocol/recordTypes";
 import { winsSwitchConflict } from "@/protocol/switches";
-import { includesVersion, latestTrueStamp } from "@/protocol/versions";
+import { hasCombineUnknownTo, includesVersion, latestTrueStamp } from "@/protocol/versions";
 import { mergePersonVersions } from "@/utils/people/threeWayMerge";
 import { isSame } from "@/utils/same";
 
@@ -37,9 +37,22 @@ function laterWins({ local, remote }: Conflict): Resolution | undefined {
   return local.stamp > remote.stamp ? local : undefined;
 }
 
+/**
+ * Combine moves details from one entry to another. Its tombstone is no wish to lose an edit, and a
+ * deletion of the other entry that didn't know of it never saw what it would take.
+ */
+function editOrDeletion(conflict: Conflict): Resolution | undefined {
+  const { local, remote } = conflict;
+  const crossesCombine =
+    hasCombineUnknownTo(local.version, remote.version) ||
+    hasCombineUnknownTo(remote.version, local.version);
+  if (!crossesCombine) return laterWins(conflict);
+  return local.payload ? local : undefined;
+}
+
 function threeWayMerge(conflict: Conflict): Resolution | undefined {
   const { local, remote } = conflict;
-  if (!local.payload || !remote.payload) return laterWins(conflict);
+  if (!local.payload || !remote.payload) return editOrDeletion(conflict);
   const [earlier, later] = laterWins(conflict) ? [remote, local] : [local, remote];
   const { merged, overflow } = mergePersonVersions({
     id: local.id,
@@ -63,8 +76,9 @@ export function resolveConflict(
   now: number,
 ): (Resolution & { stamp: number }) | undefined {
   const { local, remote } = conflict;
-  // A stamp from the future says nothing about when that edit was made.
-  const remoteStamp = remote.stamp > latestTrueStamp(now) ? 0 : remote.stamp;
+  // A stamp from the future says nothing of when a change was made, so it beats only a deletion.
+  const ifUnknown = local.payload ? 0 : now;
+  const remoteStamp = remote.stamp > latestTrueStamp(now) ? ifUnknown : remote.stamp;
   const resolve = RESOLVERS[RECORD_TYPES[local.type].conflict];
   const resolution = resolve({ ...conflict, remote: { ...remote, stamp: remoteStamp } });
   // Not stamped now: a merge is no act of the user's, and must not beat a deletion made meanwhile.

@@ -28,6 +28,7 @@ interface Progress {
 export class Round {
   private readonly downloader: Downloader;
   readonly uploader: Uploader;
+  private readonly failures = new Map<Codes | Exchange, unknown>();
   private isBehind = true;
 
   constructor(
@@ -38,13 +39,13 @@ export class Round {
     this.uploader = new Uploader(parts, () => (this.isBehind = true));
   }
 
-  /** Gives back a scan's failure, since one stuck scan must not keep the book from going up. */
+  /** Gives back the failure of a scan or a code's change, which must not hold up the book. */
   async run(): Promise<{ undelivered: unknown }> {
     const { downloader, uploader, progress } = this;
+    this.failures.clear();
     downloader.startRound();
     uploader.batchSize.startSmall();
     await this.sendCard();
-    let undelivered: unknown;
     let inboxVersion = 0;
     this.isBehind = true;
     for (let hasMore = true; hasMore;) {
@@ -54,23 +55,25 @@ export class Round {
         progress.onPage(page.more);
       }
       await this.sendCard();
-      undelivered ??= await this.deliver();
+      await this.deliver(this.parts.exchange);
       const hasUploaded = await uploader.sendBatch(!this.isBehind);
       if (hasUploaded) await progress.onBatch();
       hasMore = (await this.parts.inbox.catchUp(inboxVersion)) || hasUploaded || this.isBehind;
     }
+    const [undelivered] = this.failures.values();
     return { undelivered };
   }
 
   private async sendCard(): Promise<void> {
     await this.uploader.sendCard();
-    await this.parts.codes.deliver();
+    await this.deliver(this.parts.codes);
   }
 
-  private deliver(): Promise<unknown> {
-    return this.parts.exchange.deliver().catch((error: unknown) => {
+  private async deliver(queue: Codes | Exchange): Promise<void> {
+    if (this.failures.has(queue)) return;
+    await queue.deliver().catch((error: unknown) => {
       if (error instanceof TryLater && error.retryAfterMs > 0) throw error;
-      return error;
+      this.failures.set(queue, error);
     });
   }
 }

@@ -92,6 +92,7 @@ export class Uploader {
     if (reply.cursor === undefined) this.onNews();
     const latest = latestTrueStamp(records.clock.now());
     let hasProgressed = batch.some(({ stamp }) => stamp > latest);
+    records.hasDoubtfulStamps ||= hasProgressed;
     await cursor.move({ cursor: reply.cursor ?? cursor.position.cursor }, async (sql) => {
       const events = await settlePush(sql, records, batch, reply);
       hasProgressed ||= events.length > 0;

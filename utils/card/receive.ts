@@ -8,16 +8,10 @@ import {
   NO_CARD_LINK,
   overlayCards,
 } from "../people/cardLink";
-import { asPerson, type Details } from "../people/details";
-import type { Merged, SourceMemory } from "../people/fieldRules";
-import { DEFAULT_PHONE_LABEL } from "../people/fields";
-import {
-  heldFirstOf,
-  keysToRemember,
-  NO_MEMORY,
-  receiveValues,
-  sourceValuesOf,
-} from "../people/sourceMemory";
+import { cardMemoryOf, detailsOf } from "../people/cardMemory";
+import { asPerson } from "../people/details";
+import type { Merged } from "../people/fieldRules";
+import { heldFirstOf, receiveValues, sourceValuesOf } from "../people/sourceMemory";
 import { isSame } from "../same";
 
 export interface CardReceipt {
@@ -30,21 +24,7 @@ export interface CardReceipt {
   overtakesSwap?: boolean;
 }
 
-export function detailsOf(card: SharedCard): Details {
-  return {
-    name: card.displayName.trim(),
-    phones: card.phone ? [{ label: DEFAULT_PHONE_LABEL, number: card.phone }] : [],
-    emails: card.email ? [{ label: "", address: card.email }] : [],
-    handles: card.handles,
-    city: card.city,
-    birthday: card.birthday,
-  };
-}
-
-function memoryOf(lastCard: SharedCard, heldFirst: string[] = []): SourceMemory {
-  const keys = new Set(keysToRemember(sourceValuesOf(asPerson(detailsOf(lastCard))), heldFirst));
-  return { gave: (key) => keys.has(key), brought: ({ slotKey }) => keys.has(slotKey) };
-}
+export { detailsOf };
 
 /**
  * Merges a card into an entry, links the two, and remembers the card for the next merge. What
@@ -58,7 +38,7 @@ export function receiveCard(person: PersonFields, receipt: CardReceipt): Omit<Me
   const isOutdated = !token && takenAt < (link.lastCardAt ?? "");
   const known = last && isOutdated ? overlayCards(card, last) : overlayCards(last ?? card, card);
   const given = asPerson(detailsOf(known));
-  const memory = last ? memoryOf(last, link.heldFirst) : NO_MEMORY;
+  const memory = cardMemoryOf(link);
   const { fields, changes } = receiveValues(person, given, memory);
   // A card with nothing new changes nothing, not even the date, so that there is nothing to sync.
   const needsDate = !isOutdated && (overtakesSwap || !isSame(known, last));

@@ -1,7 +1,6 @@
 import type { Person, PersonFields } from "@/protocol/person";
 
 import { receiveCard } from "../card/receive";
-import { heldFirstField } from "../people/cardLink";
 import { mergeKeepingAll } from "../people/threeWayMerge";
 
 function mergeEntries(kept: PersonFields, other: PersonFields): PersonFields {
@@ -14,10 +13,7 @@ function mergeEntries(kept: PersonFields, other: PersonFields): PersonFields {
   // An entry with no card has nothing outdated, and would only regain what the user took out.
   const upToDate = (entry: PersonFields): PersonFields =>
     entry === older && older.lastCard ? linked : entry;
-  return {
-    ...mergeKeepingAll({ earlier: upToDate(other), later: upToDate(kept) }),
-    heldFirst: heldFirstField(newer.heldFirst, linked.heldFirst),
-  };
+  return mergeKeepingAll({ earlier: upToDate(other), later: upToDate(kept) });
 }
 
 /**

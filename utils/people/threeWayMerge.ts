@@ -3,6 +3,7 @@ import type { PersonFields } from "@/protocol/person";
 import { UserError } from "../errors";
 import { isSame } from "../same";
 import { NO_CARD_LINK } from "./cardLink";
+import { heldFirstAfterMerge } from "./cardMemory";
 import type { Merged } from "./fieldRules";
 import { FIELD_RULES } from "./fieldTable";
 import { addToNotes } from "./notes";
@@ -22,7 +23,12 @@ export interface MergedVersions<T> {
 export function mergeKeepingAll(versions: Versions<PersonFields>): PersonFields {
   const merged: Merged = { fields: { ...versions.later }, changes: [], displaced: [] };
   for (const rule of FIELD_RULES) rule.merge(merged, versions);
-  return { ...merged.fields, notes: addToNotes(merged.fields.notes, merged.displaced) };
+  const { fields, displaced } = merged;
+  return {
+    ...fields,
+    notes: addToNotes(fields.notes, displaced),
+    heldFirst: heldFirstAfterMerge(fields, [versions.earlier, versions.later]),
+  };
 }
 
 function canBeStored(fields: PersonFields): boolean {

@@ -5,7 +5,7 @@ export const VERSIONS = `
     record INTEGER PRIMARY KEY,
     type TEXT NOT NULL,
     base TEXT,                              -- the server's version; NULL for an edit made in 1.0.0
-    phone_at INTEGER NOT NULL DEFAULT 0,    -- the phone's own clock at the edit
+    phone_at INTEGER,                       -- the phone's clock at the edit, while the stamp rests on it
     earliest_at INTEGER NOT NULL DEFAULT 0, -- the earliest that it can have been, by the server's
     refusal TEXT
   );

@@ -1,9 +1,12 @@
 import { TEXT_LIMITS } from "@/protocol/limits";
 import { ContactImport } from "@/services/import/contactImport";
-import { DAY_MS, holdReply, namesOn, queueScan } from "@/test/faults/helpers";
+import { addPerson, DAY_MS, holdReply, namesOn, queueScan } from "@/test/faults/helpers";
 import { OLGAS_EMAIL, twoPhonesWithOlga, type TwoPhones } from "@/test/faults/twoPhones";
+import { signIn } from "@/test/server/caller";
+import { person } from "@/test/server/changes";
 import { loseReplies } from "@/test/support/friends";
 import type { TestPhone } from "@/test/support/phone";
+import { combinePeople } from "@/utils/combine/combine";
 
 const MINUTE_MS = 60_000;
 const YEAR_MS = 365 * DAY_MS;
@@ -102,7 +105,7 @@ describe.each([
     world.pass(MINUTE_MS);
     await world.edit(b, { notes: notes[1] });
     await settle();
-    expect(a.people.map((person) => person.notes).sort()).toEqual(notes);
+    expect(a.people.map((entry) => entry.notes).sort()).toEqual(notes);
     expect(a.account.book.store.getState().duplicates).toHaveLength(1);
   });
 
@@ -237,5 +240,82 @@ test("a switch-off beats an unsent switch-on from a phone that is 10 minutes fas
   await b.account.card.setShared("email", false);
   await world.settle(b, a);
   expect(world.server.store.cardOf(a.account.user.id).switches).toEqual({ email: false });
-  expect(a.account.card.store.getState().card.switches).toEqual({ email: false });
+  expect(a.account.card.forCode("main").card.switches).toEqual({ email: false });
+});
+
+test.each(["earlier", "later"])(
+  "a switch-on never opens the value that another phone saved %s",
+  async (when) => {
+    const saveOnB = () => b.account.card.setValue("phone", "+14155550111").then(() => b.sync());
+    if (when === "earlier") await saveOnB();
+    world.pass(MINUTE_MS);
+    await a.account.card.save({ values: { phone: "+14155550199" }, switches: { phone: true } });
+    world.pass(MINUTE_MS);
+    if (when === "later") await saveOnB();
+
+    const given = new Set();
+    a.intercept = (_path, forward) =>
+      forward().finally(() => {
+        const { values, switches } = world.server.store.cardOf(a.account.user.id);
+        if (switches.phone) given.add(values.phone);
+      });
+    await world.settle();
+    expect([...given]).toEqual(when === "earlier" ? ["+14155550199"] : []);
+  },
+);
+
+test("an edit after a restart, on a clock corrected since the last sync, beats an earlier deletion", async () => {
+  b.device.clock.set(world.trueClock.now() + YEAR_MS);
+  await b.sync();
+  b.device.clock.set(world.trueClock.now());
+  world.pass(30 * MINUTE_MS);
+  await world.remove(a);
+  world.pass(30 * MINUTE_MS);
+  await b.restart();
+  await world.edit(b, { city: "Turin" });
+  expect(await world.settle()).toMatchObject({ city: "Turin" });
+});
+
+test("a fast clock's deletion loses to a later edit, although its stamp is past when it syncs", async () => {
+  b.device.clock.set(world.trueClock.now() + 10 * MINUTE_MS);
+  await world.remove(b);
+  world.pass(5 * MINUTE_MS);
+  await world.edit(a, { city: "Turin" });
+  world.pass(15 * MINUTE_MS);
+  expect(await world.settle()).toMatchObject({ city: "Turin" });
+});
+
+test("an edit that a client with no base stamped in the future is not lost to a deletion", async () => {
+  const { id } = world.olgaOn(a);
+  await world.remove(b);
+  world.pass(MINUTE_MS);
+  const updatedAt = new Date(world.trueClock.now() + YEAR_MS).toISOString();
+  await (
+    await signIn(world.server, a.account.user.email)
+  ).push({ ...person({ city: "Turin" }, id), updatedAt });
+  expect(await world.settle(b, a)).toMatchObject({ city: "Turin" });
+});
+
+test("what was combined into an entry outlives a deletion that never saw it", async () => {
+  const { book } = a.account;
+  const other = book.get(await addPerson(a, "Olga", { notes: "Ten years of notes" }))!;
+  const kept = await world.settle();
+  await book.combine(kept, other, combinePeople(kept, other));
+  world.pass(MINUTE_MS);
+  await world.remove(b);
+  await world.settle();
+  expect(a.people).toMatchObject([{ notes: "Ten years of notes" }]);
+});
+
+test("a number typed on one phone while the other gets it from a card stays the user's", async () => {
+  const olga = await linkOlgasCard();
+  async function refreshTo(phone: string) {
+    await olga.account.card.save({ values: { phone }, switches: { phone: true } });
+    await olga.sync();
+    await a.account.exchange.refresh(world.olgaOn(a).id);
+    return (await world.settle()).phones.map(({ number }) => number);
+  }
+  await world.edit(b, { phones: [mobile("+14155550111")] });
+  await refreshTo("+14155550111");
+  expect(await refreshTo("+14155550122")).toEqual(["+14155550111", "+14155550122"]);
 });

@@ -162,3 +162,11 @@ test("a new phone downloads no tombstone, but hears of a deletion made during it
   expect(tombstones).toHaveLength(1);
   expect(phone.people).toEqual(a.people);
 });
+
+test("a change to a code that keeps failing does not hold up the book", async () => {
+  await a.account.codes.markShown(a.account.codes.all[0]!);
+  await addPerson(a, "Kofi");
+  a.intercept = async (path, forward) => (path.startsWith("/codes") ? reply(500, "") : forward());
+  for (const phone of [a, b]) await phone.sync();
+  expect([namesOn(b), syncStateOf(a).problem]).toEqual([["Kofi", "Olga"], expect.any(String)]);
+});

@@ -135,5 +135,5 @@ test("a new phone shows its code, and what it shares, before the book has arrive
   await phone.sync();
   expect(phone.people.length).toBeLessThan(100);
   expect(phone.token).toBe(a.token);
-  expect(phone.account.card.store.getState().card).toEqual(a.account.card.store.getState().card);
+  expect(phone.account.card.forCode("main").card).toEqual(a.account.card.forCode("main").card);
 });

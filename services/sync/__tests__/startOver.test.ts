@@ -13,6 +13,8 @@ import {
 } from "@/test/faults/helpers";
 import { twoPhonesWithOlga, type TwoPhones } from "@/test/faults/twoPhones";
 import { Session } from "@/services/session/session";
+import { signIn } from "@/test/server/caller";
+import { person } from "@/test/server/changes";
 import type { TestPhone } from "@/test/support/phone";
 
 let world: TwoPhones;
@@ -72,6 +74,17 @@ describe("a server that went back to a backup without a word", () => {
     expect(a.people).toHaveLength(8);
   });
 
+  test("gets back a record that was stamped in the future", async () => {
+    const restore = backUp();
+    await (
+      await signIn(world.server, MAYA)
+    ).push({ ...person(), updatedAt: "2099-01-01T00:00:00.000Z" });
+    await a.sync();
+    restore();
+    await a.sync();
+    expect(namesOn(await newPhone())).toEqual(["Ana", "Olga"]);
+  });
+
   test("gets a switch-off back, and no switch-on", async () => {
     await a.account.card.setShared("email", true);
     await a.sync();
@@ -107,6 +120,18 @@ describe("a phone that another one has signed out", () => {
     a.account.sync.store.subscribe((state) => pending.add(state.pending));
     expect(await world.settle()).toMatchObject({ city: "Turin", emails: [], notes: "" });
     expect([pushesOf(a), [...pending]]).toEqual([[], [0]]);
+  });
+
+  test("offers a switch-off again that the server has lost meanwhile", async () => {
+    await a.account.card.setShared("email", true);
+    await a.sync();
+    const restore = backUp();
+    await a.account.card.setShared("email", false);
+    await a.sync();
+    restore();
+    await signAOut();
+    await a.signIn(MAYA);
+    expect(switchesOnServer()).toEqual({ email: false });
   });
 
   test("keeps its book at a sign-out until it has checked that the server holds it", async () => {
@@ -158,7 +183,7 @@ describe("a phone that another one has signed out", () => {
       expect(await world.settle()).toMatchObject({ city: "Ghent", notes: "" });
       expect(namesOn(a)).toEqual(["Kofi", "Lena", "Olga"]);
       expect(a.account.exchange.store.getState().scans).toEqual([]);
-      expect(a.account.card.store.getState().card.values).toEqual({ email: MAYA });
+      expect(a.account.card.values).toEqual({ email: MAYA });
       expect(switchesOnServer()).toEqual({ email: false });
     });
   });

@@ -71,10 +71,24 @@ onBothStores((server) => {
         based(on, "", "a:1"),
         based(off, "", "b:1"),
         based(on, "a:1", "a:2"),
-        based(on, "a:1 b:1", "b:1 a:2"),
+        based(on, "b:1 a:1", "b:1 a:2"),
         based(off, "", "b:1"),
       ),
     ).toEqual(["applied", "applied", "stale", "applied", "stale"]);
+  });
+
+  test("a switch-off stands against the repeat of a fast clock's switch-on that named no base", async () => {
+    const ana = await signIn(server);
+    const on = {
+      ...share("email", true),
+      updatedAt: new Date(server.clock.now + HOUR).toISOString(),
+    };
+    const seen = `0:${Date.parse(on.updatedAt)}`;
+    expect(await ana.push(on, based(share("email", false), seen, `${seen} a:1`), on)).toEqual([
+      "applied",
+      "applied",
+      "stale",
+    ]);
   });
 
   test.each([{ base: "" }, { base: "a:1", version: "a:1" }, { base: "", version: 'a":1' }])(
@@ -124,7 +138,8 @@ onBothStores((server) => {
     const { cursor, epoch } = await ana.pull();
     const push = (position: object) => ana.outcome("POST /sync/push", { ...position, changes: [] });
     expect(await push({ since: cursor + 1, epoch })).toBe("cursor_ahead");
-    const next = (await ana.pull(cursor + 1)).epoch;
+    expect((await ana.pull(cursor + 1)).epoch).toBe(epoch);
+    const next = (await ana.call(`GET /sync/pull?since=${cursor + 1}&epoch=${epoch}`)).body.epoch;
     expect(await push({ since: cursor, epoch })).toBe("cursor_ahead");
     expect(await push({ since: cursor, epoch: next })).toBe(200);
     expect((await ana.pull(cursor)).epoch).toBe(next);
