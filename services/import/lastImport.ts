@@ -1,4 +1,3 @@
-import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 
 import type { Database } from "@/types/storage";
@@ -8,20 +7,18 @@ import { inSlices, mapPaced, yieldToScreen } from "@/utils/slices";
 
 import type { PersonWrite } from "../book/book";
 import type { Account } from "../session/account";
-import { inTransaction, writeMeta } from "../storage/bookFile";
+import {
+  forgetExpiredImport,
+  forgetUndoableImport,
+  readUndoableImport,
+  writeUndoableImport,
+  type UndoableImport,
+} from "../storage/undoableImport";
 import type { ImportPlan } from "./importPlan";
 
-export const UNDO_DAYS = 30;
-
-const UNDO_MS = UNDO_DAYS * 24 * 60 * 60 * 1000;
-const META_KEY = "lastImport";
 const PAGE_SIZE = 500;
 const REVERSALS_AFTER = `SELECT person_id AS id, reversal FROM import_undo
   WHERE person_id > ? ORDER BY person_id LIMIT ${PAGE_SIZE}`;
-
-const importSchema = z.object({ at: z.number(), added: z.number(), updated: z.number() });
-
-export type UndoableImport = z.infer<typeof importSchema>;
 
 export interface UndoOutcome {
   removed: number;
@@ -35,10 +32,6 @@ interface ReversalRow {
   reversal: string;
 }
 
-async function forget(sql: Database): Promise<void> {
-  await sql.exec(`DELETE FROM import_undo; DELETE FROM meta WHERE key = '${META_KEY}'`);
-}
-
 /** The last import that changed the book from this phone, for as long as it can be undone. */
 export class LastImport {
   readonly store = createStore<{ undoable?: UndoableImport }>(() => ({}));
@@ -46,12 +39,9 @@ export class LastImport {
   constructor(private readonly account: Pick<Account, "book" | "records">) {}
 
   async load(): Promise<void> {
-    const { file, clock } = this.account.records;
-    const saved = await file.get(META_KEY);
-    if (!saved) return;
-    const undoable = importSchema.parse(JSON.parse(saved));
-    if (clock.now() - undoable.at <= UNDO_MS) this.store.setState({ undoable });
-    else await file.use((sql) => inTransaction(sql, () => forget(sql)));
+    const { records } = this.account;
+    await forgetExpiredImport(records);
+    this.store.setState({ undoable: await readUndoableImport(records) });
   }
 
   /** For the import's own transaction, as its `alongside`. */
@@ -59,8 +49,7 @@ export class LastImport {
     if (reversals.length === 0) return;
     const { added, updated } = summary;
     const undoable = { at: this.account.records.clock.now(), added, updated };
-    await forget(sql);
-    await writeMeta(sql, META_KEY, JSON.stringify(undoable));
+    await writeUndoableImport(sql, undoable);
     await inSlices(reversals, async (slice) => {
       await sql.query("INSERT INTO import_undo SELECT key, json_quote(value) FROM json_each(?)", [
         JSON.stringify(Object.fromEntries(slice)),
@@ -85,7 +74,7 @@ export class LastImport {
       // Dated back, so that an edit made since on a phone that hasn't synced yet wins over it.
       madeAt: this.store.getState().undoable?.at,
       alongside: async (sql) => {
-        await forget(sql);
+        await forgetUndoableImport(sql);
         return () => this.store.setState({ undoable: undefined });
       },
     });

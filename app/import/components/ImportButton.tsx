@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 
 import { Button, Dialog, DoubleTapGuard } from "@/components";
 import { useDevice } from "@/hooks/useServices";
-import { UNDO_DAYS } from "@/services/import/lastImport";
+import { UNDO_DAYS } from "@/services/storage/undoableImport";
 import type { Selection } from "@/services/import/selection";
 import { formatCount } from "@/utils/text/count";
 

@@ -6,7 +6,7 @@ import { useAction } from "@/hooks/useAction";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import type { FileFacts } from "@/services/import/contactSource";
 import type { ImportSummary } from "@/services/import/importPlan";
-import { UNDO_DAYS } from "@/services/import/lastImport";
+import { UNDO_DAYS } from "@/services/storage/undoableImport";
 
 import { outcomesOf } from "../wording";
 import { ImportFrame } from "./ImportFrame";
