@@ -8,6 +8,7 @@ import type { Column } from "./columns";
 import { COLUMN_USES, type ColumnUse } from "./columnUses";
 import { addExportedHandles } from "./handleCells";
 import { LAYOUTS, type LayoutName } from "./layouts";
+import { numbersIn } from "./phoneCells";
 import { guessFromTitle } from "./titles";
 import { cellValue, isRoundedNumber } from "./values";
 
@@ -35,8 +36,6 @@ interface Cell {
 
 type Reader = (row: Row, cell: Cell) => void;
 
-// A bare comma in a number is a pause, and a bare slash may follow its area code.
-const TYPED_PHONES = /[;\n|]|(?:,|(?<=(?:\d\D?){7}) (?:\/|or)) (?=[+(\d])/;
 const TYPED_LIST = /[;,\n|]/;
 const TYPED_LINKS = /[;,]?\s(?=https?:|www\.)/i;
 /** Google stars a row's main value, and the groups that it makes itself. */
@@ -102,7 +101,7 @@ const READERS: Record<Exclude<ColumnUse, "skip">, Reader> = {
   linkedin: readProfile,
   facebook: readProfile,
   phone: (row, { text, label }) => {
-    for (const number of itemsOf(row, text, TYPED_PHONES)) {
+    for (const number of numbersIn(text, row.layout)) {
       if (isRoundedNumber(number)) addNote(row.contact, number, "Phone, rounded by a spreadsheet");
       else addItem(row.contact, "phones", { label, number });
     }

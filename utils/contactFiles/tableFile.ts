@@ -7,7 +7,7 @@ import { findHeader, MAX_COLUMNS, type Header } from "./header";
 import { layoutOf } from "./layouts";
 import { checkContactCount } from "./refusal";
 import type { ContactTable } from "./table";
-import { isTotalRow } from "./values";
+import { isMarkdownRow, isTotalRow } from "./values";
 
 const VALUES_TO_GUESS_FROM = 9;
 const COULD_BE_EITHER_ORDER = /^\D{0,12}\d\d?\W{1,3}\d/;
@@ -59,7 +59,7 @@ export class TableFile {
     const cells = allCells.slice(0, allCells.findLastIndex(Boolean) + 1);
     this.rowsSeen += 1;
     const repeatsHeader = cells.every((text, position) => text === titles[position]);
-    if (this.rowsSeen <= rowsBeforeData || repeatsHeader) return;
+    if (this.rowsSeen <= rowsBeforeData || repeatsHeader || isMarkdownRow(allCells)) return;
     // A separator inside an unquoted value has pushed the cells after it into the wrong columns.
     if (cells.length > (titles.length || MAX_COLUMNS)) {
       this.shiftedRows += 1;

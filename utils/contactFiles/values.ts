@@ -10,6 +10,8 @@ const PHONE = new RegExp(`^'?\\+?(?:[ ().-]*\\d){${SHORTEST_FULL_NUMBER},15}$`);
 const NO_VALUE = /^(?:#?[nN]\/[aA]|null|NULL|[\p{P}`=]+)$/u;
 // Exports wrap a number as ="0123" to keep its zero, and data tools end a whole one with ".0".
 const WRAPPED_VALUE = /^="(.*)"$|^(\d+)\.0$/;
+const CODE_FENCE = /^(?:`{3,}|~{3,}) ?\w*$/;
+const TABLE_RULE = /^(?::?-+:?)?$/;
 
 /** A cell without what tools and people write around a value, or in place of one. */
 export function cellValue(cell: string): string {
@@ -25,6 +27,12 @@ export function isRoundedNumber(text: string): boolean {
 export function isTotalRow(cells: readonly string[]): boolean {
   const [word = "", ...counts] = cells.filter(Boolean);
   return /^(?:grand )?totals?\b[\d :]*$/i.test(word) && !counts.some(guessFromValue);
+}
+
+/** The fence around a table that was copied from a chat, or the rule under its header. */
+export function isMarkdownRow(cells: readonly string[]): boolean {
+  if (cells.length === 1) return CODE_FENCE.test(cells.join());
+  return cells.every((cell) => TABLE_RULE.test(cell)) && cells.filter(Boolean).length > 1;
 }
 
 /** What a cell plainly is, whatever its column is called. */

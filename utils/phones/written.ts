@@ -11,6 +11,8 @@ export const SHORTEST_FULL_NUMBER = 7;
 
 /** Patterns to build on. No country code begins another, so its first digits tell its length. */
 export const EXIT_PREFIX = "(?:\\+|00)";
+/** An extension or a PIN, before which a semicolon makes the phone wait. */
+export const KEYS_AFTER_WAIT = "(?:ext=|[\\d*,]{1,40}#|[\\d*,]{1,6}(?:$|[;\\n]| :::))";
 export const COUNTRY_CODE =
   "(?:[17]|2[07]|3[0-469]|4[013-9]|5[1-8]|6[0-6]|8[1246]|9[0-58]|" +
   "(?:2[1-689]|3[578]|42|5[09]|6[7-9]|8[0357-9]|9[679])\\d)";

@@ -32,6 +32,7 @@ describe.each(["google.csv", "google-older.csv", "outlook.csv", "evermet-1.0.0.c
       ["titles in capitals", Papa.unparse([titles.map((title) => title.toUpperCase()), ...data])],
       ["a heading", Papa.unparse([["Contacts"], ["Saved on", "2026-03-14"], [], ...rows])],
       ["empty rows", Papa.unparse(rows.flatMap((row) => [[], row, row.map(() => "")]))],
+      ["a Markdown fence", ["```csv", Papa.unparse(rows), "```"].join("\n")],
       ["the header again", Papa.unparse([...rows, titles])],
       ["spaces around cells", rows.map((row) => `${row.map(quoted).join(" , ")} `).join("\n")],
     ])("with %s", async (_change, content) => {
@@ -181,5 +182,31 @@ test("Google's grouped columns keep their labels", async () => {
     city: "Leeds",
     notes:
       "Work address: York\nHome address: 4 Mill Lane, Leeds\nCabin address: By the lake\nAnniversary: 20 June 2015\nSister: Zoe",
+  });
+});
+
+test.each([
+  "```csv\nAna,ana@example.com\nBen,ben@example.com\n```",
+  "~~~\nName\nAna\nBen\n~~~",
+  "| Name | Email |\n| :--- | --- |\n| Ana | ana@example.com |\n| Ben | ben@example.com |",
+])("Markdown's own lines are nobody, and are not counted: %j", async (text) => {
+  expect(await namesIn(text)).toEqual({ names: ["Ana", "Ben"], skipped: 0 });
+});
+
+describe.each([
+  "Name,Phone",
+  "Name,Phone 1 - Value",
+  "firstName,phones,howMet,metDate,metPlace,handles",
+])("under %s, a semicolon parts two numbers but not a number from its extension", (header) => {
+  test.each([
+    ["415 555 0132;204", ["415 555 0132;204"]],
+    ["+14155550132;ext=204", ["+14155550132;ext=204"]],
+    ["415 555 0132;123456789#;+14155550133", ["415 555 0132;123456789#", "+14155550133"]],
+    ["415 555 0132;415 555 0133", ["+14155550132", "+14155550133"]],
+    ["415 555 0132; 611", ["+14155550132", "611"]],
+    ["112;911", ["112", "911"]],
+  ])("%s", async (cell, numbers) => {
+    const { phones } = await firstPerson(`${header}\nAna,${cell}`);
+    expect(phones.map(({ number }) => number)).toEqual(numbers);
   });
 });
