@@ -66,6 +66,10 @@ export const REMARKS: Record<Remark, RemarkWording> = {
     icon: "git-merge-outline",
     title: "These share a phone, email or handle. Combine any who are one person",
   },
+  mayBeRemoved: {
+    icon: "time-outline",
+    title: "First imported by an older Evermet, so details you removed may be back",
+  },
   differs: { icon: "git-compare-outline", title: "What differs from your book went to notes" },
   badEmail: { icon: "mail-outline", title: "An invalid email went to notes" },
   badPhone: { icon: "call-outline", title: "An invalid phone went to notes" },

@@ -40,5 +40,10 @@ export function applyContact(
 
   const { fields, remarks } = fitToLimits(held, grown);
   if (merged.displaced.length > 0) remarks.push("differs");
+  // An entry from 1.0.0 remembers nothing, so what the user removed looks like news, this once.
+  const hasNoMemory = importId && held.importedContactId && !held.lastContacts;
+  if (hasNoMemory && (merged.changes.length > 0 || merged.fields.notes !== held.notes)) {
+    remarks.push("mayBeRemoved");
+  }
   return { fields, remarks, changes: merged.changes };
 }

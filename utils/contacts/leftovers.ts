@@ -17,6 +17,7 @@ export type Remark =
   | "noRoom"
   | "datesUnread"
   | "differs"
+  | "mayBeRemoved"
   | "repeated"
   | "shared"
   | "failed";

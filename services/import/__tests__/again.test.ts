@@ -105,3 +105,18 @@ test("a contact whose accents are saved in another way has not changed", async (
   phone.device.addressBook.contacts = [JSON.parse(JSON.stringify(zoe).normalize("NFD"))];
   expect(await runImport(phone, [1])).toMatchObject({ unchanged: 1 });
 });
+
+test("an entry from 1.0.0 is named if it gains details, and then remembers like any other", async () => {
+  const phone = await newPhone([
+    contact(1, "Aiko Tanaka", "(415) 555-0121", "aiko@example.com"),
+    contact(2, "Max Wolf", "max@example.com"),
+  ]);
+  await runImport(phone);
+  await edit(phone, "Aiko", { emails: [], lastContacts: undefined });
+  await edit(phone, "Max", { lastContacts: undefined });
+
+  const { remarks } = await runImport(phone, [1, 2], { howMet: "", tags: "Choir" });
+  expect([...remarks]).toEqual([["mayBeRemoved", ["Aiko Tanaka"]]]);
+  await edit(phone, "Aiko", { emails: [] });
+  expect(await runImport(phone, [1])).toMatchObject({ unchanged: 1, remarks: new Map() });
+});
