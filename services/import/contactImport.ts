@@ -48,12 +48,13 @@ function contactReader({ locale, clock, log }: ServiceDevice): ImportTarget["rea
   const context = { region: locale.region, today: localDate(clock.now()) };
   const known = new WeakMap<Contact, ReadContact>();
   return (contact) => {
+    let read = known.get(contact);
     try {
-      if (!known.has(contact)) known.set(contact, readContact(contact, context));
+      if (!read) known.set(contact, (read = readContact(contact, context)));
     } catch (error) {
       logError(log, "read a contact", error);
     }
-    return known.get(contact);
+    return read;
   };
 }
 

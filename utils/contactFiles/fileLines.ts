@@ -11,6 +11,8 @@ export type FileBytes = Pick<PickedFile, "size" | "read">;
 
 const CHUNK_BYTES = 64 * 1024;
 const SIGNATURE_BYTES = 32;
+// Reading the clock takes longer than reading a line of a photo.
+const LINES_PER_CHECK = 50;
 
 /** How the files start that people pick by mistake. */
 const SIGNATURES: [RegExp, FileProblem][] = [
@@ -49,6 +51,7 @@ export async function forEachLine(
   const pacer = new Pacer(pace);
   const lines = new LineSplitter();
   let decoder: Decoder | undefined;
+  let lineCount = 0;
   for (let offset = 0; offset < file.size;) {
     const bytes = await file.read(offset, Math.min(CHUNK_BYTES, file.size - offset));
     if (bytes.length === 0) throw new FileRefusal("incomplete");
@@ -57,7 +60,8 @@ export async function forEachLine(
     if (text === undefined) throw new FileRefusal("encoding");
     for (const line of lines.add(text, offset >= file.size)) {
       onLine(line);
-      if (pacer.isDue) await pacer.pause(offset / file.size);
+      lineCount += 1;
+      if (lineCount % LINES_PER_CHECK === 0 && pacer.isDue) await pacer.pause(offset / file.size);
     }
     if (pacer.isDue) await pacer.pause(offset / file.size);
   }

@@ -4,7 +4,7 @@ import type { DetailChange } from "@/utils/people/details";
 import { blankPerson } from "@/utils/people/fields";
 import { withImportIds } from "@/utils/people/importIds";
 import { withMeeting } from "@/utils/people/meeting";
-import { receiveContact } from "@/utils/people/receiveContact";
+import { personOfContact, receiveContact } from "@/utils/people/receiveContact";
 import { withTypedTags } from "@/utils/people/tags";
 
 import { fitToLimits, type Fitted } from "./fit";
@@ -29,11 +29,12 @@ export function applyContact(
 ): Fitted & { changes: DetailChange[] } {
   const held = person ?? blankPerson(importId ? "import" : "scan");
   if (!person && read.name.isMakeshift) held.firstName = read.name.firstName;
-  const merged = receiveContact(held, {
+  const receipt = {
     importId: importId ?? read.signature,
     details: read.details,
     identityKeys: keysToRecognise(read),
-  });
+  };
+  const merged = (!person && importId && personOfContact(receipt)) || receiveContact(held, receipt);
   const grown = howMet ? withMeeting(merged.fields, { howMet }) : merged.fields;
   if (tags) grown.tags = withTypedTags(grown.tags, tags);
   if (importId) grown.importedContactId = withImportIds(held, [importId]);

@@ -24,7 +24,7 @@ export type Remark =
 
 /** Collects one contact's text that has no field, and the remarks on it for the summary. */
 export class Leftovers {
-  readonly lines = new Set<string>();
+  private readonly lines = new Set<string>();
   readonly remarks = new Set<Remark>();
   /** A year of birth that is still to come, and so was left out. */
   futureYear: number | undefined;
@@ -34,6 +34,11 @@ export class Leftovers {
     if (!value) return;
     this.lines.add(`${label}: ${value}`);
     this.remarks.add(remark);
+  }
+
+  /** The lines kept so far, above the contact's own note. */
+  above(note: string): string {
+    return this.lines.size > 0 ? [...this.lines, note].filter(Boolean).join("\n") : note;
   }
 
   /** Shortens text to its field's limit, and then keeps the whole of it. */

@@ -71,9 +71,10 @@ function readEmails(contact: Contact, leftovers: Leftovers): EmailEntry[] {
 
 /** The home city, or else the first. An address that says more than that is kept whole. */
 function readCity({ addresses }: Contact, leftovers: Leftovers): string | undefined {
-  const withCity = (addresses ?? []).filter(({ city }) => oneLine(city));
+  if (!addresses) return undefined;
+  const withCity = addresses.filter(({ city }) => oneLine(city));
   const home = oneLine((withCity.find(({ label }) => label === "home") ?? withCity[0])?.city);
-  for (const { label, street, city, region, postcode, country } of addresses ?? []) {
+  for (const { label, street, city, region, postcode, country } of addresses) {
     const text = joinParts([...(street ?? "").split("\n"), city, region, postcode, country], ", ");
     const kind = readableLabel(label);
     if (text !== home) leftovers.keep("address", kind ? `${kind} address` : "Address", text);
@@ -81,22 +82,30 @@ function readCity({ addresses }: Contact, leftovers: Leftovers): string | undefi
   return leftovers.fit("City", home, "place") || undefined;
 }
 
+/** The texts of a contact that go to notes, each with its remark and its label there. */
+const DESCRIPTIONS = [
+  { field: "company", remark: "work", label: "Company" },
+  { field: "department", remark: "work", label: "Department" },
+  { field: "jobTitle", remark: "work", label: "Job title" },
+  { field: "prefix", remark: "names", label: "Title" },
+  { field: "nickname", remark: "names", label: "Nickname" },
+  { field: "maidenName", remark: "names", label: "Maiden name" },
+] as const;
+
+function unlessTheName(text: RawText, name: ContactName): RawText {
+  return text && [name.firstName, fullName(name)].includes(oneLine(text)) ? undefined : text;
+}
+
 function keepDescriptions(contact: Contact, name: ContactName, leftovers: Leftovers): void {
-  const keep = (remark: Remark, label: string, text: RawText): void => {
-    const isTheName = text && [name.firstName, fullName(name)].includes(oneLine(text));
-    if (!isTheName) leftovers.keep(remark, label, text);
-  };
-  keep("work", "Company", contact.company);
-  keep("work", "Department", contact.department);
-  keep("work", "Job title", contact.jobTitle);
-  keep("names", "Title", contact.prefix);
-  keep("names", "Nickname", contact.nickname);
-  keep("names", "Maiden name", contact.maidenName);
+  for (const { field, remark, label } of DESCRIPTIONS) {
+    if (contact[field]) leftovers.keep(remark, label, unlessTheName(contact[field], name));
+  }
   for (const { label, name: other } of contact.extraNames ?? []) {
-    keep("names", readableLabel(label) || "Nickname", other);
+    leftovers.keep("names", readableLabel(label) || "Nickname", unlessTheName(other, name));
   }
   const { phoneticGivenName: given, phoneticMiddleName: middle, phoneticFamilyName } = contact;
-  keep("names", "Pronounced", joinParts([given, middle, phoneticFamilyName], " "));
+  const pronounced = joinParts([given, middle, phoneticFamilyName], " ");
+  leftovers.keep("names", "Pronounced", unlessTheName(pronounced, name));
   for (const { label, name: relative } of contact.relations ?? []) {
     leftovers.keep("relations", readableLabel(label) || "Related to", relative);
   }
@@ -124,7 +133,6 @@ export function readContact(contact: Contact, { region, today }: ReadingContext)
     isMakeshift: whole.isMakeshift,
   };
   const note = composed(contact.note ?? "").replace(/\r\n?/g, "\n");
-  const notesSoFar = (): string => [...leftovers.lines, note].filter(Boolean).join("\n");
   const details: Details = {
     name: name.isMakeshift ? undefined : fullName(name),
     nameParts: name,
@@ -134,15 +142,15 @@ export function readContact(contact: Contact, { region, today }: ReadingContext)
     handles: capped(readHandles(contact, leftovers), leftovers),
     tags: readTags(contact, leftovers),
     howMet: leftovers.fit("How you met", oneLine(contact.howMet), "howMet"),
-    metDate: contact.metDate ?? undefined,
+    metDate: contact.metDate || undefined,
     metPlace: leftovers.fit("Met at", oneLine(contact.metPlace), "place") || undefined,
-    notes: notesSoFar(),
+    notes: leftovers.above(note),
   };
   // Signed before the dates are read, since Android lists its contacts without them.
   const signature = signatureOf(details);
   if (contact.birthday || contact.dates) {
     details.birthday = readBirthday(contact, today, leftovers);
-    details.notes = notesSoFar();
+    details.notes = leftovers.above(note);
   }
   const { remarks, futureYear } = leftovers;
   return { name, details, signature, remarks: [...remarks], futureYear };

@@ -39,18 +39,19 @@ const CONTENT = (Object.keys(personFieldSchemas) as (keyof PersonFields)[])
 
 /** The same for equal values, whatever the order of their keys. */
 function textOf(value: unknown): string {
+  if (typeof value === "string") return value;
   if (typeof value !== "object" || !value) return String(value ?? "");
   return Object.values(value).map(textOf).sort().join("");
 }
 
 /** Changes with anything of an entry that the user can see. */
 export function contentFingerprint(person: PersonFields): string {
-  let text = "";
+  const texts: string[] = [];
   for (const field of CONTENT) {
-    const value = textOf(person[field]);
-    if (value) text += field + value;
+    const text = textOf(person[field]);
+    if (text) texts.push(field, text);
   }
-  return fingerprint(text);
+  return fingerprint(texts.join(""));
 }
 
 /** An entry by the units that are reverted: a birthday whole, and notes line by line. */

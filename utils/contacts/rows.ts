@@ -6,7 +6,7 @@ import { compareKeys, sortKeyOf } from "@/utils/text/alphabet";
 
 import { describeDate, writtenBirthday } from "./dates";
 import { nameOf } from "./names";
-import { oneLine, type RawText } from "./text";
+import { joinParts, oneLine, type RawText } from "./text";
 
 /** A contact as the list shows it. */
 export interface ContactRow extends Searchable {
@@ -55,11 +55,10 @@ export function rowOf(contact: Contact): ContactRow {
     ...(contact.tags ?? []),
   ].map(oneLine);
 
-  const isTelling = (text: string | undefined): boolean => Boolean(text) && text !== name;
-  const first = numbers.find(isTelling) ?? texts.find(isTelling);
-  const detail = [...new Set([first, company])].filter(isTelling).join(" · ");
-  const searchable = searchTextOf(name, [...texts, ...unshown], numbers);
-  return { contact, name, detail, sortKey: sortKeyOf(name), ...searchable };
+  const first = numbers.concat(texts).find((text) => text && text !== name);
+  const detail = joinParts([first, company === name || company === first ? "" : company], " · ");
+  const { foldedName, foldedText } = searchTextOf(name, texts.concat(unshown), numbers);
+  return { contact, name, detail, sortKey: sortKeyOf(foldedName), foldedName, foldedText };
 }
 
 /** Rows with one name. Those that would look the same get the fact that the fewest others have. */

@@ -3,7 +3,8 @@ import { cleanText } from "@/protocol/text";
 export type RawText = string | null | undefined;
 
 // Most text is plain, and this is far quicker than cleaning it.
-const UNTIDY = /[^ -~]|^ | $| {2}/;
+const UNTIDY = /[^ -~\xc0-\u024f]|^ | $| {2}/;
+const BEYOND_LATIN = /[^\t-\u024f]/;
 const BREAKS_AND_BLANKS = /[\s\p{Cc}]+/gu;
 const DECOMPOSED = /[\p{M}\u1100-\u11ff]/u;
 const VISIBLE = /[^\s\p{Cf}]/u;
@@ -24,6 +25,7 @@ const KNOWN_LABELS = new Map([
 
 /** Storable text with its accents composed, since Macs save "é" as a letter and a mark. */
 export function composed(text: string): string {
+  if (!BEYOND_LATIN.test(text)) return text.trim();
   const clean = cleanText(text);
   // Normalising crosses into Java on Android.
   return DECOMPOSED.test(clean) ? clean.normalize("NFC") : clean;
@@ -37,7 +39,12 @@ export function oneLine(text: RawText): string {
 }
 
 export function joinParts(parts: RawText[], separator: string): string {
-  return parts.map(oneLine).filter(Boolean).join(separator);
+  let joined = "";
+  for (const part of parts) {
+    const text = oneLine(part);
+    if (text) joined = joined ? joined + separator + text : text;
+  }
+  return joined;
 }
 
 /** Ends with an ellipsis where something was left out. */

@@ -37,7 +37,8 @@ const PROFILE_HOST =
   /^(?:(?:www|web|m|mobile|mbasic|touch|story|[a-z]{2}(?:-[a-z]{2})?)\.)?[^.]+\.[^.]+$/;
 
 function platformOf({ host }: WebLink): KnownPlatform | undefined {
-  return PLATFORMS_BY_DOMAIN.get(host.split(".").slice(-2).join("."));
+  const domainStart = host.lastIndexOf(".", host.lastIndexOf(".") - 1) + 1;
+  return PLATFORMS_BY_DOMAIN.get(host.slice(domainStart));
 }
 
 function strayCharacter(platform: KnownPlatform, username: string): string | undefined {

@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 import { webLinkSchema } from "@/protocol/handle";
 import { withoutInvisibles } from "@/utils/text/invisible";
 
@@ -10,6 +12,8 @@ export interface WebLink {
   query: string;
 }
 
+// An import checks thousands of links. Compiled at its first use, so that a launch doesn't pay.
+const compiledLinkSchema = z.lazy(() => z.compile(webLinkSchema));
 const SCHEME = /^[a-z][a-z\d+-]*:/i;
 // Not from within another link, such as one that starts with "javascript:".
 const WITH_SCHEME = /\b(?=https?:\/\/\S)(?<![a-z]:\S+)[^\s<>"“”，。]+/i;
@@ -45,7 +49,7 @@ export function isSiteName(text: string): boolean {
 /** Reads an http or https link. People often leave the scheme out. */
 export function readLink(text: string): WebLink | undefined {
   const url = SCHEME.test(text) ? text : `https://${text}`;
-  if (!webLinkSchema.safeParse(url).success) return undefined;
+  if (!compiledLinkSchema.safeParse(url).success) return undefined;
   try {
     const { hostname: host, pathname, search: query } = new URL(url);
     return host.includes(".")

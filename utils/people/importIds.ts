@@ -28,7 +28,7 @@ export function wasImportedBy(
 
 /** The person's `importedContactId` with more ids. The oldest give way when it is full. */
 export function withImportIds(person: PersonFields, importIds: string[]): string {
-  const ids = [...new Set([...importIdsOf(person), ...importIds])];
+  const ids = [...new Set(importIdsOf(person).concat(importIds))];
   while (ids.join(SEPARATOR).length > TEXT_LIMITS.url) ids.shift();
   return ids.join(SEPARATOR);
 }

@@ -7,15 +7,23 @@ const BASE_32 = "0123456789abcdefghijklmnopqrstuv";
 const LENGTH = 10;
 const MOST_FINGERPRINTS = Math.floor(MOST_FINGERPRINT_CHARACTERS / (LENGTH + 1));
 
-/** The top 25 bits, made into text in one call: adding digit to digit makes a string for each. */
-function digitsOf(hash: number): string {
-  const mixed = Math.imul(hash ^ (hash >>> 15), 0x85ebca6b);
+function mixed(hash: number): number {
+  return Math.imul(hash ^ (hash >>> 15), 0x85ebca6b);
+}
+
+/** The top 25 bits of each. Adding digit to digit would make a string at every step. */
+function digitsOf(left: number, right: number): string {
   return String.fromCharCode(
-    BASE_32.charCodeAt(mixed >>> 27),
-    BASE_32.charCodeAt((mixed >>> 22) & 31),
-    BASE_32.charCodeAt((mixed >>> 17) & 31),
-    BASE_32.charCodeAt((mixed >>> 12) & 31),
-    BASE_32.charCodeAt((mixed >>> 7) & 31),
+    BASE_32.charCodeAt((left >>> 27) & 31),
+    BASE_32.charCodeAt((left >>> 22) & 31),
+    BASE_32.charCodeAt((left >>> 17) & 31),
+    BASE_32.charCodeAt((left >>> 12) & 31),
+    BASE_32.charCodeAt((left >>> 7) & 31),
+    BASE_32.charCodeAt((right >>> 27) & 31),
+    BASE_32.charCodeAt((right >>> 22) & 31),
+    BASE_32.charCodeAt((right >>> 17) & 31),
+    BASE_32.charCodeAt((right >>> 12) & 31),
+    BASE_32.charCodeAt((right >>> 7) & 31),
   );
 }
 
@@ -31,7 +39,7 @@ export function fingerprint(key: string): string {
     left = Math.imul(left ^ unit, 0x9e3779b1);
     right = Math.imul(right ^ unit, 0x5f356495);
   }
-  return digitsOf(left) + digitsOf(right);
+  return digitsOf(mixed(left), mixed(right));
 }
 
 export function lastContactOf(importId: string, keys: readonly string[]): LastContact {

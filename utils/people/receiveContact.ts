@@ -59,3 +59,19 @@ export function receiveContact(
   merged.fields.notes = addToNotes(merged.fields.notes, merged.displaced);
   return merged;
 }
+
+/**
+ * What `receiveContact` makes of a blank person, where that is just the contact's own values: it
+ * has a name, and gives nothing twice. A large import is nearly all such contacts.
+ */
+export function personOfContact({
+  importId,
+  details,
+  identityKeys = [],
+}: ContactReceipt): Merged | undefined {
+  const fields = asPerson(details);
+  const keys = keysToRemember(sourceValuesOf(fields), []);
+  if (!details.name || new Set(keys).size < keys.length) return undefined;
+  fields.lastContacts = [lastContactOf(importId, identityKeys.concat(keys))];
+  return { fields, changes: [], displaced: [] };
+}

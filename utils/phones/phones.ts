@@ -53,12 +53,12 @@ export function parsePhone(text: string, region: string | undefined): StoredPhon
   const bare = bareNumberIn(written);
   if (!bare) return { number: written };
 
-  const defaultCountry = countryOf(region);
-  const parsed = parsePhoneNumberFromString(bare, { defaultCountry, extract: false });
+  const isInternational = bare.startsWith("+");
+  // The parser is slow to copy its options, so it is given none that it doesn't need.
+  const options = isInternational ? undefined : { defaultCountry: countryOf(region) };
+  const parsed = parsePhoneNumberFromString(bare, options);
   if (!parsed?.isValid() || parsed.number.slice(1).length > MOST_DIGITS) return { number: written };
-  return bare.startsWith("+")
-    ? { number: parsed.number }
-    : { number: parsed.number, original: written };
+  return isInternational ? { number: parsed.number } : { number: parsed.number, original: written };
 }
 
 /** The country in whose national form a stored number was written, if it was. */

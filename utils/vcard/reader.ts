@@ -24,6 +24,7 @@ export class VcardReader {
   brokenCards = 0;
   private properties: Property[] | undefined;
   private unfolded = "";
+  private isAttachment = false;
   private isQuotedPrintable = false;
   private hasSoftBreak = false;
 
@@ -35,13 +36,14 @@ export class VcardReader {
       if (line[0] === " " || line[0] === "\t") text = line.slice(1);
       else {
         this.endProperty();
+        this.isAttachment = ATTACHMENT.test(line);
         this.isQuotedPrintable = QUOTED_PRINTABLE.test(line);
       }
     }
     // Quoted-printable text goes on after a closing "=", with no space to start the next line.
     this.hasSoftBreak = this.isQuotedPrintable && text.endsWith("=");
     if (this.hasSoftBreak) text = text.slice(0, -1);
-    if (this.unfolded.length < MAX_LINE_LENGTH) this.unfolded += text;
+    if (!this.isAttachment && this.unfolded.length < MAX_LINE_LENGTH) this.unfolded += text;
   }
 
   /** Gives what there is of a last card that has no end. */
@@ -62,7 +64,7 @@ export class VcardReader {
       if (this.properties) this.brokenCards += 1;
       this.properties = [];
     } else if (this.properties && this.properties.length < MAX_PROPERTIES) {
-      const property = ATTACHMENT.test(line) ? undefined : parseProperty(line);
+      const property = parseProperty(line);
       if (property) this.properties.push(property);
     }
   }

@@ -6,6 +6,8 @@ import { checkChange } from "@/protocol/changes";
 import type { PersonFields } from "@/protocol/person";
 import { TODAY } from "@/test/support/importedPerson";
 import type { Contact } from "@/types/addressBook";
+import { blankPerson } from "@/utils/people/fields";
+import { personOfContact, receiveContact } from "@/utils/people/receiveContact";
 
 import { applyContact } from "../apply";
 import { readContact } from "../read";
@@ -99,4 +101,32 @@ test("whatever contacts are mapped and merged, the server accepts the person, no
   );
   // The inputs did reach each limit.
   expect([...remarked]).toEqual(expect.arrayContaining(["tooLong", "notesCut", "noRoom"]));
+});
+
+test("the quick way to a new person gives what merging into a blank one gives", () => {
+  const repeating = (...values: string[]) => fc.array(fc.constantFrom(...values), { maxLength: 2 });
+  const withRepeats = fc.record(
+    {
+      tags: repeating("Choir", "choir", "Work"),
+      note: repeating("Vegan", "\nSings").map((lines) => lines.join("\n")),
+      metDate: fc.constantFrom("", "2025-03-04"),
+      phones: repeating("415 555 0132", "+14155550132", "611").map((numbers) =>
+        numbers.map((number) => ({ number })),
+      ),
+    },
+    { requiredKeys: [] },
+  );
+  const taken = { quick: 0, general: 0 };
+  fc.assert(
+    fc.property(anyContact, withRepeats, (contact, repeats) => {
+      const read = readContact({ ...contact, ...repeats }, { region: "US", today: TODAY });
+      const receipt = { importId: "a:1", details: read.details, identityKeys: [read.signature] };
+      const quick = personOfContact(receipt);
+      taken[quick ? "quick" : "general"] += 1;
+      if (!quick) return;
+      expect(quick).toEqual({ ...receiveContact(blankPerson("import"), receipt), changes: [] });
+    }),
+    { seed: 9, numRuns: 150 },
+  );
+  expect(Math.min(taken.quick, taken.general)).toBeGreaterThan(20);
 });
