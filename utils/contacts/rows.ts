@@ -1,7 +1,7 @@
 import type { Contact } from "@/types/addressBook";
 import type { Match } from "@/utils/identity/matches";
 import { fullName } from "@/utils/people/fields";
-import { searchTextOf, type Searchable } from "@/utils/search/search";
+import { searchTextOf, type Searchable } from "@/utils/search/searchable";
 import { compareKeys, sortKeyOf } from "@/utils/text/alphabet";
 
 import { describeDate, writtenBirthday } from "./dates";
