@@ -4,14 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 
-import {
-  AlphabetRail,
-  Button,
-  DoubleTapGuard,
-  EmptyState,
-  LongList,
-  SearchField,
-} from "@/components";
+import { AlphabetRail, Button, EmptyState, LongList, SearchField } from "@/components";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { useDevice } from "@/hooks/useServices";
 import type { ContactImport } from "@/services/import/contactImport";
@@ -82,7 +75,7 @@ export function ContactPicker({ visit }: { visit: ContactImport }): ReactElement
       <SelectionBar visit={visit} />
       <PassedOver selection={selection} />
       <View style={styles.withRail}>
-        <DoubleTapGuard action="tick" style={styles.list}>
+        <View style={styles.list}>
           <LongList
             ref={rows}
             data={shown}
@@ -98,7 +91,7 @@ export function ContactPicker({ visit }: { visit: ContactImport }): ReactElement
             ListHeaderComponent={header}
             ListEmptyComponent={nobody}
           />
-        </DoubleTapGuard>
+        </View>
         {/* A search puts name matches first, so its results are not in the order of the alphabet. */}
         {!isSearching && <AlphabetRail items={shown} list={rows} />}
       </View>

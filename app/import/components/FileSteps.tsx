@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
-import { Button, DoubleTapGuard, EmptyState, LoadingState } from "@/components";
+import { Button, EmptyState, LoadingState } from "@/components";
 import { useAction } from "@/hooks/useAction";
 import type { FileSource } from "@/services/import/fileSource";
 
@@ -20,7 +20,7 @@ export function FileSteps({ file }: { file: FileSource }): ReactElement | null {
   const cancel = <Button variant="secondary" label="Cancel" onPress={() => file.cancel()} />;
   if (step.kind === "reading") {
     return (
-      <ImportFrame footer={<DoubleTapGuard action="cancel">{cancel}</DoubleTapGuard>}>
+      <ImportFrame footer={cancel}>
         <LoadingState message={`Reading ${step.name}…`} progress={step.progress} />
       </ImportFrame>
     );

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useStore } from "zustand";
 
-import { Button, Dialog, DoubleTapGuard } from "@/components";
+import { Button, Dialog } from "@/components";
 import { useDevice } from "@/hooks/useServices";
 import { UNDO_DAYS } from "@/services/storage/undoableImport";
 import type { Selection } from "@/services/import/selection";
@@ -26,13 +26,11 @@ export function ImportButton({ selection, onStart }: Props): ReactElement {
 
   return (
     <>
-      <DoubleTapGuard action="import">
-        <Button
-          label={`Import ${count.toLocaleString(languageTag)}`}
-          disabled={count === 0}
-          onPress={count > MOST_WITHOUT_ASKING ? () => setAsking(true) : onStart}
-        />
-      </DoubleTapGuard>
+      <Button
+        label={`Import ${count.toLocaleString(languageTag)}`}
+        disabled={count === 0}
+        onPress={count > MOST_WITHOUT_ASKING ? () => setAsking(true) : onStart}
+      />
       <Dialog
         visible={isAsking}
         icon="people-outline"

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
-import { Button, ButtonRow, DoubleTapGuard, EmptyState, ErrorNotice, Notice } from "@/components";
+import { Button, ButtonRow, EmptyState, ErrorNotice, Notice } from "@/components";
 import { useAction } from "@/hooks/useAction";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import type { FileFacts } from "@/services/import/contactSource";
@@ -35,14 +35,10 @@ export function ImportResult({ summary, file, onDone, onUndo }: Props): ReactEle
   const footer = (
     <>
       <ErrorNotice message={undo.error} />
-      <DoubleTapGuard action="finish">
-        <ButtonRow>
-          {canUndo && (
-            <Button variant="secondary" label="Undo" busy={undo.busy} onPress={undo.run} />
-          )}
-          <Button label="Done" disabled={undo.busy} onPress={done.run} />
-        </ButtonRow>
-      </DoubleTapGuard>
+      <ButtonRow>
+        {canUndo && <Button variant="secondary" label="Undo" busy={undo.busy} onPress={undo.run} />}
+        <Button label="Done" disabled={undo.busy} onPress={done.run} />
+      </ButtonRow>
     </>
   );
 

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import { Chip, DoubleTapGuard, Text } from "@/components";
+import { Chip, Text } from "@/components";
 import { SPACE, TOUCH_SIZE } from "@/constants/theme";
 import { useDevice } from "@/hooks/useServices";
 import type { ContactImport } from "@/services/import/contactImport";
@@ -44,14 +44,10 @@ export function SelectionBar({
           Loading more…
         </Text>
       ) : (
-        <DoubleTapGuard action={action ?? "none"}>
-          <View style={styles.actions}>
-            {!!handPicked?.size && <TextAction label="Undo" onPress={() => selection.undoBulk()} />}
-            {action && (
-              <TextAction label={BULK_LABELS[action]} onPress={() => selection[action]()} />
-            )}
-          </View>
-        </DoubleTapGuard>
+        <View style={styles.actions}>
+          {!!handPicked?.size && <TextAction label="Undo" onPress={() => selection.undoBulk()} />}
+          {action && <TextAction label={BULK_LABELS[action]} onPress={() => selection[action]()} />}
+        </View>
       )}
     </View>
   );

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from "react";
 
-import { Button, ButtonRow, DoubleTapGuard, ErrorNotice } from "@/components";
+import { Button, ButtonRow, ErrorNotice } from "@/components";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { FileSource } from "@/services/import/fileSource";
 
@@ -19,12 +19,10 @@ export function TableQuestion({ file, error, isUnanswered, ...frame }: Props): R
   const footer = (
     <>
       <ErrorNotice message={error} />
-      <DoubleTapGuard action={frame.subtitle}>
-        <ButtonRow>
-          <Button variant="secondary" label="Cancel" onPress={() => file.cancel()} />
-          <Button label="Continue" disabled={isUnanswered} onPress={() => file.proceed()} />
-        </ButtonRow>
-      </DoubleTapGuard>
+      <ButtonRow>
+        <Button variant="secondary" label="Cancel" onPress={() => file.cancel()} />
+        <Button label="Continue" disabled={isUnanswered} onPress={() => file.proceed()} />
+      </ButtonRow>
     </>
   );
   return <ImportFrame footer={footer} {...frame} />;
