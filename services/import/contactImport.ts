@@ -110,7 +110,10 @@ export class ContactImport {
     try {
       await this.readPicked(source, plan);
       await this.save(plan);
+      // Indexing the new people, comparing them and drawing the summary each get their own turn.
+      await yieldToScreen();
       await plan.remarkOnSharers();
+      await yieldToScreen();
       this.store.setState({ summary: plan.summary });
     } finally {
       this.store.setState({ progress: undefined });

@@ -95,6 +95,15 @@ export class ContactList {
     if (this.isShowing(source)) this.store.setState(change);
   }
 
+  /** Drawing a list is slow, so it gets a turn apart from the work on its rows. */
+  private async publishNextTurn(
+    source: ContactSource,
+    change: Partial<ContactListState>,
+  ): Promise<void> {
+    await yieldToScreen();
+    this.publish(source, change);
+  }
+
   /** Work for the present source, which is dropped if another has taken its place. */
   private async run(task: (source: ContactSource) => Promise<void>): Promise<void> {
     const { source } = this.store.getState();
@@ -112,7 +121,7 @@ export class ContactList {
     return this.run(async (source) => {
       this.publish(source, { reading: "underWay" });
       const rows = await this.withTellingDates(source, await rowsOf(source));
-      this.publish(source, { rows: await withNamesakesApart(rows), reading: "done" });
+      await this.publishNextTurn(source, { rows: await withNamesakesApart(rows), reading: "done" });
     });
   }
 
@@ -131,7 +140,7 @@ export class ContactList {
       const added = await mapPaced(page.filter(isNew), (contact) => marked(rowOf(contact), known));
       rows = insertSorted(rows, added, compareRows);
       if (page.length < PAGE_SIZE) break;
-      if (showsEachPage) this.publish(source, { rows });
+      if (showsEachPage) await this.publishNextTurn(source, { rows });
       await yieldToScreen();
     }
     return rows;
