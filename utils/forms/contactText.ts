@@ -1,4 +1,4 @@
-import type { z } from "zod";
+import { z } from "zod";
 
 import type { Handle, HandlePlatform } from "@/protocol/handle";
 import type { PhoneEntry } from "@/protocol/person";
@@ -12,6 +12,8 @@ import { withoutInvisibles } from "../text/invisible";
 // The Hangul fillers and the empty Braille cell, which are pasted to get a name that looks empty.
 const BLANK_LETTERS = /[\u115f\u1160\u3164\uffa0\u2800]/g;
 const ADDRESS_AFTER_NAME = /^[^<>]*<([^<>]+)>$/;
+// An import checks thousands of addresses. Compiled at its first use, so that a launch doesn't pay.
+const compiledEmailSchema = z.lazy(() => z.compile(emailSchema));
 
 /** A handle as its field holds it. The text is a name, an @name or a link. */
 export interface HandleText {
@@ -46,7 +48,7 @@ export function readEmail(text: string): string {
     .trim()
     .replace(ADDRESS_AFTER_NAME, "$1")
     .replace(/^mailto:/i, "");
-  return readText(emailSchema, address);
+  return readText(compiledEmailSchema, address);
 }
 
 export function handleText({ platform, username, url }: Handle): HandleText {
