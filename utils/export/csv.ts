@@ -4,11 +4,13 @@ import type { Handle } from "@/protocol/handle";
 import type { PersonFields } from "@/protocol/person";
 import { padNumber } from "@/utils/dates/dates";
 import { birthdayOf } from "@/utils/people/fields";
+import { KEYS_AFTER_WAIT } from "@/utils/phones/written";
 
 import { FORMULA_START, guardSemicolons } from "./formulaGuard";
 
 const LIST_SEPARATOR = ";";
 const ROW_END = "\r\n";
+const LIKE_AN_EXTENSION = new RegExp(`^${KEYS_AFTER_WAIT}`);
 
 /** "1990-05-09", or "--05-09" without a year, which no spreadsheet takes for a day of this year. */
 function birthdayCell(person: PersonFields): string | undefined {
@@ -16,6 +18,15 @@ function birthdayCell(person: PersonFields): string | undefined {
   if (!birthday) return undefined;
   const { day, month, year } = birthday;
   return `${year ? padNumber(year, 4) : "-"}-${padNumber(month)}-${padNumber(day)}`;
+}
+
+/** A space tells a short number, such as 611, from an extension of the one before it. */
+function phonesCell({ phones }: PersonFields): string {
+  return phones
+    .map(({ number }, index) =>
+      index > 0 && LIKE_AN_EXTENSION.test(number) ? ` ${number}` : number,
+    )
+    .join(LIST_SEPARATOR);
 }
 
 function handleText({ platform, username, url }: Handle): string {
@@ -30,7 +41,7 @@ const COLUMNS: Record<string, Cell> = {
   howMet: ({ howMet }) => howMet,
   metDate: ({ metDate }) => metDate,
   metPlace: ({ metPlace }) => metPlace,
-  phones: ({ phones }) => phones.map(({ number }) => number).join(LIST_SEPARATOR),
+  phones: phonesCell,
   emails: ({ emails }) => emails.map(({ address }) => address).join(LIST_SEPARATOR),
   city: ({ city }) => city,
   birthday: birthdayCell,

@@ -83,7 +83,8 @@ const READERS: Record<string, Reader> = {
     setText(contact, "department", "Department", units.filter(Boolean).join(", "));
   },
   TEL: ({ contact }, property, label) => {
-    const number = textOf(property).replace(/^tel:/i, "").replace(/;ext=/i, " ext. ");
+    const text = textOf(property);
+    const number = /^tel:(.*)/is.exec(text)?.[1]?.replace(/;ext=/i, " ext. ") ?? text;
     if (number) addItem(contact, "phones", { label, number });
   },
   EMAIL: ({ contact }, property, label) => {

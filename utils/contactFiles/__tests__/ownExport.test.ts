@@ -57,12 +57,21 @@ const anyPerson = fc
     city: sometimes(line),
     notes: fc.oneof(textOf(";", ",", "\n", "\nEND:VCARD\n"), fc.constant("")),
     tags: fc.array(textOf(), { maxLength: 1 }),
-    phones: fc.array(
+    phones: fc.uniqueArray(
       fc.record({
         label: line.map((text) => `My ${text}`),
-        number: fc.constantFrom("+14155550132", "555-0132,204", "555 0132 / 555 0133"),
+        number: fc.constantFrom(
+          "+14155550132",
+          "555-0132,204",
+          "555 0132 / 555 0133",
+          "555-0134;204",
+          "+14155550135;ext=7",
+          "555 0136;123456789#",
+          "611",
+          "*21#",
+        ),
       }),
-      { maxLength: 1 },
+      { maxLength: 3, selector: ({ number }) => number },
     ),
     handles: fc.shuffledSubarray(HANDLES),
   })
