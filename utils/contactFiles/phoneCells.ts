@@ -5,9 +5,15 @@ import { LAYOUTS, type LayoutName } from "./layouts";
 const FULL_NUMBER = `(?:\\d\\D{0,2}){${SHORTEST_FULL_NUMBER}}`;
 const SEMICOLON = `;(?!(?<=${FULL_NUMBER};)${KEYS_AFTER_WAIT})`;
 const BETWEEN_EXPORTED = new RegExp(`${SEMICOLON}|${LAYOUTS.Google.separator.source}`);
+const TYPED_EXTENSION = "(?:ext|x ?\\d)";
 // A bare comma in a number is a pause, and a bare slash may follow its area code.
 const BETWEEN_TYPED = new RegExp(
-  `${SEMICOLON}|[\\n|]|(?:,|(?<=${FULL_NUMBER}) (?:/|or)) (?=[+(\\d])`,
+  [
+    "[\\n|]",
+    `${SEMICOLON}(?! ?${TYPED_EXTENSION})`,
+    `(?:, (?!${KEYS_AFTER_WAIT})|(?<=${FULL_NUMBER}) (?:/|or) )(?=[+(\\d])`,
+  ].join("|"),
+  "i",
 );
 
 /** The numbers in a cell, each with the extension or the PIN that is dialled after it. */

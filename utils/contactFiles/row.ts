@@ -37,6 +37,8 @@ interface Cell {
 type Reader = (row: Row, cell: Cell) => void;
 
 const TYPED_LIST = /[;,\n|]/;
+// The comma in "Ruiz, Ana <ana@example.com>" parts nothing.
+const TYPED_EMAILS = /[;\n|]|,(?<=@[^,;]*,)|,(?![^,;@<]*<)/;
 const TYPED_LINKS = /[;,]?\s(?=https?:|www\.)/i;
 /** Google stars a row's main value, and the groups that it makes itself. */
 const GOOGLE_STAR = /^\* ?/;
@@ -107,7 +109,7 @@ const READERS: Record<Exclude<ColumnUse, "skip">, Reader> = {
     }
   },
   email: (row, { text, label }) => {
-    for (const address of itemsOf(row, text, TYPED_LIST)) {
+    for (const address of itemsOf(row, text, TYPED_EMAILS)) {
       addItem(row.contact, "emails", { label, address });
     }
   },

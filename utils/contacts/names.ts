@@ -11,6 +11,17 @@ export interface ContactName {
 }
 
 const DIGIT = /\d/;
+const SURNAME_FIRST = /^([^\s,]+), ?(\p{Lu}[^,]*)$/u;
+// "Cher, PhD" and "Acme, Inc." are in their order already.
+const ENDS_IN_SUFFIX =
+  /, ?(?:Jr|Sr|Esq|Inc|Ltd|Co|Corp|GmbH|Ph\.?D|[A-Z][A-Z.]{1,4}(?<=\p{Ll}.*))\.?$/u;
+
+/** A name that is all in one box. Lists often write it as "Ruiz, Ana". */
+function partsOfName(name: string): ContactName {
+  const [, lastName, firstName] = SURNAME_FIRST.exec(name) ?? [];
+  const isTurned = lastName && firstName && !ENDS_IN_SUFFIX.test(name);
+  return isTurned ? { firstName, lastName } : splitName(name);
+}
 
 function standInName(contact: Contact): ContactName {
   const { fullName, nickname, extraNames, company, phones, emails } = contact;
@@ -18,7 +29,7 @@ function standInName(contact: Contact): ContactName {
   const name = oneLine(names.find(oneLine));
   const isPersonal = name === oneLine(fullName) && name !== oneLine(company) && !contact.isCompany;
   // Android gives a contact with no name its number or address as one.
-  if (name && isPersonal && !DIGIT.test(name)) return splitName(name);
+  if (name && isPersonal && !DIGIT.test(name)) return partsOfName(name);
   if (name) return { firstName: name, lastName: "" };
   const ways = [
     ...(phones ?? []).map(({ number }) => number),

@@ -30,14 +30,20 @@ export interface ReadContact extends ContactIdentity {
 
 // Twice what a person holds, since linked accounts repeat each other.
 const MOST_LIST_ITEMS = 2 * LIMITS.listItems;
+const BETWEEN_ADDRESSES = / (?:or|and|&|\/) |[ ,;]/;
 
-/** The address in an email field, if it holds one. */
-function addressIn(text: RawText): string | undefined {
+function addressesOf(texts: string[]): string[] | undefined {
   try {
-    return readEmail(oneLine(text));
+    return texts.map(readEmail);
   } catch {
     return undefined;
   }
+}
+
+/** The addresses in an email field, unless it holds anything else. */
+function addressesIn(field: RawText): string[] {
+  const text = oneLine(field);
+  return addressesOf([text]) ?? addressesOf(text.split(BETWEEN_ADDRESSES).filter(Boolean)) ?? [];
 }
 
 function readLabel(label: RawText, leftovers: Leftovers): string {
@@ -62,9 +68,9 @@ function readPhones(
 function readEmails(contact: Contact, leftovers: Leftovers): EmailEntry[] {
   const emails: EmailEntry[] = [];
   for (const { label, address: text } of contact.emails ?? []) {
-    const address = addressIn(text);
-    if (address) emails.push({ label: readLabel(label, leftovers), address });
-    else leftovers.keep("badEmail", "Email", text);
+    const addresses = addressesIn(text);
+    for (const address of addresses) emails.push({ label: readLabel(label, leftovers), address });
+    if (addresses.length === 0) leftovers.keep("badEmail", "Email", text);
   }
   return emails;
 }

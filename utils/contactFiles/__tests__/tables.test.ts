@@ -210,3 +210,39 @@ describe.each([
     expect(phones.map(({ number }) => number)).toEqual(numbers);
   });
 });
+
+test.each(["415 555 0132; ext. 12", "415 555 0132;x12", "415 555 0132, 204"])(
+  "%s, as typed, is one number",
+  async (number) => {
+    expect((await firstPerson(`Name,Phone\nAna,"${number}"`)).phones).toMatchObject([{ number }]);
+  },
+);
+
+test.each([
+  "a@example.com b@example.com",
+  "a@example.com / b@example.com",
+  "a@example.com or b@example.com",
+  "a@example.com, Ruiz, Ana <b@example.com>",
+  "Ruiz, Ana <a@example.com>; Ana <b@example.com>",
+])("%s is two addresses", async (cell) => {
+  expect(await firstPerson(`Name,Email\nAna,"${cell}"`)).toMatchObject({
+    emails: [{ address: "a@example.com" }, { address: "b@example.com" }],
+    notes: "",
+  });
+});
+
+test.each([
+  ["Ruiz, Ana", "Ana", "Ruiz"],
+  ["RUIZ,ANA", "ANA", "RUIZ"],
+  ["O'Neil, Mary J.", "Mary J.", "O'Neil"],
+])("%s has its surname first", async (name, firstName, lastName) => {
+  const person = await firstPerson(`Name,City\n"${name}",Leeds`);
+  expect(person).toMatchObject({ firstName, lastName });
+});
+
+test.each(["Cher, PhD", "Acme, Inc.", "Lee, M.D.", "John Smith, Jr.", "Mike, plumber"])(
+  "%s stays as it is written",
+  async (name) => {
+    expect((await namesIn(`Name,City\n"${name}",Leeds`)).names).toEqual([name]);
+  },
+);
