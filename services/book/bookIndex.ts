@@ -6,7 +6,7 @@ import { tagKey } from "@/utils/people/tags";
 import { searchableOf } from "@/utils/people/search";
 import { changeSorted } from "@/utils/sortedList";
 import { compareKeys, sortKeyOf } from "@/utils/text/alphabet";
-import type { Searchable } from "@/utils/search/search";
+import type { Searchable } from "@/utils/search/searchable";
 
 import { Groups } from "@/utils/groups";
 
@@ -70,8 +70,8 @@ export class BookIndex {
     }
     if (!fields) return;
     const person = { id, ...fields };
-    const { foldedName, foldedText } = searchableOf(person);
-    const entry = { person, foldedName, foldedText, sortKey: sortKeyOf(foldedName) };
+    const { foldedName, foldedText, metDate } = searchableOf(person);
+    const entry = { person, foldedName, foldedText, metDate, sortKey: sortKeyOf(foldedName) };
     this.entries.set(id, entry);
     this.added.add(entry);
     this.regroup("add", person);

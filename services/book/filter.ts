@@ -22,7 +22,7 @@ function byMetDate(entries: readonly BookEntry[]): readonly BookEntry[] {
   if (known) return known;
   const days = new Map<string, BookEntry[]>();
   for (const entry of entries) {
-    const { metDate = "" } = entry.person;
+    const { metDate = "" } = entry;
     const day = days.get(metDate);
     if (day) day.push(entry);
     else days.set(metDate, [entry]);

@@ -30,7 +30,8 @@ export interface SourceMemory {
 export interface SearchRule {
   /** A phone is matched by its digits, a met date by its year and month. Long text is shown in part. */
   kind: "text" | "longText" | "phone" | "metDate";
-  values(person: PersonFields): readonly string[];
+  /** Adds the field's values to a list. A list for each field would slow the loading of a book. */
+  collect(person: PersonFields, values: string[]): void;
   /** What a search result says when this value matched, such as "Lives in Lisbon". */
   describe(value: string, person: PersonFields, languageTag: string): string;
 }
@@ -184,7 +185,7 @@ const noteKey = (line: string): string => `Note: ${line}`;
 export const NOTES: FieldRule = {
   search: {
     kind: "longText",
-    values: ({ notes }) => [notes],
+    collect: ({ notes }, values) => notes && values.push(notes),
     describe: (text) => `Notes: ${text}`,
   },
   merge({ fields }, versions) {

@@ -80,7 +80,7 @@ export const CITY_FIELD: SingleField<string> = {
   change: (replacement) => ({ field: "city", ...replacement }),
   search: {
     kind: "text",
-    values: ({ city = "" }) => [city],
+    collect: ({ city }, values) => city && values.push(city),
     describe: (city) => `Lives in ${city}`,
   },
 };
@@ -106,11 +106,10 @@ export const PHONES_FIELD: ListField<PhoneEntry> = {
   change: (replacement) => ({ field: "phone", ...replacement }),
   search: {
     kind: "phone",
-    values({ phones }) {
-      const numbers = phones.map(({ number }) => number);
-      for (const { original } of phones) if (original) numbers.push(original);
-      return numbers;
-    },
+    collect: ({ phones }, values) =>
+      phones.forEach(({ number, original }) =>
+        original ? values.push(number, original) : values.push(number),
+      ),
     describe: formatPhone,
   },
 };
@@ -123,7 +122,7 @@ export const EMAILS_FIELD: ListField<EmailEntry> = {
   change: (replacement) => ({ field: "email", ...replacement }),
   search: {
     kind: "text",
-    values: ({ emails }) => emails.map(({ address }) => address),
+    collect: ({ emails }, values) => emails.forEach(({ address }) => values.push(address)),
     describe: String,
   },
 };
@@ -136,7 +135,8 @@ export const HANDLES_FIELD: ListField<Handle> = {
   change: (replacement) => ({ field: "handle", ...replacement }),
   search: {
     kind: "text",
-    values: ({ handles }) => handles.map(({ username }) => `@${username}`),
+    collect: ({ handles }, values) =>
+      handles.forEach(({ username }) => values.push(`@${username}`)),
     describe: (value, { handles }) =>
       handles
         .filter(({ username }) => value === `@${username}`)
@@ -159,7 +159,11 @@ const HOW_MET = singleField<Pick<PersonFields, "howMet" | "howMetSuggested">>({
     if (kept.howMetSuggested) return other;
     return isSameText(kept.howMet, other.howMet) ? kept : undefined;
   },
-  search: { kind: "text", values: ({ howMet }) => [howMet], describe: String },
+  search: {
+    kind: "text",
+    collect: ({ howMet }, values) => howMet && values.push(howMet),
+    describe: String,
+  },
 });
 
 /**
@@ -175,11 +179,19 @@ const PERSON_FIELDS: Record<keyof PersonFields, FieldRule> = {
   metDate: singleField({
     ...textField("metDate", "Met on"),
     show: (date) => dateForNotes(fromIsoDate(date)),
-    search: { kind: "metDate", values: ({ metDate = "" }) => [metDate], describe: describeMeeting },
+    search: {
+      kind: "metDate",
+      collect: ({ metDate }, values) => metDate && values.push(metDate),
+      describe: describeMeeting,
+    },
   }),
   metPlace: singleField({
     ...textField("metPlace", "Met at"),
-    search: { kind: "text", values: ({ metPlace = "" }) => [metPlace], describe: describeMeeting },
+    search: {
+      kind: "text",
+      collect: ({ metPlace }, values) => metPlace && values.push(metPlace),
+      describe: describeMeeting,
+    },
   }),
   phones: listField(PHONES_FIELD),
   emails: listField(EMAILS_FIELD),
@@ -192,7 +204,11 @@ const PERSON_FIELDS: Record<keyof PersonFields, FieldRule> = {
     read: ({ tags }) => tags,
     write: (tags) => ({ tags }),
     keyOf: (tag) => `Tag: ${tagKey(tag)}`,
-    search: { kind: "text", values: ({ tags }) => tags, describe: (tag) => `Tag: ${tag}` },
+    search: {
+      kind: "text",
+      collect: ({ tags }, values) => values.push(...tags),
+      describe: (tag) => `Tag: ${tag}`,
+    },
   }),
   notes: NOTES,
   remindersOn: laterWins("remindersOn"),

@@ -13,9 +13,9 @@ const CHARACTERS_IN_VIEW = 20;
 export function searchableOf(person: PersonFields): Searchable {
   const texts: string[] = [];
   const numbers: string[] = [];
-  for (const { kind, values } of SEARCH_RULES) {
-    if (kind !== "metDate") (kind === "phone" ? numbers : texts).push(...values(person));
-  }
+  SEARCH_RULES.forEach(({ kind, collect }) => {
+    if (kind !== "metDate") collect(person, kind === "phone" ? numbers : texts);
+  });
   return searchTextOf(fullName(person), texts, numbers, person.metDate);
 }
 
@@ -48,9 +48,11 @@ function describeTerm(
 ): string | undefined {
   const rankOf = (value: string, { kind }: SearchRule): number =>
     term(searchableValue(value, kind));
-  const [best] = SEARCH_RULES.flatMap((rule) =>
-    rule.values(person).map((value) => ({ rule, value, rank: rankOf(value, rule) })),
-  ).sort((left, right) => left.rank - right.rank);
+  const [best] = SEARCH_RULES.flatMap((rule) => {
+    const values: string[] = [];
+    rule.collect(person, values);
+    return values.map((value) => ({ rule, value, rank: rankOf(value, rule) }));
+  }).sort((left, right) => left.rank - right.rank);
   if (!best || best.rank === NO_MATCH) return undefined;
   const { rule, value, rank } = best;
   const shown =

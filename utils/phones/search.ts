@@ -5,7 +5,7 @@ import { COUNTRY_CODE, EXIT_PREFIX, SEPARATORS, SHORTEST_FULL_NUMBER } from "./w
 export interface SoughtNumber {
   /** What every match holds, which is far quicker to look for than the pattern. */
   digits: string;
-  /** Matches text that starts with a `numberLine` which has the number. */
+  /** Matches a `numberLine` that has the number. */
   pattern: RegExp;
 }
 
@@ -18,7 +18,8 @@ const LONGEST_SHARED_ENDING = 10;
 
 /** Someone's numbers as a search looks through them, such as "|+14155550132|5550133". */
 export function numberLine(numbers: readonly string[]): string {
-  return plainDigits(`|${numbers.join("|")}`).replace(NOT_IN_LINE, "");
+  const line = `|${numbers.join("|")}`;
+  return line.search(NOT_IN_LINE) < 0 ? line : plainDigits(line).replace(NOT_IN_LINE, "");
 }
 
 /** Whatever in a text may be a phone number, as it is written there. */
@@ -27,7 +28,7 @@ export function numbersIn(text: string): string[] {
 }
 
 function after(start: string, digits: string): SoughtNumber {
-  return { digits, pattern: new RegExp(`^.*\\|(?:${start})${digits}`) };
+  return { digits, pattern: new RegExp(`\\|(?:${start})${digits}`) };
 }
 
 /** A number, or a part of one, that may be held with another prefix than the one typed. */

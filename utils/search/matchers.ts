@@ -25,8 +25,20 @@ function wordStartFrom(text: string, sought: string, index: number): number {
   return index;
 }
 
+/** Ranks an item by the first of these that finds it. */
 export function anyOf(first: Matcher, ...others: Matcher[]): Matcher {
-  return others.reduce((left, right) => (item) => Math.min(left(item), right(item)), first);
+  return others.reduce(
+    (earlier, later) => (item) => {
+      const rank = earlier(item);
+      return rank === NO_MATCH ? later(item) : rank;
+    },
+    first,
+  );
+}
+
+/** Spares a slow matcher the items that lack `text`, which everything that it finds holds. */
+export function prefiltered(text: string, matcher: Matcher): Matcher {
+  return (item) => (item.foldedText.includes(text) ? matcher(item) : NO_MATCH);
 }
 
 function rankInName({ foldedName, foldedText }: Searchable, sought: string, index: number): number {
@@ -43,12 +55,13 @@ function rankInName({ foldedName, foldedText }: Searchable, sought: string, inde
 
 /** Finds folded text as it is. */
 export function textMatcher(sought: string): Matcher {
-  // Nearly everyone has a word that starts with any one letter, so looking for it would tell nothing.
-  const ranksOtherText = sought.length > 1;
+  // Nearly everyone has a word that starts with a given letter or two, so that would tell nothing.
+  const ranksOtherText = sought.length > 2;
   return (item) => {
     const { foldedText } = item;
     let index = foldedText.indexOf(sought);
     if (index < 0) return NO_MATCH;
+    if (index === 0) return NAME_WORD_START;
     const nameEnd = foldedText.indexOf("\n");
     if (index < nameEnd) {
       const rank = rankInName(item, sought, index);
@@ -67,21 +80,22 @@ export function wordMatcher(word: string): Matcher {
   if (parts.length < 2) return exact;
   const escaped = parts.map((part) => part.replace(/[$*\\^{|}]/g, "\\$&"));
   const loose = new RegExp(`(?:^|${WORD_BREAK})${escaped.join(`${WORD_BREAK}*`)}`);
-  return (item) => {
-    for (const part of parts) if (!item.foldedText.includes(part)) return NO_MATCH;
+  const matcher: Matcher = (item) => {
     if (loose.test(item.foldedName)) return NAME_WORD_START;
     const rank = exact(item);
     return rank === NO_MATCH && loose.test(item.foldedText) ? MID_WORD : rank;
   };
+  return parts.reduceRight((rest, part) => prefiltered(part, rest), matcher);
 }
 
 /** Finds a part of a phone number among an item's phones, with or without its prefix. */
 export function phoneMatcher(number: string): Matcher {
   const { digits, pattern } = soughtNumber(number);
-  return ({ foldedText }) =>
-    foldedText.includes(digits) && pattern.test(foldedText.slice(foldedText.indexOf("\n") + 1))
-      ? WORD_START
-      : NO_MATCH;
+  return ({ foldedText }) => {
+    const start = foldedText.indexOf("\n") + 1;
+    const phones = foldedText.slice(start, foldedText.indexOf("\n", start));
+    return phones.includes(digits) && pattern.test(phones) ? WORD_START : NO_MATCH;
+  };
 }
 
 /** Finds a number among an item's phones or in its text, however it is punctuated there. */

@@ -3,18 +3,18 @@ import { monthNamed } from "../dates/writtenDate";
 import { handleFromLink } from "../handles/handles";
 import { SEPARATORS, SHORTEST_FULL_NUMBER } from "../phones/written";
 import { plainDigits } from "../text/digits";
-import { fold } from "../text/fold";
+import { fold, foldWithDigraphs } from "../text/fold";
 import { withoutInvisibles } from "../text/invisible";
 import {
   anyOf,
   metDateMatcher,
   numberMatcher,
   phoneMatcher,
+  prefiltered,
   textMatcher,
   wordMatcher,
   type Matcher,
 } from "./matchers";
-import { foldWithDigraphs } from "./searchable";
 
 const DIGIT_GROUP = `(?:[\\d+]|(?!\\s)${SEPARATORS.source})+(?![^\\s,])`;
 // A number is taken whole, with the spaces in it.
@@ -53,27 +53,34 @@ function numberTerms(number: string): Matcher[] {
   return groups.map((group) => anyOf(digitGroupMatcher(group), whole));
 }
 
+/** "Müller" is looked for as "muller" and as "mueller". */
+function spellingsMatcher(word: string, withDigraphs: string): Matcher {
+  if (withDigraphs === word) return wordMatcher(word);
+  let shared = 0;
+  while (word[shared] === withDigraphs[shared]) shared += 1;
+  // The punctuation before it may be written in another way.
+  const stem = word.slice(0, shared).replace(/.*\W/, "");
+  return prefiltered(stem, anyOf(wordMatcher(word), wordMatcher(withDigraphs)));
+}
+
 function wordTerms(typed: string, years: string[], languageTag?: string): Matcher[] {
   const word = fold(typed).replace(PUNCTUATION_AROUND, "");
   if (!word) return [];
-  const respelt = foldWithDigraphs(typed).replace(PUNCTUATION_AROUND, "");
-  const handle = word.includes("/") ? handleFromLink(word) : undefined;
+  const asWord = spellingsMatcher(word, foldWithDigraphs(typed).replace(PUNCTUATION_AROUND, ""));
+  const username = word.includes("/") && handleFromLink(word)?.username;
+  if (username)
+    return [prefiltered(fold(username), anyOf(textMatcher(fold(`@${username}`)), asWord))];
   // Without a year, May and June are names.
   const month = years.length > 0 && monthNamed(word, languageTag);
-  return [
-    anyOf(
-      wordMatcher(word),
-      ...numericDateMatchers(word),
-      ...(respelt === word ? [] : [wordMatcher(respelt)]),
-      ...(handle ? [textMatcher(`@${handle.username}`)] : []),
-      ...(month ? years.map((year) => metDateMatcher(`${year}-${padNumber(month)}`)) : []),
-    ),
-  ];
+  const asMonth = month ? years.map((year) => metDateMatcher(`${year}-${padNumber(month)}`)) : [];
+  return [anyOf(asWord, ...asMonth, ...numericDateMatchers(word))];
 }
 
 /** A matcher for each term of the query, which takes that term in every sense that it can have. */
 export function parseQuery(query: string, languageTag?: string): Matcher[] {
-  const text = plainDigits(withoutInvisibles(query).normalize("NFKC")).replace(QUOTES, " ");
+  const text = plainDigits(withoutInvisibles(query).normalize("NFKC"))
+    .toLowerCase()
+    .replace(QUOTES, " ");
   const years = text.match(YEAR) ?? [];
   return [...text.matchAll(NUMBER_OR_WORD)].flatMap(([word, number]) =>
     number ? numberTerms(fold(number)) : wordTerms(word, years, languageTag),

@@ -4,18 +4,6 @@ import type { Searchable } from "./searchable";
 
 export { searchTextOf, type Searchable } from "./searchable";
 
-/** The sum of an item's ranks, or -1 if it lacks a term. */
-function totalRank(item: Searchable, terms: readonly Matcher[]): number {
-  let total = 0;
-  // This runs for everyone at each keystroke, where an iterator is slow on a phone.
-  for (let index = 0; index < terms.length; index++) {
-    const rank = (terms[index] as Matcher)(item);
-    if (rank === NO_MATCH) return -1;
-    total += rank;
-  }
-  return total;
-}
-
 interface SearchOptions {
   /** Months are also known by their names in this language. */
   languageTag?: string;
@@ -33,12 +21,18 @@ export function search<T extends Searchable>(
 ): readonly T[] {
   const terms = parseQuery(query, languageTag);
   if (terms.length === 0) return items;
-  if (keepOrder) return items.filter((item) => totalRank(item, terms) >= 0);
   const byRank = Array.from({ length: terms.length * NO_MATCH }, (): T[] => []);
+  // This runs for everyone at each keystroke, and iterators are slow on a phone.
   for (let index = 0; index < items.length; index++) {
     const item = items[index] as T;
-    const rank = totalRank(item, terms);
-    if (rank >= 0) byRank[rank]?.push(item);
+    let total = 0;
+    let found = 0;
+    for (; found < terms.length; found++) {
+      const rank = (terms[found] as Matcher)(item);
+      if (rank === NO_MATCH) break;
+      total += rank;
+    }
+    if (found === terms.length) byRank[keepOrder ? 0 : total]?.push(item);
   }
   return ([] as T[]).concat(...byRank);
 }

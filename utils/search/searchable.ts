@@ -1,5 +1,5 @@
 import { numberLine } from "../phones/search";
-import { fold } from "../text/fold";
+import { DIGRAPHS, foldLowerCase, foldWithDigraphs } from "../text/fold";
 
 export interface Searchable {
   foldedName: string;
@@ -9,22 +9,18 @@ export interface Searchable {
   metDate?: string;
 }
 
-/** How German and Nordic letters are written on a keyboard that lacks them. */
-const DIGRAPHS: Record<string, string> = { ä: "ae", ö: "oe", ü: "ue", ø: "oe", å: "aa" };
-const DIGRAPH_LETTER = /[äöüøå]/g;
 // Looking back from the letter for its word's start is far quicker than trying each word.
-const WORD_WITH_DIGRAPH_LETTER = /[äöüøåÄÖÜØÅ](?<=(\S+))(\S*)/g;
+const WORD_WITH_DIGRAPH_LETTER = new RegExp(
+  `[${Object.keys(DIGRAPHS).join("")}](?<=(\\S+))(\\S*)`,
+  "g",
+);
 const GAP_IN_NAME = /[ .-]+(?![ .\d-])/g;
 
-/** Folds "Müller" to "mueller", where `fold` gives "muller". */
-export function foldWithDigraphs(word: string): string {
-  return fold(word.toLowerCase().replace(DIGRAPH_LETTER, (letter) => DIGRAPHS[letter] ?? letter));
-}
-
 /** The second spelling of each word that has one, each after a space. */
-function digraphSpellings(text: string): string {
+function digraphSpellings(lowerCase: string, folded: string): string {
+  if (folded === lowerCase) return "";
   let spellings = "";
-  for (let word; (word = WORD_WITH_DIGRAPH_LETTER.exec(text));) {
+  for (let word; (word = WORD_WITH_DIGRAPH_LETTER.exec(lowerCase));) {
     spellings += ` ${foldWithDigraphs(`${word[1]}${word[2]}`)}`;
   }
   return spellings;
@@ -36,12 +32,14 @@ export function searchTextOf(
   numbers: readonly string[],
   metDate?: string,
 ): Searchable {
-  const foldedName = fold(name);
-  const text = texts.join("\n");
+  const lowerName = name.toLowerCase();
+  const foldedName = foldLowerCase(lowerName);
+  const text = texts.join("\n").toLowerCase();
+  const folded = foldLowerCase(text);
   const foldedText = [
-    foldedName.replace(GAP_IN_NAME, "") + digraphSpellings(name),
+    foldedName.replace(GAP_IN_NAME, "") + digraphSpellings(lowerName, foldedName),
     numberLine(numbers),
-    fold(text) + digraphSpellings(text),
+    folded + digraphSpellings(text, folded),
   ].join("\n");
   return { foldedName, foldedText, metDate };
 }

@@ -27,6 +27,9 @@ const PLAIN_FORMS: Record<string, string> = {
   "—": "-",
 };
 
+/** How German and Nordic letters are written on a keyboard that lacks them. */
+export const DIGRAPHS: Record<string, string> = { ä: "ae", ö: "oe", ü: "ue", ø: "oe", å: "aa" };
+
 /** With the ʻokina, the ʿayn and their like, which Unicode counts as letters. */
 export const APOSTROPHES = /['’‘\u02b9-\u02bf]/g;
 // What else people leave out when they type: accents, vowel signs and invisible marks.
@@ -35,9 +38,9 @@ const OPTIONAL_MARKS = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]|\ufe0f|\
 const WHOLE_LETTERS = /[йїўѓќ]/;
 const KATAKANA = /[\u30a1-\u30f6]/g;
 const KATAKANA_TO_HIRAGANA = -0x60;
-// An apostrophe or any character beyond ASCII. A Cyrillic letter is taken with its mark, since the
-// two may spell a whole letter. It starts with one class and has no `u` flag, which halves its time.
-const FOLDABLE = /['\x80-\uffff](?:[\udc00-\udfff]|(?<=[иіугк])[\u0301\u0306\u0308])?/g;
+// Any character beyond ASCII. A Cyrillic letter is taken with its mark, since the two may spell a
+// whole letter. With the `u` flag, or with alternatives at its start, it would take twice as long.
+const FOLDABLE = /[^\0-\x7f](?:[\udc00-\udfff]|(?<=[иіугк])[\u0301\u0306\u0308])?/g;
 
 // Normalising crosses into Java on Android, so each character is worked out once.
 const foldedCharacters = new Map<string, string>();
@@ -60,7 +63,28 @@ function foldCharacter(character: string): string {
   return folded;
 }
 
+/** A loop, since `replace` with a function is slower, and every person's text comes through here. */
+function foldEach(text: string, foldOne: (character: string) => string): string {
+  let folded = "";
+  let from = 0;
+  for (let match; (match = FOLDABLE.exec(text)); FOLDABLE.lastIndex = from) {
+    folded += text.slice(from, match.index) + foldOne(match[0]);
+    from = match.index + match[0].length;
+  }
+  return (folded + text.slice(from)).replaceAll("'", "");
+}
+
 /** Text as it is compared: without case, accents or width, and with the digits 0 to 9. */
 export function fold(text: string): string {
-  return text.toLowerCase().replace(FOLDABLE, foldCharacter);
+  return foldLowerCase(text.toLowerCase());
+}
+
+/** `fold` for text that is in lower case already. */
+export function foldLowerCase(text: string): string {
+  return foldEach(text, foldCharacter);
+}
+
+/** Folds "müller" to "mueller", where `fold` gives "muller". */
+export function foldWithDigraphs(lowerCase: string): string {
+  return foldEach(lowerCase, (letter) => DIGRAPHS[letter] ?? foldCharacter(letter));
 }
