@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
@@ -38,9 +38,6 @@ export function RemindersScreen(): ReactElement {
   );
   const setTime = useToastedAction((chosen: string) => reminders.setTime(chosen));
   const openSettings = useToastedAction(() => links.openSystemSettings());
-
-  // The reminder that was next may have fallen due since the last plan.
-  useEffect(() => void reminders.replan(), [reminders]);
 
   return (
     <Screen back title="Reminders" subtitle="Never miss a birthday">

@@ -111,6 +111,69 @@ test("the book is ordered, searched and filtered, offline too", async ({
   await expect(offlineBar).toBeHidden();
 });
 
+test("the book knows when people were met, and says what a search matched", async ({
+  newAccount,
+  newPhone,
+}) => {
+  const { email } = await newAccount({
+    people: [
+      { firstName: "Ben", howMet: "Ana's brother", city: "Lisbon" },
+      { firstName: "eva", metDate: "2018-06-01" },
+      { firstName: "Mariana", metDate: "2025-04-12", metPlace: "Lisbon" },
+      { firstName: "Zoe", metDate: "2018-06-01", notes: "She says that she never took to Lisbon" },
+    ],
+  });
+  const { page } = await newPhone({ email });
+  const recentlyMet = page.getByRole("checkbox", { name: "Recently met" });
+  const letters = page.getByRole("heading", { name: /^.$/ });
+
+  await page.getByRole("searchbox").fill("june 2018");
+  await expectListed(page, ["eva", "Zoe"]);
+  await expect(page.getByRole("button", { name: "Zoe" })).toContainText("Met in June 2018");
+  await page.getByRole("searchbox").fill("lisbon");
+  for (const [name, line] of Object.entries({
+    Ben: "Lives in Lisbon",
+    Mariana: "Met in Lisbon, April 2025",
+    Zoe: "Notes: …never took to Lisbon",
+  })) {
+    await expect(page.getByRole("button", { name })).toContainText(line);
+  }
+
+  await recentlyMet.check();
+  await expectListed(page, ["Mariana", "Zoe", "Ben"]);
+  await button(page, "Clear search").click();
+  await expectListed(page, ["Mariana", "eva", "Zoe", "Ben"]);
+  await expect(letters).toHaveCount(0);
+  await expectAccessible(page);
+  await recentlyMet.uncheck();
+  await expectListed(page, ["Ben", "eva", "Mariana", "Zoe"]);
+  await expect(letters).toHaveCount(4);
+});
+
+test("a filter by a tag that has gone does not come back with the tag", async ({
+  newAccount,
+  newPhone,
+}) => {
+  const { email } = await newAccount({
+    people: [{ firstName: "Ben", tags: ["work"] }, { firstName: "Zoe" }],
+  });
+  const { page } = await newPhone({ email });
+  const edit = async (name: string, change: () => Promise<void>) => {
+    await button(page, name).click();
+    await button(page, "Edit").click();
+    await change();
+    await button(page, "Save").click();
+    await expect(button(page, "Edit")).toBeVisible();
+    await button(page, "Back").click();
+  };
+  await page.getByRole("checkbox", { name: "work" }).check();
+  await expectListed(page, ["Ben"]);
+  await edit("Ben", () => button(page, "Remove tag work").click());
+  await edit("Zoe", () => page.getByRole("textbox", { name: "Tags" }).fill("work"));
+  await expect(page.getByRole("checkbox", { name: "work" })).not.toBeChecked();
+  await expectListed(page, ["Ben", "Zoe"]);
+});
+
 test("a screen that can't be drawn offers a fresh start", async ({ newAccount, newPhone }) => {
   const { email } = await newAccount({ people: [{ firstName: "Kofi" }] });
   const { page, problems } = await newPhone({ email });

@@ -20,13 +20,22 @@ export function FilterChips({ tags, filter, onChange }: Props): ReactElement {
       keyboardShouldPersistTaps="handled"
       data={tags}
       keyExtractor={(tag) => tag}
+      ListHeaderComponentStyle={styles.fixedChips}
       ListHeaderComponent={
-        <Chip
-          role="checkbox"
-          label="Birthday this month"
-          selected={filter.birthdayThisMonth}
-          onPress={() => onChange({ birthdayThisMonth: !filter.birthdayThisMonth })}
-        />
+        <>
+          <Chip
+            role="checkbox"
+            label="Recently met"
+            selected={filter.recentlyMet}
+            onPress={() => onChange({ recentlyMet: !filter.recentlyMet })}
+          />
+          <Chip
+            role="checkbox"
+            label="Birthday this month"
+            selected={filter.birthdayThisMonth}
+            onPress={() => onChange({ birthdayThisMonth: !filter.birthdayThisMonth })}
+          />
+        </>
       }
       renderItem={({ item: tag }) => (
         <Chip
@@ -44,5 +53,6 @@ export function FilterChips({ tags, filter, onChange }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   list: { marginHorizontal: -SPACE.lg },
+  fixedChips: { flexDirection: "row", gap: SPACE.sm },
   chips: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
 });

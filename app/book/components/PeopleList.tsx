@@ -1,14 +1,16 @@
 import { useNavigation, useScrollToTop } from "@react-navigation/native";
 import { type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
-import { useCallback, useEffect, useRef, type ReactElement } from "react";
+import { useCallback, useEffect, useMemo, useRef, type ReactElement } from "react";
 import { RefreshControl, StyleSheet, View } from "react-native";
 
 import { AlphabetRail, LongList, showToast } from "@/components";
 import { SPACE } from "@/constants/theme";
 import { useAction } from "@/hooks/useAction";
 import { usePalette } from "@/hooks/usePalette";
-import { useAccount } from "@/hooks/useServices";
+import { useAccount, useDevice } from "@/hooks/useServices";
 import type { BookEntry } from "@/services/book/bookIndex";
+import { describeSearchMatch } from "@/utils/people/search";
+import { parseQuery } from "@/utils/search/query";
 import { headingOf } from "@/utils/text/alphabet";
 
 import type { Filter } from "../useBookFilter";
@@ -31,8 +33,10 @@ export function PeopleList({ entries, filter, now, header, whenEmpty }: Props): 
   const palette = usePalette();
   const { sync } = useAccount();
   const list = useRef<FlashListRef<BookEntry>>(null);
+  const { languageTag } = useDevice().locale;
+  const terms = useMemo(() => parseQuery(filter.query, languageTag), [filter.query, languageTag]);
   // A search puts name matches first, so its results are not in the order of the alphabet.
-  const lettered = filter.query.trim() === "";
+  const isAlphabetical = terms.length === 0 && !filter.recentlyMet;
 
   useScrollToTop(list);
   useEffect(() => {
@@ -54,11 +58,12 @@ export function PeopleList({ entries, filter, now, header, whenEmpty }: Props): 
   const renderRow = useCallback<ListRenderItem<BookEntry>>(
     ({ item, index }) => {
       const [above, letter, below] = [entries[index - 1], item, entries[index + 1]].map(
-        (entry) => entry && (lettered ? headingOf(entry.sortKey) : ""),
+        (entry) => entry && (isAlphabetical ? headingOf(entry.sortKey) : ""),
       );
       return (
         <PersonRow
           person={item.person}
+          subtitle={describeSearchMatch(item.person, terms, languageTag)}
           heading={letter === above ? undefined : letter}
           first={letter !== above}
           last={letter !== below}
@@ -67,7 +72,7 @@ export function PeopleList({ entries, filter, now, header, whenEmpty }: Props): 
         />
       );
     },
-    [entries, lettered, now, open],
+    [entries, isAlphabetical, languageTag, now, open, terms],
   );
 
   return (
@@ -91,7 +96,7 @@ export function PeopleList({ entries, filter, now, header, whenEmpty }: Props): 
           />
         }
       />
-      {lettered && <AlphabetRail items={entries} list={list} />}
+      {isAlphabetical && <AlphabetRail items={entries} list={list} />}
     </View>
   );
 }

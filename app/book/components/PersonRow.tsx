@@ -9,6 +9,7 @@ import { birthdayOf, fullName } from "@/utils/people/fields";
 
 interface Props {
   person: Person;
+  subtitle: string;
   /** The letter that begins with this row. */
   heading: string | undefined;
   first: boolean;
@@ -19,6 +20,7 @@ interface Props {
 
 export const PersonRow = memo(function PersonRow({
   person,
+  subtitle,
   heading,
   first,
   last,
@@ -40,7 +42,7 @@ export const PersonRow = memo(function PersonRow({
         <Row
           leading={<Avatar name={name} />}
           title={name}
-          subtitle={person.howMet}
+          subtitle={subtitle}
           lines={1}
           badge={
             countdown && (
