@@ -40,6 +40,11 @@
         display: flex;
         overflow: hidden;
       }
+      /* On a phone, a covered screen keeps its size. With none, a list would draw every row. */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* On a phone, a word that is wider than its row breaks, and a text box grows with its text. */
       :where([dir="auto"]) {
         min-width: 0;
