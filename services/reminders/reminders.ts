@@ -66,7 +66,11 @@ export class Reminders {
 
   /** It stays on after a refusal, so that allowing notifications later is all that it takes. */
   async setEnabled(enabled: boolean): Promise<void> {
-    if (enabled) await this.device.notifier.requestPermission();
+    if (enabled) {
+      // After a refusal Android may be asked again, and takes a second refusal as final.
+      this.hasAsked = true;
+      await this.device.notifier.requestPermission();
+    }
     await this.saved.update(() => ({ enabled }));
     void this.replan();
   }
