@@ -20,7 +20,7 @@ interface IconProps {
   color?: ColorRole;
 }
 
-/** Screen readers pass over it: the text or control beside it says what it means. */
+/** Screen readers skip an icon: the text or control beside it says what it means. */
 export function Icon({ name, size = 20, color = "text" }: IconProps): ReactElement {
   const palette = usePalette();
   return <Ionicons aria-hidden name={name} size={size} color={palette[color]} />;

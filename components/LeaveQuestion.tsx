@@ -15,10 +15,10 @@ interface Props {
 export function LeaveQuestion({ unsaved }: Props): ReactElement {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
-  // Stays true for as long as the screen, so that saving and its result are covered too.
-  const [isUsed, setUsed] = useState(false);
-  if (unsaved && !isUsed) setUsed(true);
-  useOpenForm(isUsed);
+  // A form that was edited counts as open until its screen closes, which covers the save too.
+  const [wasEdited, setEdited] = useState(false);
+  if (unsaved && !wasEdited) setEdited(true);
+  useOpenForm(wasEdited);
 
   usePreventRemove(unsaved, ({ data }) => {
     Keyboard.dismiss();

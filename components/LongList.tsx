@@ -3,7 +3,7 @@ import { useLayoutEffect, useRef, type ReactElement, type Ref } from "react";
 import { View, type ViewProps } from "react-native";
 
 // Holding the top row still would hide one that has just been added above it.
-const FREE_POSITION = { disabled: true };
+const NO_SCROLL_ANCHOR = { disabled: true };
 
 type Props<Item> = Omit<FlashListProps<Item>, "stickyHeaderIndices"> & {
   ref?: Ref<FlashListRef<Item>>;
@@ -33,7 +33,7 @@ export function LongList<Item>(props: Props<Item>): ReactElement {
     <FlashList
       CellRendererComponent={Cell}
       scrollEventThrottle={16}
-      maintainVisibleContentPosition={FREE_POSITION}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       {...props}

@@ -19,7 +19,7 @@ const LIVE_ROLES = {
 interface Props {
   message: string;
   title?: string;
-  /** Every tone but "info" is news, and is read out when it appears. */
+  /** A screen reader announces a notice of any tone but "info" when it appears. */
   tone?: Tone;
   icon?: IconName;
   actions?: readonly { label: string; onPress: () => void }[];

@@ -15,7 +15,7 @@ import { usePalette } from "@/hooks/usePalette";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 import { ToastScope, useToastsAbove } from "./Toast";
 
-// Enough for the rest of a field and its error.
+// The gap between the caret and the keyboard, which fits the rest of a field and its error.
 const ROOM_UNDER_CARET = 56;
 
 interface Props extends ScreenHeaderProps {

@@ -14,7 +14,7 @@ export function useSwapCountLabel(): string | undefined {
   return count > 0 ? formatCount(count, "card", languageTag) : undefined;
 }
 
-/** The count of cards that were sent back, which leads to them. */
+/** The number of waiting swaps, as a button that opens the swap inbox. */
 export function SwapCount(): ReactElement | null {
   const navigation = useNavigation();
   const label = useSwapCountLabel();

@@ -7,7 +7,6 @@ export { CardFace } from "./CardFace";
 export { Chip } from "./Chip";
 export { ChoiceRow } from "./ChoiceRow";
 export { Dialog } from "./Dialog";
-export { DoubleTapGuard } from "./DoubleTapGuard";
 export { DoubleTapShield, useSingleTap } from "./DoubleTapShield";
 export { EmptyState } from "./EmptyState";
 export { ErrorBoundary } from "./ErrorBoundary";

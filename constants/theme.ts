@@ -119,9 +119,6 @@ export const RADIUS = { control: 12, card: 16, dialog: 20, round: 999 } as const
 /** The least height and width of anything that can be tapped. */
 export const TOUCH_SIZE = 44;
 
-/** Two taps within this time are one double tap. */
-export const DOUBLE_TAP_MS = 400;
-
 export const OPACITY = { pressed: 0.65, disabled: 0.45 } as const;
 
 export const SHADOWS = {

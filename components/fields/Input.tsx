@@ -33,7 +33,7 @@ export const INPUT_BOX = {
 
 const LINE_BREAKS = /[\r\n\u2028\u2029]+/g;
 
-/** It takes no `maxLength`, which would cut pasted text short without a word. */
+/** An input takes no `maxLength`, which would cut pasted text short without a word. */
 export interface InputProps extends Omit<TextInputProps, "maxLength"> {
   "aria-label": string;
   invalid?: boolean;
@@ -70,7 +70,7 @@ export function Input({
 
   const box = useRef<TextInput>(null);
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => box.current, []);
-  // On Android a modal's window can't take focus until it is shown, so `autoFocus` opens no keyboard.
+  // On Android a modal can't take focus until it is shown, so `autoFocus` opens no keyboard.
   const isOverlayShown = useIsOverlayShown();
   useEffect(() => {
     if (autoFocus && isOverlayShown) box.current?.focus();

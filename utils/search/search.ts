@@ -2,8 +2,6 @@ import { NO_MATCH, type Matcher } from "./matchers";
 import { parseQuery } from "./query";
 import type { Searchable } from "./searchable";
 
-export { searchTextOf, type Searchable } from "./searchable";
-
 interface SearchOptions {
   /** Months are also known by their names in this language. */
   languageTag?: string;
