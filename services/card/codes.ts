@@ -4,7 +4,7 @@ import type { CardValues, ShareField } from "@/protocol/card";
 import { codeNameSchema, hasEnded, MAIN_CODE_ID, type Code } from "@/protocol/codes";
 import { switchesOn } from "@/protocol/sharing";
 import { parseInput, UserError } from "@/utils/errors";
-import { readWords, visibleText } from "@/utils/forms/contactText";
+import { readWords } from "@/utils/forms/contactText";
 import { fold } from "@/utils/text/fold";
 
 import type { Api } from "../api/api";
@@ -143,7 +143,7 @@ export class Codes {
   }
 
   private readName(id: string, typed: string): string {
-    const name = parseInput(codeNameSchema, readWords(visibleText(typed)));
+    const name = parseInput(codeNameSchema, readWords(typed));
     const namesake = this.all.find((code) => code.id !== id && fold(code.name) === fold(name));
     if (namesake) throw new UserError(`You already have a code called ${namesake.name}.`);
     return name;

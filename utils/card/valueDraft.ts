@@ -7,7 +7,6 @@ import {
   readHandle,
   readPhone,
   readWords,
-  visibleText,
   type HandleText,
 } from "../forms/contactText";
 import { birthdayText, readBirthday, type DateText } from "../forms/dateText";
@@ -41,7 +40,7 @@ function valueIn(draft: ValueDraft, region: string | undefined, nowMs: number): 
   switch (draft.kind) {
     case "displayName":
     case "city":
-      return readWords(visibleText(draft.text));
+      return readWords(draft.text);
     case "phone":
       return readPhone(draft.text, region).number;
     case "email":
