@@ -10,6 +10,10 @@ import {
 import { MAIN_CODE_ID, parseSwitchId } from "./codes";
 import { HANDLE_PLATFORMS } from "./handle";
 
+const HANDLE_FIELDS = HANDLE_PLATFORMS.map(
+  (platform) => [platform, handleField(platform)] as const,
+);
+
 export function switchesOn(fields: readonly ShareField[]): CardSwitches {
   return Object.fromEntries(fields.map((field) => [field, true]));
 }
@@ -55,8 +59,8 @@ export function shareCard(
     ...(email && { email }),
     ...(city && { city }),
     ...(birthday && { birthday }),
-    handles: HANDLE_PLATFORMS.flatMap((platform) => {
-      const handle = ifOn(handleField(platform));
+    handles: HANDLE_FIELDS.flatMap(([platform, field]) => {
+      const handle = ifOn(field);
       return handle ? [{ platform, ...handle }] : [];
     }),
   };

@@ -27,7 +27,7 @@ export async function cardRoutes(app: FastifyInstance, { store, now }: Context):
   app.get<TokenRoute>("/cards/:token", (request, reply) => {
     // By the clock that dates swaps: the app works out from it which of two cards is the newer.
     reply.header("date", new Date(now()).toUTCString());
-    return resolveToken(store, request.params.token, now());
+    return resolveToken(store, request.params.token, now(), request.cardReadAhead);
   });
 
   app.post("/cards/regenerate", async (request): Promise<LiveToken> => {
