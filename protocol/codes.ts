@@ -11,6 +11,8 @@ export const addedCodeIdSchema = z.guid().lowercase();
 export const codeIdSchema = z.union([z.literal(MAIN_CODE_ID), addedCodeIdSchema]);
 
 export const MOST_CODES = 10;
+/** Removed codes count, since each leaves a tombstone for good. */
+export const MOST_CODES_EVER = 1000;
 export const TOO_MANY_CODES_MESSAGE = "You have ten codes, which is the most. Remove one first.";
 
 export const codeNameSchema = text(30).regex(/[^\s\p{Cf}]/u, "Enter a name for the code.");

@@ -49,14 +49,12 @@ async function changeCode(
   rule: CodeRule,
 ): Promise<Code | null> {
   await lockUser(query, ownerId);
-  const rows = await query<CodeRow<Code | null>>(
-    `${CODE_ROWS} AND owner_id = $1 AND (payload IS NOT NULL OR id = $2)`,
-    [ownerId, id],
-  );
+  const rows = await query<CodeRow<Code | null>>(`${CODE_ROWS} AND owner_id = $1`, [ownerId]);
   const held = {
     id,
     code: rows.find((row) => row.id === id)?.code,
     count: rows.filter((row) => row.code).length,
+    countEver: rows.length,
   };
   const { code, record, switchedOff } = planCodeChange(held, rule);
   if (!record) return code;

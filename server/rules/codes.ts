@@ -4,6 +4,7 @@ import {
   hasEnded,
   MAIN_CODE_ID,
   MOST_CODES,
+  MOST_CODES_EVER,
   type Code,
   type CodeRequest,
   type SwitchKey,
@@ -19,6 +20,8 @@ export interface HeldCode {
   code: Code | null | undefined;
   /** How many codes the user has. */
   count: number;
+  /** The same, with the removed ones. */
+  countEver: number;
 }
 
 /** Gives the code to store, null to remove it, or the held one itself to leave it alone. */
@@ -85,11 +88,16 @@ function afterRequest(code: Code, request: CodeRequest, now: number): Code | nul
 }
 
 export function ruleFor(request: CodeRequest, now: number): CodeRule {
-  return ({ id, code, count }) => {
+  return ({ id, code, count, countEver }) => {
     if (request.action === "remove" && id === MAIN_CODE_ID) {
       throw new ApiError("bad_request", { message: "Your first code can't be removed." });
     }
     if (request.action === "create" && code === undefined) {
+      if (countEver >= MOST_CODES_EVER) {
+        const message =
+          "You have made 1,000 codes, which is the most. Rename and regenerate one instead.";
+        throw new ApiError("too_many_codes", { message });
+      }
       if (count >= MOST_CODES) throw new ApiError("too_many_codes");
       return newCode(request.name, now);
     }

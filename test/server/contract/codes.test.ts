@@ -4,10 +4,23 @@ import { switchId } from "@/protocol/codes";
 
 import { signIn, signUp } from "../caller";
 import { cardValue, removal, share, times } from "../changes";
+import { startMemoryServer } from "../memoryServer";
 import { HOUR, onBothStores } from "../servers";
 
 const PHONE = "+14155550132";
 const REFUSAL = { code: "card_not_found", message: "This code is no longer valid." };
+
+test("an account makes 1,000 codes at most, the removed ones included", async () => {
+  const server = await startMemoryServer();
+  const ana = await signIn(server);
+  const create = (id) => ana.call(`POST /codes/${id}`, { action: "create", name: "Work" });
+  for (const id of times(999, () => randomUUID())) {
+    expect((await create(id)).status).toBe(200);
+    await ana.call(`POST /codes/${id}`, { action: "remove" });
+  }
+  expect((await create(randomUUID())).body.message).toContain("1,000 codes");
+  await server.close();
+});
 
 onBothStores((server) => {
   let ana, ben;

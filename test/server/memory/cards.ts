@@ -50,7 +50,7 @@ export function cardStore(tables: Tables): Store["cards"] {
       const account = tables.accountOf(userId);
       const count = [...account.codes.values()].filter(Boolean).length;
       const { code, record, switchedOff } = planCodeChange(
-        { id, code: account.codes.get(id), count },
+        { id, code: account.codes.get(id), count, countEver: account.codes.size },
         rule,
       );
       if (!record) return code;
