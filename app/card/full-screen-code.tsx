@@ -2,7 +2,7 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet } from "react-native";
 
-import { Text, useToastsAbove } from "@/components";
+import { Text, useSingleTap, useToastsAbove } from "@/components";
 import { FIXED_COLORS, SPACE } from "@/constants/theme";
 import { SchemeContext } from "@/context/SchemeContext";
 import type { CodeWithCard } from "@/hooks/useCodes";
@@ -33,11 +33,7 @@ export function FullScreenCodeScreen({ navigation }: ScreenProps<"FullScreenCode
   useToastsAbove(0);
 
   return (
-    <Pressable
-      role="button"
-      onPress={() => navigation.isFocused() && navigation.goBack()}
-      style={styles.screen}
-    >
+    <Pressable role="button" onPress={useSingleTap(navigation.goBack)} style={styles.screen}>
       <StatusBar style="dark" />
       <SchemeContext value="light">
         {code && !code.inDoubt && !code.hasEnded ? (

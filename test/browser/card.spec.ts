@@ -168,6 +168,24 @@ test("one form sets up a name, values and switches, and asks nothing more", asyn
   });
 });
 
+test("a session that ends on another tab leaves what was typed in the set-up", async ({
+  newAccount,
+  newPhone,
+}) => {
+  const account = await newAccount();
+  const phone = await newPhone({ email: account.email });
+  const name = phone.page.getByRole("textbox", { name: "Your name" });
+  await openTab(phone, "My card");
+  await name.fill("Noor");
+  await openTab(phone, "Book");
+  const refused = phone.page.waitForResponse((reply) => reply.status() === 401);
+  await account.request("POST", "/auth/sign-out", { others: true });
+  await phone.leaveAndReturn();
+  await refused;
+  await expect(button(phone.page, "Add person")).toHaveCount(0);
+  await expect(name).toHaveValue("Noor");
+});
+
 test("Copy gives a web link, and the picture holds the code and where to get the app", async ({
   newAccount,
   newPhone,

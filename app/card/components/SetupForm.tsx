@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState, type ReactElement } from "react";
 
 import { Button, ErrorNotice, LeaveQuestion, Screen, Text } from "@/components";
@@ -32,7 +31,7 @@ export function SetupForm({ title, onDone }: Props): ReactElement {
     await codes.setUpCard(values, shared);
     setSaved(true);
   });
-  useOpenForm(useIsFocused() && form.isTouched);
+  useOpenForm(form.isTouched);
   useEffect(() => {
     if (isSaved) onDone?.();
   }, [isSaved, onDone]);

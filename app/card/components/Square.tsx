@@ -10,8 +10,7 @@ export function Square({ children }: { children: (side: number) => ReactElement 
   const maxWidth = useWindowDimensions().height * MOST_OF_HEIGHT;
   return (
     <View
-      // In a browser a covered screen has no size.
-      onLayout={({ nativeEvent }) => setSide(nativeEvent.layout.width || side)}
+      onLayout={({ nativeEvent }) => setSide(nativeEvent.layout.width)}
       style={[styles.square, { maxWidth }]}
     >
       {side > 0 && children(side)}
