@@ -13,6 +13,8 @@ export interface Column {
   /** Its first value. */
   sample: string;
   use: ColumnUse;
+  /** Its title says that it holds notes, so its text goes there with no caption. */
+  isTheNote: boolean;
   /** For a phone, an email or an address, as in "Home Phone". */
   label?: string;
   /** Google's columns come in groups, such as "Phone 1", with the label in a cell of its own. */
@@ -85,7 +87,17 @@ export function guessColumns(
     const use = isNoise ? "skip" : (guess ?? (layout ? "notes" : guessFromValues(firstValues)));
     const [dateOrder] = dateOrders.size === 1 ? dateOrders : [];
     const [sample = ""] = firstValues;
-    return { position, title, sample, use: use ?? "skip", ...labels, ambiguousDate, dateOrder };
+    const isTheNote = guess === "notes";
+    return {
+      position,
+      title,
+      sample,
+      use: use ?? "skip",
+      isTheNote,
+      ...labels,
+      ambiguousDate,
+      dateOrder,
+    };
   });
   if (!columns.some(({ use }) => NAME_USES.includes(use))) {
     const firstOfWords = columns.find(

@@ -9,7 +9,6 @@ import { COLUMN_USES, type ColumnUse } from "./columnUses";
 import { addExportedHandles } from "./handleCells";
 import { LAYOUTS, type LayoutName } from "./layouts";
 import { numbersIn } from "./phoneCells";
-import { guessFromTitle } from "./titles";
 import { cellValue, isRoundedNumber } from "./values";
 
 interface TableFormat {
@@ -123,10 +122,8 @@ const READERS: Record<Exclude<ColumnUse, "skip">, Reader> = {
       if (row.layout !== "Google" || !GOOGLE_STAR.test(tag)) addTags(row.contact, tag);
     }
   },
-  notes: ({ contact }, cell) => {
-    const isTheNote = guessFromTitle(cell.column.title)?.use === "notes";
-    addNote(contact, cell.text, isTheNote ? undefined : captionOf(cell));
-  },
+  notes: ({ contact }, cell) =>
+    addNote(contact, cell.text, cell.column.isTheNote ? undefined : captionOf(cell)),
   metDate: (row, { column, text }) => {
     const date = dateIn(row, text, column);
     if (!date?.year) addDate(row.contact, "Met", date, text);

@@ -1,4 +1,4 @@
-import { handleSchema, webLinkSchema, type Handle } from "@/protocol/handle";
+import { HANDLE_PLATFORMS, handleSchema, webLinkSchema, type Handle } from "@/protocol/handle";
 import type { Contact } from "@/types/addressBook";
 import { certainDate, readWrittenDate } from "@/utils/dates/writtenDate";
 import { otherHandleFromLink, profileLink } from "@/utils/handles/handles";
@@ -51,7 +51,8 @@ function serviceReader(service: string): Reader {
 
 /** The handle that Evermet would write as exactly this profile line. */
 function exportedHandle({ types, parameters }: Property, text: string): Handle | undefined {
-  const [platform] = types;
+  const platform = HANDLE_PLATFORMS.find((known) => known === types[0]);
+  if (!platform) return undefined;
   const isLink = platform === "other" && webLinkSchema.safeParse(text).success;
   const linked = isLink ? otherHandleFromLink(text) : undefined;
   const username = parameters["X-USER"] ?? linked?.username ?? text;
