@@ -11,6 +11,8 @@ const cameraPermission = "Evermet uses the camera to scan someone's card. Nothin
 const contactsPermission =
   "Evermet lists your contacts so that you can choose who joins your book. Only the ones you choose are copied and synced to your account.";
 const faceIDPermission = "Evermet uses Face ID to sign you in with your passkey.";
+// Without a text, iOS ends the app when Save Image is chosen in the share sheet.
+const savePicturePermission = "Evermet saves the picture of your card when you choose Save Image.";
 // Never shown. The App Store wants a text for all that a linked library could ask for.
 const photosPermission = "Evermet looks for a card's code in the one photo that you choose.";
 const microphonePermission = "Evermet scans cards without sound, and never uses the microphone.";
@@ -62,7 +64,10 @@ const config: ExpoConfig = {
       ? [`applinks:${server.hostname}`, `webcredentials:${server.hostname}`]
       : undefined,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: isDevelopment } },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsLocalNetworking: isDevelopment },
+      NSPhotoLibraryAddUsageDescription: savePicturePermission,
+    },
   },
   android: {
     package: APP_ID,
@@ -86,10 +91,14 @@ const config: ExpoConfig = {
   },
   plugins: [
     "./plugins/withoutPush.ts",
+    "./plugins/withoutMirroring.ts",
+    // An app built with the iOS 27 SDK crashes at launch without the scene life cycle.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["expo-camera", { cameraPermission, microphonePermission, recordAudioAndroid: false }],
     ["expo-contacts", { contactsPermission }],
     ["expo-dev-client", { addGeneratedScheme: isDevelopment }],
     ["expo-image-picker", { cameraPermission, microphonePermission, photosPermission }],
+    ["expo-localization", { supportsRTL: false }],
     ["expo-notifications", { icon: "./assets/images/notification-icon.png", color: BLUE }],
     ["expo-secure-store", { faceIDPermission }],
     [

@@ -61,6 +61,22 @@ describe("a production build", () => {
     ]);
   });
 
+  test("is never mirrored, which would show a sharing switch as on when it is off", () => {
+    expect(manifest.application[0].$["android:supportsRtl"]).toBe("false");
+    expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+  });
+
+  test("starts on iOS in one scene", () => {
+    expect(ios.infoPlist.UIApplicationSceneManifest).toMatchObject({
+      UIApplicationSupportsMultipleScenes: false,
+      UISceneConfigurations: {
+        UIWindowSceneSessionRoleApplication: [
+          { UISceneDelegateClassName: "EXExpoAppSceneDelegate" },
+        ],
+      },
+    });
+  });
+
   test("is left out of Android's backup", () => {
     expect(manifest.application[0].$["android:allowBackup"]).toBe("false");
   });
@@ -83,6 +99,7 @@ describe("a production build", () => {
       NSContactsUsageDescription: ours,
       NSFaceIDUsageDescription: ours,
       NSMicrophoneUsageDescription: ours,
+      NSPhotoLibraryAddUsageDescription: ours,
       NSPhotoLibraryUsageDescription: ours,
       // expo-dev-client takes this one out while Xcode builds a release, if its words are unchanged.
       NSLocalNetworkUsageDescription: expect.stringMatching(/^Expo Dev Launcher/),
