@@ -26,6 +26,13 @@ async function ensureChannel(): Promise<void> {
   });
 }
 
+/** Android lets the user switch the channel off, and still calls the permission granted. */
+async function channelPermission(): Promise<Permission> {
+  if (Platform.OS !== "android") return "granted";
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE ? "denied" : "granted";
+}
+
 /** iOS can wait for a local time in whatever zone the phone is in. Android needs an instant. */
 function triggerAt(at: Date): Notifications.NotificationTriggerInput {
   const { CALENDAR, DATE } = Notifications.SchedulableTriggerInputTypes;
@@ -43,14 +50,14 @@ export const notifier: Notifier = {
   async permission(): Promise<Permission> {
     // Not `status`: Android calls it "denied" before it has ever asked.
     const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (granted) return "granted";
+    if (granted) return channelPermission();
     return canAskAgain ? "undetermined" : "denied";
   },
 
   async requestPermission(): Promise<Permission> {
     await ensureChannel();
     const { granted } = await Notifications.requestPermissionsAsync();
-    return granted ? "granted" : "denied";
+    return granted ? channelPermission() : "denied";
   },
 
   async schedule({ personId, at, title, body }: Reminder): Promise<void> {
