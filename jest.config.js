@@ -3,13 +3,17 @@ const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
 const phoneProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ["<rootDir>/device/**/*.test.{ts,tsx}"],
+  testMatch: ["<rootDir>/{device,test/native}/**/*.test.{ts,tsx}"],
   transform: {
     "\\.[jt]sx?$": [
       "babel-jest",
       { presets: ["babel-preset-expo"], caller: { name: "metro", bundler: "jest", platform } },
     ],
   },
+  setupFiles: ["<rootDir>/test/native/libraries.ts"],
+  transformIgnorePatterns: [
+    "/node_modules/(?!@?react-native|@?expo|@react-navigation/|@shopify/|@exodus/bytes/|standard-navigation/)",
+  ],
   moduleNameMapper,
 });
 
@@ -20,7 +24,11 @@ module.exports = {
       displayName: "node",
       testEnvironment: "node",
       testMatch: ["<rootDir>/**/*.test.ts"],
-      testPathIgnorePatterns: ["/node_modules/", "<rootDir>/device/", "<rootDir>/test/phone/"],
+      testPathIgnorePatterns: [
+        "/node_modules/",
+        "<rootDir>/device/",
+        "<rootDir>/test/(native|phone)/",
+      ],
       transform: {
         "\\.ts$": [
           "babel-jest",

@@ -1,12 +1,10 @@
 import { render, screen } from "@testing-library/react-native";
-import { CameraView, scanFromURLAsync } from "expo-camera";
-import { launchImageLibraryAsync } from "expo-image-picker";
+import { CameraView } from "expo-camera";
 import { Platform } from "react-native";
 
 import { camera } from "../camera";
 
-jest.mock("expo-camera", () => ({ CameraView: () => null, scanFromURLAsync: jest.fn() }));
-jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock("expo-camera", () => ({ CameraView: () => null }));
 
 const LINK = "evermet://card/q7Zp0v_Xk3-LmN8sTu2WcA";
 
@@ -41,30 +39,5 @@ describe("the feed", () => {
     onBarcodeScanned({ data: LINK });
     expect(first).not.toHaveBeenCalled();
     expect(second).toHaveBeenCalledTimes(1);
-  });
-
-  test("lights the torch, and reports a camera that won't start", () => {
-    const onFailure = jest.fn();
-    render(feed({ torchOn: true, onFailure }));
-    nativeView().onMountError({ message: "Camera is in use" });
-    expect(nativeView().enableTorch).toBe(true);
-    expect(onFailure).toHaveBeenCalledTimes(1);
-  });
-});
-
-describe("reading a photo", () => {
-  test("gives null when none is picked", async () => {
-    launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
-    expect(await camera.readPhoto()).toBeNull();
-  });
-
-  test("gives each code in it", async () => {
-    launchImageLibraryAsync.mockResolvedValue({
-      canceled: false,
-      assets: [{ uri: "file:///a.png" }],
-    });
-    scanFromURLAsync.mockResolvedValue([scannedBookmark, { data: LINK, raw: null }]);
-    expect(await camera.readPhoto()).toEqual([BOOKMARK, LINK]);
-    expect(scanFromURLAsync).toHaveBeenLastCalledWith("file:///a.png", ["qr"]);
   });
 });

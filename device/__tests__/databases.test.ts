@@ -1,4 +1,4 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
+import { deleteDatabaseAsync } from "expo-sqlite";
 import { Platform } from "react-native";
 
 import { databases } from "../databases";
@@ -6,7 +6,6 @@ import { databases } from "../databases";
 jest.mock("expo-sqlite", () => ({
   defaultDatabaseDirectory: "/app/SQLite",
   deleteDatabaseAsync: jest.fn(),
-  openDatabaseAsync: jest.fn(),
 }));
 
 const mockFolders = new Map();
@@ -56,13 +55,4 @@ test("an open database is refused, and keeps its journal", async () => {
   const files = onDisk(["a.db", "a.db-wal"], "a.db");
   await expect(databases.remove("a.db")).rejects.toThrow("currently open");
   expect(files.size).toBe(2);
-});
-
-test("a database gets a connection of its own, which takes values as parameters", async () => {
-  const getAllAsync = jest.fn(async () => [{ name: "O'Brien" }]);
-  openDatabaseAsync.mockResolvedValue({ getAllAsync });
-  const database = await databases.open("a.db");
-  expect(await database.query("SELECT ? AS name", ["O'Brien"])).toEqual([{ name: "O'Brien" }]);
-  expect(openDatabaseAsync).toHaveBeenCalledWith("a.db", { useNewConnection: true });
-  expect(getAllAsync).toHaveBeenCalledWith("SELECT ? AS name", ["O'Brien"]);
 });
