@@ -2,8 +2,7 @@ import { Contact, ContactField, ContactsSortOrder } from "expo-contacts";
 import { Platform } from "react-native";
 
 import type { createNativeContacts } from "@/test/fakes/nativeContacts";
-import { readContact } from "@/utils/contacts/read";
-import { parsePhone } from "@/utils/phones/phones";
+import { importedPerson } from "@/test/support/importedPerson";
 
 import { addressBook } from "../addressBook";
 
@@ -36,7 +35,7 @@ const ANA = {
 async function readAs(id: string) {
   const contact = (await addressBook.readPage(0, 500)).find((listed) => listed.id === id)!;
   const dates = await addressBook.readDates(contact);
-  return readContact({ ...contact, dates }, (text) => parsePhone(text, "US"), 2027);
+  return importedPerson({ ...contact, dates });
 }
 
 beforeEach(() => {
@@ -64,29 +63,35 @@ test("pages follow one another in the order of given names", async () => {
 });
 
 test("a contact reads the same on both systems, but for the note that iOS withholds", async () => {
-  expect(await readAs("2")).toMatchObject({
-    name: { firstName: "Ana", lastName: "Ruiz" },
-    details: {
-      phones: [{ number: "+14155550132" }],
-      birthday: { day: 29, month: 2, year: undefined },
-      handles: expect.arrayContaining([{ platform: "x", username: "ana_r" }]),
-    },
-    lines: ["Nickname: Anita", "Anniversary: 18 June"],
-    note: Platform.select({ ios: "", default: "Climbs on Tuesdays" }),
+  const ana = await readAs("2");
+  expect(ana).toMatchObject({
+    firstName: "Ana",
+    lastName: "Ruiz",
+    phones: [{ number: "+14155550132" }],
+    birthdayDay: 29,
+    birthdayMonth: 2,
+    handles: [{ platform: "x", username: "ana_r" }],
   });
+  expect(ana.birthdayYear).toBeUndefined();
+  expect(ana.notes.split(/\n+/)).toEqual([
+    "Nickname: Anita",
+    "Anniversary: 18 June",
+    ...Platform.select({ ios: [], default: ["Climbs on Tuesdays"] }),
+  ]);
 });
 
 test("the nulls and empty texts of a contact with only a company name it", async () => {
   phone.contacts = [
     { id: "7", company: "Harbor Dental", events: [{ label: "birthday", text: null }] },
   ];
-  expect(await readAs("7")).toEqual({
-    name: { firstName: "Harbor Dental", lastName: "" },
-    details: { phones: [], emails: [], handles: [] },
-    lines: [],
-    note: "",
-    remarks: [],
+  const dentist = await readAs("7");
+  expect(dentist).toMatchObject({
+    firstName: "Harbor Dental",
+    lastName: "",
+    phones: [],
+    notes: "",
   });
+  expect(dentist.birthdayDay).toBeUndefined();
 });
 
 if (Platform.OS === "android") {
@@ -96,7 +101,7 @@ if (Platform.OS === "android") {
     await expect(Contact.getAllDetails([ContactField.DATES])).rejects.toThrow("Invalid date");
     await expect(Contact.getAllDetails([ContactField.BIRTHDAY])).rejects.toThrow("ContactField");
 
-    expect((await readAs("2")).details.birthday).toEqual({ day: 29, month: 2 });
+    expect(await readAs("2")).toMatchObject({ birthdayDay: 29, birthdayMonth: 2 });
     await expect(readAs("3")).rejects.toThrow("Invalid date");
   });
 } else {

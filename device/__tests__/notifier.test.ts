@@ -36,7 +36,11 @@ const emitter = nativeModule(
   "getLastNotificationResponse",
   "clearLastNotificationResponse",
 );
-const channels = nativeModule("ExpoNotificationChannelManager", "setNotificationChannelAsync");
+const channels = nativeModule(
+  "ExpoNotificationChannelManager",
+  "getNotificationChannelAsync",
+  "setNotificationChannelAsync",
+);
 const presenter = nativeModule("ExpoNotificationPresenter", "dismissAllNotificationsAsync");
 const handler = nativeModule("ExpoNotificationsHandlerModule", "handleNotificationAsync");
 nativeModule("ExpoNotificationChannelGroupManager");
