@@ -15,6 +15,7 @@ import { healthRoutes } from "./routes/health";
 import { otpRoutes } from "./routes/otp";
 import { pageRoutes } from "./routes/pages";
 import { passkeyRoutes } from "./routes/passkeys";
+import { readCardsAhead } from "./routes/resolveToken";
 import { swapRoutes } from "./routes/swaps";
 import { syncRoutes } from "./routes/sync";
 import { wellKnownRoutes } from "./routes/wellKnown";
@@ -76,6 +77,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
       strictPreflight: false,
     });
   }
+  readCardsAhead(app, context.store);
   await guardRequests(app, context);
   for (const routes of ROUTES) app.register(routes, context);
   return app;

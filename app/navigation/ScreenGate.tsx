@@ -9,7 +9,7 @@ import {
 import { useEffect, type ReactElement } from "react";
 import { useStore } from "zustand";
 
-import { hideToast, showToast } from "@/components";
+import { showToast } from "@/components";
 import { useHasSessionEnded } from "@/hooks/useHasSessionEnded";
 import { useServices } from "@/hooks/useServices";
 
@@ -35,8 +35,6 @@ function StayInFront(): null {
     if (type === "tab") navigation.dispatch(CommonActions.navigate(name));
     else if (screensAbove < routes.length) navigation.dispatch(StackActions.pop(screensAbove));
   }, [isFocused, key, name, navigation]);
-  // The explanation would cover Sign-in's buttons.
-  useEffect(() => hideToast, []);
 
   return null;
 }

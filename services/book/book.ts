@@ -9,7 +9,7 @@ import type { DuplicatePair } from "@/utils/identity/duplicates";
 import { fromPayload, toPayload } from "@/utils/people/payload";
 import { mergeWithinLimits } from "@/utils/people/threeWayMerge";
 import { isSame } from "@/utils/same";
-import { inSlices, yieldToScreen } from "@/utils/slices";
+import { inSlices, mapPaced, yieldToScreen } from "@/utils/slices";
 
 import type { Edit, LocalRecord, Records, WriteOptions } from "../storage/records";
 import { BookIndex, type BookEntry } from "./bookIndex";
@@ -198,9 +198,7 @@ export class Book {
 
   private async take(records: LocalRecord[]): Promise<void> {
     const people = records.filter(({ type }) => type === "person");
-    await inSlices(people, (slice) => {
-      for (const { id, payload } of slice) this.index.put(id, this.fieldsOf(payload));
-    });
+    await mapPaced(people, ({ id, payload }) => this.index.put(id, this.fieldsOf(payload)));
     if (people.length > 0 && this.store.getState().loaded) this.publish(true);
   }
 

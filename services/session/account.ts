@@ -9,6 +9,7 @@ import { Exchange } from "../exchange/exchange";
 import { SwapInbox } from "../exchange/swapInbox";
 import { Reminders } from "../reminders/reminders";
 import { Records } from "../storage/records";
+import { forgetExpiredImport } from "../storage/undoableImport";
 import { Cursor } from "../sync/cursor";
 import { HeldChanges } from "../sync/heldChanges";
 import { openLastSynced } from "../sync/lastSynced";
@@ -53,6 +54,7 @@ export async function openAccount(
   const file = await accounts.openFile(bookId);
   try {
     const records = await Records.open(file, device);
+    await forgetExpiredImport(records);
     const cursor = await Cursor.open(records);
     const outbox = new Outbox(records);
     await takeUpFile(records, cursor, session);

@@ -37,6 +37,16 @@ describe("the simulation catches", () => {
     await expect(run()).rejects.toThrow("Broken: What was removed stays removed");
   });
 
+  test("an edit that beats any deletion", async () => {
+    const { resolveConflict } = reconcile;
+    jest.spyOn(reconcile, "resolveConflict").mockImplementation((conflict, now) => {
+      if (conflict.local.type !== "person" || (conflict.local.payload && conflict.remote.payload))
+        return resolveConflict(conflict, now);
+      return conflict.local.payload ? conflict.local : undefined;
+    });
+    await expect(run()).rejects.toThrow("Broken: A person who was deleted");
+  });
+
   test("a cursor that moves without its page", async () => {
     const { move } = Cursor.prototype;
     jest.spyOn(Cursor.prototype, "move").mockImplementation(function (this: Cursor, to, work) {

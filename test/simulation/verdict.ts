@@ -18,7 +18,7 @@ function judgeUser(world: World, user: UserModel) {
         .account!.exchange.store.getState()
         .scans.filter(({ lineKeptFor }) => lineKeptFor !== "entry"),
     );
-  user.ledger.judge(Object.values(user.payloadsOf("person")), failedScans, world.check);
+  user.ledger.judge(user.payloadsOf("person"), failedScans, world.check);
   const isOfLivingCode = (key: string) =>
     !key.includes("/") || user.payloadsOf("code")[key.split("/")[0]!];
   checkSame(

@@ -49,6 +49,7 @@ export class World {
       if (this.users.at(-1)?.id !== id)
         this.users.push(new UserModel(id, this.server.store, this.check));
       seat.model.user = this.users.at(-1)!;
+      seat.model.user.phones.push(seat.model);
     }
     for (const user of this.users) user.friend = this.users.find((other) => other !== user)!;
   }

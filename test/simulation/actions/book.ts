@@ -56,11 +56,26 @@ async function edit(hands: Hands, person: Person, part: EditedPart) {
   if (edited.notes.length > TEXT_LIMITS.notes) return;
   const [before, after] = [valuesIn(person), valuesIn(edited)];
   const gone = before.filter((value) => !after.includes(value));
+  const { ledger, phones } = model.user;
+  ledger.touch(person.id, model.unheardClockChange ? Infinity : hands.trueTime);
+  // A value that lost a conflict goes to notes, so only one that met none must be gone for good.
+  const isUndisplaced = (value: string, { notes }: PersonFields) =>
+    notes.includes(value) === linesOf(person).some((line) => line.startsWith(value));
+  const isAgreed = (value: string) =>
+    phones.every(({ disk }) =>
+      disk.some(
+        ({ payload }) => valuesIn(payload).includes(value) && isUndisplaced(value, payload),
+      ),
+    );
+  const isItem = part.startsWith("remove");
+  const removed = gone.filter((value) => (isItem ? isUndisplaced(value, person) : isAgreed(value)));
+  // A form that was opened before a sync can start a conflict of its own.
+  if (account.book.get(person.id) !== person && !isItem && !part.startsWith("add"))
+    ledger.unsettle(person.id);
+
   await releasing(hands, gone, () => account.book.edit(person, edited));
   for (const value of after) if (!before.includes(value)) noteSavedInBook(hands, value);
-  // A line such as "City: …" can be written again by another phone that meets the same conflict.
-  if (!part.startsWith("remove") || linesOf(person)[0]?.includes(":")) return;
-  for (const value of gone) model.user.ledger.removeItem(value, model.number);
+  for (const value of removed) ledger.removeItem(value, model.number);
 }
 
 async function importContacts(hands: Hands, picks: number[]) {
@@ -100,7 +115,10 @@ export async function actOnBook(action: BookAction, hands: Hands) {
     case "delete":
       if (!person) return;
       ledger.delete(person.id, model.unheardClockChange ? Infinity : trueTime);
-      return releasing(hands, valuesIn(person), () => book.remove([person.id]));
+      await releasing(hands, valuesIn(person), () => book.remove([person.id]));
+      // Scans and imports change entries too, which the ledger doesn't follow.
+      if (person.source !== "manual" || model.unheardClockChange) return;
+      return ledger.confirmDeletion(person.id, model.number, trueTime);
     case "combine": {
       const { kept, other } = picked(duplicates, action.pick) ?? {
         kept: entries[0]?.person,
@@ -109,7 +127,10 @@ export async function actOnBook(action: BookAction, hands: Hands) {
       if (!kept || !other || kept === other) return;
       const combined = combinePeople(kept, other);
       if (combined.notes.length > TEXT_LIMITS.notes) return;
-      for (const { id } of [kept, other]) ledger.unsettle(id);
+      for (const { id } of [kept, other]) {
+        ledger.unsettle(id);
+        ledger.touch(id, Infinity);
+      }
       return book.combine(kept, other, combined);
     }
     case "import":

@@ -26,6 +26,18 @@ export class Ledger {
   private readonly unsettled = new Set<string>();
   private readonly removedItems = new Map<string, number>();
 
+  /** The last time that the user changed each entry, and the deletions known to be saved. */
+  private readonly touchedAt = new Map<string, number>();
+  private deletions: { id: string; at: number; phone: number }[] = [];
+
+  touch(id: string, at: number) {
+    this.touchedAt.set(id, Math.max(at, this.touchedAt.get(id) ?? 0));
+  }
+
+  confirmDeletion(id: string, phone: number, at: number) {
+    this.deletions.push({ id, phone, at });
+  }
+
   save(value: string, phone: number, at: number) {
     this.saved.set(value, { at, phone });
   }
@@ -52,6 +64,7 @@ export class Ledger {
 
   /** The user chose to discard what this phone had not sent. */
   discard(phone: number) {
+    this.deletions = this.deletions.filter((deletion) => deletion.phone !== phone);
     for (const [value, save] of this.saved) {
       if (save.phone === phone && !this.reachedServer.has(value)) this.saved.delete(value);
     }
@@ -59,7 +72,7 @@ export class Ledger {
   }
 
   sawEntry(id: string, payload: any) {
-    if (payload?.resemblesId) this.unsettle(id);
+    if (payload?.resemblesId) for (const each of [id, payload.resemblesId]) this.unsettle(each);
     for (const value of valuesIn(payload)) {
       this.homes.set(value, (this.homes.get(value) ?? new Set<string>()).add(id));
     }
@@ -70,7 +83,15 @@ export class Ledger {
   }
 
   /** `failedScans` are still shown in Book, with their lines. */
-  judge(book: { notes: string }[], failedScans: unknown, check: Check) {
+  judge(people: Record<string, { notes: string }>, failedScans: unknown, check: Check) {
+    for (const { id, at } of this.deletions) {
+      check(
+        !people[id] || (this.touchedAt.get(id) ?? 0) >= at,
+        "A person who was deleted after their last edit is gone",
+        id,
+      );
+    }
+    const book = Object.values(people);
     const present = new Set(valuesIn([book, failedScans]));
     const homesOf = (value: string) => [...(this.homes.get(value) ?? [])];
     for (const [value, { at }] of this.saved) {

@@ -4,6 +4,7 @@ import type { MemoryStore } from "@/test/server/memoryStore";
 
 import type { Check } from "./check";
 import { Ledger } from "./ledger";
+import type { PhoneModel } from "./phone";
 import { fieldsIn, SharingModel } from "./sharing";
 
 /** One user as the model sees them. */
@@ -12,6 +13,7 @@ export class UserModel {
   readonly sharing: SharingModel;
   /** The code that each of this user's swaps was made from. */
   readonly swapCodes = new Map<string, string>();
+  readonly phones: PhoneModel[] = [];
   friend!: UserModel;
 
   constructor(
