@@ -36,10 +36,6 @@ export function showToast(message: string, tone: ToastTone = "success"): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-export function hideToast(): void {
-  Toast.hide();
-}
-
 /**
  * A toast ends when the screen that it was first drawn over loses focus. One that is shown together
  * with a change of screen is first drawn over the new screen, and so stays.

@@ -37,5 +37,5 @@ export { Switch } from "./Switch";
 export { SyncNotice } from "./SyncNotice";
 export { Tappable } from "./Tappable";
 export { Text } from "./Text";
-export { hideToast, showToast, ToastHost, useToastsAbove } from "./Toast";
+export { showToast, ToastHost, useToastsAbove } from "./Toast";
 export { useToastedAction } from "./useToastedAction";
