@@ -44,7 +44,7 @@ export class Round {
     const { downloader, uploader, progress } = this;
     this.failures.clear();
     downloader.startRound();
-    uploader.batchSize.startSmall();
+    uploader.startRound();
     await this.sendCard();
     let inboxVersion = 0;
     this.isBehind = true;

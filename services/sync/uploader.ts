@@ -1,8 +1,9 @@
 import { LIMITS, MAX_UTF8_BYTES_PER_UNIT } from "@/protocol/limits";
-import { CARD_UPLOAD_ORDER, recordTypesWhere } from "@/protocol/recordTypes";
+import { CARD_UPLOAD_ORDER, recordTypesWhere, type RecordType } from "@/protocol/recordTypes";
 import { isSwitchOff } from "@/protocol/switches";
 import type { PushReply } from "@/protocol/sync";
 import { latestTrueStamp, NO_VERSION } from "@/protocol/versions";
+import { yieldToScreen } from "@/utils/slices";
 
 import type { Api } from "../api/api";
 import { isFinal, Refusal } from "../errors";
@@ -47,7 +48,9 @@ function lengthOf({ version, payload }: UnsentRow): number {
 /** Sends unsent rows, in batches that fit the link. */
 export class Uploader {
   /** In characters of JSON. */
-  readonly batchSize: TransferSize;
+  private readonly batchSize: TransferSize;
+  /** Read while a full batch travels. A pull could outdate it, so it is dropped before any. */
+  private nextBatch: Promise<UnsentRow[]> | undefined;
 
   constructor(
     private readonly parts: UploaderParts,
@@ -56,6 +59,11 @@ export class Uploader {
   ) {
     const largest = Math.floor(LIMITS.pushBytes / MAX_UTF8_BYTES_PER_UNIT);
     this.batchSize = new TransferSize(parts.records.clock.phone, largest);
+  }
+
+  startRound(): void {
+    this.batchSize.startSmall();
+    this.nextBatch = undefined;
   }
 
   /** Values and switches go in one push, so that no scan sees one without the other. */
@@ -73,15 +81,32 @@ export class Uploader {
 
   /** Sends one batch of the other changes. False once there is nothing more to do. */
   async sendBatch(isUpToDate: boolean): Promise<boolean> {
+    const readAhead = await this.nextBatch;
+    this.nextBatch = undefined;
+    let batch = readAhead ?? [];
+    for (const type of OTHER_TYPES) {
+      if (batch.length === 0) batch = await this.readBatch(type, 0, isUpToDate);
+    }
+    const last = batch[LIMITS.pushChanges - 1];
+    if (last && isUpToDate) {
+      this.nextBatch = yieldToScreen()
+        .then(() => this.readBatch(last.type, last.row, isUpToDate))
+        // It is then read again in its turn, where a failure is reported.
+        .catch(() => []);
+    }
+    return this.send(batch);
+  }
+
+  private async readBatch(
+    type: RecordType,
+    afterRow: number,
+    isUpToDate: boolean,
+  ): Promise<UnsentRow[]> {
     const size = this.batchSize.value;
     const limit = Math.min(LIMITS.pushChanges, Math.ceil(size / ENVELOPE_LENGTH));
-    for (const type of OTHER_TYPES) {
-      const rows = await this.parts.outbox.unsent(type, { afterRow: 0, limit, isUpToDate });
-      let length = 0;
-      const batch = rows.filter((row, index) => (length += lengthOf(row)) <= size || index === 0);
-      if (batch.length > 0) return this.send(batch);
-    }
-    return false;
+    const rows = await this.parts.outbox.unsent(type, { afterRow, limit, isUpToDate });
+    let length = 0;
+    return rows.filter((row, index) => (length += lengthOf(row)) <= size || index === 0);
   }
 
   /** Tells whether any row got further: sent, refused, or ready to be sent again. */
@@ -89,7 +114,10 @@ export class Uploader {
     if (batch.length === 0) return false;
     const { records, cursor } = this.parts;
     const reply = await this.push(batch);
-    if (reply.cursor === undefined) this.onNews();
+    if (reply.cursor === undefined) {
+      this.nextBatch = undefined;
+      this.onNews();
+    }
     const latest = latestTrueStamp(records.clock.now());
     let hasProgressed = batch.some(({ stamp }) => stamp > latest);
     records.hasDoubtfulStamps ||= hasProgressed;

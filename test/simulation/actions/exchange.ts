@@ -23,8 +23,9 @@ async function scan(action: Extract<ExchangeAction, { kind: "scan" }>, hands: Ha
   const { values, switches } = card.forCode(codeId).card;
   const fields = FIELDS.filter((field) => switches[field] && values[field]);
   if (action.sendBack) model.offers.push({ codeId, fields });
-  // A second Save of a waiting code takes the place of the first one's choice.
-  else if (exchange.waitingScanOf(token)) model.owesSwap = false;
+  // A second Save of one code takes the place of the first one's choice.
+  else if (exchange.store.getState().scans.some((held) => held.token === token))
+    model.owesSwap = false;
   if (scanned) await exchange.keep(scanned, choices);
   else await exchange.queue(token, choices);
   (scanned ? noteSavedInBook : noteSaved)(hands, choices.howMet);
