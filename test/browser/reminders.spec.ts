@@ -111,4 +111,6 @@ test("a reminder that has fired is no longer the next one", async ({ newAccount,
   await page.clock.runFor(5000);
   await page.clock.fastForward("01:01:00");
   await expect(page.getByRole("button", { name: /Kofi Tomorrow at 9:00/ })).toBeVisible();
+  await page.clock.fastForward("24:00:00");
+  await expect(page.getByRole("button", { name: /Ana May 9, 2026/ })).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { useStore } from "zustand";
 
 import { Avatar, Icon, Notice, Panel, Row } from "@/components";
@@ -9,7 +9,7 @@ import { formatMoment } from "@/utils/dates/dates";
 import { fullName } from "@/utils/people/fields";
 
 /** The soonest reminder that the phone holds, or why there is none. */
-export function NextReminder(): ReactElement {
+export function NextReminder(): ReactElement | null {
   const { book, reminders } = useAccount();
   const { locale } = useDevice();
   const navigation = useNavigation();
@@ -19,6 +19,13 @@ export function NextReminder(): ReactElement {
   const person = useStore(book.store, () => next && book.get(next.personId));
   const hasLeads = useStore(reminders.settings, ({ leadDays }) => leadDays.length > 0);
 
+  // Once all that were planned have fired, the next is one of next year's.
+  const haveAllFired = planned.length > 0 && !next;
+  useEffect(() => {
+    if (haveAllFired) void reminders.replan();
+  }, [haveAllFired, reminders]);
+
+  if (haveAllFired) return null;
   if (!hasLeads) return <Notice tone="warning" message="None. Tick at least one day above." />;
   if (!next || !person) {
     return (
