@@ -137,3 +137,15 @@ test("the Undo lasts 30 days", async () => {
   now.mockReturnValue(importedAt + 31 * DAY_MS);
   expect([await undoable(phone), idsInUndo(phone)]).toEqual([undefined, []]);
 });
+
+test("an expired Undo leaves the disk at the next launch, though Import is never opened", async () => {
+  const phone = await newPhone([ANA]);
+  await runImport(phone);
+  phone.setOnline(false);
+  await phone.restart();
+  expect(idsInUndo(phone)).toHaveLength(1);
+  const { clock } = phone.device;
+  jest.spyOn(clock, "now").mockReturnValue(clock.now() + 31 * DAY_MS);
+  await phone.restart();
+  expect(idsInUndo(phone)).toEqual([]);
+});
