@@ -15,8 +15,8 @@ ALTER TABLE swaps
   ADD met_date text,
   -- The hash of the recipient's token that the swap came through.
   ADD token_hash text,
-  -- One such hash for each time that this sender was dismissed.
-  ADD dismissed_through text[] NOT NULL DEFAULT '{}',
+  -- The id of each of this sender's swaps that was dismissed, with such a hash.
+  ADD dismissals jsonb NOT NULL DEFAULT '{}',
   -- The swaps that this one replaced, newest first, so that a late retry of one does nothing.
   ADD earlier_ids uuid[] NOT NULL DEFAULT '{}';
 

@@ -14,6 +14,7 @@ type SwapWork = Pick<PushPlan, "swapAnswers" | "switchedOff">;
 export const INBOX_VERSION = "coalesce((SELECT version FROM inboxes WHERE user_id = $1), 0)";
 
 const PENDING = "FROM swaps WHERE recipient_id = $1 AND state = 'pending'";
+const SENT_IDS = "(id || earlier_ids)";
 const FORGET_CARD = "snapshot = NULL, code_id = NULL, met_date = NULL";
 
 /**
@@ -48,17 +49,24 @@ async function saveAnswers(
 ): Promise<void> {
   const idsOf = (answer: SwapAnswer): string[] =>
     answers.filter(({ state }) => state === answer).map(({ id }) => id);
+  const [dismissed, accepted] = [idsOf("dismissed"), idsOf("accepted")];
+  // A dismissal counts though its swap has been replaced, or resending often would escape the count.
   await query(
-    `UPDATE swaps SET state = 'dismissed', ${FORGET_CARD},
-       dismissed_through = array_append(dismissed_through, token_hash)
-     WHERE recipient_id = $1 AND id = ANY ($2) AND state = 'pending'`,
-    [userId, idsOf("dismissed")],
+    `UPDATE swaps SET dismissals = (
+       SELECT jsonb_object_agg(sent, token_hash) FROM unnest(${SENT_IDS}) AS sent WHERE sent = ANY ($2)
+     ) || dismissals
+     WHERE recipient_id = $1 AND ${SENT_IDS} && $2 AND state <> 'accepted'`,
+    [userId, dismissed],
   );
   // A card that was dismissed by mistake can still be accepted, which clears its sender's count.
   await query(
-    `UPDATE swaps SET state = 'accepted', ${FORGET_CARD}, dismissed_through = '{}'
-     WHERE recipient_id = $1 AND id = ANY ($2)`,
-    [userId, idsOf("accepted")],
+    `UPDATE swaps SET dismissals = '{}' WHERE recipient_id = $1 AND dismissals <> '{}' AND ${SENT_IDS} && $2`,
+    [userId, accepted],
+  );
+  await query(
+    `UPDATE swaps SET state = CASE WHEN id = ANY ($2) THEN 'accepted' ELSE 'dismissed' END, ${FORGET_CARD}
+     WHERE recipient_id = $1 AND (id = ANY ($2) OR (id = ANY ($3) AND state = 'pending'))`,
+    [userId, accepted, dismissed],
   );
 }
 
@@ -138,7 +146,7 @@ export function swapStore(database: Database): SwapStore {
         );
         const pair = [recipientId, senderId];
         const [history] = await query<SwapHistory>(
-          `SELECT id, earlier_ids AS "earlierIds", dismissed_through AS "dismissedThrough"
+          `SELECT id, earlier_ids AS "earlierIds", dismissals
            FROM swaps WHERE recipient_id = $1 AND sender_id = $2`,
           pair,
         );

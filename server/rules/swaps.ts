@@ -13,11 +13,11 @@ export interface SwapHistory {
   id: string;
   /** Newest first. */
   earlierIds: string[];
-  /** For each dismissal, the hash of the token that its swap came through. */
-  dismissedThrough: string[];
+  /** For each dismissed swap's id, the hash of the token that the sender came through. */
+  dismissals: Record<string, string>;
 }
 
-export interface SwapPlan {
+interface SwapPlan {
   state: "pending" | "dismissed";
   tokenHash: string;
   earlierIds: string[];
@@ -31,7 +31,7 @@ export function planSwap(swap: NewSwap, history: SwapHistory | undefined): SwapP
   const seenIds = history ? [history.id, ...history.earlierIds] : [];
   if (seenIds.includes(swap.id)) return undefined;
   const tokenHash = hash("sha256", swap.recipientToken, "base64url");
-  const dismissals = history?.dismissedThrough.filter((through) => through === tokenHash) ?? [];
+  const dismissals = Object.values(history?.dismissals ?? {}).filter((held) => held === tokenHash);
   return {
     state: dismissals.length < DISMISSALS_THAT_BLOCK ? "pending" : "dismissed",
     tokenHash,

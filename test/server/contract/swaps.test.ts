@@ -143,6 +143,19 @@ onBothStores((server) => {
       await sendAndAnswer();
     });
 
+    test("can't escape the count by resending before each answer comes", async () => {
+      const ids = [randomUUID(), randomUUID(), randomUUID()] as const;
+      await ben.sendCardTo(ana, ids[0]);
+      await ben.sendCardTo(ana, ids[1]);
+      for (let retry = 0; retry < 2; retry++) await ana.push(answer(ids[0], "dismissed"));
+      await ben.sendCardTo(ana, ids[2]);
+      expect(await waitingIds()).toEqual([ids[2]]);
+
+      await ana.push(answer(ids[1], "dismissed"));
+      await ben.sendCardTo(ana);
+      expect(await waitingIds()).toEqual([]);
+    });
+
     test("gets the replies that anyone would, and stops nobody else", async () => {
       await sendAndAnswer("dismissed");
       await sendAndAnswer("dismissed");

@@ -9,7 +9,7 @@ import type { Tables } from "./tables";
 interface InboxLedger {
   version: number;
   /** By sender. */
-  histories: Map<string, SwapHistory & { tokenHash: string; codeId: string }>;
+  histories: Map<string, SwapHistory & { state: string; tokenHash: string; codeId: string }>;
 }
 
 /** What is kept beside an account's waiting swaps, for as long as the account. */
@@ -38,10 +38,13 @@ export function settleSwaps(
   const ledger = ledgerOf(own);
   if (swapAnswers.length > 0) ledger.version += 1;
   for (const { id, state } of swapAnswers) {
-    const history = [...ledger.histories.values()].find((held) => held.id === id);
+    const history = [...ledger.histories.values()].find(
+      (held) => held.id === id || held.earlierIds.includes(id),
+    );
     if (!history) continue;
-    if (own.inbox.some((swap) => swap.id === id)) history.dismissedThrough.push(history.tokenHash);
-    if (state === "accepted") history.dismissedThrough = [];
+    if (state === "accepted") history.dismissals = {};
+    else if (history.state !== "accepted") history.dismissals[id] ??= history.tokenHash;
+    if (state === "accepted" && history.id === id) history.state = state;
     own.inbox = own.inbox.filter((swap) => swap.id !== id);
   }
   for (const { codeId, field } of switchedOff) {
@@ -79,7 +82,7 @@ export function swapStore(tables: Tables): Store["swaps"] {
       if (!plan || recipient.inbox.some((other) => other.id === id)) return;
       const snapshot = snapshotOf(readCardOfCode(tables, senderId, codeId));
       const seq = ++ledger.version;
-      ledger.histories.set(senderId, { dismissedThrough: [], ...history, ...plan, id, codeId });
+      ledger.histories.set(senderId, { dismissals: {}, ...history, ...plan, id, codeId });
       recipient.inbox = recipient.inbox.filter((other) => other.senderId !== senderId);
       if (plan.state === "pending") {
         recipient.inbox.push({ id, senderId, metDate, createdAt, seq, snapshot });
