@@ -39,7 +39,8 @@ export function privacyPage({ contactEmail }: Pick<Settings, "contactEmail">): P
           <li>Your email address, and when you signed up.</li>
           <li>
             The people in your book, with all that you wrote about them. From your phone's contacts
-            or a file, only those that you tick.
+            or a file, only those that you tick. An entry also remembers the card that it last
+            received, and fingerprints of what was imported, until you delete that person.
           </li>
           <li>Your card, your codes with their names and switches, and your reminder settings.</li>
           <li>
@@ -60,14 +61,15 @@ export function privacyPage({ contactEmail }: Pick<Settings, "contactEmail">): P
         <h2>Delete your account</h2>
         <p>
           In the app, open the menu, then <strong>Account</strong>, then
-          <strong>Delete account</strong>. Your book, card and codes, and the cards that you sent
-          back, leave the server at once. Each of your phones erases its copy when it next connects.
-          To keep a copy, use <strong>Export</strong> first.
+          <strong>Delete account and data</strong>. Your book, card and codes, and the cards that
+          you sent back, leave the server at once. Each phone that is signed in erases its copy when
+          it next connects. To keep a copy, use <strong>Export</strong> first.
         </p>
         <p>If you can't use the app, write to the operator from your account's address.</p>
         <p>
-          What stays: your entry in the books of people who saved your card, the operator's backups,
-          and a marker for each sign-in, tied to nobody, that tells its phone of the deletion.
+          What stays: your entry in the books of people who saved your card, a book that a phone
+          kept when you signed out there, your phones' own backups, the operator's backups, and a
+          marker for each sign-in, tied to nobody, that tells its phone of the deletion.
         </p>
       </section>
       <section>
