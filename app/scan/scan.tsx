@@ -3,6 +3,7 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button, ButtonRow, Screen, useToastedAction } from "@/components";
+import { SPACE } from "@/constants/theme";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import { UserError } from "@/utils/errors";
@@ -13,6 +14,7 @@ import { CodeOffer } from "./components/CodeOffer";
 import { OccasionRow } from "./components/OccasionRow";
 import { PasteLinkDialog } from "./components/PasteLinkDialog";
 import { useCodeReader } from "./useCodeReader";
+import { useIsCramped } from "./useIsCramped";
 import { describeForeignCode } from "./wording";
 
 export function ScannerScreen(): ReactElement {
@@ -22,6 +24,7 @@ export function ScannerScreen(): ReactElement {
   const { overlay, onCameraCode, openOrOffer, open, closeOffer } = useCodeReader();
   // Without icons the buttons still share a line, and leave the camera its room.
   const isNarrow = useIsNarrow();
+  const isCramped = useIsCramped();
   const [isPasting, setPasting] = useState(false);
 
   const readFromPhoto = useToastedAction(async () => {
@@ -30,8 +33,16 @@ export function ScannerScreen(): ReactElement {
     if (codes) openOrOffer(exchange.readCodes(codes));
   });
 
+  const offer = overlay?.kind === "offer" && (
+    <CodeOffer
+      summary={describeForeignCode(overlay.code)}
+      onAdd={() => open(overlay.code)}
+      onClose={() => closeOffer(overlay.code)}
+    />
+  );
+
   return (
-    <Screen title="Scan" subtitle="Point the camera at their code">
+    <Screen title="Scan" subtitle="Point the camera at their code" footer={isCramped && offer}>
       <OccasionRow />
       <View style={styles.camera}>
         {isFocused && <CameraArea onCode={(content) => isPasting || onCameraCode(content)} />}
@@ -39,13 +50,7 @@ export function ScannerScreen(): ReactElement {
         {overlay?.kind === "repeat" && (
           <CameraHint message="You've scanned this code." onOpenAgain={() => open(overlay.code)} />
         )}
-        {overlay?.kind === "offer" && (
-          <CodeOffer
-            summary={describeForeignCode(overlay.code)}
-            onAdd={() => open(overlay.code)}
-            onClose={() => closeOffer(overlay.code)}
-          />
-        )}
+        {!isCramped && <View style={styles.overCamera}>{offer}</View>}
       </View>
       <ButtonRow>
         <Button
@@ -73,4 +78,5 @@ export function ScannerScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   camera: { flexGrow: 1 },
+  overCamera: { position: "absolute", start: SPACE.md, end: SPACE.md, bottom: SPACE.md },
 });

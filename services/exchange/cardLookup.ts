@@ -10,13 +10,9 @@ import type { ExchangeParts } from "./parts";
 
 export type ScannedCard = Required<CardReceipt>;
 
-export function refuseOwnCode({ codes }: ExchangeParts, token: string): void {
-  if (codes.isOwnToken(token)) throw new OwnCodeError();
-}
-
 export async function lookUpCard(parts: ExchangeParts, token: string): Promise<ScannedCard> {
-  const { api, inbox, userId } = parts;
-  refuseOwnCode(parts, token);
+  const { api, codes, inbox, userId } = parts;
+  if (codes.isOwnToken(token)) throw new OwnCodeError();
   const receipt = await api.cards.resolveCard(token);
   if (receipt.card.ownerId === userId) throw new OwnCodeError();
   return { ...receipt, token, overtakesSwap: await inbox.holdsCardOf(receipt.card.ownerId) };

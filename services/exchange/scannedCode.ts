@@ -6,9 +6,12 @@ import { readContact, type ReadContact } from "@/utils/contacts/read";
 import { localDate } from "@/utils/dates/dates";
 import { UserError } from "@/utils/errors";
 import { reachKeysOf } from "@/utils/identity/traits";
-import { readForeignCode, type ForeignCode } from "@/utils/scannedCodes/foreignCode";
+import {
+  readForeignCode,
+  type ForeignCode,
+  type ForeignCodeKind,
+} from "@/utils/scannedCodes/foreignCode";
 
-import { refuseOwnCode } from "./cardLookup";
 import { OwnCodeError } from "./failures";
 import type { ExchangeParts } from "./parts";
 
@@ -18,6 +21,19 @@ export type ScannedCode = { text: string; token: string } | ForeignScan;
 export interface ForeignScan {
   text: string;
   foreign: ForeignCode;
+}
+
+const FOREIGN_RANKS: Record<ForeignCodeKind, number> = {
+  contact: 1,
+  profile: 2,
+  phone: 2,
+  email: 2,
+  link: 3,
+};
+
+/** The lower, the more the code says about a person. */
+function rankOf(code: ScannedCode): number {
+  return "token" in code ? 0 : FOREIGN_RANKS[code.foreign.kind];
 }
 
 /** Reads a contact as an import does. */
@@ -40,23 +56,26 @@ function isOwnPlainCode(
   return reachKeysOf(details).every((key) => ownKeys.includes(key));
 }
 
-/** The code to open among those found together, ours before any other. It throws if there is none. */
+/**
+ * The code to open among those found together: an Evermet code, or else the one that holds most,
+ * and the first of equals. It throws if there is none but the user's own.
+ */
 export function pickCode(
   parts: ExchangeParts,
   texts: readonly string[],
   tokenIn: (text: string, serverUrl: string) => string | undefined,
 ): ScannedCode {
-  for (const text of texts) {
+  const codes = texts.flatMap((text): ScannedCode[] => {
     const token = tokenIn(text, parts.device.serverUrl);
-    if (!token) continue;
-    refuseOwnCode(parts, token);
-    return { text, token };
-  }
-  for (const text of texts) {
+    if (token) return [{ text, token }];
     const foreign = readForeignCode(text);
-    if (!foreign) continue;
-    if (isOwnPlainCode(parts, foreign)) throw new OwnCodeError();
-    return { text, foreign };
-  }
-  throw new UserError(NOT_A_CARD_MESSAGE);
+    return foreign ? [{ text, foreign }] : [];
+  });
+  const isOwn = (code: ScannedCode): boolean =>
+    "token" in code ? parts.codes.isOwnToken(code.token) : isOwnPlainCode(parts, code.foreign);
+  const [best] = codes
+    .filter((code) => !isOwn(code))
+    .sort((left, right) => rankOf(left) - rankOf(right));
+  if (best) return best;
+  throw codes.length > 0 ? new OwnCodeError() : new UserError(NOT_A_CARD_MESSAGE);
 }

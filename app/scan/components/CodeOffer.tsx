@@ -13,7 +13,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** Lies over the foot of the camera's picture, once another app's code has been read. */
+/** Offers to add from another app's code. */
 export function CodeOffer({ summary, onAdd, onClose }: Props): ReactElement {
   useAnnouncement(`${NOT_A_CARD_MESSAGE} ${summary}`);
   return (
@@ -23,7 +23,7 @@ export function CodeOffer({ summary, onAdd, onClose }: Props): ReactElement {
           <Text variant="secondary" color="muted">
             {NOT_A_CARD_MESSAGE}
           </Text>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="bodyStrong" numberOfLines={3}>
             {summary}
           </Text>
         </View>
@@ -41,13 +41,7 @@ export function CodeOffer({ summary, onAdd, onClose }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  offer: {
-    position: "absolute",
-    start: SPACE.md,
-    end: SPACE.md,
-    bottom: SPACE.md,
-    boxShadow: SHADOWS.floating,
-  },
+  offer: { boxShadow: SHADOWS.floating },
   head: { flexDirection: "row", alignItems: "flex-start" },
   words: { flex: 1 },
   close: { marginTop: -SPACE.md, marginEnd: -SPACE.md },

@@ -8,6 +8,7 @@ import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useAccount } from "@/hooks/useServices";
 import type { Occasion } from "@/services/exchange/exchangeState";
 
+import { useIsCramped } from "../useIsCramped";
 import { useOccasion } from "../useOccasion";
 import { useSwapDraft, type SwapDraft } from "../useSwapDraft";
 
@@ -16,8 +17,8 @@ function describeSwap(occasion: Occasion, { choice, code }: SwapDraft): string {
   return `sends your ${code?.isOnlyOne ? "card" : code?.label} back`;
 }
 
-function describeOccasion(occasion: Occasion, swap: SwapDraft): string {
-  const details = [occasion.metPlace, ...occasion.tags].filter(Boolean);
+function describeOccasion(occasion: Occasion, swap: SwapDraft, isBrief: boolean): string {
+  const details = isBrief ? [] : [occasion.metPlace, ...occasion.tags].filter(Boolean);
   const words = describeSwap(occasion, swap);
   if (details.length === 0) return words.replace(/^./, (initial) => initial.toUpperCase());
   return [...details, words].filter(Boolean).join(" · ");
@@ -30,6 +31,7 @@ export function OccasionRow(): ReactElement {
   const occasion = useOccasion();
   const swap = useSwapDraft(occasion);
   const isNarrow = useIsNarrow();
+  const isCramped = useIsCramped();
   const end = useToastedAction(() => exchange.occasion.end());
 
   return (
@@ -37,8 +39,10 @@ export function OccasionRow(): ReactElement {
       <Row
         icon={isNarrow ? undefined : "flag-outline"}
         title={occasion?.howMet ?? "Start an occasion"}
-        subtitle={occasion ? describeOccasion(occasion, swap) : "For meeting many people"}
-        lines={3}
+        subtitle={
+          occasion ? describeOccasion(occasion, swap, isCramped) : "For meeting many people"
+        }
+        lines={isCramped ? 2 : 3}
         accessory={!occasion && <Icon name="chevron-forward" color="muted" />}
         control={
           occasion && <Button variant="plain" label="End" onPress={end} style={styles.end} />
