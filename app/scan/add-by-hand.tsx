@@ -7,6 +7,7 @@ import { useNow } from "@/hooks/useNow";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import { candidatesForContact } from "@/services/exchange/candidates";
 import type { PendingScan } from "@/services/exchange/exchangeState";
+import { nameWithoutRemark } from "@/services/exchange/pendingScans";
 import { readScannedContact } from "@/services/exchange/scannedCode";
 import { formatMoment } from "@/utils/dates/dates";
 import { readWords } from "@/utils/forms/contactText";
@@ -28,7 +29,7 @@ function NameForm({ scan }: { scan: PendingScan }): ReactElement {
   const time = formatMoment(Date.parse(scan.scannedAt), useNow(), device.locale);
   const known = usePersonWithToken(scan.token);
   const [typedName, setName] = useState<string>();
-  const name = typedName ?? (known ? fullName(known) : scan.name);
+  const name = typedName ?? (known ? fullName(known) : nameWithoutRemark(scan.name));
   const contact = readScannedContact({ id: scan.id, fullName: readWords(name) }, device);
   const hasName = contact.details.name !== undefined;
   const draft = useKeepDraft({

@@ -32,7 +32,7 @@ function ContactForm({ contact, hasName }: ForeignCode): ReactElement {
   const [typedName, setName] = useState("");
   const named = withTypedName(scanned, typedName);
   const name = named.details.name ?? "";
-  const failed = useFailedScans(scanned.details.name);
+  const failed = useFailedScans(name);
   const draft = useKeepDraft({
     findCandidates: () => candidatesForContact(book, named),
     metDate: localIsoDate(useNow()),

@@ -1,9 +1,9 @@
 import { useCallback, useSyncExternalStore } from "react";
+import { useStore } from "zustand";
 
 import { useAccount, useDevice } from "@/hooks/useServices";
 import type { Occasion } from "@/services/exchange/exchangeState";
 import { lapsesAt } from "@/services/exchange/occasions";
-import { useStore } from "zustand";
 
 /** The occasion that is on, if any. */
 export function useOccasion(): Occasion | undefined {

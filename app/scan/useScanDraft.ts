@@ -30,16 +30,17 @@ export function useScanDraft(token: string, card: SharedCard | undefined): ScanD
   const { book, exchange } = useAccount();
   const known = usePersonWithToken(token);
   const [waiting] = useState(() => exchange.waitingScanOf(token));
-  const failed = useFailedScans(card?.displayName);
+  const [typedName, setName] = useState<string>();
+  const shownName = typedName ?? (waiting?.name || (known ? fullName(known) : ""));
+  const failed = useFailedScans(card?.displayName ?? shownName.trim());
   const draft = useKeepDraft({
     findCandidates: () => (card ? candidatesForCard(book, card) : { known, matches: [] }),
     metDate: localIsoDate(useNow()),
     earlier: failed.resumed ?? waiting,
   });
   const swap = useSwapDraft(waiting ?? exchange.occasion.current());
-  const [typedName, setName] = useState<string>();
   const name = {
-    value: typedName ?? (waiting?.name || (known ? fullName(known) : "")),
+    value: shownName,
     isEdited: !!typedName,
     isValid: isValidName(typedName ?? ""),
     set: setName,

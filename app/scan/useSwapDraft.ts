@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useCodes, type CodeWithCard } from "@/hooks/useCodes";
 import { MAIN_CODE_ID } from "@/protocol/codes";
 
-export interface SwapChoice {
+interface SwapChoice {
   sendBack: boolean;
   codeId: string;
 }

@@ -37,8 +37,15 @@ export function keptMessage(name: string, { target }: KeepDraft): string {
   return target ? `Updated ${fullName(target)}.` : `Added ${name}.`;
 }
 
-export function waitingOutcome(known: Person | undefined): string {
-  return `Will be ${known ? "updated" : "added"} when you're online`;
+/** A phone whose requests fail at the server is online already. */
+export function waitingOutcome(known: Person | undefined, isServerFailing: boolean): string {
+  const when = isServerFailing ? "their card arrives" : "you're online";
+  return `Will be ${known ? "updated" : "added"} when ${when}`;
+}
+
+export function whereTextIsKept({ lineKeptFor }: PendingScan): string {
+  if (lineKeptFor === "entry") return "What you wrote is in their entry.";
+  return `What you wrote is kept ${lineKeptFor ? "for the next scan" : "in Book"}.`;
 }
 
 /** Every how-met line that a scan holds. */

@@ -5,6 +5,8 @@ import type { ReadContact } from "@/utils/contacts/read";
 import { isUnreachable } from "@/utils/identity/compare";
 import type { Match } from "@/utils/identity/matches";
 import { matchesForContact } from "@/utils/identity/recognise";
+import { fullName } from "@/utils/people/fields";
+import { nameWordsOf } from "@/utils/people/match";
 
 import type { Book } from "../book/book";
 
@@ -19,10 +21,14 @@ export interface Candidates {
   likely?: Person;
 }
 
-/** A namesake who came from another code, or was added by hand when a scan failed. */
+/**
+ * A namesake who came from another code, or was added by hand when a scan failed. One evening may
+ * bring two Toms, so a first name alone is not enough once the entry has details of its own.
+ */
 function isEarlierScan({ person, shared, difference }: Match): boolean {
   if (person.source !== "scan" || difference) return false;
-  return shared.includes("name") || (shared.includes("firstName") && isUnreachable(person));
+  if (isUnreachable(person)) return shared.includes("name") || shared.includes("firstName");
+  return shared.includes("name") && (shared.length > 1 || nameWordsOf(fullName(person)).length > 1);
 }
 
 export function candidatesForCard(book: Book, card: SharedCard): Candidates {

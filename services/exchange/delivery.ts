@@ -74,7 +74,7 @@ export class Delivery {
   }
 
   /** The line of a revoked scan goes to its person if they are known, and is kept otherwise. */
-  private failScan(waiting: PendingScan, failure: Failure): Promise<void> {
+  failScan(waiting: PendingScan, failure: Failure): Promise<void> {
     return this.commit(waiting, (scan, { scans }) => {
       const failed = (lineKeptFor?: PendingScan["lineKeptFor"]): Outcome => ({
         scans: upsert(scans, { ...scan, failure, lineKeptFor }),

@@ -81,6 +81,10 @@ export class Exchange {
     return pickCode(this.parts, [text], tokenInText);
   }
 
+  scanWithId(id: string): PendingScan | undefined {
+    return this.table.state.scans.find((scan) => scan.id === id);
+  }
+
   waitingScanOf(token: string): PendingScan | undefined {
     return this.table.state.scans.find((scan) => scan.token === token && isWaiting(scan));
   }
@@ -121,17 +125,27 @@ export class Exchange {
     await this.writer.saveScan(choices, { token, ...this.swapOf(choices) });
   }
 
-  /** Keeps what was typed for a code that was then refused, as a failed scan. Gives that scan's id. */
-  keepForNextScan(token: string, choices: ScanChoices, failure: Failure): Promise<string> {
-    const scan = { token, failure, ...this.swapOf(choices) };
-    return this.writer.saveScan(choices, { ...scan, lineKeptFor: "nextScan" });
+  /**
+   * Keeps what was typed for a code that was then refused: in the entry that has the code, or else
+   * for the next scan. Gives the failed scan, which says which.
+   */
+  async keepRefused(
+    token: string,
+    choices: ScanChoices,
+    failure: Failure,
+  ): Promise<PendingScan | undefined> {
+    const plan = { token, failure, ...this.swapOf(choices) };
+    const id = await this.writer.saveScan(choices, { ...plan, lineKeptFor: "nextScan" });
+    const scan = this.scanWithId(id);
+    if (scan?.personId) await this.delivery.failScan(scan, failure);
+    return this.scanWithId(id);
   }
 
   /** A scan that went through while it was being edited is queued again, to carry the new text. */
   editScan(scan: PendingScan, edits: SwapChoice & { name: string; howMet: string }): Promise<void> {
     const { device, records } = this.parts;
     return this.table.update(({ scans }) => {
-      const held = scans.find(({ id }) => id === scan.id);
+      const held = this.scanWithId(scan.id);
       const swap = this.swapOf(edits);
       const howMet = checkHowMet(edits.howMet);
       const edited: PendingScan = {

@@ -12,7 +12,7 @@ import {
   type ExchangeState,
 } from "./exchangeState";
 
-export type StateChange = (state: ExchangeState) => Partial<ExchangeState>;
+type StateChange = (state: ExchangeState) => Partial<ExchangeState>;
 
 export type Outcome = Partial<ExchangeState> & { entry?: PersonWrite };
 

@@ -7,13 +7,14 @@ import { withTypedTags } from "@/utils/people/tags";
 import type { Occasion } from "./exchangeState";
 import type { ExchangeTable } from "./exchangeTable";
 import type { ExchangeParts } from "./parts";
+import { withoutCarriedLines } from "./pendingScans";
 import { checkHowMet, withTaggedMeeting } from "./placement";
 
 /** An occasion ends by itself once it has gone unused for this long. */
 export const OCCASION_IDLE_HOURS = 18;
 
 /** An occasion as its form holds it. */
-export interface OccasionText extends Pick<Occasion, "howMet" | "sendBack" | "codeId"> {
+interface OccasionText extends Pick<Occasion, "howMet" | "sendBack" | "codeId"> {
   metPlace: string;
   /** With commas between them. */
   tags: string;
@@ -51,7 +52,7 @@ export class Occasions {
       tags: OCCASION_READERS.tags(tags),
       usedAt: this.parts.device.clock.now(),
     };
-    await this.table.update(() => ({ occasion }));
+    await this.table.update(({ scans }) => ({ occasion, scans: withoutCarriedLines(scans) }));
   }
 
   end(): Promise<void> {

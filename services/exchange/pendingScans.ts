@@ -16,6 +16,12 @@ export function answersIn(scan: PendingScan): ScanAnswers {
   return { name, meetings: [{ howMet, isSuggestion, metDate, metPlace, tags }, ...alsoMet] };
 }
 
+/** Whether `name` has every word of `other`, in any case and order. */
+export function hasAllWordsOf(name: string, other: string): boolean {
+  const words = nameWordsOf(name);
+  return nameWordsOf(other).every((word) => words.includes(word));
+}
+
 /** A later line takes an earlier one's place only if no typed word is lost by that. */
 function withLaterMeeting(meetings: Meetings, later: DatedMeeting): Meetings {
   if (later.isSuggestion) return meetings;
@@ -30,10 +36,15 @@ function withLaterMeeting(meetings: Meetings, later: DatedMeeting): Meetings {
   return meetings.map((held) => (held === repeated ? merged : held)) as Meetings;
 }
 
+function joinNames(earlier: string, later: string): string {
+  if (!earlier || hasAllWordsOf(later, earlier)) return later;
+  return !later || hasAllWordsOf(earlier, later) ? earlier : `${later}, ${earlier}`;
+}
+
 /** Joins the answers of several scans of one person, given oldest first. */
 export function joinAnswers(all: readonly ScanAnswers[]): ScanAnswers {
   return all.reduce((earlier, later) => ({
-    name: later.name || earlier.name,
+    name: joinNames(earlier.name, later.name),
     meetings: later.meetings.reduce(withLaterMeeting, earlier.meetings),
   }));
 }
@@ -55,23 +66,31 @@ export function resumableIn(scans: readonly PendingScan[]): PendingScan[] {
   return scans.filter((scan) => !isWaiting(scan) && holdsTypedText(scan));
 }
 
+/** The "Dev" of "Dev, green hat" or "Dev (Ana's friend)". */
+export function nameWithoutRemark(name: string): string {
+  return name.replace(/(?:[,(]| [-–] ).*/, "").trim();
+}
+
+/** "Dev" may be Dev Patel, but Priya Patel and Dev Singh, who share a word with him, are not. */
+function mayBeOnePerson(one: string, other: string): boolean {
+  const [left, right] = [nameWithoutRemark(one), nameWithoutRemark(other)];
+  return hasAllWordsOf(left, right) || hasAllWordsOf(right, left);
+}
+
 /**
  * The failed scan that a new one most likely repeats. A dead token doesn't tell whose it was, so
- * this goes by the name that the user gave, or else by the new scan being the very next.
+ * this goes by the two scans' names, or else by the new scan being the very next.
  */
 export function likelyResumed(
   scans: readonly PendingScan[],
-  cardName: string | undefined,
+  newName: string | undefined,
 ): PendingScan | undefined {
-  const cardWords = nameWordsOf(cardName ?? "");
   return resumableIn(scans).findLast(({ name, lineKeptFor }) =>
-    name && cardName
-      ? nameWordsOf(name).some((word) => cardWords.includes(word))
-      : lineKeptFor === "nextScan",
+    name && newName ? mayBeOnePerson(name, newName) : lineKeptFor === "nextScan",
   );
 }
 
-/** After any scan is saved, no line is meant for the next one any more. */
+/** Once a scan is saved or an occasion starts, no line is meant for the next scan any more. */
 export function withoutCarriedLines(scans: PendingScan[]): PendingScan[] {
   return scans.map((scan) =>
     scan.lineKeptFor === "nextScan" ? { ...scan, lineKeptFor: undefined } : scan,

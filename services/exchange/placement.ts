@@ -6,7 +6,6 @@ import { UserError } from "@/utils/errors";
 import { readText, readWords } from "@/utils/forms/contactText";
 import { blankPerson, fullName } from "@/utils/people/fields";
 import { canTakeCardOf } from "@/utils/identity/compare";
-import { nameWordsOf } from "@/utils/people/match";
 import { withMeeting } from "@/utils/people/meeting";
 import { addToNotes } from "@/utils/people/notes";
 import { withTypedTags } from "@/utils/people/tags";
@@ -14,7 +13,7 @@ import { withTypedTags } from "@/utils/people/tags";
 import type { Book } from "../book/book";
 import { candidatesForCard } from "./candidates";
 import type { DatedMeeting } from "./exchangeState";
-import type { ScanAnswers } from "./pendingScans";
+import { hasAllWordsOf, type ScanAnswers } from "./pendingScans";
 
 const requiredHowMetSchema = howMetSchema.min(1, "Write a few words on how you met.");
 
@@ -58,8 +57,7 @@ export function withTaggedMeeting(
 /** Writes the user's answers into an entry. A name that says more than the entry's goes to notes. */
 export function withAnswers(person: PersonFields, { name, meetings }: ScanAnswers): PersonFields {
   const met = meetings.reduce(withTaggedMeeting, person);
-  const heldWords = nameWordsOf(fullName(person));
-  const saysMore = name !== "" && nameWordsOf(name).some((word) => !heldWords.includes(word));
+  const saysMore = name !== "" && !hasAllWordsOf(fullName(person), name);
   const notes = saysMore ? addToNotes(met.notes, [`Noted as: ${name}`]) : met.notes;
   if (countCharacters(notes) > TEXT_LIMITS.notes) {
     throw new UserError(

@@ -1,11 +1,11 @@
 import { ALL_ON, shareCard } from "@/protocol/sharing";
 import type { Contact } from "@/types/addressBook";
 import { NOT_A_CARD_MESSAGE } from "@/utils/card/link";
-import { detailsOf } from "@/utils/card/receive";
 import { readContact, type ReadContact } from "@/utils/contacts/read";
 import { localDate } from "@/utils/dates/dates";
 import { UserError } from "@/utils/errors";
 import { reachKeysOf } from "@/utils/identity/traits";
+import { detailsOf } from "@/utils/people/cardMemory";
 import {
   readForeignCode,
   type ForeignCode,

@@ -141,9 +141,13 @@ export class SwapInbox {
     return personId;
   }
 
-  /** Accepts every swap that needs no choice of the user's, and says how many those were. */
+  /**
+   * Accepts every swap that needs no choice of the user's, and says how many those were. Any that
+   * arrive meanwhile stay: the user wasn't asked.
+   */
   async acceptAll(choicesFor: (swap: Swap) => KeepChoices): Promise<number> {
     const { book, records } = this.parts;
+    const { newestAt } = this.store.getState();
     let total = 0;
     let batch: Swap[] = [];
     do {
@@ -151,6 +155,7 @@ export class SwapInbox {
       const swaps = await records.file.use((sql) => readSwaps(sql, after, ACCEPTED_AT_A_TIME));
       const acceptedIds: string[] = [];
       const placeOne = (swap: Swap): PersonWrite[] => {
+        if (swap.createdAt > newestAt) return [];
         const write = this.placeUnasked(swap, choicesFor(swap));
         if (write) acceptedIds.push(swap.id);
         return write ? [write] : [];

@@ -1,6 +1,6 @@
 import { cardLink } from "@/utils/card/link";
 
-import { BEN, howMetField, MAYA, openTab, ownCode, toggle } from "./exchangeSteps";
+import { BEN, howMetField, MAYA, nameField, openTab, ownCode, toggle } from "./exchangeSteps";
 import { expect, expectAccessible, test } from "./support/fixtures";
 import { button, shown } from "./support/locators";
 import { expectToast } from "./support/toasts";
@@ -153,6 +153,35 @@ test("a line that was being typed when the code proved revoked fills in the next
   await expect(shown(page, "no longer valid")).toHaveCount(0);
 });
 
+test("a failed scan's line leaves the next scan once that is given another name", async ({
+  newAccount,
+  newPhone,
+}) => {
+  const [maya, ben] = await Promise.all([newAccount(MAYA), newAccount(BEN)]);
+  const phone = await newPhone();
+  const release = await holdCards(phone);
+  await openCardOf(maya, phone);
+  await nameField(phone).fill("Maya, red scarf");
+  await howMetField(phone).fill("Rooftop jazz");
+  await maya.request("POST", "/cards/regenerate");
+  release();
+  await expect(shown(phone.page, "What you wrote is kept for the next scan.")).toBeVisible();
+  await button(phone.page, "Back").click();
+
+  await phone.setOffline(true);
+  await openCardOf(ben, phone);
+  await expect(howMetField(phone)).toHaveValue("Rooftop jazz");
+  await nameField(phone).fill("Ben");
+  await expect(howMetField(phone)).toHaveValue(/^Met on /);
+  await expect(phone.page.getByRole("checkbox", { name: /^Maya/ })).not.toBeChecked();
+  await button(phone.page, "Save").click();
+
+  await button(phone.page, "Add by hand").click();
+  await expect(nameField(phone)).toHaveValue("Maya");
+  await button(phone.page, "Save").click();
+  await expect(shown(phone.page, "Noted as: Maya, red scarf")).toBeVisible();
+});
+
 test("a scan that is saved offline is confirmed, though Book is scrolled down", async ({
   newAccount,
   newPhone,
@@ -168,7 +197,10 @@ test("a scan that is saved offline is confirmed, though Book is scrolled down", 
   await expectToast(page, "Scan saved.", () => button(page, "Save").click());
 });
 
-test("a waiting card back can be cancelled", async ({ newAccount, newPhone }) => {
+test("a waiting swap blames the connection only when there is none, and can be cancelled", async ({
+  newAccount,
+  newPhone,
+}) => {
   const maya = await newAccount(MAYA);
   const phone = await newPhone({ email: (await newAccount(BEN)).email });
   const { page } = phone;
@@ -179,7 +211,9 @@ test("a waiting card back can be cancelled", async ({ newAccount, newPhone }) =>
   await button(page, "Save").click();
   await expect(button(page, "Edit")).toBeVisible();
   await button(page, "Back").click();
-  await expect(shown(page, "Your card goes to Maya Okafor")).toBeVisible();
+  await expect(shown(page, "Still trying to send your card to Maya Okafor.")).toBeVisible();
+  await phone.setOffline(true);
+  await expect(shown(page, "Your card goes to Maya Okafor when you're online.")).toBeVisible();
   await button(page, "Cancel").click();
   await expect(shown(page, "Your card goes to")).toHaveCount(0);
 });

@@ -15,14 +15,16 @@ import { OccasionBadges } from "./OccasionBadges";
 export function AcceptAllDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { exchange, inbox } = useAccount();
   const { languageTag } = useDevice().locale;
-  const [{ count }] = useState(inbox.store.getState);
   const waiting = useStore(inbox.store, (state) => state.count);
+  // The question counts the cards that arrive until it is answered.
+  const [count = waiting, setCount] = useState<number>();
   const [occasion] = useState(() => exchange.occasion.current());
   const [typed, setTyped] = useState(occasion?.howMet ?? "");
   const cards = (amount: number): string => formatCount(amount, "card", languageTag);
 
   const accept = useAction(async () => {
     const howMet = typed.trim() && checkHowMet(typed);
+    setCount(waiting);
     const accepted = await inbox.acceptAll((swap) => ({
       howMet: howMet || dateSuggestion(metDateOf(swap), languageTag),
       isSuggestion: !howMet,

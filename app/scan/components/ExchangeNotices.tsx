@@ -8,6 +8,7 @@ import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import { isWaiting } from "@/services/exchange/exchangeState";
 
+import { useWaitingOutcome } from "../useWaitingOutcome";
 import { FailedScanNotice } from "./FailedScanNotice";
 import { OutgoingSwapNotice } from "./OutgoingSwapNotice";
 import { WaitingScanRow } from "./WaitingScanRow";
@@ -46,6 +47,7 @@ function Fold({ icon, tone, title, subtitle, children }: FoldProps): ReactElemen
 export function ExchangeNotices(): ReactElement {
   const { scans, swaps } = useStore(useAccount().exchange.store);
   const failedScans = scans.filter((scan) => !isWaiting(scan));
+  const outcome = useWaitingOutcome();
   const hasFailedSwap = !swaps.every(isWaiting);
 
   return (
@@ -70,7 +72,7 @@ export function ExchangeNotices(): ReactElement {
           <OutgoingSwapNotice key={swap.id} swap={swap} />
         ))}
       </Fold>
-      <Fold icon="time-outline" title="scans waiting" subtitle="Will be added when you're online.">
+      <Fold icon="time-outline" title="scans waiting" subtitle={outcome}>
         {scans.filter(isWaiting).map((scan) => (
           <Panel key={scan.id}>
             <WaitingScanRow scan={scan} />

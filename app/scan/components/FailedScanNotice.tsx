@@ -9,7 +9,7 @@ import { canRetry, holdsTypedText } from "@/services/exchange/pendingScans";
 import { fullName } from "@/utils/people/fields";
 
 import { usePersonWithToken } from "../usePersonWithToken";
-import { textOf } from "../wording";
+import { textOf, whereTextIsKept } from "../wording";
 
 export function FailedScanNotice({ scan }: { scan: PendingScan }): ReactElement {
   const navigation = useNavigation();
@@ -24,7 +24,7 @@ export function FailedScanNotice({ scan }: { scan: PendingScan }): ReactElement 
   const sentences = [
     `This scan ${result}${scan.sendBack ? ", and your card wasn't sent back" : ""}.`,
     scan.failure?.message,
-    isLineSaved && "What you wrote is in their entry.",
+    isLineSaved && whereTextIsKept(scan),
   ];
   const actions = [
     canRetry(scan) && { label: "Try again", onPress: retry },

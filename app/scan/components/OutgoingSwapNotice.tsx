@@ -9,6 +9,7 @@ export function OutgoingSwapNotice({ swap }: { swap: OutgoingSwap }): ReactEleme
   const { id, failure, recipientName } = swap;
   const { exchange, sync } = useAccount();
   const isStalled = useStore(sync.store, ({ problem }) => problem !== null);
+  const isOffline = useStore(sync.store, ({ offline }) => offline);
   const dismiss = useToastedAction(() => exchange.dismiss(id));
   const cancel = useToastedAction(async () => {
     await exchange.dismiss(id);
@@ -25,13 +26,17 @@ export function OutgoingSwapNotice({ swap }: { swap: OutgoingSwap }): ReactEleme
       />
     );
   }
-  if (!isStalled) {
+  if (!isStalled && !isOffline) {
     return <Notice icon="time-outline" message={`Sending your card to ${recipientName}…`} />;
   }
   return (
     <Notice
       icon="time-outline"
-      message={`Your card goes to ${recipientName} when you're online.`}
+      message={
+        isOffline
+          ? `Your card goes to ${recipientName} when you're online.`
+          : `Still trying to send your card to ${recipientName}.`
+      }
       actions={[{ label: "Cancel", onPress: cancel }]}
     />
   );

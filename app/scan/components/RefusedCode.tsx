@@ -5,9 +5,10 @@ import { Button, EmptyState, ErrorNotice, LeaveQuestion, Notice, Screen } from "
 import { useAction } from "@/hooks/useAction";
 import { useAccount } from "@/hooks/useServices";
 import type { ScanChoices } from "@/services/exchange/scanWriter";
-import type { Failure } from "@/services/exchange/exchangeState";
+import type { Failure, PendingScan } from "@/services/exchange/exchangeState";
 
 import type { ScreenProps } from "../../navigation/routes";
+import { whereTextIsKept } from "../wording";
 
 interface Props {
   token: string;
@@ -19,11 +20,11 @@ interface Props {
 export function RefusedCode({ token, failure, typed }: Props): ReactElement {
   const navigation = useNavigation<ScreenProps<"ScanResult">["navigation"]>();
   const { exchange } = useAccount();
-  const [scanId, setScanId] = useState<string>();
+  const [kept, setKept] = useState<PendingScan>();
   const isOwn = failure.kind === "ownCode";
 
   const keepText = useAction(async () => {
-    if (typed) setScanId(await exchange.keepForNextScan(token, typed, failure));
+    if (typed) setKept(await exchange.keepRefused(token, typed, failure));
   });
   const keepTextOnce = useEffectEvent(() => void keepText.run());
   useEffect(() => keepTextOnce(), []);
@@ -33,7 +34,7 @@ export function RefusedCode({ token, failure, typed }: Props): ReactElement {
     : "Ask them to open My card, and scan the code that it shows now.";
   return (
     <Screen back title="Scan result" subtitle="Nothing was added">
-      {!!scanId && <Notice tone="success" message="What you wrote is kept for the next scan." />}
+      {kept && <Notice tone="success" message={whereTextIsKept(kept)} />}
       <ErrorNotice message={keepText.error} />
       <EmptyState
         icon={isOwn ? "person-outline" : "close-outline"}
@@ -46,14 +47,14 @@ export function RefusedCode({ token, failure, typed }: Props): ReactElement {
           label="Scan another code"
           onPress={() => navigation.popTo("Tabs", { screen: "Scan" })}
         />
-        {!isOwn && (
+        {!isOwn && kept?.lineKeptFor !== "entry" && (
           <Button
             variant="secondary"
             label="Add by hand"
             busy={keepText.busy}
             onPress={() =>
-              scanId
-                ? navigation.replace("AddByHand", { scanId })
+              kept
+                ? navigation.replace("AddByHand", { scanId: kept.id })
                 : navigation.replace("PersonEdit")
             }
           />

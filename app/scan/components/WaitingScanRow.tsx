@@ -11,7 +11,8 @@ import { formatMoment } from "@/utils/dates/dates";
 import { fullName } from "@/utils/people/fields";
 
 import { usePersonWithToken } from "../usePersonWithToken";
-import { linesOf, waitingOutcome } from "../wording";
+import { useWaitingOutcome } from "../useWaitingOutcome";
+import { linesOf } from "../wording";
 
 interface Props {
   scan: PendingScan;
@@ -27,7 +28,8 @@ export function WaitingScanRow({ scan, brief }: Props): ReactElement {
   const known = usePersonWithToken(scan.token);
   const [title, ...lines] = [known ? fullName(known) : scan.name, linesOf(scan)].filter(Boolean);
   const time = formatMoment(Date.parse(scan.scannedAt), useNow(), locale);
-  const notes = [!brief && `${waitingOutcome(known)}.`, scan.sendBack && "Sends your card back."];
+  const outcome = useWaitingOutcome(known);
+  const notes = [!brief && outcome, scan.sendBack && "Sends your card back."];
   const cancel = useConfirmation(() => exchange.dismiss(scan.id));
   return (
     <>

@@ -12,7 +12,7 @@ interface Props {
 /** Gives a form its scan as it was on opening, so that a sync can't take the form away. */
 export function WithScan({ scanId, children }: Props): ReactElement {
   const { exchange } = useAccount();
-  const [scan] = useState(() => exchange.store.getState().scans.find(({ id }) => id === scanId));
+  const [scan] = useState(() => exchange.scanWithId(scanId));
   if (scan) return children(scan);
   return (
     <Screen back title="Scan">

@@ -76,6 +76,21 @@ test("among several codes in a photo, an Evermet code comes first", () => {
   expect(ben.account.exchange.readCodes(codes)).toMatchObject({ token: maya.token });
 });
 
+test("a photo of a printed card gives its contact, whatever else is in the picture", () => {
+  const contact = "MECARD:N:Berg,Tom;TEL:+14155550150;;";
+  const codes = [cardLink(ben.token), "https://acme.example.com", "tel:+14155550100", contact];
+  expect(ben.account.exchange.readCodes(codes).text).toBe(contact);
+});
+
+test.each([
+  ["Tom", 2],
+  ["Tom Berg", 1],
+])("two profiles that are each saved as %s make %i entries", async (name, count) => {
+  await addFrom("https://instagram.com/tom.b", name);
+  await addFrom("https://www.linkedin.com/in/tom-k", name);
+  expect(ben.people).toHaveLength(count);
+});
+
 test("a code finds its entry again after the user has rewritten it", async () => {
   const code = "MECARD:N:Berg,Tom;TEL:+14155550150;;";
   await addFrom(code);
@@ -89,6 +104,16 @@ test("two colleagues who show their company's link stay two people", async () =>
   await addFrom("https://acme.example.com", "Tom Berg");
   await addFrom("https://acme.example.com", "Ana Ruiz");
   expect(ben.people.map(fullName)).toEqual(["Ana Ruiz", "Tom Berg"]);
+});
+
+test("a name that is typed for a code is kept when the user gives the code to another entry", async () => {
+  const intoId = await addFrom("tel:+14155550150", "Plumber");
+  const { contact } = ben.account.exchange.readCodes(["tel:+14155550150"]).foreign;
+  const named = withTypedName(readScannedContact(contact, ben.device), "Mike Ross");
+  await ben.account.exchange.keepContact(named, { howMet: "Hostel", intoId });
+  expect(ben.people).toMatchObject([
+    { firstName: "Plumber", notes: expect.stringContaining("Mike Ross") },
+  ]);
 });
 
 test("a code in the name of someone in the book changes their entry only if the user says so", async () => {

@@ -77,6 +77,16 @@ test("a scan that fails meanwhile doesn't put its line on the next person", asyn
   expect(likelyResumed(queued(ben).scans, "Ana Ruiz")).toBeUndefined();
 });
 
+test("a scan that failed before it doesn't put its line on the first person", async () => {
+  await occasion().end();
+  await queue(ben, maya.token);
+  await regenerate(maya);
+  await ben.sync();
+  expect(likelyResumed(queued(ben).scans, "Ana Ruiz")).toBeDefined();
+  await start({ howMet: "Slush 2027", metPlace: "", tags: "" });
+  expect(likelyResumed(queued(ben).scans, "Ana Ruiz")).toBeUndefined();
+});
+
 test("one with no line is refused, and the one that is on stays", async () => {
   await expect(start({ howMet: " ", metPlace: "", tags: "" })).rejects.toThrow("how you met");
   expect(occasion().current()).toMatchObject(SLUSH);

@@ -185,6 +185,18 @@ test("a card that can't be saved doesn't stop Accept all", async () => {
   expect([maya.people.map(fullName), names()]).toEqual([["New"], ["Big"]]);
 });
 
+test("Accept all spares a card that comes while it runs", async () => {
+  await receive(listenerCards(200));
+  await send([{ displayName: "Late" }]);
+  const { book, inbox } = maya.account;
+  const write = book.write.bind(book);
+  jest
+    .spyOn(book, "write")
+    .mockImplementationOnce((...args) => write(...args).then(() => maya.sync()));
+  expect(await inbox.acceptAll(TALK)).toBe(200);
+  expect(names()).toEqual(["Late"]);
+});
+
 test("Dismiss all spares a card that came after the question", async () => {
   await receive(listenerCards(25));
   const { newestAt } = state();

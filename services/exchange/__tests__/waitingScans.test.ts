@@ -7,6 +7,8 @@ import { likelyResumed } from "../pendingScans";
 import { readScannedContact } from "../scannedCode";
 import { inbox, queue, queued, regenerate, scan } from "./support";
 
+const REVOKED = { kind: "revoked", message: "This code is no longer valid." };
+
 let server, dev, ben, phoneOf;
 beforeEach(async () => {
   ({ server, maya: dev, ben, phoneOf } = await twoFriends());
@@ -81,12 +83,43 @@ describe("a scan whose code was revoked", () => {
   });
 
   test("while a line was being typed keeps that line for the next scan", async () => {
-    const failure = { kind: "revoked", message: "This code is no longer valid." };
-    await ben.account.exchange.keepForNextScan(dev.token, { howMet: "Ferry to Oslo" }, failure);
+    await ben.account.exchange.keepRefused(dev.token, { howMet: "Ferry to Oslo" }, REVOKED);
     await regenerate(dev);
     await scanAsOffered();
     expect(ben.people).toMatchObject([{ howMet: "Ferry to Oslo" }]);
     expect(queued(ben).scans).toEqual([]);
+  });
+
+  test("while a line was being typed for someone in the book gives it to them, not the next", async () => {
+    await scan(ben, dev.token);
+    await ben.account.exchange.keepRefused(dev.token, { howMet: "Ferry to Oslo" }, REVOKED);
+    expect(ben.people).toMatchObject([
+      { notes: expect.stringMatching(/^Also met: Ferry to Oslo/) },
+    ]);
+    expect(likelyResumed(queued(ben).scans, "Ana Ruiz")).toBeUndefined();
+  });
+
+  test.each([
+    ["Dev Patel", "Priya Patel", false],
+    ["Dev Patel", "Dev Singh", false],
+    ["Maria de la Cruz", "Jan de Vries", false],
+    ["Dev, came with Ana", "Ana Ruiz", false],
+    ["Dev (tall)", "Dev Patel", true],
+    ["patel", "Dev Patel", true],
+    ["Dev Patel from Leeds", "Dev Patel", true],
+  ])("named %j is taken for %s: %s", async (name, cardName, isTaken) => {
+    await failByRevocation({ name });
+    expect(likelyResumed(queued(ben).scans, cardName) !== undefined).toBe(isTaken);
+  });
+
+  test.each([
+    ["Dev", "Dev, green hat"],
+    ["Bassist", "Bassist, Dev, green hat"],
+  ])("keeps its name when the scan that takes it over is named %j", async (name, joined) => {
+    await failByRevocation({ name: "Dev, green hat" });
+    await queue(ben, dev.token, { name, earlierScanId: queued(ben).scans[0].id });
+    await ben.sync();
+    expect(ben.people).toMatchObject([{ notes: `Noted as: ${joined}` }]);
   });
 
   test("stays when the next scan is of someone else, and fills in no later one", async () => {
