@@ -7,7 +7,7 @@ import { useNow } from "@/hooks/useNow";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import { TEXT_LIMITS } from "@/protocol/limits";
 import type { PendingScan } from "@/services/exchange/exchangeState";
-import { checkHowMet } from "@/services/exchange/placement";
+import { checkHowMet } from "@/services/exchange/bookEntry";
 import { formatMoment } from "@/utils/dates/dates";
 
 import type { ScreenProps } from "../navigation/routes";

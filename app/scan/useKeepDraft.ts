@@ -6,7 +6,7 @@ import type { Person } from "@/protocol/person";
 import type { Candidates } from "@/services/exchange/candidates";
 import type { ScanChoices } from "@/services/exchange/scanWriter";
 import type { PendingScan } from "@/services/exchange/exchangeState";
-import { checkHowMet, type KeepChoices } from "@/services/exchange/placement";
+import { checkHowMet, type KeepChoices } from "@/services/exchange/bookEntry";
 import type { Match } from "@/utils/identity/matches";
 import { dateSuggestion } from "@/utils/people/meeting";
 

@@ -16,7 +16,7 @@ import { DeletedSinceScanError, failureOf } from "./failures";
 import type { Occasions } from "./occasions";
 import type { ExchangeParts } from "./parts";
 import { answersIn, holdsTypedText } from "./pendingScans";
-import { entryWithCard, withAnswers, type PlannedEntry } from "./placement";
+import { entryWithCard, withAnswers, type PlannedEntry } from "./bookEntry";
 
 /** Works off the waiting scans and swaps. */
 export class Delivery {

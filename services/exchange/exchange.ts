@@ -25,7 +25,7 @@ import { migrateQueues } from "./migrateQueues";
 import { Occasions } from "./occasions";
 import type { ExchangeParts } from "./parts";
 import { resumableIn } from "./pendingScans";
-import { checkHowMet, checkName, entryWithCard } from "./placement";
+import { checkHowMet, checkName, entryWithCard } from "./bookEntry";
 import { pickCode, type ScannedCode } from "./scannedCode";
 import { ScanWriter, type ScanChoices } from "./scanWriter";
 

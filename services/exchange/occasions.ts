@@ -8,7 +8,7 @@ import type { Occasion } from "./exchangeState";
 import type { ExchangeTable } from "./exchangeTable";
 import type { ExchangeParts } from "./parts";
 import { withoutCarriedLines } from "./pendingScans";
-import { checkHowMet, withTaggedMeeting } from "./placement";
+import { checkHowMet, withTaggedMeeting } from "./bookEntry";
 
 /** An occasion ends by itself once it has gone unused for this long. */
 export const OCCASION_IDLE_HOURS = 18;

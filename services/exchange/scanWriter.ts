@@ -17,7 +17,7 @@ import {
   withAnswers,
   type KeepChoices,
   type PlannedEntry,
-} from "./placement";
+} from "./bookEntry";
 
 /** What the user answers on Scan result. */
 export interface ScanChoices extends KeepChoices {

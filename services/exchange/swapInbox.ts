@@ -15,7 +15,8 @@ import type { Api } from "../api/api";
 import type { Book, PersonWrite } from "../book/book";
 import { inTransaction, writeMeta } from "../storage/bookFile";
 import type { Records, WriteOptions } from "../storage/records";
-import { planPlacement, type KeepChoices } from "./placement";
+import { entryWithCard, withAnswers, type KeepChoices } from "./bookEntry";
+import type { ScanAnswers } from "./pendingScans";
 import {
   deleteSwaps,
   hasSwapFrom,
@@ -133,11 +134,11 @@ export class SwapInbox {
   async accept(swap: Swap, choices: KeepChoices): Promise<string> {
     let personId = "";
     const plan = (): PersonWrite[] => {
-      const write = this.place(swap, choices);
+      const write = this.entryFor(swap, choices);
       personId = write.id;
       return [write];
     };
-    await this.parts.book.write(plan, this.answering([swap.id], "accepted"));
+    await this.parts.book.write(plan, this.answerOptions([swap.id], "accepted"));
     return personId;
   }
 
@@ -154,14 +155,14 @@ export class SwapInbox {
       const after = batch.at(-1);
       const swaps = await records.file.use((sql) => readSwaps(sql, after, ACCEPTED_AT_A_TIME));
       const acceptedIds: string[] = [];
-      const placeOne = (swap: Swap): PersonWrite[] => {
+      const acceptOne = (swap: Swap): PersonWrite[] => {
         if (swap.createdAt > newestAt) return [];
-        const write = this.placeUnasked(swap, choicesFor(swap));
+        const write = this.entryIfCertain(swap, choicesFor(swap));
         if (write) acceptedIds.push(swap.id);
         return write ? [write] : [];
       };
-      const plan = async (): Promise<PersonWrite[]> => (await mapPaced(swaps, placeOne)).flat();
-      await book.write(plan, this.answering(acceptedIds, "accepted"));
+      const plan = async (): Promise<PersonWrite[]> => (await mapPaced(swaps, acceptOne)).flat();
+      await book.write(plan, this.answerOptions(acceptedIds, "accepted"));
       total += acceptedIds.length;
       batch = swaps;
     } while (batch.length === ACCEPTED_AT_A_TIME);
@@ -170,28 +171,29 @@ export class SwapInbox {
 
   dismiss(id: string): Promise<void> {
     const keepable = this.store.getState().swaps.filter((swap) => swap.id === id);
-    return this.parts.records.write(() => [], this.answering([id], "dismissed", keepable));
+    return this.parts.records.write(() => [], this.answerOptions([id], "dismissed", keepable));
   }
 
   /** Says how many it dismissed. Any that came after `newestAt` stay: the user wasn't asked. */
   async dismissAll(newestAt: string): Promise<number> {
     const { records } = this.parts;
     const ids = await records.file.use((sql) => readSwapIds(sql, newestAt));
-    await records.write(() => [], this.answering(ids, "dismissed"));
+    await records.write(() => [], this.answerOptions(ids, "dismissed"));
     return ids.length;
   }
 
-  private place(swap: Swap, choices: KeepChoices): PersonWrite {
+  private entryFor(swap: Swap, { intoId, ...meeting }: KeepChoices): PersonWrite {
     const { book, newId } = this.parts;
-    const placement = { ...choices, metDate: metDateOf(swap), newId: newId() };
-    return planPlacement(book, receiptOf(swap), placement);
+    const { id, fields } = entryWithCard(book, receiptOf(swap), { intoId, newId: newId() });
+    const answers: ScanAnswers = { name: "", meetings: [{ ...meeting, metDate: metDateOf(swap) }] };
+    return { id, fields: withAnswers(fields, answers) };
   }
 
   /** Gives nothing for a possible match, or for a card that would fail the whole write. */
-  private placeUnasked(swap: Swap, choices: KeepChoices): PersonWrite | undefined {
+  private entryIfCertain(swap: Swap, choices: KeepChoices): PersonWrite | undefined {
     if (bookMatchOf(this.parts.book, swap) === "possible") return undefined;
     try {
-      const entry = this.place(swap, choices);
+      const entry = this.entryFor(swap, choices);
       return personSchema.safeParse(entry.fields).success ? entry : undefined;
     } catch (error) {
       if (error instanceof UserError) return undefined;
@@ -200,7 +202,7 @@ export class SwapInbox {
   }
 
   /** Makes a write answer these swaps in its own transaction. Its plan may still add to `ids`. */
-  private answering(ids: string[], state: SwapAnswer, keepable: Swap[] = []): WriteOptions {
+  private answerOptions(ids: string[], state: SwapAnswer, keepable: Swap[] = []): WriteOptions {
     return {
       withRecords: () => ids.map((id) => ({ type: "swap", id, payload: { state } })),
       alongside: async (sql) => {

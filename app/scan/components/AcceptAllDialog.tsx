@@ -5,7 +5,7 @@ import { Dialog, Field, showToast } from "@/components";
 import { useAction } from "@/hooks/useAction";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import { TEXT_LIMITS } from "@/protocol/limits";
-import { checkHowMet } from "@/services/exchange/placement";
+import { checkHowMet } from "@/services/exchange/bookEntry";
 import { metDateOf } from "@/services/exchange/swapInbox";
 import { dateSuggestion } from "@/utils/people/meeting";
 import { formatCount } from "@/utils/text/count";

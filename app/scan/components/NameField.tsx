@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { Field, KEYPADS, type FieldProps } from "@/components";
-import { checkName } from "@/services/exchange/placement";
+import { checkName } from "@/services/exchange/bookEntry";
 
 import { errorIn } from "../errorIn";
 

@@ -31,8 +31,6 @@ interface Target {
   unattended?: boolean;
 }
 
-type Placement = Target & DatedMeeting;
-
 export interface PlannedEntry {
   id: string;
   fields: PersonFields;
@@ -85,14 +83,4 @@ export function entryWithCard(
       : undefined,
   };
   return { id: held?.id ?? newId, fields: receiveCard(person, receipt).fields };
-}
-
-/** What keeping a card writes. Call it inside `Book.write`. */
-export function planPlacement(
-  book: Book,
-  receipt: CardReceipt,
-  placement: Placement,
-): PlannedEntry {
-  const { id, fields } = entryWithCard(book, receipt, placement);
-  return { id, fields: withAnswers(fields, { name: "", meetings: [placement] }) };
 }
