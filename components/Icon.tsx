@@ -23,7 +23,7 @@ interface IconProps {
 /** Screen readers skip an icon: the text or control beside it says what it means. */
 export function Icon({ name, size = 20, color = "text" }: IconProps): ReactElement {
   const palette = usePalette();
-  return <Ionicons aria-hidden name={name} size={size} color={palette[color]} />;
+  return <Ionicons aria-hidden name={name} size={size} color={palette[color]} style={styles.icon} />;
 }
 
 interface IconDiscProps {
@@ -43,5 +43,6 @@ export function IconDisc({ name, tone = "info", size = 34 }: IconDiscProps): Rea
 }
 
 const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
   disc: { alignItems: "center", justifyContent: "center", borderRadius: RADIUS.round },
 });
