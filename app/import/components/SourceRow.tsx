@@ -11,11 +11,13 @@ import { formatCount } from "@/utils/text/count";
 import { TextAction } from "./TextAction";
 
 const ICONS = { file: "document-text-outline", addressBook: "people-outline" } as const;
+const WIDTH_FOR_ACTION_BESIDE = 280;
 
 /** Where the listed contacts come from, and the way to another source. */
 export function SourceRow({ visit }: { visit: ContactImport }): ReactElement {
   const { languageTag } = useDevice().locale;
   const isNarrow = useIsNarrow();
+  const isCramped = useIsNarrow(WIDTH_FOR_ACTION_BESIDE);
   const file = useStore(visit.list.store, ({ source }) => source?.file);
   const count = useStore(visit.list.store, ({ rows }) => rows.length);
   const hasTicks = useStore(visit.selection.store, ({ ticks }) => ticks.size > 0);
@@ -36,6 +38,12 @@ export function SourceRow({ visit }: { visit: ContactImport }): ReactElement {
     });
   }
   const about = [file?.layout, formatCount(count, "person", languageTag)].filter(Boolean);
+  const action = (
+    <TextAction
+      label={file ? "Change" : "From a file"}
+      onPress={file || hasTicks ? () => setChoosing(true) : chooseFile.run}
+    />
+  );
 
   return (
     <>
@@ -45,12 +53,7 @@ export function SourceRow({ visit }: { visit: ContactImport }): ReactElement {
           title={file?.name ?? "Your address book"}
           subtitle={file ? about.join(" · ") : "Those you tick are synced to your account"}
           lines={file && 1}
-          control={
-            <TextAction
-              label={file ? "Change" : "From a file"}
-              onPress={file || hasTicks ? () => setChoosing(true) : chooseFile.run}
-            />
-          }
+          {...(isCramped ? { badge: action } : { control: action })}
         />
       </Panel>
       <Menu

@@ -62,11 +62,11 @@ async function edit(hands: Hands, person: Person, part: EditedPart) {
   const isUndisplaced = (value: string, { notes }: PersonFields) =>
     notes.includes(value) === linesOf(person).some((line) => line.startsWith(value));
   const isAgreed = (value: string) =>
-    phones.every(({ disk }) =>
-      disk.some(
-        ({ payload }) => valuesIn(payload).includes(value) && isUndisplaced(value, payload),
-      ),
-    );
+    phones.every(({ disk }) => {
+      // One import gives its line to several people.
+      const holders = disk.filter(({ payload }) => valuesIn(payload).includes(value));
+      return holders.length === 1 && isUndisplaced(value, holders[0]!.payload);
+    });
   const isItem = part.startsWith("remove");
   const removed = gone.filter((value) => (isItem ? isUndisplaced(value, person) : isAgreed(value)));
   // A form that was opened before a sync can start a conflict of its own.
