@@ -54,13 +54,13 @@ export function ScanResultScreen({ route }: ScreenProps<"ScanResult">): ReactEle
     );
   }
 
-  const outcome = waitingOutcome(draft.target, lookup.status === "unavailable");
+  const isStalled = lookup.status === "offline" || lookup.status === "unavailable";
   const card = scanned && <ReceivedCard receipt={scanned} draft={draft} />;
   return (
     <Screen
       back
       title="Scan result"
-      subtitle={scanned || lookup.status === "fetching" ? prompt : outcome}
+      subtitle={isStalled ? waitingOutcome(draft.target, lookup.status === "offline") : prompt}
       footer={<KeepButton draft={draft} save={save} scansNext={scansNext} name={name} />}
     >
       {card && !isLate ? (

@@ -7,6 +7,6 @@ import { waitingOutcome } from "./wording";
 
 /** What will become of a waiting scan, and when. */
 export function useWaitingOutcome(known?: Person): string {
-  const isServerFailing = useStore(useAccount().sync.store, (state) => state.isFailing);
-  return `${waitingOutcome(known, isServerFailing)}.`;
+  const isOffline = useStore(useAccount().sync.store, (state) => state.offline);
+  return `${waitingOutcome(known, isOffline)}.`;
 }

@@ -37,9 +37,9 @@ export function keptMessage(name: string, { target }: KeepDraft): string {
   return target ? `Updated ${fullName(target)}.` : `Added ${name}.`;
 }
 
-/** A phone whose requests fail at the server is online already. */
-export function waitingOutcome(known: Person | undefined, isServerFailing: boolean): string {
-  const when = isServerFailing ? "their card arrives" : "you're online";
+/** A phone that waits for a slow or failing server is online already. */
+export function waitingOutcome(known: Person | undefined, isOffline: boolean): string {
+  const when = isOffline ? "you're online" : "their card arrives";
   return `Will be ${known ? "updated" : "added"} when ${when}`;
 }
 

@@ -1,26 +1,27 @@
 import { cardLink } from "@/utils/card/link";
 
-import { BEN, howMetField, MAYA, nameField, openTab, ownCode, toggle } from "./exchangeSteps";
+import {
+  BEN,
+  holdCards,
+  howMetField,
+  MAYA,
+  mayasCard,
+  nameField,
+  openTab,
+  ownCode,
+  toggle,
+} from "./exchangeSteps";
 import { expect, expectAccessible, test } from "./support/fixtures";
 import { button, shown } from "./support/locators";
 import { expectToast } from "./support/toasts";
 
 const SMALL = { width: 360, height: 640 };
 
-const mayasCard = ({ page }) => page.getByRole("group", { name: "Card of Maya Okafor" });
 const openCardOf = async (account, phone) => phone.deliverLink(cardLink(await account.cardToken()));
 
 async function awaitFirstSync(phone) {
   await openTab(phone, "My card");
   await expect(ownCode(phone)).toBeVisible();
-}
-
-/** Holds back requests for cards until the result is called. */
-async function holdCards({ page }) {
-  let release;
-  const released = new Promise((resolve) => (release = resolve));
-  await page.route("**/cards/*", (route) => released.then(() => route.continue()));
-  return release;
 }
 
 test("no switch moves when one is toggled, online or offline", async ({ newAccount, newPhone }) => {

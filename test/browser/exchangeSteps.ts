@@ -17,6 +17,8 @@ export const BEN = { card: { displayName: "Ben Adeyemi", city: "Porto" }, shared
 
 export const howMetField = ({ page }: Phone) =>
   page.getByRole("textbox", { name: "How did you meet?" });
+export const mayasCard = ({ page }: Phone) =>
+  page.getByRole("group", { name: "Card of Maya Okafor" });
 export const nameField = ({ page }: Phone) => page.getByRole("textbox", { name: "Their name" });
 export const drawCode = (content: string) => toBuffer(content, { width: 400 });
 export const toggle = ({ page }: Phone, name: string) => page.getByRole("switch", { name });
@@ -57,4 +59,12 @@ export async function regenerate(phone: Phone) {
   const dialog = phone.page.getByRole("dialog", { name: "Regenerate your code?" });
   await expect(dialog).toContainText("old codes will stop working");
   await dialog.getByRole("button", { name: "Regenerate" }).click();
+}
+
+/** Holds back requests for cards until the result is called. */
+export async function holdCards({ page }: Phone) {
+  let release!: () => void;
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route("**/cards/*", (route) => released.then(() => route.continue()));
+  return release;
 }
