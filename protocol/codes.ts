@@ -7,7 +7,7 @@ import { text, timeSchema } from "./text";
 export const MAIN_CODE_ID = "main";
 
 /** Any code but Main is named by a UUID in lower case, which the phone picks. */
-export const addedCodeIdSchema = z.guid().lowercase();
+const addedCodeIdSchema = z.guid().lowercase();
 export const codeIdSchema = z.union([z.literal(MAIN_CODE_ID), addedCodeIdSchema]);
 
 export const MOST_CODES = 10;
@@ -30,8 +30,6 @@ export const codeSchema = z.object({
   endsAt: timeSchema.nullable(),
   /** The server has seen the end pass. From then on no clock can bring the token back. */
   ended: z.boolean(),
-  /** A phone has reported that it showed or shared the token. */
-  shown: z.boolean(),
 });
 
 export type Code = z.infer<typeof codeSchema>;
@@ -46,7 +44,6 @@ export const codeRequestSchema = z.discriminatedUnion("action", [
     endsAt: timeSchema.regex(/^[1-9]/, "The time is not valid.").nullable(),
   }),
   z.object({ action: z.literal("regenerate"), token: cardTokenSchema }),
-  z.object({ action: z.literal("markShown"), token: cardTokenSchema }),
   z.object({ action: z.literal("remove") }),
 ]);
 

@@ -61,6 +61,14 @@ export function fieldSwitchedOn({ type, id, payload }: AnyRecord): string | unde
   return type === "share" && isOn(payload) ? parseSwitchId(id)?.field : undefined;
 }
 
+/**
+ * A name that was saved on no earlier one. Its phone took the card to be in nobody's hands and
+ * switched fields on unasked, so those switch-ons stand only if they are stored along with it.
+ */
+export function isFirstName({ type, id, base }: AnyRecord & { base?: string | null }): boolean {
+  return type === "card" && id === "displayName" && !base;
+}
+
 /** The code that a switch belongs to, if that is one that can be removed. */
 export function removableCodeOf({ type, id }: AnyRecord): string | undefined {
   const codeId = type === "share" ? parseSwitchId(id)?.codeId : undefined;

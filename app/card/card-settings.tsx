@@ -21,7 +21,7 @@ const DETAIL_FIELDS = CARD_FIELDS.filter((field) => !isHandleField(field));
 const HANDLE_FIELDS = CARD_FIELDS.filter(isHandleField);
 
 function Settings({ code }: { code: CodeWithCard }): ReactElement {
-  const { card, codes } = useAccount();
+  const { card } = useAccount();
   const { values } = useStore(card.store);
   const [editing, setEditing] = useState<CardField>();
   const [asking, setAsking] = useState<ShareField>();
@@ -32,7 +32,7 @@ function Settings({ code }: { code: CodeWithCard }): ReactElement {
   const freeHandle = HANDLE_FIELDS.find((field) => !values[field]);
 
   function flip(field: ShareField, on: boolean): void {
-    if (on && codes.mayBeInOtherHands(code) && !choseEveryone) setAsking(field);
+    if (on && card.mayBeInOtherHands && !choseEveryone) setAsking(field);
     else void setShared(field, on);
   }
 

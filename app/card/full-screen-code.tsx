@@ -12,11 +12,12 @@ import { cardLink } from "@/utils/card/link";
 import type { ScreenProps } from "../navigation/routes";
 import { CodePlate } from "./components/CodePlate";
 import { Square } from "./components/Square";
+import { IN_DOUBT_TITLE } from "./useCodeView";
 import { useOpenedCode } from "./useOpenedCode";
-import { useShowingToken, useWatchForSwaps } from "./useShowingCode";
+import { useBrightScreen, useWatchForSwaps } from "./useShowingCode";
 
 function NamedCode({ code }: { code: CodeWithCard }): ReactElement {
-  useShowingToken(code);
+  useBrightScreen();
   return (
     <>
       <Text variant="title" centered numberOfLines={2} style={styles.name}>
@@ -40,7 +41,7 @@ export function FullScreenCodeScreen({ navigation }: ScreenProps<"FullScreenCode
           <NamedCode code={code} />
         ) : (
           <Text variant="heading" centered>
-            {CODE_INVALID_MESSAGE}
+            {code?.inDoubt ? IN_DOUBT_TITLE : CODE_INVALID_MESSAGE}
           </Text>
         )}
         <Text variant="secondary" color="muted">

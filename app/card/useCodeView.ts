@@ -6,6 +6,8 @@ import type { CodeWithCard } from "@/hooks/useCodes";
 import { useAccount } from "@/hooks/useServices";
 import type { ShareField } from "@/protocol/card";
 
+export const IN_DOUBT_TITLE = "Checking which code is live";
+
 export type CodeView =
   | { status: "live" | "waitingForName" | "inDoubt" | "ended" }
   | { status: "stillShared"; fields: ShareField[]; showAnyway: () => void };

@@ -3,8 +3,6 @@ import { useCallback } from "react";
 
 import { showToast } from "@/components";
 import { useAccount, useDevice } from "@/hooks/useServices";
-import type { OwnCode } from "@/services/card/knownCodes";
-import { logError } from "@/utils/logError";
 
 /** Syncs when this screen comes to the front, and every few seconds while it stays there. */
 export function useFrequentSync(): void {
@@ -31,18 +29,4 @@ export function useWatchForSwaps(): void {
 export function useBrightScreen(): void {
   const { display } = useDevice();
   useFocusEffect(useCallback(() => display.holdBright(), [display]));
-}
-
-/** For whatever draws a token. Once that has been in front, the token counts as shown. */
-export function useShowingToken({ id, token, shown }: OwnCode): void {
-  const { codes } = useAccount();
-  const { log } = useDevice();
-  useBrightScreen();
-  useFocusEffect(
-    useCallback(() => {
-      codes
-        .markShown({ id, token, shown })
-        .catch((error: unknown) => logError(log, "markShown", error));
-    }, [codes, log, id, token, shown]),
-  );
 }

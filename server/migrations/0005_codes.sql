@@ -16,7 +16,7 @@ UPDATE users SET counter = counter + 1;
 INSERT INTO records (owner_id, type, id, updated_at, payload, seq)
 SELECT id, 'code', 'main', stamp, json_build_object(
   'name', 'Main', 'createdAt', stamp, 'changedAt', stamp, 'revision', 0,
-  'token', card_token, 'tokenCreatedAt', stamp, 'endsAt', NULL, 'ended', false, 'shown', true
+  'token', card_token, 'tokenCreatedAt', stamp, 'endsAt', NULL, 'ended', false
 )::text, counter
 FROM users, to_char(card_token_created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS stamp;
 

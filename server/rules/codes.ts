@@ -14,7 +14,7 @@ import { ApiError } from "../errors";
 import { newCardToken } from "../secrets";
 
 /** What the server holds under one code id. */
-export interface HeldCode {
+interface HeldCode {
   id: string;
   /** Null once it has been removed, and absent if it was never made. */
   code: Code | null | undefined;
@@ -38,7 +38,6 @@ export function newCode(name: string, now: number): Code {
     tokenCreatedAt: createdAt,
     endsAt: null,
     ended: false,
-    shown: false,
   };
 }
 
@@ -52,12 +51,7 @@ function changed(code: Code, change: Partial<Code>, now: number): Code {
 
 /** An end that is still to come holds for the new token too. */
 export function withNewToken(code: Code, now: number): Code {
-  const fresh = {
-    token: newCardToken(),
-    tokenCreatedAt: nextStamp(code, now),
-    ended: false,
-    shown: false,
-  };
+  const fresh = { token: newCardToken(), tokenCreatedAt: nextStamp(code, now), ended: false };
   const endsAt = hasEnded(code, now) ? null : code.endsAt;
   return changed(code, { ...fresh, endsAt, revision: code.revision + 1 }, now);
 }
@@ -80,8 +74,6 @@ function afterRequest(code: Code, request: CodeRequest, now: number): Code | nul
       return hasEnded(code, now) ? code : changed(code, { endsAt: request.endsAt, revision }, now);
     case "regenerate":
       return withNewToken(code, now);
-    case "markShown":
-      return code.shown ? code : changed(code, { shown: true }, now);
     case "remove":
       return null;
   }
@@ -111,7 +103,7 @@ export function codeRecord(id: string, code: Code): Change {
   return { type: "code", id, updatedAt: code.changedAt, deleted: false, payload: code };
 }
 
-export interface CodePlan {
+interface CodePlan {
   /** As it is afterwards. */
   code: Code | null;
   /** Absent if nothing changes. */

@@ -4,6 +4,7 @@ import { ACCOUNT_FULL_MESSAGE, BOOK_FULL_MESSAGE, LIMITS } from "@/protocol/limi
 import { recordKey, type SwapAnswer } from "@/protocol/recordTypes";
 import {
   fieldSwitchedOn,
+  isFirstName,
   isSwitchOff,
   removableCodeOf,
   switchesOfRemovedValue,
@@ -79,7 +80,10 @@ export function planPush(state: PushState, changes: Change[], now: number): Push
   const writes = new Map<string, RecordWrite>();
   const swapAnswers: PushPlan["swapAnswers"] = [];
   const switchedOff: SwitchKey[] = [];
-  const unappliedValues = new Set<string | undefined>();
+  const unappliedValues = new Set<string>();
+  const isRepeatedSetup = changes.some(
+    (change) => isFirstName(change) && records.has(recordKey(change)),
+  );
   let { livingPeople, bookBytes } = state;
   let hasNews = false;
 
@@ -124,11 +128,12 @@ export function planPush(state: PushState, changes: Change[], now: number): Push
 
     const key = recordKey(pushed);
     const held = records.get(key);
-    if (pushed.base !== undefined && unappliedValues.has(fieldSwitchedOn(pushed))) {
-      return { status: "stale", current: held ? versionOf(held) : NO_VERSION };
-    }
     const verdict = judgeChange(pushed, held, now);
     if (verdict.outcome === "held") return APPLIED;
+    const field = pushed.base !== undefined && fieldSwitchedOn(pushed);
+    if (field && (isRepeatedSetup || unappliedValues.has(field))) {
+      return { status: "stale", current: held ? versionOf(held) : NO_VERSION };
+    }
     if (verdict.outcome === "stale") return { status: "stale", current: verdict.current };
 
     const { change } = verdict;

@@ -12,7 +12,7 @@ function without(tasks: CodeTask[], unwanted: CodeTask): CodeTask[] {
 
 /** Sends changes of codes. One that got no answer may still arrive, so it is sent until it gets one. */
 export class CodeRequests {
-  /** Those that a screen is waiting for, which a sync round need not send as well. */
+  /** The tasks that a screen is waiting for, which a sync round need not send as well. */
   private readonly awaited = new Set<CodeTask>();
 
   constructor(
@@ -25,12 +25,6 @@ export class CodeRequests {
     // A code that is yet to be made is not a removed one.
     if (code) await this.known.takeReply(codeId, code);
     return code;
-  }
-
-  queue(task: CodeTask): Promise<void> {
-    return this.known.remember(({ unanswered }) => ({
-      unanswered: [...without(unanswered, task), task],
-    }));
   }
 
   async sendUnanswered(): Promise<void> {
@@ -56,7 +50,9 @@ export class CodeRequests {
     const task = { codeId, request: requestFor(held) };
     this.awaited.add(task);
     try {
-      await this.queue(task);
+      await this.known.remember(({ unanswered }) => ({
+        unanswered: [...without(unanswered, task), task],
+      }));
       return await this.sendWithOneRetry(task);
     } finally {
       this.awaited.delete(task);
@@ -72,7 +68,12 @@ export class CodeRequests {
       if (isFinal(cause)) throw cause;
       const what =
         cause instanceof Offline ? "The connection dropped." : "This isn't confirmed yet.";
-      throw new UserError(`${what} Evermet will finish this as soon as it can.`, { cause });
+      // A sync can make the code, but only `Codes.create` sets its switches.
+      const next =
+        task.request.action === "create"
+          ? "Try again, or the code will be made with everything off."
+          : "Evermet will finish this as soon as it can.";
+      throw new UserError(`${what} ${next}`, { cause });
     }
   }
 

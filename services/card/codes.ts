@@ -1,6 +1,6 @@
 import type { StoreApi } from "zustand/vanilla";
 
-import type { CardValues, ShareField } from "@/protocol/card";
+import type { ShareField } from "@/protocol/card";
 import { codeNameSchema, hasEnded, MAIN_CODE_ID, type Code } from "@/protocol/codes";
 import { switchesOn } from "@/protocol/sharing";
 import { parseInput, UserError } from "@/utils/errors";
@@ -22,7 +22,7 @@ interface CodesParts {
   card: OwnCard;
 }
 
-function living(code: Code | null): Code {
+function unlessRemoved(code: Code | null): Code {
   if (!code) throw new UserError("This code has been removed.");
   return code;
 }
@@ -31,8 +31,6 @@ function living(code: Code | null): Code {
 export class Codes {
   readonly store: StoreApi<CodesState>;
   private readonly requests: CodeRequests;
-  /** Made or set up on this phone since its launch, and not shown here. */
-  private readonly unshownTokens = new Set<string>();
 
   private constructor(
     private readonly parts: CodesParts,
@@ -52,8 +50,7 @@ export class Codes {
 
   /** The user's changes that the server has not confirmed. */
   get pendingCount(): number {
-    return this.store.getState().tasks.filter(({ request }) => request.action !== "markShown")
-      .length;
+    return this.store.getState().tasks.length;
   }
 
   get(id: string): OwnCode | undefined {
@@ -74,59 +71,45 @@ export class Codes {
     return this.known.remember(() => ({ chosenId }));
   }
 
-  /** False only where this phone is sure that the code has never been shown or shared. */
-  mayBeInOtherHands({ id, token, shown }: OwnCode): boolean {
-    // Until the server has the card's name, no phone shows a code.
-    const hasName = !!this.parts.card.forCode(id).onServer.values.displayName;
-    return shown || (hasName && !this.unshownTokens.has(token));
-  }
-
-  /** Notes that a token has been on screen, and has the next sync tell the user's other phones. */
-  async markShown({ id, token, shown }: Pick<OwnCode, "id" | "token" | "shown">): Promise<void> {
-    this.unshownTokens.delete(token);
-    if (!shown) await this.requests.queue({ codeId: id, request: { action: "markShown", token } });
-  }
-
-  /** The first set-up. A card with no name has had no code to show. */
-  async setUpCard(values: CardValues, shared: readonly ShareField[]): Promise<void> {
-    await this.parts.card.setUp(values, shared);
-    for (const { token } of this.all) this.unshownTokens.add(token);
-  }
-
-  /** Makes a code with these fields on. Trying again with the same `id` makes no second one. */
+  /**
+   * Makes a code with these fields on. They are picked before its token exists, so nobody can hold
+   * it yet. Trying again with the same `id` makes no second code.
+   */
   async create(id: string, typedName: string, shared: readonly ShareField[] = []): Promise<void> {
     const name = this.readName(id, typedName);
     const code = await this.requests.submit(id, "make a code", () => ({ action: "create", name }));
-    this.unshownTokens.add(living(code).token);
+    if (unlessRemoved(code).name !== name) await this.rename(id, name);
     await this.parts.card.save({ switches: switchesOn(shared) }, id);
-    if (code?.name !== name) await this.rename(id, name);
   }
 
   async rename(id: string, typedName: string): Promise<void> {
     const name = this.readName(id, typedName);
     const code = await this.requests.submit(id, "rename a code", (held) => ({
       action: "rename",
-      revision: living(held).revision,
+      revision: unlessRemoved(held).revision,
       name,
     }));
-    if (living(code).name !== name) throw new UserError(CHANGED_ELSEWHERE_MESSAGE);
+    if (unlessRemoved(code).name !== name) throw new UserError(CHANGED_ELSEWHERE_MESSAGE);
   }
 
   async setEnd(id: string, endsAt: string | null): Promise<void> {
     const code = await this.requests.submit(id, "change when a code stops working", (held) => ({
       action: "setEnd",
-      revision: living(held).revision,
+      revision: unlessRemoved(held).revision,
       endsAt,
     }));
-    if (living(code).endsAt === endsAt) return;
+    if (unlessRemoved(code).endsAt === endsAt) return;
     throw new UserError(code?.ended ? ENDED_MESSAGE : CHANGED_ELSEWHERE_MESSAGE);
   }
 
   /** Resolves only when the old token is known to be dead. */
   async regenerate(id: string = MAIN_CODE_ID): Promise<void> {
     await this.requests
-      .submit(id, "regenerate", (held) => ({ action: "regenerate", token: living(held).token }))
-      .then(living);
+      .submit(id, "regenerate", (held) => ({
+        action: "regenerate",
+        token: unlessRemoved(held).token,
+      }))
+      .then(unlessRemoved);
   }
 
   async remove(id: string): Promise<void> {

@@ -80,6 +80,11 @@ async function readPulled(sql: Database): Promise<CodesById> {
   return codesByIdSchema.parse(Object.fromEntries(rows.map(({ id, payload }) => [id, payload])));
 }
 
+/** For a book that is not open. */
+export async function countUnansweredCodeTasks(sql: Database): Promise<number> {
+  return (await readSaved(sql, MEMORY_KEY, memorySchema)).unanswered.length;
+}
+
 /** What this phone knows of the user's codes. */
 export class KnownCodes {
   readonly store: StoreApi<CodesState>;

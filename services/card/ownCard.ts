@@ -11,7 +11,7 @@ import {
 } from "@/protocol/card";
 import { MAIN_CODE_ID, parseSwitchId, switchId } from "@/protocol/codes";
 import { CARD_TYPES } from "@/protocol/recordTypes";
-import { assembleCard, switchesOn } from "@/protocol/sharing";
+import { assembleCard } from "@/protocol/sharing";
 import type { Database } from "@/types/storage";
 import { parseInput, UserError } from "@/utils/errors";
 import { isSame } from "@/utils/same";
@@ -20,7 +20,7 @@ import { readRecords } from "../storage/readRecords";
 import type { LocalRecord, RecordKey, Records } from "../storage/records";
 
 /** The card's values with one code's switches. */
-export interface CodeCard {
+interface CodeCard {
   /** As the user has set it. */
   card: Card;
   /** As the server has it, so far as this phone knows: what a scan is given. */
@@ -90,6 +90,11 @@ export class OwnCard {
     return this.store.getState().forCode(codeId);
   }
 
+  /** My card shows a code as soon as the server has the card's name, and no phone does before. */
+  get mayBeInOtherHands(): boolean {
+    return !!this.forCode(MAIN_CODE_ID).onServer.values.displayName;
+  }
+
   /** Whether the server lacks a change that bears on what this code hands over. */
   hasUnsentFor(codeId: string): boolean {
     const { switches } = this.forCode(codeId).card;
@@ -115,16 +120,25 @@ export class OwnCard {
     return this.records.write(() => this.recordsOf(changes, codeId));
   }
 
-  /** Fills in a card that has no name yet. A value that is left out, such as the email, is removed. */
+  /**
+   * Fills in a card that has no name yet. A value that is left out, such as the email, is removed.
+   * A value that isn't shared gets a switch-off, since another phone may have switched it on.
+   */
   setUp(values: CardValues, shared: readonly ShareField[]): Promise<void> {
     return this.records.write(() => {
       if (this.values.displayName) {
         throw new UserError("Your card was set up on another phone. Change it in Card settings.");
       }
       const cleared = SHARE_FIELDS.filter((field) => this.values[field] && !values[field]);
+      const switches = Object.fromEntries(
+        SHARE_FIELDS.filter((field) => values[field]).map((field) => [
+          field,
+          shared.includes(field),
+        ]),
+      );
       return [
         ...cleared.flatMap((field) => this.removalOf(field)),
-        ...this.recordsOf({ values, switches: switchesOn(shared) }, MAIN_CODE_ID),
+        ...this.recordsOf({ values, switches }, MAIN_CODE_ID),
       ];
     });
   }

@@ -3,6 +3,7 @@ import type { ServiceDevice } from "@/types/device";
 import type { KeyValueStore } from "@/types/storage";
 import { logError } from "@/utils/logError";
 
+import { countUnansweredCodeTasks } from "../card/knownCodes";
 import { waitingIn } from "../exchange/exchangeState";
 import { ExchangeTable } from "../exchange/exchangeTable";
 import { migrateQueues } from "../exchange/migrateQueues";
@@ -113,7 +114,8 @@ export class LocalAccounts {
     const [outbox] = await file.use((sql) =>
       sql.query<{ count: number }>("SELECT count(*) AS count FROM outbox"),
     );
-    return (outbox?.count ?? 0) + waitingIn(exchange.state).length;
+    const codeTasks = await file.use(countUnansweredCodeTasks);
+    return (outbox?.count ?? 0) + codeTasks + waitingIn(exchange.state).length;
   }
 
   private async books(): Promise<LocalBook[]> {

@@ -1,6 +1,6 @@
 import type { PulledChange } from "@/protocol/changes";
 import { CARD_TYPES, recordKey, type RecordType } from "@/protocol/recordTypes";
-import { fieldSwitchedOn } from "@/protocol/switches";
+import { fieldSwitchedOn, isFirstName } from "@/protocol/switches";
 import { includesVersion, joinVersions, nextVersion, versionOf } from "@/protocol/versions";
 import type { Database } from "@/types/storage";
 import { isSame } from "@/utils/same";
@@ -92,21 +92,29 @@ async function keepLocalWork(
   return [merged, second];
 }
 
-/** Takes back the unsent switch-ons that were meant for a value which `remote` is about to replace. */
-async function withdrawSwitchOns(
+type SwitchOnFilter = (switchOn: LocalRecord, card: LocalRecord[]) => boolean;
+
+/** Turns unsent switch-ons into switch-offs: all of them, or those that `filter` picks. */
+export async function withdrawSwitchOns(
   sql: Database,
   records: Records,
-  remote: RecordCopy,
+  filter: SwitchOnFilter = () => true,
 ): Promise<LocalRecord[]> {
   const card = await readRecords(sql, CARD_TYPES);
-  const isUnchanged = card.some(
-    (held) => recordKey(held) === recordKey(remote) && isSame(held.payload, remote.payload),
-  );
   const offs = card
-    .filter((held) => !isUnchanged && held.isUnsent && fieldSwitchedOn(held) === remote.id)
+    .filter((held) => held.isUnsent && fieldSwitchedOn(held) && filter(held, card))
     .map(({ type, id }) => ({ type, id, payload: { on: false } }));
   await records.saveEdits(sql, offs);
   return offs;
+}
+
+/** Picks the switch-ons that were meant for a value which `remote` is about to replace. */
+function forValueReplacedBy(remote: RecordCopy): SwitchOnFilter {
+  return (switchOn, card) =>
+    fieldSwitchedOn(switchOn) === remote.id &&
+    !card.some(
+      (held) => recordKey(held) === recordKey(remote) && isSame(held.payload, remote.payload),
+    );
 }
 
 /**
@@ -124,6 +132,7 @@ export async function takeServerCopies(
   const taken: RecordCopy[] = [];
   const kept: LocalRecord[] = [];
   const settledRows: number[] = [];
+  let isRepeatedSetup = false;
   const turn = new Turn();
   for (const remote of copies) {
     const held = heldRows.size > 0 && heldRows.get(recordKey(remote));
@@ -135,17 +144,19 @@ export async function takeServerCopies(
     if (source === "page" && !isUnconfirmed && base && includesVersion(base, remote.version))
       continue;
 
+    if (isFirstName(held)) isRepeatedSetup = true;
     const hasLocalWork = (isUnsent || isUnconfirmed) && !includesVersion(remote.version, version);
     const written = hasLocalWork ? await keepLocalWork(sql, records, held, remote) : [];
     kept.push(...written);
     if (written.length === 0) {
       if (hasLocalWork && remote.type === "card")
-        kept.push(...(await withdrawSwitchOns(sql, records, remote)));
+        kept.push(...(await withdrawSwitchOns(sql, records, forValueReplacedBy(remote))));
       settledRows.push(row);
       if (isUnsent || remote.version !== version) taken.push(remote);
     } else if (kept.length % 100 === 0 && turn.isOver) await turn.waitForNext();
   }
   await putRows(sql, taken);
   await markSent(sql, settledRows);
+  if (isRepeatedSetup) kept.push(...(await withdrawSwitchOns(sql, records)));
   return [...taken, ...kept];
 }

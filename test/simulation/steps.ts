@@ -65,7 +65,6 @@ const cardAction = fc.oneof(
   step(1, "removeValue", { field }),
   step(10, "switch", { pick, field, on: fc.boolean() }),
   step(2, "makeCode", { fields: fc.subarray([...FIELDS]) }),
-  step(1, "showCode", { pick }),
   step(2, "endCode", { pick, inMs: fc.constantFrom(0, 90_000, 90_000, DAY_MS) }),
   step(2, "regenerate", { pick }),
   step(1, "removeCode", { pick }),

@@ -29,13 +29,14 @@ export function AudienceQuestion({ code, field: asked, onEveryone, onClose }: Pr
   const account = useAccount();
   const { codes } = useCodes();
   const [isNaming, setNaming] = useState(false);
-  // Outlasts the question, for the sheet's fade and for the dialog that follows it.
+  // `field` outlasts the question, for the sheet's fade and for the dialog that follows it.
   const [field, setField] = useState<ShareField>("phone");
   if (asked && asked !== field) setField(asked);
 
   const wanted = SHARE_FIELDS.filter((other) => other === field || sharedBy(code).includes(other));
   const fitting = codes.find(
-    (other) => other.id !== code.id && !other.hasEnded && isSame(sharedBy(other), wanted),
+    (other) =>
+      other.id !== code.id && !other.hasEnded && !other.inDoubt && isSame(sharedBy(other), wanted),
   );
   const show = useToastedAction(async (id: string) => {
     await account.codes.choose(id);
@@ -71,7 +72,9 @@ export function AudienceQuestion({ code, field: asked, onEveryone, onClose }: Pr
         items={[everyone, otherCode()]}
         onClose={onClose}
       />
-      {isNaming && <NewCodeDialog shared={wanted} onMade={show} onClose={() => setNaming(false)} />}
+      {isNaming && (
+        <NewCodeDialog initialShared={wanted} onMade={show} onClose={() => setNaming(false)} />
+      )}
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef, useState, type ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
@@ -12,7 +11,6 @@ import { NewCodeDialog } from "./NewCodeDialog";
 
 /** Changes between the user's codes, and makes a new one. With one code there is only the latter. */
 export function CodeChips(): ReactElement {
-  const navigation = useNavigation();
   const account = useAccount();
   const { codes, chosen } = useCodes();
   const [isNaming, setNaming] = useState(false);
@@ -23,12 +21,6 @@ export function CodeChips(): ReactElement {
   const [offsets, setOffsets] = useState<Record<string, number>>({});
   const chosenOffset = offsets[chosen?.id ?? ""] ?? 0;
   useEffect(() => strip.current?.scrollTo({ x: chosenOffset - TOUCH_SIZE }), [chosenOffset]);
-
-  async function openSettings(codeId: string): Promise<void> {
-    // In this order, so that the new code isn't shown before its switches are set.
-    navigation.navigate("CardSettings", { codeId });
-    await choose(codeId);
-  }
 
   return (
     <View style={styles.row}>
@@ -70,9 +62,7 @@ export function CodeChips(): ReactElement {
           }
         />
       </View>
-      {isNaming && (
-        <NewCodeDialog shared={[]} onMade={openSettings} onClose={() => setNaming(false)} />
-      )}
+      {isNaming && <NewCodeDialog onMade={choose} onClose={() => setNaming(false)} />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 
 import { Dialog, Field, KEYPADS } from "@/components";
 import { useAction } from "@/hooks/useAction";
@@ -11,10 +11,18 @@ interface Props {
   initialName?: string;
   save: (name: string) => Promise<void>;
   onClose: () => void;
+  /** Shown under the name. */
+  children?: ReactNode;
 }
 
 /** Asks for a code's name. It is open for as long as it is mounted. */
-export function CodeNameDialog({ initialName = "", save, onClose, ...words }: Props): ReactElement {
+export function CodeNameDialog({
+  initialName = "",
+  save,
+  onClose,
+  children,
+  ...words
+}: Props): ReactElement {
   const [name, setName] = useState(initialName);
   const saving = useAction(async () => {
     await save(name);
@@ -38,9 +46,11 @@ export function CodeNameDialog({ initialName = "", save, onClose, ...words }: Pr
         error={saving.error}
         onChange={saving.clearError}
         onChangeText={setName}
-        onSubmitEditing={() => saving.run()}
+        // With more to fill in under the keyboard, its Enter key only puts it away.
+        onSubmitEditing={children ? undefined : () => saving.run()}
         {...KEYPADS.name}
       />
+      {children}
     </Dialog>
   );
 }

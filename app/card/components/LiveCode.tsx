@@ -10,15 +10,15 @@ import { useAccount } from "@/hooks/useServices";
 import { stillSharedMessage } from "@/utils/card/describe";
 import { cardLink } from "@/utils/card/link";
 
-import type { CodeView } from "../useCodeView";
-import { useShowingToken } from "../useShowingCode";
+import { IN_DOUBT_TITLE, type CodeView } from "../useCodeView";
+import { useBrightScreen } from "../useShowingCode";
 import { CodeCover } from "./CodeCover";
 import { CodePlate } from "./CodePlate";
 import { Square } from "./Square";
 
 function ShownCode({ code }: { code: CodeWithCard }): ReactElement {
   const navigation = useNavigation();
-  useShowingToken(code);
+  useBrightScreen();
   return (
     <Tappable
       aria-label="Your code. Show it full screen"
@@ -67,7 +67,7 @@ export function LiveCode({ code, view }: { code: CodeWithCard; view: CodeView })
         <CodeCover
           tone="info"
           icon="sync-outline"
-          title="Checking which code is live"
+          title={IN_DOUBT_TITLE}
           message="Your code may have changed. It shows again as soon as Evermet can be reached."
         />
       );

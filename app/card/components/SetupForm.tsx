@@ -20,7 +20,7 @@ interface Props {
 
 /** A new user's name, values and switches, in one form. */
 export function SetupForm({ title, onDone }: Props): ReactElement {
-  const { codes } = useAccount();
+  const { card } = useAccount();
   const form = useSetupForm();
   const { lines, shared, freePlatforms } = form;
   const [nextPlatform] = freePlatforms;
@@ -28,7 +28,7 @@ export function SetupForm({ title, onDone }: Props): ReactElement {
   const save = useAction(async () => {
     const values = form.read();
     if (!values) return;
-    await codes.setUpCard(values, shared);
+    await card.setUp(values, shared);
     setSaved(true);
   });
   useOpenForm(form.isTouched);

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SectionLabel, Switch, Text } from "@/components";
+import { SectionLabel, Text } from "@/components";
 import { SPACE } from "@/constants/theme";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
-import { fieldsInWords } from "@/utils/card/describe";
 import { fieldOfDraft, isBlank } from "@/utils/card/valueDraft";
 
 import type { SetupLine } from "../useSetupForm";
+import { ShareSwitch } from "./ShareSwitch";
 
 interface Props {
   line: SetupLine;
@@ -18,6 +18,7 @@ interface Props {
 
 /** A box with its switch beside it, or under it where the switch would squeeze a date's three boxes. */
 export function SetupRow({ line: { draft, on }, onSwitch, children }: Props): ReactElement {
+  const field = fieldOfDraft(draft);
   const isStacked = useIsNarrow() && draft.kind === "birthday";
   return (
     <View style={!isStacked && styles.row}>
@@ -25,17 +26,12 @@ export function SetupRow({ line: { draft, on }, onSwitch, children }: Props): Re
         {draft.kind === "handle" && <SectionLabel aria-hidden>Handle</SectionLabel>}
         {children}
       </View>
-      {draft.kind !== "displayName" && (
+      {field !== "displayName" && (
         <View style={isStacked ? styles.switchBelow : styles.switchBeside}>
           <Text aria-hidden variant="label" color="muted">
             Share
           </Text>
-          <Switch
-            label={`Share ${fieldsInWords([fieldOfDraft(draft)])}`}
-            value={on && !isBlank(draft)}
-            disabled={isBlank(draft)}
-            onChange={onSwitch}
-          />
+          <ShareSwitch field={field} on={on} isEmpty={isBlank(draft)} onChange={onSwitch} />
         </View>
       )}
     </View>

@@ -1,12 +1,14 @@
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
-import { Row, Switch } from "@/components";
+import { Row } from "@/components";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useAccount, useDevice } from "@/hooks/useServices";
 import type { CardField, ShareField } from "@/protocol/card";
 import { fieldsInWords, labelOf, valueText } from "@/utils/card/describe";
 import { looksIncomplete } from "@/utils/phones/phones";
+
+import { ShareSwitch } from "./ShareSwitch";
 
 interface Props {
   codeId: string;
@@ -32,10 +34,10 @@ export function ValueRow({ codeId, field, onEdit, onSwitch }: Props): ReactEleme
       subtitle={isShort ? "Doesn't look complete" : undefined}
       control={
         !isName && (
-          <Switch
-            label={`Share ${fieldsInWords([field])}`}
-            value={!!text && !!switches[field]}
-            disabled={!text}
+          <ShareSwitch
+            field={field}
+            on={!!switches[field]}
+            isEmpty={!text}
             onChange={(on) => onSwitch(field, on)}
           />
         )

@@ -1,5 +1,7 @@
+import { shareCard } from "@/protocol/sharing";
 import { DAY_MS } from "@/test/faults/helpers";
 import { loseReplies, MAYAS_PHONE, twoFriends } from "@/test/support/friends";
+import { fieldsOf } from "@/utils/card/describe";
 
 let server, maya, ben, phoneOf;
 beforeEach(async () => ({ server, maya, ben, phoneOf } = await twoFriends()));
@@ -104,7 +106,7 @@ describe("the first set-up", () => {
 
   test("saves values and switches together, and drops an email that was cleared", async () => {
     const cher = await phoneOf("cher");
-    await cher.account.codes.setUpCard(values, ["city"]);
+    await cher.account.card.setUp(values, ["city"]);
     await cher.sync();
     expect(cher.account.card.values).toEqual(values);
     expect(await scanned(cher.token)).toEqual({
@@ -116,7 +118,84 @@ describe("the first set-up", () => {
   });
 
   test("adds nothing to a card that another phone has set up meanwhile", async () => {
-    await expect(ben.account.codes.setUpCard(values, ["city"])).rejects.toThrow("another phone");
+    await expect(ben.account.card.setUp(values, ["city"])).rejects.toThrow("another phone");
     expect(await ben.account.countUnsent()).toBe(0);
+  });
+});
+
+describe("a set-up with no signal", () => {
+  const values = {
+    displayName: "Cher",
+    email: "cher@example.com",
+    city: "York",
+    phone: "+14155550199",
+  };
+  const given = async () => fieldsOf(await scanned(cher.token));
+  let cher, tablet;
+  beforeEach(async () => {
+    [cher, tablet] = [await phoneOf("cher"), await phoneOf("cher")];
+    cher.setOnline(false);
+  });
+
+  async function reconnect() {
+    cher.setOnline(true);
+    cher.intercept = undefined;
+    await cher.sync();
+    expect(await cher.account.countUnsent()).toBe(0);
+    expect(fieldsOf(shareCard("", cardOf(cher).card))).toEqual(await given());
+  }
+
+  test("has a code in nobody's hands, which takes more fields until the server has the name", async () => {
+    await cher.account.card.setUp(values, ["city"]);
+    expect(cher.account.card.mayBeInOtherHands).toBe(false);
+    await cher.account.card.setShared("phone", true);
+    await reconnect();
+    expect([await given(), cher.account.card.mayBeInOtherHands]).toEqual([["phone", "city"], true]);
+  });
+
+  test.each([DAY_MS, -DAY_MS])(
+    "never adds a field to a code that another phone has set up (clock off by %i)",
+    async (ahead) => {
+      await tablet.account.card.setUp({ displayName: "Cher", email: values.email }, ["email"]);
+      await tablet.sync();
+      cher.device.clock.set(Date.now() + ahead);
+      await cher.account.card.setUp(values, ["email", "city"]);
+      await cher.account.card.setShared("phone", true);
+      await cher.restart();
+
+      const everGiven = new Set();
+      cher.setOnline(true);
+      cher.intercept = async (_path, forward) => {
+        const reply = await forward();
+        for (const field of await given()) everGiven.add(field);
+        return reply;
+      };
+      await cher.sync();
+      await reconnect();
+      expect([[...everGiven], await given()]).toEqual([["email"], ["email"]]);
+    },
+  );
+
+  test("doesn't give out a value that it left off, through the other phone's switch", async () => {
+    await tablet.account.card.setUp({ ...values, phone: MAYAS_PHONE }, ["phone"]);
+    await tablet.sync();
+    cher.device.clock.advance(1000);
+    await cher.account.card.setUp(values, []);
+    await reconnect();
+    expect(await given()).toEqual([]);
+  });
+
+  test("adds no field once it has reached the server unheard, since another phone may show the code", async () => {
+    await cher.account.card.setUp(values, ["city"]);
+    cher.setOnline(true);
+    cher.intercept = loseReplies(/./);
+    await cher.sync();
+    await cher.account.card.setShared("phone", true);
+    await cher.account.card.save({
+      values: { birthday: { day: 14, month: 3 } },
+      switches: { birthday: true },
+    });
+    await reconnect();
+    expect(await given()).toEqual(["city"]);
   });
 });

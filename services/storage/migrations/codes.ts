@@ -6,7 +6,7 @@ export const CODES = `
   INSERT INTO meta (key, value)
   SELECT 'codeReplies', json_object('main', json_object(
     'name', 'Main', 'createdAt', stamp, 'changedAt', stamp, 'revision', 0, 'token', token,
-    'tokenCreatedAt', stamp, 'endsAt', NULL, 'ended', json('false'), 'shown', json('true')
+    'tokenCreatedAt', stamp, 'endsAt', NULL, 'ended', json('false')
   ))
   FROM (
     SELECT value ->> '$.live.token' AS token, value ->> '$.live.createdAt' AS stamp

@@ -164,9 +164,10 @@ test("a new phone downloads no tombstone, but hears of a deletion made during it
 });
 
 test("a change to a code that keeps failing does not hold up the book", async () => {
-  await a.account.codes.markShown(a.account.codes.all[0]!);
+  a.intercept = async (path, forward, { method }) =>
+    path.startsWith("/codes") && method === "POST" ? reply(500, "") : forward();
+  await expect(a.account.codes.regenerate()).rejects.toThrow("isn't confirmed yet");
   await addPerson(a, "Kofi");
-  a.intercept = async (path, forward) => (path.startsWith("/codes") ? reply(500, "") : forward());
   for (const phone of [a, b]) await phone.sync();
   expect([namesOn(b), syncStateOf(a).problem]).toEqual([["Kofi", "Olga"], expect.any(String)]);
 });

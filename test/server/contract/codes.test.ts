@@ -89,14 +89,13 @@ onBothStores((server) => {
       { action: "create", name: "Work" },
       { action: "setEnd", revision: 0, endsAt: null },
       { action: "rename", revision: 1, name: "Job" },
-      { action: "markShown", token },
       { action: "regenerate", token },
       { action: "rename", revision: 3, name: "Office" },
       { action: "setEnd", revision: 4, endsAt: inHours(1) },
     ];
     let last;
     for (const request of requests) last = await ask(id, request);
-    expect(last).toMatchObject({ name: "Office", endsAt: inHours(1), shown: false });
+    expect(last).toMatchObject({ name: "Office", endsAt: inHours(1) });
     for (const request of requests) expect(await ask(id, request)).toEqual(last);
 
     await ask(id, { action: "remove" });

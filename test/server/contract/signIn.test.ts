@@ -21,7 +21,7 @@ onBothStores((server) => {
     expect(ana.user.createdAt).toBe(new Date(server.clock.now).toISOString());
     expect(await ana.records()).toMatchObject([
       { type: "card", id: "email", payload: { value: ana.user.email } },
-      { type: "code", id: "main", payload: { name: "Main", shown: false } },
+      { type: "code", id: "main", payload: { name: "Main" } },
     ]);
   });
 

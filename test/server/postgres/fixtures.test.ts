@@ -19,7 +19,6 @@ function withMainCode(page) {
     name: "Main",
     token: page.cardToken.token,
     endsAt: null,
-    shown: true,
   });
   const main = expect.objectContaining({ type: "code", id: "main", payload });
   return { ...page, changes: [...page.changes, main], cursor: page.cursor + 1 };

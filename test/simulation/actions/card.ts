@@ -37,8 +37,6 @@ export async function actOnCard(
       for (const field of action.fields) sharing.switchOn(model.number, switchKey(id, field));
       return codes.create(id, `Code ${serial}`, action.fields);
     }
-    case "showCode":
-      return codes.markShown(code);
     case "endCode":
       return codes.setEnd(
         code.id,
