@@ -1,7 +1,7 @@
 import { formatCount } from "@/utils/text/count";
 
 /** Why a sign-out would keep the book on the phone. */
-export interface LocalOnly {
+interface LocalOnly {
   /** The two counts that Account shows. */
   pending: number;
   failedCount: number;

@@ -10,7 +10,7 @@ import { AccountDeleted } from "../api/reply";
 import { isFinal } from "../errors";
 import { TaskQueue } from "../storage/taskQueue";
 import { openAccount, type Account } from "./account";
-import { requestDeletion } from "./deletion";
+import { DeletionUnconfirmed, requestDeletion } from "./deletion";
 import { EndedSessions } from "./endedSessions";
 import { LocalAccounts } from "./localAccounts";
 import { OpenForms } from "./openForms";
@@ -35,8 +35,8 @@ export class Session {
   private readonly visitor: Api;
   private saved: SavedSession | null = null;
   private account: Account | undefined;
-  /** The user has confirmed Delete in this session, and must be told how that came out. */
-  private wasDeleteConfirmed = false;
+  /** The user has confirmed Delete, and has yet to be told how that came out. */
+  private awaitsDeletionOutcome = false;
 
   constructor(private readonly device: ServiceDevice) {
     this.accounts = new LocalAccounts(device);
@@ -95,12 +95,14 @@ export class Session {
   /** If the session ends instead, Sign-in says whether the account was deleted. */
   async deleteAccount(): Promise<void> {
     const { api, sync, user } = this.signedIn();
-    this.wasDeleteConfirmed = true;
+    const wasInDoubt = this.awaitsDeletionOutcome;
+    this.awaitsDeletionOutcome = true;
     try {
       await requestDeletion(api.auth);
     } catch (error) {
       // Any request may have been the one to hear of the ending.
       if (api.connection.ending) return this.leaveIfEnded(api);
+      this.awaitsDeletionOutcome = wasInDoubt || error instanceof DeletionUnconfirmed;
       // If only the replies were lost, this round hears so, which finishes the job.
       void sync.now();
       throw error;
@@ -140,7 +142,7 @@ export class Session {
     this.account.book
       .whenLoaded()
       .catch((error) => this.whileOpen(api, () => this.showBroken(error)));
-    this.wasDeleteConfirmed = false;
+    this.awaitsDeletionOutcome = false;
     this.show({ status: "signedIn", account: this.account, hasEnded: false });
   }
 
@@ -165,7 +167,7 @@ export class Session {
         return this.leave({ removeBook: true, kind: "deleted" });
       if (this.openForms.count > 0)
         return this.show({ status: "signedIn", account, hasEnded: true });
-      const kind = this.wasDeleteConfirmed ? "notDeleted" : "signedOutElsewhere";
+      const kind = this.awaitsDeletionOutcome ? "notDeleted" : "signedOutElsewhere";
       await this.leave({ removeBook: false, kind });
     });
   }

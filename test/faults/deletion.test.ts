@@ -131,6 +131,16 @@ test("a deletion that never arrived does not make a later 401 wipe the book", as
   expect(namesOnServer(userId)).toEqual(["Ana", "Kofi", "Lena"]);
 });
 
+test("a Delete that plainly failed is not brought up when the session ends later", async () => {
+  phone.setOnline(false);
+  await expect(phone.session.deleteAccount()).rejects.toThrow("Check your connection");
+  await (await phoneOf(MAYA)).session.signOutOthers();
+  phone.setOnline(true);
+  await phone.sync();
+  await signedOut();
+  expect(sessionStateOf(phone).ending.kind).toBe("signedOutElsewhere");
+});
+
 test("Delete on a session that has just ended says that nothing was deleted", async () => {
   await (await phoneOf(MAYA)).session.signOutOthers();
   await phone.session.deleteAccount();
