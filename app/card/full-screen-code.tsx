@@ -20,7 +20,7 @@ function NamedCode({ code }: { code: CodeWithCard }): ReactElement {
   useBrightScreen();
   return (
     <>
-      <Text variant="title" centered numberOfLines={2} style={styles.name}>
+      <Text variant="title" centered numberOfLines={3} style={styles.name}>
         {code.shared?.displayName}
       </Text>
       <Square>{(side) => <CodePlate content={cardLink(code.token)} width={side} />}</Square>

@@ -183,6 +183,24 @@ test("a new code that an offline phone has shown asks, and leaves that phone's s
   expect(await codeShownOn(tablet)).toBeUndefined();
 });
 
+test("long names that differ only at the end can be told apart on a small phone", async ({
+  newAccount,
+  newPhone,
+}) => {
+  const account = await newAccount(MAYA);
+  const names = [2025, 2026, 2027].map((year) => `International conference ${year}`);
+  for (const name of names) await account.addCode(name, []);
+  const phone = await newPhone({ email: account.email, width: 320, height: 568 });
+  await openTab(phone, "My card");
+  await codeChip(phone, names[2]).click();
+  await expect(codeChip(phone, names[2])).toBeChecked();
+  await phone.launch();
+  await openTab(phone, "My card");
+  const label = shown(phone.page, names[2]);
+  await expect(label).toBeInViewport({ ratio: 1 });
+  expect(await label.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
+});
+
 test("a code ends on screen with no signal, and then offers a new one", async ({
   newAccount,
   newPhone,

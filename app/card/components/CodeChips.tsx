@@ -2,7 +2,7 @@ import { useEffect, useRef, useState, type ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Chip, showToast, useToastedAction } from "@/components";
-import { SPACE, TOUCH_SIZE } from "@/constants/theme";
+import { SPACE } from "@/constants/theme";
 import { useCodes } from "@/hooks/useCodes";
 import { useAccount } from "@/hooks/useServices";
 import { MOST_CODES, TOO_MANY_CODES_MESSAGE } from "@/protocol/codes";
@@ -18,41 +18,40 @@ export function CodeChips(): ReactElement {
   const hasSeveral = codes.length > 1;
 
   const strip = useRef<ScrollView>(null);
-  const [offsets, setOffsets] = useState<Record<string, number>>({});
-  const chosenOffset = offsets[chosen?.id ?? ""] ?? 0;
-  useEffect(() => strip.current?.scrollTo({ x: chosenOffset - TOUCH_SIZE }), [chosenOffset]);
+  const [stripWidth, setStripWidth] = useState(0);
+  const [centres, setCentres] = useState<Record<string, number>>({});
+  const scrollX = Math.max(0, (centres[chosen?.id ?? ""] ?? 0) - stripWidth / 2);
+  useEffect(() => strip.current?.scrollTo({ x: scrollX }), [scrollX]);
 
   return (
-    <View style={styles.row}>
-      {hasSeveral && (
-        <ScrollView
-          ref={strip}
-          horizontal
-          role="radiogroup"
-          aria-label="Your codes"
-          showsHorizontalScrollIndicator={false}
-          style={styles.strip}
-          contentContainerStyle={styles.chips}
-        >
-          {codes.map(({ id, name }) => (
-            <View
-              key={id}
-              style={styles.chip}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setOffsets((all) => ({ ...all, [id]: layout.x }))
-              }
-            >
-              <Chip
-                role="radio"
-                label={name}
-                selected={id === chosen?.id}
-                onPress={() => choose(id)}
-              />
-            </View>
-          ))}
-        </ScrollView>
-      )}
-      <View>
+    <>
+      <ScrollView
+        ref={strip}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        onLayout={({ nativeEvent }) => setStripWidth(nativeEvent.layout.width)}
+        style={styles.strip}
+        contentContainerStyle={styles.row}
+      >
+        {hasSeveral && (
+          <View role="radiogroup" aria-label="Your codes" style={styles.row}>
+            {codes.map(({ id, name }) => (
+              <View
+                key={id}
+                onLayout={({ nativeEvent: { layout } }) =>
+                  setCentres((all) => ({ ...all, [id]: layout.x + layout.width / 2 }))
+                }
+              >
+                <Chip
+                  role="radio"
+                  label={name}
+                  selected={id === chosen?.id}
+                  onPress={() => choose(id)}
+                />
+              </View>
+            ))}
+          </View>
+        )}
         <Chip
           icon="add"
           label={hasSeveral ? "New" : "New code"}
@@ -61,15 +60,13 @@ export function CodeChips(): ReactElement {
             codes.length < MOST_CODES ? setNaming(true) : showToast(TOO_MANY_CODES_MESSAGE, "info")
           }
         />
-      </View>
+      </ScrollView>
       {isNaming && <NewCodeDialog onMade={choose} onClose={() => setNaming(false)} />}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: SPACE.sm, marginVertical: -SPACE.xs },
-  strip: { flexGrow: 0 },
-  chip: { maxWidth: 150 },
-  chips: { gap: SPACE.sm },
+  strip: { flexGrow: 0, marginVertical: -SPACE.xs },
+  row: { flexDirection: "row", gap: SPACE.sm },
 });

@@ -41,7 +41,7 @@ export function CodeNameDialog({
       <Field
         autoFocus
         label="Name, seen only by you"
-        placeholder="Such as Work or Friends"
+        placeholder="Such as Work"
         value={name}
         error={saving.error}
         onChange={saving.clearError}

@@ -39,9 +39,6 @@ export function SetupForm({ title, onDone }: Props): ReactElement {
   const footer = (
     <>
       <ErrorNotice message={save.error} />
-      <Text variant="secondary" color="muted" centered>
-        {`A scan shares ${shared.length > 0 ? "" : "only "}your ${fieldsInWords(["displayName", ...shared])}.`}
-      </Text>
       <Button label="Make my card" busy={save.busy || isSaved} onPress={save.run} />
     </>
   );
@@ -72,6 +69,9 @@ export function SetupForm({ title, onDone }: Props): ReactElement {
           onPress={() => form.add(handleField(nextPlatform))}
         />
       )}
+      <Text variant="secondary" color="muted" centered>
+        {`A scan shares ${shared.length > 0 ? "" : "only "}your ${fieldsInWords(["displayName", ...shared])}.`}
+      </Text>
       {onDone && <LeaveQuestion unsaved={form.isTouched && !isSaved} />}
     </Screen>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 /** Takes up the room that its content needs, at any width and text size, and shows nothing. */
 export function Unseen({ children }: { children: ReactNode }): ReactElement {
@@ -11,8 +11,5 @@ export function Unseen({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  unseen: Platform.select<object>({
-    web: { visibility: "hidden" },
-    default: { opacity: 0, pointerEvents: "none" },
-  }),
+  unseen: { opacity: 0, pointerEvents: "none" },
 });
