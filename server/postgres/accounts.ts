@@ -2,12 +2,12 @@ import type { User } from "@/protocol/auth";
 
 import { ApiError } from "../errors";
 import type { NewAccount } from "../rules/newAccount";
-import type { CodeRefusal, CodeRule } from "../rules/signInCodes";
+import type { SignInCodeRefusal, SignInCodeRule } from "../rules/signInCodes";
 import type { AccountStore, RestoreGap, Session } from "../store/accounts";
 import { ANY_KEY, batched } from "./batched";
 import type { Database, Query } from "./database";
 import { findOrCreateUser, type UserRow } from "./newAccount";
-import { updateCodes } from "./signInCodes";
+import { updateSignInCode } from "./signInCodes";
 import { withdrawSwapsOf } from "./swaps";
 import { lockUser, ownRow } from "./users";
 
@@ -24,6 +24,38 @@ export async function startSession(query: Query, { tokenHash, userId }: Session)
   await query("INSERT INTO sessions (token_hash, user_id) VALUES ($1, $2)", [tokenHash, userId]);
 }
 
+async function eraseUser(query: Query, userId: string, receiptExpiresAt: Date): Promise<void> {
+  // Withdrawing locks the user's row, so from here on no session starts.
+  await withdrawSwapsOf(query, userId);
+  await query(
+    `INSERT INTO deletion_receipts (token_hash, expires_at)
+           SELECT token_hash, $2::timestamptz FROM sessions WHERE user_id = $1
+           UNION SELECT token_hash, $2 FROM revoked_sessions WHERE user_id = $1`,
+    [userId, receiptExpiresAt],
+  );
+  // Every other table follows by its foreign key.
+  await query(
+    `WITH removed AS (DELETE FROM users WHERE id = $1 RETURNING email)
+           DELETE FROM sign_in_codes WHERE email IN (SELECT email FROM removed)`,
+    [userId],
+  );
+}
+
+/** For the operator, who has no session. False if no account has this address. */
+export function removeAccountByEmail(
+  database: Database,
+  email: string,
+  receiptExpiresAt: Date,
+): Promise<boolean> {
+  return database.transaction(async (query) => {
+    const [user] = await query<{ id: string }>("SELECT id FROM users WHERE email = $1 FOR UPDATE", [
+      email,
+    ]);
+    if (user) await eraseUser(query, user.id, receiptExpiresAt);
+    return !!user;
+  });
+}
+
 export function accountStore(database: Database): AccountStore {
   const findSessionRow = batched((hashes) =>
     database.query<{ key: string; user_id: string }>(FIND_SESSIONS, [hashes]),
@@ -33,10 +65,10 @@ export function accountStore(database: Database): AccountStore {
     signIn(
       account: NewAccount,
       tokenHash: string,
-      tryCode: CodeRule<"accepted" | CodeRefusal>,
-    ): Promise<User | CodeRefusal> {
+      trySignInCode: SignInCodeRule<"accepted" | SignInCodeRefusal>,
+    ): Promise<User | SignInCodeRefusal> {
       return database.transaction(async (query) => {
-        const outcome = await updateCodes(query, account.user.email, tryCode);
+        const outcome = await updateSignInCode(query, account.user.email, trySignInCode);
         if (outcome !== "accepted") return outcome;
         const row = await findOrCreateUser(query, account);
         await startSession(query, { userId: row.id, tokenHash });
@@ -81,22 +113,11 @@ export function accountStore(database: Database): AccountStore {
 
     remove({ userId, tokenHash }: Session, receiptExpiresAt: Date): Promise<void> {
       return database.transaction(async (query) => {
-        // This locks the user, so from here on no session starts or is revoked.
-        await withdrawSwapsOf(query, userId);
+        // Once the user is locked, no session is revoked.
+        await query("SELECT FROM users WHERE id = $1 FOR UPDATE", [userId]);
         const [live] = await query("SELECT FROM sessions WHERE token_hash = $1", [tokenHash]);
         if (!live) throw new ApiError("signed_out");
-        await query(
-          `INSERT INTO deletion_receipts (token_hash, expires_at)
-           SELECT token_hash, $2::timestamptz FROM sessions WHERE user_id = $1
-           UNION SELECT token_hash, $2 FROM revoked_sessions WHERE user_id = $1`,
-          [userId, receiptExpiresAt],
-        );
-        // Every other table follows by its foreign key.
-        await query(
-          `WITH removed AS (DELETE FROM users WHERE id = $1 RETURNING email)
-           DELETE FROM sign_in_codes WHERE email IN (SELECT email FROM removed)`,
-          [userId],
-        );
+        await eraseUser(query, userId, receiptExpiresAt);
       });
     },
 

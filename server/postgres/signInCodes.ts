@@ -1,24 +1,28 @@
-import type { CodeRule, CodeState } from "../rules/signInCodes";
+import type { SignInCodeRule, CodeState } from "../rules/signInCodes";
 import type { SignInCodeStore } from "../store/signInCodes";
 import type { Database, Query } from "./database";
 
-type CodeRow = { mailed_at: Date[] } & (
+type SignInCodeRow = { mailed_at: Date[] } & (
   | { code_hash: string; expires_at: Date; tries_left: number; used_by: string | null }
   | { code_hash: null }
 );
 
-function toState(row: CodeRow): CodeState {
+function toState(row: SignInCodeRow): CodeState {
   const mailedAt = row.mailed_at.map(Number);
   if (row.code_hash === null) return { mailedAt };
   const { code_hash: hash, tries_left: triesLeft, used_by: usedBy } = row;
   return { mailedAt, code: { hash, expiresAt: row.expires_at.getTime(), triesLeft, usedBy } };
 }
 
-/** Applies a rule to an address's codes, which stay locked until the transaction ends. */
-export async function updateCodes<T>(query: Query, email: string, rule: CodeRule<T>): Promise<T> {
+/** Applies a rule to an address's sign-in code, which stays locked until the transaction ends. */
+export async function updateSignInCode<T>(
+  query: Query,
+  email: string,
+  rule: SignInCodeRule<T>,
+): Promise<T> {
   // A row lock is not enough, since a new address has no row yet.
   await query("SELECT pg_advisory_xact_lock(hashtextextended($1, 0))", [email]);
-  const [row] = await query<CodeRow>(
+  const [row] = await query<SignInCodeRow>(
     `SELECT mailed_at, code_hash, expires_at, tries_left, used_by FROM sign_in_codes
      WHERE email = $1 FOR UPDATE`,
     [email],
@@ -40,6 +44,6 @@ export async function updateCodes<T>(query: Query, email: string, rule: CodeRule
 
 export function signInCodeStore(database: Database): SignInCodeStore {
   return {
-    update: (email, rule) => database.transaction((query) => updateCodes(query, email, rule)),
+    update: (email, rule) => database.transaction((query) => updateSignInCode(query, email, rule)),
   };
 }

@@ -4,9 +4,7 @@ import { z } from "zod";
 import type { Context } from "../context";
 import { parseRequest } from "../errors";
 import { sessionOf } from "../http/guard";
-
-/** Ten years, so that a phone left in a drawer still learns that it must erase its book. */
-const DELETION_RECEIPT_MS = 3650 * 24 * 60 * 60_000;
+import { receiptExpiry } from "../rules/deletion";
 
 const signOutSchema = z.object({ others: z.boolean().optional() });
 
@@ -21,7 +19,7 @@ export async function accountRoutes(app: FastifyInstance, { store, now }: Contex
   app.get("/account", (request) => store.accounts.user(sessionOf(request).userId));
 
   app.delete("/account", async (request, reply) => {
-    await store.accounts.remove(sessionOf(request), new Date(now() + DELETION_RECEIPT_MS));
+    await store.accounts.remove(sessionOf(request), receiptExpiry(now()));
     return reply.code(204).send();
   });
 }

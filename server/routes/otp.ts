@@ -13,10 +13,10 @@ import { newAccount } from "../rules/newAccount";
 import {
   MINUTE_MS,
   releaseMail,
-  replaceCode,
+  replaceSignInCode,
   reserveMail,
-  tryCode,
-  type CodeRefusal,
+  trySignInCode,
+  type SignInCodeRefusal,
 } from "../rules/signInCodes";
 import { hashSignInCode, newSignInCode } from "../secrets";
 import { signedIn } from "./signedIn";
@@ -30,7 +30,7 @@ const verifySchema = requestSchema.extend({
 const UNCONFIRMED_MESSAGE =
   "The email is taking longer than usual. If it arrives, its code will work.";
 
-function refusalOf(refusal: CodeRefusal): ApiError {
+function refusalOf(refusal: SignInCodeRefusal): ApiError {
   switch (refusal) {
     case "wrong":
       return new ApiError("code_wrong");
@@ -46,7 +46,7 @@ function mailNotSent(cause: Error): ApiError {
   return new ApiError("mail_not_sent", { cause, ...(isAddressRefused(cause) && { message }) });
 }
 
-function tooManyCodes(waitMs: number): ApiError {
+function tooManyMails(waitMs: number): ApiError {
   const minutes = Math.ceil(waitMs / MINUTE_MS);
   const words = new Intl.RelativeTimeFormat("en");
   const when =
@@ -67,7 +67,7 @@ export async function otpRoutes(
     const { waitMs } = await store.signInCodes.update(email, (state) =>
       reserveMail(state, askedAt),
     );
-    if (waitMs > 0) throw tooManyCodes(waitMs);
+    if (waitMs > 0) throw tooManyMails(waitMs);
 
     const code = newSignInCode();
     const delivery = await mailer.sendSignInCode(email, code).catch(async (error: Error) => {
@@ -76,7 +76,7 @@ export async function otpRoutes(
     });
     // Only now, so that a failed mail neither ends the old code nor buys five more guesses.
     const hash = hashSignInCode(settings.authSecret, email, code);
-    await store.signInCodes.update(email, (state) => replaceCode(state, hash, now()));
+    await store.signInCodes.update(email, (state) => replaceSignInCode(state, hash, now()));
     if (delivery === "accepted") return reply.code(204).send();
 
     request.log.warn("The SMTP server did not confirm a mail");
@@ -90,7 +90,7 @@ export async function otpRoutes(
     const hash = hashSignInCode(settings.authSecret, email, code);
     return signedIn(store, async (tokenHash) => {
       const outcome = await store.accounts.signIn(newAccount(email, now()), tokenHash, (state) =>
-        tryCode(state, { hash, attemptId }, now()),
+        trySignInCode(state, { hash, attemptId }, now()),
       );
       if (typeof outcome === "string") throw refusalOf(outcome);
       return outcome;

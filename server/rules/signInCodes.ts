@@ -5,7 +5,7 @@ import { SIGN_IN_CODE_MINUTES } from "@/protocol/auth";
 export const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 
-const CODE_TRIES = 5;
+const SIGN_IN_CODE_TRIES = 5;
 
 /** How long a mailed code counts against its address. */
 export const MAIL_MEMORY_MS = 24 * HOUR_MS;
@@ -26,18 +26,18 @@ export interface CodeState {
   };
 }
 
-interface CodeStep<T> {
+interface SignInCodeStep<T> {
   /** Left out when nothing changes. */
   next?: CodeState;
   outcome: T;
 }
 
-export type CodeRule<T> = (state: CodeState) => CodeStep<T>;
+export type SignInCodeRule<T> = (state: CodeState) => SignInCodeStep<T>;
 
-export type CodeRefusal = "wrong" | "outOfTries" | "expired";
+export type SignInCodeRefusal = "wrong" | "outOfTries" | "expired";
 
 /** Counts one more mail, or gives the time until the limits allow one. */
-export function reserveMail(state: CodeState, now: number): CodeStep<{ waitMs: number }> {
+export function reserveMail(state: CodeState, now: number): SignInCodeStep<{ waitMs: number }> {
   const recent = state.mailedAt.filter((at) => at > now - MAIL_MEMORY_MS).sort((a, b) => a - b);
   const allowedAt = Math.max(
     ...MAIL_LIMITS.map(({ mails, withinMs }) => (recent.at(-mails) ?? -Infinity) + withinMs),
@@ -47,23 +47,27 @@ export function reserveMail(state: CodeState, now: number): CodeStep<{ waitMs: n
 }
 
 /** A mail that never left must not lock its address out. */
-export function releaseMail(state: CodeState, reservedAt: number): CodeStep<void> {
+export function releaseMail(state: CodeState, reservedAt: number): SignInCodeStep<void> {
   const reserved = state.mailedAt.indexOf(reservedAt);
   const mailedAt = state.mailedAt.filter((_, index) => index !== reserved);
   return { next: { ...state, mailedAt }, outcome: undefined };
 }
 
-export function replaceCode(state: CodeState, hash: string, now: number): CodeStep<void> {
+export function replaceSignInCode(
+  state: CodeState,
+  hash: string,
+  now: number,
+): SignInCodeStep<void> {
   const expiresAt = now + SIGN_IN_CODE_MINUTES * MINUTE_MS;
-  const code = { hash, expiresAt, triesLeft: CODE_TRIES, usedBy: null };
+  const code = { hash, expiresAt, triesLeft: SIGN_IN_CODE_TRIES, usedBy: null };
   return { next: { ...state, code }, outcome: undefined };
 }
 
-export function tryCode(
+export function trySignInCode(
   { mailedAt, code }: CodeState,
   { hash, attemptId }: { hash: string; attemptId: string },
   now: number,
-): CodeStep<"accepted" | CodeRefusal> {
+): SignInCodeStep<"accepted" | SignInCodeRefusal> {
   if (!code || code.expiresAt <= now) return { outcome: "expired" };
   if (code.usedBy && code.usedBy !== attemptId) return { outcome: "expired" };
   if (code.triesLeft === 0) return { outcome: "outOfTries" };

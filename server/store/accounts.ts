@@ -1,7 +1,7 @@
 import type { SignedIn, User } from "@/protocol/auth";
 
 import type { NewAccount } from "../rules/newAccount";
-import type { CodeRefusal, CodeRule } from "../rules/signInCodes";
+import type { SignInCodeRefusal, SignInCodeRule } from "../rules/signInCodes";
 
 export interface Session {
   userId: string;
@@ -12,14 +12,14 @@ export type RestoreGap = NonNullable<SignedIn["restoreGaps"]>[number];
 
 export interface AccountStore {
   /**
-   * If `tryCode` accepts, starts a session for the account with this address, which is created if
+   * If `trySignInCode` accepts, starts a session for the account with this address, which is created if
    * there is none. The code is spent together with that, or not at all.
    */
   signIn(
     account: NewAccount,
     tokenHash: string,
-    tryCode: CodeRule<"accepted" | CodeRefusal>,
-  ): Promise<User | CodeRefusal>;
+    trySignInCode: SignInCodeRule<"accepted" | SignInCodeRefusal>,
+  ): Promise<User | SignInCodeRefusal>;
   findSession(tokenHash: string): Promise<Session | undefined>;
   /** Waits for a deletion that is under way. */
   user(userId: string): Promise<User>;

@@ -1,5 +1,5 @@
-import type { CodeRule } from "../rules/signInCodes";
+import type { SignInCodeRule } from "../rules/signInCodes";
 
 export interface SignInCodeStore {
-  update<T>(email: string, rule: CodeRule<T>): Promise<T>;
+  update<T>(email: string, rule: SignInCodeRule<T>): Promise<T>;
 }

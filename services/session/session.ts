@@ -22,7 +22,7 @@ import {
   saveSession,
   type SavedSession,
 } from "./savedSession";
-import { SignInCodes, type AwaitedCode } from "./signInCodes";
+import { SignInCodes, type AwaitedSignInCode } from "./signInCodes";
 
 /** Who is signed in, and the ways in and out. */
 export class Session {
@@ -56,7 +56,7 @@ export class Session {
   }
 
   /** Mails a new code, which ends the one before it. */
-  requestCode(typedEmail: string): Promise<AwaitedCode> {
+  requestCode(typedEmail: string): Promise<AwaitedSignInCode> {
     return this.signInCodes.request(typedEmail);
   }
 

@@ -9,7 +9,7 @@ import type { AuthRoutes } from "../api/authRoutes";
 import { Refusal } from "../errors";
 
 const STORAGE_KEY = "signInCodes";
-const CODE_LIFE_MS = SIGN_IN_CODE_MINUTES * 60_000;
+const SIGN_IN_CODE_LIFE_MS = SIGN_IN_CODE_MINUTES * 60_000;
 
 const attemptSchema = z.object({
   /** Lets a code work again after a try whose reply was lost. */
@@ -21,7 +21,7 @@ const attemptSchema = z.object({
 type Attempt = z.infer<typeof attemptSchema>;
 
 /** A sign-in code that the user is to enter. */
-export interface AwaitedCode {
+export interface AwaitedSignInCode {
   /** As the server knows it. */
   email: string;
   /** Whether it was mailed just now. */
@@ -31,12 +31,12 @@ export interface AwaitedCode {
 }
 
 /** Whether a sign-in failed on a code that is old, used or out of tries. */
-export function needsNewCode(error: unknown): boolean {
+export function needsNewSignInCode(error: unknown): boolean {
   return error instanceof Refusal && error.code === "code_expired";
 }
 
 /** A code that reached the user without this phone hearing of it. */
-export function codeInHand(typedEmail: string): AwaitedCode {
+export function codeInHand(typedEmail: string): AwaitedSignInCode {
   return { email: parseInput(signInEmailSchema, typedEmail), isNew: false };
 }
 
@@ -64,20 +64,20 @@ export class SignInCodes {
   }
 
   /** The last code that was mailed, while it is good. */
-  latest(): AwaitedCode | undefined {
+  latest(): AwaitedSignInCode | undefined {
     const mail = this.goodMails().at(-1);
     return mail && codeInHand(mail.email);
   }
 
   /** Mails a code only if the address has no good one. */
-  async findOrRequest(typedEmail: string): Promise<AwaitedCode> {
+  async findOrRequest(typedEmail: string): Promise<AwaitedSignInCode> {
     const code = codeInHand(typedEmail);
     return this.goodMails().some(({ email }) => email === code.email)
       ? code
       : this.request(code.email);
   }
 
-  async request(typedEmail: string): Promise<AwaitedCode> {
+  async request(typedEmail: string): Promise<AwaitedSignInCode> {
     const email = parseInput(signInEmailSchema, typedEmail);
     const { notice } = await this.auth.requestCode(email);
     await this.save([...this.mailsNotTo(email), { email, sentAt: this.device.clock.now() }]);
@@ -88,7 +88,7 @@ export class SignInCodes {
     try {
       return await this.auth.verifyCode(email, code, this.attempt.id);
     } catch (error) {
-      if (needsNewCode(error)) await this.save(this.mailsNotTo(email));
+      if (needsNewSignInCode(error)) await this.save(this.mailsNotTo(email));
       throw error;
     }
   }
@@ -102,7 +102,7 @@ export class SignInCodes {
   private goodMails(): Attempt["mails"] {
     const now = this.device.clock.now();
     // The clock may have been set back since.
-    return this.attempt.mails.filter(({ sentAt }) => Math.abs(now - sentAt) < CODE_LIFE_MS);
+    return this.attempt.mails.filter(({ sentAt }) => Math.abs(now - sentAt) < SIGN_IN_CODE_LIFE_MS);
   }
 
   private mailsNotTo(email: string): Attempt["mails"] {

@@ -5,15 +5,21 @@ import { Button, ButtonRow, ErrorNotice, Field, KEYPADS, Notice } from "@/compon
 import { useAction } from "@/hooks/useAction";
 import { useServices } from "@/hooks/useServices";
 import { SIGN_IN_CODE_LENGTH } from "@/protocol/auth";
-import { needsNewCode, type AwaitedCode } from "@/services/session/signInCodes";
+import { needsNewSignInCode, type AwaitedSignInCode } from "@/services/session/signInCodes";
 import { UserError } from "@/utils/errors";
 
 interface Props {
-  awaited: AwaitedCode;
+  awaited: AwaitedSignInCode;
   onChangeAddress: () => void;
 }
 
-function MailNotice({ code, isResent }: { code: AwaitedCode; isResent: boolean }): ReactElement {
+function MailNotice({
+  code,
+  isResent,
+}: {
+  code: AwaitedSignInCode;
+  isResent: boolean;
+}): ReactElement {
   const { email, isNew, notice } = code;
   if (notice) return <Notice tone="warning" icon="mail-outline" title={email} message={notice} />;
   if (isResent) {
@@ -29,7 +35,7 @@ export function CodeStep({ awaited, onChangeAddress }: Props): ReactElement {
   const { email } = awaited;
   const { session } = useServices();
   const [code, setCode] = useState("");
-  const [resent, setResent] = useState<AwaitedCode>();
+  const [resent, setResent] = useState<AwaitedSignInCode>();
 
   const signIn = useAction(async (digits: string) => {
     if (digits.length !== SIGN_IN_CODE_LENGTH) {
@@ -53,7 +59,7 @@ export function CodeStep({ awaited, onChangeAddress }: Props): ReactElement {
     if (digits.length === SIGN_IN_CODE_LENGTH && digits !== code) void signIn.run(digits);
   }
 
-  if (needsNewCode(signIn.failure)) {
+  if (needsNewSignInCode(signIn.failure)) {
     return (
       <>
         <ErrorNotice message={resend.error ?? signIn.error} />

@@ -4,13 +4,13 @@ import { Button, ErrorNotice, Field, KEYPADS } from "@/components";
 import { useAction } from "@/hooks/useAction";
 import { useDevice, useServices } from "@/hooks/useServices";
 import { TryLater, Unreachable } from "@/services/errors";
-import { codeInHand, type AwaitedCode } from "@/services/session/signInCodes";
+import { codeInHand, type AwaitedSignInCode } from "@/services/session/signInCodes";
 import { readEmail } from "@/utils/forms/contactText";
 
 interface Props {
   email: string;
   onChangeEmail: (email: string) => void;
-  onAwaitCode: (code: AwaitedCode) => void;
+  onAwaitCode: (code: AwaitedSignInCode) => void;
 }
 
 /** After a lost reply a code may be on its way, and after "too many" the last may still be good. */

@@ -3,7 +3,7 @@ import { loseReplies } from "@/test/support/friends";
 import { TestPhone } from "@/test/support/phone";
 
 import { Session } from "../session";
-import { needsNewCode } from "../signInCodes";
+import { needsNewSignInCode } from "../signInCodes";
 
 const { server } = freshServerForEachTest();
 
@@ -61,7 +61,7 @@ test("the fifth wrong try needs a new code", async () => {
   const wrong = code === "000000" ? "111111" : "000000";
   const needs = [];
   for (let tries = 0; tries < 5; tries++) {
-    needs.push(await phone.session.signInWithCode(MAYA, wrong).catch(needsNewCode));
+    needs.push(await phone.session.signInWithCode(MAYA, wrong).catch(needsNewSignInCode));
   }
   expect(needs).toEqual([false, false, false, false, true]);
   await launch();

@@ -3,7 +3,7 @@ import type { Store } from "@/server/store";
 import type { Session } from "@/server/store/accounts";
 
 import { createAccount } from "./cards";
-import { updateCodes } from "./signInCodes";
+import { updateSignInCode } from "./signInCodes";
 import { withdrawSwapsOf } from "./swaps";
 import type { Tables } from "./tables";
 
@@ -15,9 +15,9 @@ export function accountStore(tables: Tables): Store["accounts"] {
   const { accounts, codes, sessions, deletionReceipts, passkeys, challenges, accountOf } = tables;
   const revokedSessions = new Map<string, Session>();
   return {
-    async signIn(fresh, tokenHash, tryCode) {
+    async signIn(fresh, tokenHash, trySignInCode) {
       const { email } = fresh.user;
-      const outcome = updateCodes(tables, email, tryCode);
+      const outcome = updateSignInCode(tables, email, trySignInCode);
       if (outcome !== "accepted") return outcome;
       const account =
         [...accounts.values()].find(({ user }) => user.email === email) ??
