@@ -38,6 +38,7 @@ export function CodeChips(): ReactElement {
             {codes.map(({ id, name }) => (
               <View
                 key={id}
+                style={styles.chip}
                 onLayout={({ nativeEvent: { layout } }) =>
                   setCentres((all) => ({ ...all, [id]: layout.x + layout.width / 2 }))
                 }
@@ -69,4 +70,6 @@ export function CodeChips(): ReactElement {
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginVertical: -SPACE.xs },
   row: { flexDirection: "row", gap: SPACE.sm },
+  // On the smallest phone, the chips beside the widest one still peek in.
+  chip: { maxWidth: 240 },
 });
