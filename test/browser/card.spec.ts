@@ -99,7 +99,7 @@ test("a new card asks for a name, checks its values and starts with every switch
   await button(page, /Add your birthday/).click();
   await page.getByRole("textbox", { name: "Birthday, day" }).fill("14");
   await page.getByRole("button", { name: "Birthday, month" }).click();
-  await expect(page.getByRole("dialog", { name: "Birthday, month" })).toBeVisible();
+  await expect(page.getByRole("dialog", { name: "Month" })).toBeVisible();
   await expectAccessible(page);
   await page.getByRole("radio", { name: "March" }).click();
   await button(page, "Save").click();
