@@ -8,7 +8,7 @@ export const SIGN_IN_CODE_MINUTES = 10;
 export const signInEmailSchema = z.string().trim().toLowerCase().pipe(emailSchema);
 
 /** Has a body only if the mail server did not confirm the mail. Its code works all the same. */
-export const codeRequestReplySchema = z.object({ message: z.string() }).optional();
+export const signInCodeReplySchema = z.object({ message: z.string() }).optional();
 
 export const userSchema = z.object({ id: z.guid(), email: z.string(), createdAt: timeSchema });
 

@@ -10,7 +10,7 @@ runCommand(async () => {
   const database = openDatabase(url);
   const accounts = await revokeAll(database, new Date()).finally(database.close);
   console.log(
-    `Accounts reset: ${accounts}. Each is signed out, and has a new card code, every switch off, ` +
+    `Accounts reset: ${accounts}. Each is signed out, and has a new token in each code, every switch off, ` +
       "and no passkeys or waiting cards. The server can be started now.",
   );
 });

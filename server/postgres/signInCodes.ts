@@ -1,4 +1,4 @@
-import type { SignInCodeRule, CodeState } from "../rules/signInCodes";
+import type { SignInCodeRule, SignInCodeState } from "../rules/signInCodes";
 import type { SignInCodeStore } from "../store/signInCodes";
 import type { Database, Query } from "./database";
 
@@ -7,7 +7,7 @@ type SignInCodeRow = { mailed_at: Date[] } & (
   | { code_hash: null }
 );
 
-function toState(row: SignInCodeRow): CodeState {
+function toState(row: SignInCodeRow): SignInCodeState {
   const mailedAt = row.mailed_at.map(Number);
   if (row.code_hash === null) return { mailedAt };
   const { code_hash: hash, tries_left: triesLeft, used_by: usedBy } = row;

@@ -15,7 +15,7 @@ const MAIL_LIMITS = [
 ];
 
 /** What is known of one email address. Times are milliseconds since 1970. */
-export interface CodeState {
+export interface SignInCodeState {
   mailedAt: number[];
   code?: {
     hash: string;
@@ -28,16 +28,19 @@ export interface CodeState {
 
 interface SignInCodeStep<T> {
   /** Left out when nothing changes. */
-  next?: CodeState;
+  next?: SignInCodeState;
   outcome: T;
 }
 
-export type SignInCodeRule<T> = (state: CodeState) => SignInCodeStep<T>;
+export type SignInCodeRule<T> = (state: SignInCodeState) => SignInCodeStep<T>;
 
 export type SignInCodeRefusal = "wrong" | "outOfTries" | "expired";
 
 /** Counts one more mail, or gives the time until the limits allow one. */
-export function reserveMail(state: CodeState, now: number): SignInCodeStep<{ waitMs: number }> {
+export function reserveMail(
+  state: SignInCodeState,
+  now: number,
+): SignInCodeStep<{ waitMs: number }> {
   const recent = state.mailedAt.filter((at) => at > now - MAIL_MEMORY_MS).sort((a, b) => a - b);
   const allowedAt = Math.max(
     ...MAIL_LIMITS.map(({ mails, withinMs }) => (recent.at(-mails) ?? -Infinity) + withinMs),
@@ -47,14 +50,14 @@ export function reserveMail(state: CodeState, now: number): SignInCodeStep<{ wai
 }
 
 /** A mail that never left must not lock its address out. */
-export function releaseMail(state: CodeState, reservedAt: number): SignInCodeStep<void> {
+export function releaseMail(state: SignInCodeState, reservedAt: number): SignInCodeStep<void> {
   const reserved = state.mailedAt.indexOf(reservedAt);
   const mailedAt = state.mailedAt.filter((_, index) => index !== reserved);
   return { next: { ...state, mailedAt }, outcome: undefined };
 }
 
 export function replaceSignInCode(
-  state: CodeState,
+  state: SignInCodeState,
   hash: string,
   now: number,
 ): SignInCodeStep<void> {
@@ -64,7 +67,7 @@ export function replaceSignInCode(
 }
 
 export function trySignInCode(
-  { mailedAt, code }: CodeState,
+  { mailedAt, code }: SignInCodeState,
   { hash, attemptId }: { hash: string; attemptId: string },
   now: number,
 ): SignInCodeStep<"accepted" | SignInCodeRefusal> {

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import {
-  codeRequestReplySchema,
+  signInCodeReplySchema,
   passkeysReplySchema,
   signedInSchema,
   userSchema,
@@ -25,7 +25,7 @@ export class AuthRoutes {
   async requestCode(email: string): Promise<{ notice?: string }> {
     const path = "/auth/otp/request";
     return {
-      notice: (await this.connection.post(path, codeRequestReplySchema, { email }))?.message,
+      notice: (await this.connection.post(path, signInCodeReplySchema, { email }))?.message,
     };
   }
 

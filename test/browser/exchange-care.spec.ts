@@ -100,6 +100,7 @@ test("a rescan keeps the line, names its person while it waits, and says what a 
   await expect(
     shown(page, "Your book says “Gym”. The new line goes to their notes."),
   ).toBeVisible();
+  await expect(shown(page, "What changes")).toBeVisible();
   await button(page, "Update").click();
   await expect(shown(page, /^Also met: Lisbon meetup \(/)).toBeVisible();
 

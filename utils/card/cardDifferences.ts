@@ -5,7 +5,7 @@ import { asPerson } from "../people/details";
 import type { ListField, SingleField } from "../people/fieldRules";
 import { BIRTHDAY_FIELD, CITY_FIELD } from "../people/fieldTable";
 import { NAME_FIELD } from "../people/nameField";
-import { detailsOf } from "./receive";
+import { detailsOf } from "../people/cardMemory";
 
 export type CardDifferences = Partial<Record<"name" | "city" | "birthday", string>>;
 

@@ -2,7 +2,7 @@ import type { SharedCard } from "@/protocol/card";
 
 import { canTakeCardOf } from "../identity/compare";
 import { matchesFor, type Match, type PeopleLookup } from "../identity/matches";
-import { detailsOf } from "./receive";
+import { detailsOf } from "../people/cardMemory";
 
 /**
  * The entries that could be this card's owner. Anyone can type any name and number on a card, so

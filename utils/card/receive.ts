@@ -24,8 +24,6 @@ export interface CardReceipt {
   overtakesSwap?: boolean;
 }
 
-export { detailsOf };
-
 /**
  * Merges a card into an entry, links the two, and remembers the card for the next merge. What
  * differs from the user's own values stays out of notes, since the person's page shows it.

@@ -4,7 +4,7 @@ import type { Handle } from "@/protocol/handle";
 import type { PersonFields } from "@/protocol/person";
 import type { TextFile } from "@/types/sharing";
 import { NO_YEAR } from "@/utils/birthdays/birthdays";
-import { detailsOf } from "@/utils/card/receive";
+import { detailsOf } from "@/utils/people/cardMemory";
 import { toIsoDate } from "@/utils/dates/dates";
 import { profileLink } from "@/utils/handles/handles";
 import {

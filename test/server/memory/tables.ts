@@ -4,7 +4,7 @@ import type { Code } from "@/protocol/codes";
 import { recordKey } from "@/protocol/recordTypes";
 import { assembleCard } from "@/protocol/sharing";
 import { ApiError } from "@/server/errors";
-import type { CodeState } from "@/server/rules/signInCodes";
+import type { SignInCodeState } from "@/server/rules/signInCodes";
 import type { Session } from "@/server/store/accounts";
 import type { Challenge, Passkey } from "@/server/store/passkeys";
 import type { PendingSwap } from "@/server/store/swaps";
@@ -28,7 +28,7 @@ export type Tables = ReturnType<typeof createTables>;
 /** What the parts of the memory store share. */
 export function createTables() {
   const accounts = new Map<string, MemoryAccount>();
-  const codes = new Map<string, CodeState>();
+  const codes = new Map<string, SignInCodeState>();
   const sessions = new Map<string, Session>();
   const deletionReceipts = new Set<string>();
   const passkeys = new Map<string, Passkey & { userId: string }>();
