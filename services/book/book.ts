@@ -62,14 +62,14 @@ export class Book {
   private readonly index = new BookIndex();
   /** Payloads that were checked on their way to the disk, and hold nothing unknown. */
   private readonly checked = new WeakSet<object>();
-  private loading: Promise<void> = Promise.resolve();
+  private loading: Promise<void> | undefined;
 
   private constructor(
     private readonly records: Records,
     private readonly newId: () => string,
   ) {}
 
-  /** Returns with the first screenful, however large the book. The rest follows. */
+  /** Returns with the first screenful, however large the book. */
   static async open(records: Records, newId: () => string): Promise<Book> {
     const book = new Book(records, newId);
     records.observe((event) =>
@@ -77,15 +77,16 @@ export class Book {
     );
     const loaded = (await book.read(FIRST_PEOPLE)).length < FIRST_SCREENFUL;
     book.publish(loaded);
-    if (!loaded) book.loading = book.readAll();
-    // Whoever waits for the rest hears of a failure. A book that was closed has no one waiting.
-    book.loading.catch(() => undefined);
+    if (loaded) book.loading = Promise.resolve();
     return book;
   }
 
-  /** Look-ups see the whole book only after this. Writes wait for it by themselves. */
+  /**
+   * Look-ups see the whole book only after this. Writes wait for it by themselves. The first call
+   * starts the reading, whose pages would hold up each query of a launch.
+   */
   whenLoaded(): Promise<void> {
-    return this.loading;
+    return (this.loading ??= this.readAll());
   }
 
   get(id: string): Person | undefined {
@@ -157,7 +158,7 @@ export class Book {
     plan: () => PersonWrite[] | Promise<PersonWrite[]>,
     options?: WriteOptions,
   ): Promise<void> {
-    await this.loading;
+    await this.whenLoaded();
     await this.records.write(async () => this.checkWrites(await plan()), options);
   }
 
