@@ -20,6 +20,7 @@ export function createFakeSignal<T>(value: T) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
+    forgetListeners: () => listeners.clear(),
     set(next: T) {
       if (next === value) return;
       value = next;

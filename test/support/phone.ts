@@ -115,6 +115,7 @@ export class TestPhone {
   /** Quits the app and launches it again. */
   async restart() {
     await this.account.close();
+    for (const signal of [this.device.connected, this.device.foreground]) signal.forgetListeners();
     this.session = new Session(this.device);
     await this.session.start();
   }
