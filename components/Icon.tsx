@@ -23,7 +23,9 @@ interface IconProps {
 /** Screen readers skip an icon: the text or control beside it says what it means. */
 export function Icon({ name, size = 20, color = "text" }: IconProps): ReactElement {
   const palette = usePalette();
-  return <Ionicons aria-hidden name={name} size={size} color={palette[color]} style={styles.icon} />;
+  return (
+    <Ionicons aria-hidden name={name} size={size} color={palette[color]} style={styles.icon} />
+  );
 }
 
 interface IconDiscProps {

@@ -79,7 +79,10 @@ export class Codes {
     const name = this.readName(id, typedName);
     const code = await this.requests.submit(id, "make a code", () => ({ action: "create", name }));
     if (unlessRemoved(code).name !== name) await this.rename(id, name);
-    await this.parts.card.save({ switches: switchesOn(shared) }, id);
+    const { card } = this.parts;
+    // A switch-off made while the reply travelled stands.
+    const wanted = shared.filter((field) => card.forCode(id).card.switches[field] !== false);
+    await card.save({ switches: switchesOn(wanted) }, id);
   }
 
   async rename(id: string, typedName: string): Promise<void> {

@@ -75,6 +75,23 @@ export async function putRows(sql: Database, copies: readonly RecordCopy[]): Pro
   );
 }
 
+/**
+ * For details that have moved from one unsent record to another. If `from` went first, they would
+ * be on this phone alone, and lost with it or with a Discard.
+ */
+export async function sendInOrder(
+  sql: Database,
+  { from, to }: Record<"from" | "to", RecordKey>,
+): Promise<void> {
+  const rowOf = "(SELECT rowid FROM records WHERE type = ? AND id = ?)";
+  await sql.query(`UPDATE outbox SET awaits = ${rowOf} WHERE record = ${rowOf}`, [
+    to.type,
+    to.id,
+    from.type,
+    from.id,
+  ]);
+}
+
 /** The server holds these rows as they are here. */
 export async function markSent(sql: Database, rows: readonly number[]): Promise<void> {
   if (rows.length === 0) return;

@@ -4,11 +4,12 @@ import type { ServiceDevice } from "@/types/device";
 import type { Database } from "@/types/storage";
 import { inSlices } from "@/utils/slices";
 
-import { eraseLog, inTransaction, type BookFile } from "./bookFile";
+import { eraseLog, inTransaction, writeMeta, type BookFile } from "./bookFile";
 import {
   IN_LISTED,
   putRows,
   readHeldRows,
+  sendInOrder,
   type HeldRow,
   type LocalRecord,
   type RecordKey,
@@ -48,7 +49,8 @@ const KEEP_AS_ANCESTORS = `
 const INTO_OUTBOX =
   "INSERT INTO outbox (phone_at, earliest_at, record, type, base) SELECT ?, ?, rowid, type";
 const MARK_HELD = `${INTO_OUTBOX}, version FROM records WHERE rowid ${IN_LISTED}
-  ON CONFLICT DO UPDATE SET phone_at = excluded.phone_at, earliest_at = excluded.earliest_at, refusal = NULL`;
+  ON CONFLICT DO UPDATE SET phone_at = excluded.phone_at, earliest_at = excluded.earliest_at, refusal = NULL,
+    awaits = NULL`;
 const MARK_NEW = `${INTO_OUTBOX}, '' FROM records ORDER BY rowid DESC LIMIT ?`;
 
 // If the phone's clock is still as wrong as it was at the edit, today's offset gives the true time.
@@ -92,15 +94,14 @@ export class Records {
   ): Promise<Records> {
     const writer = await file.get("writer");
     const records = new Records(file, await ServerClock.open(file, clock), newId, writer ?? "");
-    if (!writer) await records.renewWriter();
+    if (!writer) await file.use((sql) => records.renewWriter(sql));
     return records;
   }
 
   /** For a file that drops versions or may be a copy, lest two different edits get one version. */
-  async renewWriter(): Promise<void> {
-    const writer = this.newId().slice(-WRITER_LENGTH);
-    await this.file.set("writer", writer);
-    this.writer = writer;
+  renewWriter(sql: Database): Promise<void> {
+    this.writer = this.newId().slice(-WRITER_LENGTH);
+    return writeMeta(sql, "writer", this.writer);
   }
 
   observe(observer: Observer): void {
@@ -169,6 +170,9 @@ export class Records {
     });
     await putRows(sql, copies);
     if (newKeys.size > 0) await sql.query(MARK_NEW, [...times, newKeys.size]);
+    const from = edits.find(({ isCombine, payload }) => isCombine && !payload);
+    const to = from && edits.find(({ isCombine, payload }) => isCombine && payload);
+    if (from && to) await sendInOrder(sql, { from, to });
   }
 
   /** Checks the stamps that were taken from the phone's clock, once the server's has been heard. */

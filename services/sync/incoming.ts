@@ -12,6 +12,7 @@ import {
   parsePayload,
   putRows,
   readHeldRows,
+  sendInOrder,
   type HeldRow,
   type LocalRecord,
   type RecordCopy,
@@ -89,6 +90,7 @@ async function keepLocalWork(
   if (!overflow) return [merged];
   const second = { type: local.type, id: records.newId(), payload: overflow };
   await records.saveEdits(sql, [second], stamp);
+  await sendInOrder(sql, { from: merged, to: second });
   return [merged, second];
 }
 
@@ -151,6 +153,8 @@ export async function takeServerCopies(
     if (written.length === 0) {
       if (hasLocalWork && remote.type === "card")
         kept.push(...(await withdrawSwitchOns(sql, records, forValueReplacedBy(remote))));
+      // The version that is dropped may still be on its way to the server.
+      if (hasLocalWork) await records.renewWriter(sql);
       settledRows.push(row);
       if (isUnsent || remote.version !== version) taken.push(remote);
     } else if (kept.length % 100 === 0 && turn.isOver) await turn.waitForNext();

@@ -36,7 +36,9 @@ const UNSENT_CARD = `
   WHERE records.type ${IN_LISTED} ORDER BY records.type`;
 const UNSENT_OF_TYPE = `
   SELECT ${COLUMNS} FROM ${WITH_RECORDS}
-  WHERE outbox.type = ? AND refusal IS NULL AND record > ? AND (base IS NOT NULL OR ?) ORDER BY record LIMIT ?`;
+  WHERE outbox.type = ? AND refusal IS NULL AND record > ? AND (base IS NOT NULL OR ?)
+    AND NOT EXISTS (SELECT 1 FROM outbox AS first WHERE first.record = outbox.awaits)
+  ORDER BY record LIMIT ?`;
 const FAILED = `
   SELECT records.type, id, updated_at AS stamp, refusal AS message FROM ${WITH_RECORDS}
   WHERE refusal IS NOT NULL LIMIT ${MOST_FAILURES_LISTED}`;

@@ -38,7 +38,6 @@ export async function startOver(
   reason: StartOverReason,
   alongside?: (sql: Database) => Promise<void>,
 ): Promise<void> {
-  await records.renewWriter();
   await cursor.move({ cursor: 0, deletedSince: 0 }, async (sql) => {
     const switches = await readRecords(
       sql,
@@ -57,6 +56,7 @@ export async function startOver(
     );
     await sql.query(DOUBT_SENT_ROWS, [typesJson("offerAgain", "switchRule")]);
     await sql.exec(FORGET_FETCHED);
+    await records.renewWriter(sql);
     await alongside?.(sql);
     return [
       {

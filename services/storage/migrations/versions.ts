@@ -7,6 +7,7 @@ export const VERSIONS = `
     base TEXT,                              -- the server's version; NULL for an edit made in 1.0.0
     phone_at INTEGER,                       -- the phone's clock at the edit, while the stamp rests on it
     earliest_at INTEGER NOT NULL DEFAULT 0, -- the earliest that it can have been, by the server's
+    awaits INTEGER,                         -- a record that must be sent before this one
     refusal TEXT
   );
   CREATE INDEX outbox_waiting ON outbox (type) WHERE refusal IS NULL;

@@ -1,6 +1,6 @@
 import { TEXT_LIMITS } from "@/protocol/limits";
 import { ContactImport } from "@/services/import/contactImport";
-import { addPerson, DAY_MS, holdReply, namesOn, queueScan } from "@/test/faults/helpers";
+import { addPerson, DAY_MS, holdReply, namesOn, pushesOf, queueScan } from "@/test/faults/helpers";
 import { OLGAS_EMAIL, twoPhonesWithOlga, type TwoPhones } from "@/test/faults/twoPhones";
 import { signIn } from "@/test/server/caller";
 import { person } from "@/test/server/changes";
@@ -319,3 +319,42 @@ test("a number typed on one phone while the other gets it from a card stays the 
   await refreshTo("+14155550111");
   expect(await refreshTo("+14155550122")).toEqual(["+14155550111", "+14155550122"]);
 });
+
+test("a late switch-off is not mistaken for the switch-on that this phone made after losing one", async () => {
+  let arrive;
+  a.intercept = (_path, forward) => ((arrive = forward), Promise.reject(new Error("Delayed.")));
+  await a.account.card.setShared("email", false);
+  await a.sync();
+  a.intercept = undefined;
+  await a.account.card.setShared("email", true);
+  await b.account.card.setShared("email", false);
+  await world.settle(b, a);
+
+  await a.account.card.setShared("email", true);
+  await arrive();
+  await world.settle();
+  expect(a.account.card.forCode("main").card).toEqual(world.server.store.cardOf(a.account.user.id));
+});
+
+test.each(["Combine", "a merge with no room"])(
+  "what %s moves to another entry is on the server at every moment",
+  async (mover) => {
+    const notes = "Ten years of notes".padEnd(1500, ".");
+    const { book } = a.account;
+    if (mover === "Combine") {
+      const other = book.get(await addPerson(a, "Olga", { notes }))!;
+      const kept = await world.settle();
+      await book.combine(kept, other, combinePeople(kept, other));
+    } else {
+      await world.edit(b, { notes });
+      await b.sync();
+      world.pass(MINUTE_MS);
+      await world.edit(a, { notes: "x".repeat(1500) });
+    }
+    a.requests.length = 0;
+    await world.settle();
+    expect(
+      pushesOf(a).map((changes) => changes.map((change) => JSON.stringify(change).includes(notes))),
+    ).toEqual([[true], [false]]);
+  },
+);

@@ -21,7 +21,7 @@ export async function actOnCard(
     case "setValue":
       return card.setValue(action.field, valueFor(action.field, serial));
     case "removeValue": {
-      const ids = codes.all.map(({ id }) => id);
+      const ids = card.store.getState().codeIds;
       await card.removeValue(action.field);
       return ids.forEach((id) => sharing.switchOff(model.number, switchKey(id, action.field)));
     }

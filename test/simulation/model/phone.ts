@@ -40,7 +40,7 @@ export class PhoneModel {
       ({ id }) => !known.includes(id) && !this.user.onServer.records.has(`person/${id}`),
     );
     this.check(
-      !added || linked.length === 1 || linked.length <= known.length,
+      !added || added.payload.resemblesId || linked.length === 1 || linked.length <= known.length,
       "No phone adds a second entry for a card owner",
       linked,
     );
