@@ -156,7 +156,7 @@ export class Exchange {
         howMet,
         isSuggestion: scan.isSuggestion && howMet === scan.howMet,
         lineKeptFor: undefined,
-        savedAt: records.clock.now(),
+        savedAt: records.clock.timeOfAct(),
       };
       return { scans: upsert(scans, edited) };
     });
@@ -164,7 +164,7 @@ export class Exchange {
 
   /** Puts a failed scan back in the queue. It may then add again someone who was deleted. */
   retry(scanId: string): Promise<void> {
-    const savedAt = this.parts.records.clock.now();
+    const savedAt = this.parts.records.clock.timeOfAct();
     return this.table.update(({ scans }) => ({
       scans: scans.map((scan) =>
         scan.id === scanId ? { ...scan, failure: undefined, personId: undefined, savedAt } : scan,

@@ -85,7 +85,7 @@ export class ScanWriter {
         name: answers.name,
         personId: book.withCardToken(plan.token)?.id,
         scannedAt: earlier[0]?.scannedAt ?? new Date(device.clock.now()).toISOString(),
-        savedAt: records.clock.now(),
+        savedAt: records.clock.timeOfAct(),
       };
       const others = state.scans.filter((held) => held.id === id || !earlier.includes(held));
       return { ...this.occasions.renewal(), scans: upsert(withoutCarriedLines(others), scan) };

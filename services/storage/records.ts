@@ -47,11 +47,11 @@ const KEEP_AS_ANCESTORS = `
   INSERT OR IGNORE INTO ancestors
   SELECT rowid, version, updated_at, payload FROM records WHERE rowid ${IN_LISTED}`;
 const INTO_OUTBOX =
-  "INSERT INTO outbox (phone_at, earliest_at, record, type, base) SELECT ?, ?, rowid, type";
-const MARK_HELD = `${INTO_OUTBOX}, version FROM records WHERE rowid ${IN_LISTED}
-  ON CONFLICT DO UPDATE SET phone_at = excluded.phone_at, earliest_at = excluded.earliest_at, refusal = NULL,
-    awaits = NULL`;
-const MARK_NEW = `${INTO_OUTBOX}, '' FROM records ORDER BY rowid DESC LIMIT ?`;
+  "INSERT INTO outbox (record, type, phone_at, earliest_at, base) SELECT rowid, type, ?1";
+// An edit is no earlier than the one before it, whatever the clock said since.
+const MARK_HELD = `${INTO_OUTBOX}, max(?2, updated_at), version FROM records WHERE rowid ${IN_LISTED}
+  ON CONFLICT DO UPDATE SET phone_at = ?1, earliest_at = max(?2, earliest_at), refusal = NULL, awaits = NULL`;
+const MARK_NEW = `${INTO_OUTBOX}, ?2, '' FROM records ORDER BY rowid DESC LIMIT ?`;
 
 // If the phone's clock is still as wrong as it was at the edit, today's offset gives the true time.
 const CORRECT_STAMPS = `

@@ -40,6 +40,11 @@ export class ServerClock {
     return Math.max(this.phone.now() + this.reading.offset, this.earliest());
   }
 
+  /** The `madeAt` of an act that is written later. With no time ever heard, it counts from then. */
+  timeOfAct(): number {
+    return this.reading.heardAt > 0 ? this.now() : Number.MAX_SAFE_INTEGER;
+  }
+
   /** The least that it can be, however the phone's clock has been set. */
   earliest(): number {
     return Math.floor(this.reading.heardAt + this.phone.elapsed() - this.elapsedAtReading);
@@ -60,12 +65,14 @@ export class ServerClock {
       this.reading = { heardAt, offset: heardAt - receivedAt };
       this.elapsedAtReading = this.phone.elapsed();
       this.hasHeard = true;
+      // A full disk must not lose the reply. The next one tries again.
+      await this.save().catch(() => undefined);
     }
     return reply;
   }
 
   /** Keeps the reading for the next launch, if it is news. */
-  async save(): Promise<void> {
+  private async save(): Promise<void> {
     const { reading, saved } = this;
     const hasShifted = Math.abs(reading.offset - saved.value.offset) > NOTABLE_SHIFT_MS;
     if (hasShifted || reading.heardAt > saved.value.heardAt + SAVE_EVERY_MS)

@@ -128,12 +128,12 @@ export class Sync {
   }
 
   private async runRound(): Promise<void> {
-    const { device, records, held, lastSynced } = this.parts;
+    const { device, held, lastSynced } = this.parts;
     if (held.count > 0) return this.round.uploader.sendSwitchOffs();
     const lastSyncedAt = device.clock.now();
     let undelivered: unknown;
     try {
-      ({ undelivered } = await this.round.run().finally(() => records.clock.save()));
+      ({ undelivered } = await this.round.run());
       if (undelivered) throw undelivered;
       await lastSynced.update({ lastSyncedAt });
       this.failuresWhileOnline = 0;

@@ -35,7 +35,8 @@ export class MortalPhone {
     let ids = 0;
     this.hardware = {
       ...createFakeDevice(link.transport),
-      newId: () => `0000000${number}-0000-4000-8000-0000${number}${String(++ids).padStart(7, "0")}`,
+      newId: () =>
+        `0000000${number}-0000-4000-8000-0000${number}${number}${String(++ids).padStart(6, "0")}`,
     };
   }
 

@@ -358,3 +358,14 @@ test.each(["Combine", "a merge with no room"])(
     ).toEqual([[true], [false]]);
   },
 );
+
+test("correcting an edit's stamp never dates it before the edit that it followed", async () => {
+  await world.remove(a);
+  world.pass(MINUTE_MS);
+  await world.edit(b, { city: "Turin" });
+  await b.restart();
+  b.device.clock.set(world.trueClock.now() + YEAR_MS);
+  await world.edit(b, { tags: ["Choir"] });
+  b.device.clock.set(world.trueClock.now());
+  expect(await world.settle()).toMatchObject({ city: "Turin", tags: ["Choir"] });
+});
