@@ -31,6 +31,10 @@ export interface HeldRow extends Omit<RecordCopy, "payload"> {
   isUnconfirmed: number;
 }
 
+export function isDeletedPerson({ type, payload }: LocalRecord): boolean {
+  return type === "person" && payload === null;
+}
+
 /** Follows `record` or `rowid` in a statement that takes a JSON array of rowids. */
 export const IN_LISTED = "IN (SELECT value FROM json_each(?))";
 

@@ -7,6 +7,7 @@ import { inSlices } from "@/utils/slices";
 import { eraseLog, inTransaction, writeMeta, type BookFile } from "./bookFile";
 import {
   IN_LISTED,
+  isDeletedPerson,
   putRows,
   readHeldRows,
   sendInOrder,
@@ -63,10 +64,6 @@ const CORRECT_STAMPS = `
   )
   WHERE records.rowid = record
     AND (updated_at > ?1 OR is_possible AND abs(by_offset - updated_at) > ?1 - ?3)`;
-
-function isDeletedPerson({ type, payload }: RecordKey & { payload?: unknown }): boolean {
-  return type === "person" && payload === null;
-}
 
 /** A write that the user did not just make is no later than their last act. */
 function stampOver(held: HeldRow | undefined, now: number, madeAt: number | undefined): number {

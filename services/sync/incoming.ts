@@ -1,13 +1,11 @@
 import type { PulledChange } from "@/protocol/changes";
-import { CARD_TYPES, recordKey, type RecordType } from "@/protocol/recordTypes";
-import { fieldSwitchedOn, isFirstName } from "@/protocol/switches";
+import { recordKey, type RecordType } from "@/protocol/recordTypes";
 import { includesVersion, joinVersions, nextVersion, versionOf } from "@/protocol/versions";
 import type { Database } from "@/types/storage";
-import { isSame } from "@/utils/same";
 import { Turn } from "@/utils/slices";
 
-import { readRecords } from "../storage/readRecords";
 import {
+  isDeletedPerson,
   markSent,
   parsePayload,
   putRows,
@@ -19,6 +17,7 @@ import {
 } from "../storage/recordRows";
 import type { Records } from "../storage/records";
 import { resolveConflict } from "./reconcile";
+import { withdrawForLostValue, withdrawForRepeatedSetup } from "./switchOns";
 
 interface PayloadRow {
   version: string;
@@ -53,7 +52,7 @@ export async function rebase(
   await putRows(sql, [local]);
   await sql.query("DELETE FROM unconfirmed WHERE record = ?", [row]);
   await sql.query(SET_BASE, [row, local.type, remote.version]);
-  if (local.type === "person" && !local.payload) return;
+  if (isDeletedPerson(local)) return;
   const payload = remote.payload ? JSON.stringify(remote.payload) : null;
   await sql.query("INSERT OR IGNORE INTO ancestors VALUES (?, ?, ?, ?)", [
     row,
@@ -94,31 +93,6 @@ async function keepLocalWork(
   return [merged, second];
 }
 
-type SwitchOnFilter = (switchOn: LocalRecord, card: LocalRecord[]) => boolean;
-
-/** Turns unsent switch-ons into switch-offs: all of them, or those that `filter` picks. */
-export async function withdrawSwitchOns(
-  sql: Database,
-  records: Records,
-  filter: SwitchOnFilter = () => true,
-): Promise<LocalRecord[]> {
-  const card = await readRecords(sql, CARD_TYPES);
-  const offs = card
-    .filter((held) => held.isUnsent && fieldSwitchedOn(held) && filter(held, card))
-    .map(({ type, id }) => ({ type, id, payload: { on: false } }));
-  await records.saveEdits(sql, offs);
-  return offs;
-}
-
-/** Picks the switch-ons that were meant for a value which `remote` is about to replace. */
-function forValueReplacedBy(remote: RecordCopy): SwitchOnFilter {
-  return (switchOn, card) =>
-    fieldSwitchedOn(switchOn) === remote.id &&
-    !card.some(
-      (held) => recordKey(held) === recordKey(remote) && isSame(held.payload, remote.payload),
-    );
-}
-
 /**
  * Takes the server's copies into the file, and gives the records that changed. A page can be older
  * than what a push has told the phone since; a push's own reply can't.
@@ -134,7 +108,8 @@ export async function takeServerCopies(
   const taken: RecordCopy[] = [];
   const kept: LocalRecord[] = [];
   const settledRows: number[] = [];
-  let isRepeatedSetup = false;
+  const alsoOnServer: HeldRow[] = [];
+  let hasDroppedWork = false;
   const turn = new Turn();
   for (const remote of copies) {
     const held = heldRows.size > 0 && heldRows.get(recordKey(remote));
@@ -146,21 +121,23 @@ export async function takeServerCopies(
     if (source === "page" && !isUnconfirmed && base && includesVersion(base, remote.version))
       continue;
 
-    if (isFirstName(held)) isRepeatedSetup = true;
+    alsoOnServer.push(held);
     const hasLocalWork = (isUnsent || isUnconfirmed) && !includesVersion(remote.version, version);
     const written = hasLocalWork ? await keepLocalWork(sql, records, held, remote) : [];
     kept.push(...written);
     if (written.length === 0) {
-      if (hasLocalWork && remote.type === "card")
-        kept.push(...(await withdrawSwitchOns(sql, records, forValueReplacedBy(remote))));
-      // The version that is dropped may still be on its way to the server.
-      if (hasLocalWork) await records.renewWriter(sql);
+      if (hasLocalWork) {
+        kept.push(...(await withdrawForLostValue(sql, records, remote)));
+        hasDroppedWork = true;
+      }
       settledRows.push(row);
       if (isUnsent || remote.version !== version) taken.push(remote);
     } else if (kept.length % 100 === 0 && turn.isOver) await turn.waitForNext();
   }
   await putRows(sql, taken);
   await markSent(sql, settledRows);
-  if (isRepeatedSetup) kept.push(...(await withdrawSwitchOns(sql, records)));
+  // A version that was dropped may still be on its way to the server.
+  if (hasDroppedWork) await records.renewWriter(sql);
+  kept.push(...(await withdrawForRepeatedSetup(sql, records, alsoOnServer)));
   return [...taken, ...kept];
 }

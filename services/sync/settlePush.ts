@@ -1,13 +1,13 @@
 import { recordKey } from "@/protocol/recordTypes";
-import { isFirstName } from "@/protocol/switches";
 import type { PushReply } from "@/protocol/sync";
 import { joinVersions, NO_VERSION, type Version } from "@/protocol/versions";
 import type { Database } from "@/types/storage";
 
 import { markSent, parsePayload, type RecordCopy } from "../storage/recordRows";
 import type { RecordEvent, Records } from "../storage/records";
-import { rebase, takeServerCopies, toCopy, withdrawSwitchOns } from "./incoming";
+import { rebase, takeServerCopies, toCopy } from "./incoming";
 import type { UnsentRow } from "./outbox";
+import { withdrawForPartialSetup } from "./switchOns";
 
 /** Gives those of the listed [row, version] pairs whose row has been edited since. */
 const EDITED_SINCE = `
@@ -87,12 +87,7 @@ export async function settlePush(
   if (bases.size > 0) await sql.query(SET_BASES, [JSON.stringify([...bases])]);
   if (refusals.length > 0) await sql.query(SET_REFUSALS, [JSON.stringify(refusals)]);
   const merged = await takeServerCopies(sql, records, toMerge, "push");
-  if (sent.some(isFirstName)) {
-    const unstored = new Set(batch.filter((row) => !sent.includes(row)).map(recordKey));
-    merged.push(
-      ...(await withdrawSwitchOns(sql, records, (held) => unstored.has(recordKey(held)))),
-    );
-  }
+  merged.push(...(await withdrawForPartialSetup(sql, records, { batch, sent })));
   const events: RecordEvent[] = [
     { cause: "acknowledged", records: settled },
     { cause: "pulled", records: merged },
