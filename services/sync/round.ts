@@ -30,6 +30,7 @@ export class Round {
   readonly uploader: Uploader;
   private readonly failures = new Map<Codes | Exchange, unknown>();
   private isBehind = true;
+  private isTurnWanted = false;
 
   constructor(
     private readonly parts: RoundParts,
@@ -47,6 +48,7 @@ export class Round {
     uploader.startRound();
     await this.sendCard();
     let inboxVersion = 0;
+    let hasMoreSwaps = false;
     this.isBehind = true;
     for (let hasMore = true; hasMore;) {
       if (this.isBehind) {
@@ -54,14 +56,24 @@ export class Round {
         ({ inboxVersion, more: this.isBehind } = page);
         progress.onPage(page.more);
       }
+      this.isTurnWanted = hasMoreSwaps;
       await this.sendCard();
       await this.deliver(this.parts.exchange);
-      const hasUploaded = await uploader.sendBatch(!this.isBehind);
-      if (hasUploaded) await progress.onBatch();
-      hasMore = (await this.parts.inbox.catchUp(inboxVersion)) || hasUploaded || this.isBehind;
+      const hasUploaded = await uploader.sendBatches({
+        isUpToDate: !this.isBehind,
+        isOver: () => this.isTurnWanted,
+        onBatch: progress.onBatch,
+      });
+      hasMoreSwaps = await this.parts.inbox.catchUp(inboxVersion);
+      hasMore = hasMoreSwaps || hasUploaded || this.isBehind;
     }
     const [undelivered] = this.failures.values();
     return { undelivered };
+  }
+
+  /** There is new work, which waits for no more of an upload than the batch on its way. */
+  askForTurn(): void {
+    this.isTurnWanted = true;
   }
 
   private async sendCard(): Promise<void> {

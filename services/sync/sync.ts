@@ -112,6 +112,7 @@ export class Sync {
   }
 
   private noticeWork(): void {
+    this.round.askForTurn();
     this.recount().catch(() => undefined);
     this.soon();
   }

@@ -24,6 +24,21 @@ interface UploaderParts {
   cursor: Cursor;
 }
 
+/** Rows, and the JSON of their changes. */
+interface Batch {
+  rows: UnsentRow[];
+  changes: string[];
+}
+
+type Reply = Omit<PushReply, "now">;
+
+interface UploadTurn {
+  isUpToDate: boolean;
+  /** Whether something else is waiting to use the link. */
+  isOver(): boolean;
+  onBatch(): Promise<void>;
+}
+
 function changeJson({ type, id, stamp, version, base, payload }: UnsentRow): string {
   const updatedAt = new Date(stamp).toISOString();
   const envelope = JSON.stringify({
@@ -35,6 +50,10 @@ function changeJson({ type, id, stamp, version, base, payload }: UnsentRow): str
     deleted: payload === null,
   });
   return `${envelope.slice(0, -1)},"payload":${payload}}`;
+}
+
+function batchOf(rows: UnsentRow[]): Batch {
+  return { rows, changes: rows.map(changeJson) };
 }
 
 function holdsSwitchOff(row: UnsentRow): boolean {
@@ -49,8 +68,6 @@ function lengthOf({ version, payload }: UnsentRow): number {
 export class Uploader {
   /** In characters of JSON. */
   private readonly batchSize: TransferSize;
-  /** Read while a full batch travels. A pull could outdate it, so it is dropped before any. */
-  private nextBatch: Promise<UnsentRow[]> | undefined;
 
   constructor(
     private readonly parts: UploaderParts,
@@ -63,38 +80,53 @@ export class Uploader {
 
   startRound(): void {
     this.batchSize.startSmall();
-    this.nextBatch = undefined;
   }
 
   /** Values and switches go in one push, so that no scan sees one without the other. */
   async sendCard(): Promise<void> {
     const { outbox } = this.parts;
     // A refused switch-off does not wait for Retry.
-    let batch = (await outbox.unsentCard()).filter((row) => !row.refusal || holdsSwitchOff(row));
-    while (await this.send(batch))
-      batch = (await outbox.unsentCard()).filter((row) => !row.refusal);
+    let rows = (await outbox.unsentCard()).filter((row) => !row.refusal || holdsSwitchOff(row));
+    while (await this.send(rows)) rows = (await outbox.unsentCard()).filter((row) => !row.refusal);
   }
 
   async sendSwitchOffs(): Promise<void> {
     await this.send((await this.parts.outbox.unsentCard()).filter(holdsSwitchOff));
   }
 
-  /** Sends one batch of the other changes. False once there is nothing more to do. */
-  async sendBatch(isUpToDate: boolean): Promise<boolean> {
-    const readAhead = await this.nextBatch;
-    this.nextBatch = undefined;
-    let batch = readAhead ?? [];
+  /**
+   * Sends the other changes, and tells whether any row got further. Full batches follow one another
+   * until the turn is over: while one travels, the last is settled and the next is read.
+   */
+  async sendBatches({ isUpToDate, isOver, onBatch }: UploadTurn): Promise<boolean> {
+    let rows: UnsentRow[] = [];
     for (const type of OTHER_TYPES) {
-      if (batch.length === 0) batch = await this.readBatch(type, 0, isUpToDate);
+      if (rows.length === 0) rows = await this.readBatch(type, 0, isUpToDate);
     }
-    const last = batch[LIMITS.pushChanges - 1];
-    if (last && isUpToDate) {
-      this.nextBatch = yieldToScreen()
-        .then(() => this.readBatch(last.type, last.row, isUpToDate))
-        // It is then read again in its turn, where a failure is reported.
-        .catch(() => []);
+    let pushing = this.push(batchOf(rows));
+    let hasProgressed = false;
+    while (pushing) {
+      const next = batchOf(isUpToDate ? await this.readAfter(rows) : []);
+      const reply = await pushing;
+      // A reply with no cursor calls for a pull, which could outdate the next batch.
+      pushing = reply.cursor === undefined || isOver() ? undefined : this.push(next, reply.cursor);
+      if (pushing) await yieldToScreen();
+      if (await this.settle(rows, reply)) {
+        hasProgressed = true;
+        await onBatch();
+      }
+      ({ rows } = next);
     }
-    return this.send(batch);
+    return hasProgressed;
+  }
+
+  /** The batch that follows a full one. */
+  private async readAfter(rows: UnsentRow[]): Promise<UnsentRow[]> {
+    const last = rows[LIMITS.pushChanges - 1];
+    if (!last) return [];
+    await yieldToScreen();
+    // After a failure it is read again in its own turn, which reports that.
+    return this.readBatch(last.type, last.row, true).catch(() => []);
   }
 
   private async readBatch(
@@ -109,32 +141,45 @@ export class Uploader {
     return rows.filter((row, index) => (length += lengthOf(row)) <= size || index === 0);
   }
 
+  private async send(rows: UnsentRow[]): Promise<boolean> {
+    const reply = await this.push(batchOf(rows));
+    return reply !== undefined && this.settle(rows, reply);
+  }
+
   /** Tells whether any row got further: sent, refused, or ready to be sent again. */
-  private async send(batch: UnsentRow[]): Promise<boolean> {
-    if (batch.length === 0) return false;
+  private async settle(rows: UnsentRow[], reply: Reply): Promise<boolean> {
     const { records, cursor } = this.parts;
-    const reply = await this.push(batch);
-    if (reply.cursor === undefined) {
-      this.nextBatch = undefined;
-      this.onNews();
-    }
+    if (reply.cursor === undefined) this.onNews();
     const latest = latestTrueStamp(records.clock.now());
-    let hasProgressed = batch.some(({ stamp }) => stamp > latest);
+    let hasProgressed = rows.some(({ stamp }) => stamp > latest);
     records.hasDoubtfulStamps ||= hasProgressed;
     await cursor.move({ cursor: reply.cursor ?? cursor.position.cursor }, async (sql) => {
-      const events = await settlePush(sql, records, batch, reply);
+      const events = await settlePush(sql, records, rows, reply);
       hasProgressed ||= events.length > 0;
       return events;
     });
     return hasProgressed;
   }
 
-  private async push(batch: UnsentRow[]): Promise<Omit<PushReply, "now">> {
+  /** Starts a push, unless the batch is empty. */
+  private push(
+    batch: Batch,
+    since: number = this.parts.cursor.position.cursor,
+  ): Promise<Reply> | undefined {
+    if (batch.rows.length === 0) return undefined;
+    const reply = this.request(batch, since);
+    // It may fail before it is awaited, or never be.
+    reply.catch(() => undefined);
+    return reply;
+  }
+
+  private async request({ rows, changes }: Batch, since: number): Promise<Reply> {
     const { api, records, cursor } = this.parts;
-    const length = batch.reduce((sum, row) => sum + lengthOf(row), 0);
+    const position = { cursor: since, epoch: cursor.position.epoch };
+    const length = rows.reduce((sum, row) => sum + lengthOf(row), 0);
     try {
       return await records.clock.hear(
-        this.batchSize.measure(length, () => api.sync.push(batch.map(changeJson), cursor.position)),
+        this.batchSize.measure(length, () => api.sync.push(changes, position)),
       );
     } catch (error) {
       // The next pull finds the same, and starts over.
@@ -142,8 +187,8 @@ export class Uploader {
       if (!isFinal(error)) throw error;
       const { message } = error;
       return {
-        results: batch.map(({ type, id }) => ({ type, id, status: "rejected", message })),
-        cursor: cursor.position.cursor,
+        results: rows.map(({ type, id }) => ({ type, id, status: "rejected", message })),
+        cursor: since,
       };
     }
   }

@@ -75,6 +75,58 @@ test("a card change does not wait behind a large upload", async () => {
   expect(types.slice(0, 3)).toEqual(["person", "share", "person"]);
 });
 
+describe("while full batches follow one another", () => {
+  /** Runs `act` when the second full batch has been served, and gives the requests after it. */
+  async function uploadAround(act: () => unknown) {
+    await addCrowd(phone, 3000);
+    let fullBatches = 0;
+    let servedByThen = 0;
+    phone.intercept = async (path, forward, { body }) => {
+      const served = await forward();
+      if (path === "/sync/push" && JSON.parse(body!).changes.length === 500) {
+        if (++fullBatches === 2) {
+          servedByThen = phone.requests.length;
+          await act();
+        }
+      }
+      return served;
+    };
+    await phone.sync();
+    expect(servedByThen).toBeGreaterThan(0);
+    return phone.requests.slice(servedByThen);
+  }
+
+  test("a switch-off goes next", async () => {
+    await phone.account.card.setShared("email", true);
+    const [next] = await uploadAround(() => phone.account.card.setShared("email", false));
+    expect(JSON.parse(next!.body!).changes).toMatchObject([
+      { type: "share", payload: { on: false } },
+    ]);
+    expect(namesOnServer(phone.account.user.id)).toHaveLength(3000);
+  });
+
+  test("a scan goes next", async () => {
+    const [next] = await uploadAround(() => queueScan(phone, UNKNOWN_TOKEN));
+    expect(next!.path).toBe(`/cards/${UNKNOWN_TOKEN}`);
+  });
+
+  test("what another phone sends is still pulled", async () => {
+    const other = await phoneOf(MAYA);
+    await uploadAround(() => addPerson(other, "Ana").then(() => other.sync()));
+    expect(namesOn(phone)).toContain("Ana");
+    expect(namesOnServer(phone.account.user.id)).toHaveLength(3001);
+  });
+
+  test("a lost reply loses and doubles nobody", async () => {
+    await uploadAround(() => Promise.reject(new Error("The reply was lost.")));
+    expect(syncStateOf(phone).pending).toBeGreaterThan(1000);
+    await phone.sync();
+    expect(syncStateOf(phone)).toMatchObject({ pending: 0, problem: null });
+    expect(namesOnServer(phone.account.user.id)).toHaveLength(3000);
+    expect(phone.people).toHaveLength(3000);
+  });
+});
+
 test("a scan that a proxy keeps failing does not keep the book from going up", async () => {
   await queueScan(phone, UNKNOWN_TOKEN);
   await addPerson(phone, "Ana");
