@@ -10,6 +10,7 @@ import { cleanText } from "@/protocol/text";
 import { fold } from "@/utils/text/fold";
 import { withoutInvisibles } from "@/utils/text/invisible";
 
+import { e164Of } from "./e164";
 import { EXTENSION, firstNumberIn, MOST_DIGITS, plainKeys, SEPARATORS } from "./written";
 
 type StoredPhone = Omit<PhoneEntry, "label">;
@@ -53,12 +54,9 @@ export function parsePhone(text: string, region: string | undefined): StoredPhon
   const bare = bareNumberIn(written);
   if (!bare) return { number: written };
 
-  const isInternational = bare.startsWith("+");
-  // The parser is slow to copy its options, so it is given none that it doesn't need.
-  const options = isInternational ? undefined : { defaultCountry: countryOf(region) };
-  const parsed = parsePhoneNumberFromString(bare, options);
-  if (!parsed?.isValid() || parsed.number.slice(1).length > MOST_DIGITS) return { number: written };
-  return isInternational ? { number: parsed.number } : { number: parsed.number, original: written };
+  const number = e164Of(bare, countryOf(region));
+  if (!number || number.slice(1).length > MOST_DIGITS) return { number: written };
+  return bare.startsWith("+") ? { number } : { number, original: written };
 }
 
 /** The country in whose national form a stored number was written, if it was. */
