@@ -70,8 +70,9 @@ export class BookIndex {
     }
     if (!fields) return;
     const person = { id, ...fields };
-    const { foldedName, foldedText, metDate } = searchableOf(person);
-    const entry = { person, foldedName, foldedText, metDate, sortKey: sortKeyOf(foldedName) };
+    const { foldedName, foldedText, nameEnd, numbers, metDate } = searchableOf(person);
+    const sortKey = sortKeyOf(foldedName);
+    const entry = { person, sortKey, foldedName, foldedText, nameEnd, numbers, metDate };
     this.entries.set(id, entry);
     this.added.add(entry);
     this.regroup("add", person);

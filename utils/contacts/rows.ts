@@ -57,8 +57,8 @@ export function rowOf(contact: Contact): ContactRow {
 
   const first = numbers.concat(texts).find((text) => text && text !== name);
   const detail = joinParts([first, company === name || company === first ? "" : company], " · ");
-  const { foldedName, foldedText } = searchTextOf(name, texts.concat(unshown), numbers);
-  return { contact, name, detail, sortKey: sortKeyOf(foldedName), foldedName, foldedText };
+  const searchable = searchTextOf(name, texts.concat(unshown), numbers);
+  return { contact, name, detail, sortKey: sortKeyOf(searchable.foldedName), ...searchable };
 }
 
 /** Rows with one name. Those that would look the same get the fact that the fewest others have. */

@@ -13,7 +13,7 @@ const NOT_IN_LINE = /[^\d+|]+/g;
 const NUMBER_IN_TEXT = new RegExp(`\\+?\\d(?:(?:(?!\\n)${SEPARATORS.source}){0,3}\\d)+`, "gu");
 const INTERNATIONAL = new RegExp(`^${EXIT_PREFIX}(${COUNTRY_CODE})0?(\\d+)`);
 const WITH_TRUNK = /^0[1-9]/;
-const ANY_START = "[+\\d]*";
+const NUMBER_START = "\\|";
 const LONGEST_SHARED_ENDING = 10;
 
 /** Someone's numbers as a search looks through them, such as "|+14155550132|5550133". */
@@ -27,8 +27,8 @@ export function numbersIn(text: string): string[] {
   return text.match(NUMBER_IN_TEXT) ?? [];
 }
 
-function after(start: string, digits: string): SoughtNumber {
-  return { digits, pattern: new RegExp(`\\|(?:${start})${digits}`) };
+function after(before: string, digits: string): SoughtNumber {
+  return { digits, pattern: new RegExp(`(?:${before})${digits}`) };
 }
 
 /** A number, or a part of one, that may be held with another prefix than the one typed. */
@@ -38,14 +38,14 @@ export function soughtNumber(text: string): SoughtNumber {
   const [, country, national] = INTERNATIONAL.exec(keys) ?? [];
   if (national) {
     const trunk = national.length < SHORTEST_FULL_NUMBER ? "[018]?" : "\\d*";
-    return after(`${EXIT_PREFIX}${country}0?|${trunk}`, national);
+    return after(`${NUMBER_START}(?:${EXIT_PREFIX}${country}0?|${trunk})`, national);
   }
-  if (keys.startsWith("+")) return after(EXIT_PREFIX, digits);
+  if (keys.startsWith("+")) return after(NUMBER_START + EXIT_PREFIX, digits);
   if (digits.length > LONGEST_SHARED_ENDING) {
-    return after(ANY_START, digits.slice(-LONGEST_SHARED_ENDING));
+    return after("", digits.slice(-LONGEST_SHARED_ENDING));
   }
   // The 0 of 07700 gives way to a country code. North America dials no such 0.
   return WITH_TRUNK.test(digits)
-    ? after(`${ANY_START}0|${EXIT_PREFIX}(?!1)${COUNTRY_CODE}`, digits.slice(1))
-    : after(ANY_START, digits);
+    ? after(`0|${NUMBER_START}${EXIT_PREFIX}(?!1)${COUNTRY_CODE}`, digits.slice(1))
+    : after("", digits);
 }

@@ -6,7 +6,7 @@ const NAME_WORD_START = 0;
 const NAME_MID_WORD = 1;
 const WORD_START = 2;
 const MID_WORD = 3;
-export const NO_MATCH = 4;
+export const NO_MATCH = Infinity;
 
 /** Gives the rank at which an item holds one term of a search. */
 export type Matcher = (item: Searchable) => number;
@@ -36,6 +36,20 @@ export function anyOf(first: Matcher, ...others: Matcher[]): Matcher {
   );
 }
 
+/** Finds what all of these find, and adds their ranks up. */
+export function allOf(matchers: readonly Matcher[]): Matcher {
+  if (matchers.length === 1) return matchers[0] as Matcher;
+  return (item) => {
+    let total = 0;
+    for (let index = 0; index < matchers.length; index++) {
+      const rank = (matchers[index] as Matcher)(item);
+      if (rank === NO_MATCH) return rank;
+      total += rank;
+    }
+    return total;
+  };
+}
+
 /** Spares a slow matcher the items that lack `text`, which everything that it finds holds. */
 export function prefiltered(text: string, matcher: Matcher): Matcher {
   return (item) => (item.foldedText.includes(text) ? matcher(item) : NO_MATCH);
@@ -62,11 +76,10 @@ export function textMatcher(sought: string): Matcher {
     let index = foldedText.indexOf(sought);
     if (index < 0) return NO_MATCH;
     if (index === 0) return NAME_WORD_START;
-    const nameEnd = foldedText.indexOf("\n");
-    if (index < nameEnd) {
+    if (index < item.nameEnd) {
       const rank = rankInName(item, sought, index);
       if (rank !== NO_MATCH) return rank;
-      index = foldedText.indexOf(sought, nameEnd);
+      index = foldedText.indexOf(sought, item.nameEnd);
       if (index < 0) return NO_MATCH;
     }
     return ranksOtherText && wordStartFrom(foldedText, sought, index) >= 0 ? WORD_START : MID_WORD;
@@ -91,22 +104,19 @@ export function wordMatcher(word: string): Matcher {
 /** Finds a part of a phone number among an item's phones, with or without its prefix. */
 export function phoneMatcher(number: string): Matcher {
   const { digits, pattern } = soughtNumber(number);
-  return ({ foldedText }) => {
-    const start = foldedText.indexOf("\n") + 1;
-    const phones = foldedText.slice(start, foldedText.indexOf("\n", start));
-    return phones.includes(digits) && pattern.test(phones) ? WORD_START : NO_MATCH;
-  };
+  return ({ numbers }) =>
+    numbers.includes(digits) && pattern.test(numbers) ? WORD_START : NO_MATCH;
 }
 
 /** Finds a number among an item's phones or in its text, however it is punctuated there. */
 export function numberMatcher(number: string): Matcher {
   const { digits, pattern } = soughtNumber(number);
   const isIn = (text: string): boolean => pattern.test(numberLine(numbersIn(text)));
-  return ({ foldedName, foldedText }) => {
-    const phonesStart = foldedText.indexOf("\n") + 1;
-    const textStart = foldedText.indexOf("\n", phonesStart);
-    const phones = foldedText.slice(phonesStart, textStart);
-    if (phones.includes(digits) && pattern.test(phones)) return WORD_START;
+  return (item) => {
+    const { numbers } = item;
+    if (numbers.includes(digits) && pattern.test(numbers)) return WORD_START;
+    const { foldedName, foldedText, nameEnd } = item;
+    const textStart = nameEnd + 1 + numbers.length;
     if (foldedName.includes(digits[0] as string) && isIn(foldedName)) return NAME_MID_WORD;
     // Few texts have all the digits, and looking for those is far quicker than reading the numbers.
     for (let index = 0; index < digits.length; index++) {

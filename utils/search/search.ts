@@ -1,4 +1,4 @@
-import { NO_MATCH, type Matcher } from "./matchers";
+import { allOf, NO_MATCH } from "./matchers";
 import { parseQuery } from "./query";
 import type { Searchable } from "./searchable";
 
@@ -19,18 +19,14 @@ export function search<T extends Searchable>(
 ): readonly T[] {
   const terms = parseQuery(query, languageTag);
   if (terms.length === 0) return items;
-  const byRank = Array.from({ length: terms.length * NO_MATCH }, (): T[] => []);
-  // This runs for everyone at each keystroke, and iterators are slow on a phone.
+  const rankOf = allOf(terms);
+  const byRank: T[][] = [];
+  // This runs for everyone at each keystroke, and iterators and imports are slow on a phone.
+  const noMatch = NO_MATCH;
   for (let index = 0; index < items.length; index++) {
     const item = items[index] as T;
-    let total = 0;
-    let found = 0;
-    for (; found < terms.length; found++) {
-      const rank = (terms[found] as Matcher)(item);
-      if (rank === NO_MATCH) break;
-      total += rank;
-    }
-    if (found === terms.length) byRank[keepOrder ? 0 : total]?.push(item);
+    const rank = rankOf(item);
+    if (rank !== noMatch) (byRank[keepOrder ? 0 : rank] ??= []).push(item);
   }
-  return ([] as T[]).concat(...byRank);
+  return ([] as T[]).concat(...Object.values(byRank));
 }

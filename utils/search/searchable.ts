@@ -3,8 +3,12 @@ import { DIGRAPHS, foldLowerCase, foldWithDigraphs } from "../text/fold";
 
 export interface Searchable {
   foldedName: string;
-  /** A line with the name run together, a `numberLine`, and then all the other text. */
+  /** A line with the name run together, one with `numbers`, and then all the other text. */
   foldedText: string;
+  /** Where the first line of `foldedText` ends. */
+  nameEnd: number;
+  /** A `numberLine`. */
+  numbers: string;
   /** "YYYY-MM-DD". */
   metDate?: string;
 }
@@ -29,17 +33,15 @@ function digraphSpellings(lowerCase: string, folded: string): string {
 export function searchTextOf(
   name: string,
   texts: readonly (string | undefined)[],
-  numbers: readonly string[],
+  phones: readonly string[],
   metDate?: string,
 ): Searchable {
   const lowerName = name.toLowerCase();
   const foldedName = foldLowerCase(lowerName);
   const text = texts.join("\n").toLowerCase();
   const folded = foldLowerCase(text);
-  const foldedText = [
-    foldedName.replace(GAP_IN_NAME, "") + digraphSpellings(lowerName, foldedName),
-    numberLine(numbers),
-    folded + digraphSpellings(text, folded),
-  ].join("\n");
-  return { foldedName, foldedText, metDate };
+  const nameLine = foldedName.replace(GAP_IN_NAME, "") + digraphSpellings(lowerName, foldedName);
+  const numbers = numberLine(phones);
+  const foldedText = [nameLine, numbers, folded + digraphSpellings(text, folded)].join("\n");
+  return { foldedName, foldedText, nameEnd: nameLine.length, numbers, metDate };
 }
