@@ -23,6 +23,7 @@ import {
 
 const NO_SPACE = "Couldn't save on this phone. Free up some space and try again.";
 const WONT_OPEN = /^Evermet couldn't use this phone's storage/;
+/** Smaller than a new file's, so that one person can overflow a page. */
 const PAGE_BYTES = 4096;
 const USER_VERSION_OFFSET = 60;
 /** More than a page, so it can't fit in what a full file has to spare. */
@@ -41,6 +42,7 @@ beforeEach(async () => {
   const open = async (name: string) => (connection = await disk.open(name));
   phone = await phoneOf(MAYA, { databases: { ...disk, open } });
   path = join(folder, `book-${phone.account.user.id}.db`);
+  await connection.exec(`PRAGMA page_size = ${PAGE_BYTES}; VACUUM`);
   await addPerson(phone, "Ana");
   await phone.sync();
 });
