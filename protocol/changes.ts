@@ -6,8 +6,7 @@ import { RECORD_TYPES, recordTypesWhere } from "./recordTypes";
 import { timeSchema } from "./text";
 import { versionSchema } from "./versions";
 
-/** A record as a pull gives it. Its type may be one that only a later release knows. */
-export const pulledChangeSchema = z.object({
+const envelopeSchema = z.object({
   type: z.string(),
   id: z.string(),
   updatedAt: timeSchema,
@@ -16,12 +15,21 @@ export const pulledChangeSchema = z.object({
   version: versionSchema.optional(),
 });
 
+// A sync checks thousands of these. Compiled at their first use, so that a launch doesn't pay.
+
+/** A record as a pull gives it. Its type may be one that only a later release knows. */
+export const pulledChangeSchema = z.lazy(() => z.compile(envelopeSchema));
+
 /** A pushed change whose payload has not been looked into. `checkChange` does that. */
-const changeSchema = pulledChangeSchema.extend({
-  type: z.enum(recordTypesWhere(() => true)),
-  /** The server's version that the change was made on top of. */
-  base: versionSchema.optional(),
-});
+const changeSchema = z.lazy(() =>
+  z.compile(
+    envelopeSchema.extend({
+      type: z.enum(recordTypesWhere(() => true)),
+      /** The server's version that the change was made on top of. */
+      base: versionSchema.optional(),
+    }),
+  ),
+);
 
 export type PulledChange = z.infer<typeof pulledChangeSchema>;
 export type Change = z.infer<typeof changeSchema>;
