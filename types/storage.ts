@@ -1,4 +1,4 @@
-export type SqlValue = string | number | null;
+export type SqlValue = string | number | Uint8Array | null;
 
 /** One open SQLite connection. It does no queueing of its own. */
 export interface Database {

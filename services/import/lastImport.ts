@@ -7,6 +7,7 @@ import { inSlices, mapPaced, yieldToScreen } from "@/utils/slices";
 
 import type { PersonWrite } from "../book/book";
 import type { Account } from "../session/account";
+import { EACH_IN_BYTES, jsonBytes } from "../storage/recordRows";
 import {
   forgetExpiredImport,
   forgetUndoableImport,
@@ -17,6 +18,7 @@ import {
 import type { ImportPlan } from "./importPlan";
 
 const PAGE_SIZE = 500;
+const PUT_REVERSALS = `INSERT INTO import_undo SELECT value ->> 0, value -> 1 FROM ${EACH_IN_BYTES}`;
 const REVERSALS_AFTER = `SELECT person_id AS id, reversal FROM import_undo
   WHERE person_id > ? ORDER BY person_id LIMIT ${PAGE_SIZE}`;
 
@@ -51,9 +53,7 @@ export class LastImport {
     const undoable = { at: this.account.records.clock.now(), added, updated };
     await writeUndoableImport(sql, undoable);
     await inSlices(reversals, async (slice) => {
-      await sql.query("INSERT INTO import_undo SELECT key, json_quote(value) FROM json_each(?)", [
-        JSON.stringify(Object.fromEntries(slice)),
-      ]);
+      await sql.query(PUT_REVERSALS, [jsonBytes(slice)]);
     });
     return () => this.store.setState({ undoable });
   }

@@ -1,7 +1,7 @@
 import type { PersonFields } from "@/protocol/person";
 import { recordKey, type RecordType } from "@/protocol/recordTypes";
 import type { Version } from "@/protocol/versions";
-import type { Database, SqlValue } from "@/types/storage";
+import type { Database } from "@/types/storage";
 import { fullName } from "@/utils/people/fields";
 import { sortKeyOf } from "@/utils/text/alphabet";
 
@@ -38,19 +38,38 @@ export function isDeletedPerson({ type, payload }: LocalRecord): boolean {
 /** Follows `record` or `rowid` in a statement that takes a JSON array of rowids. */
 export const IN_LISTED = "IN (SELECT value FROM json_each(?))";
 
+/** The items of a parameter that `jsonBytes` made. Without the cast it would be read as JSONB. */
+export const EACH_IN_BYTES = "json_each(CAST(? AS TEXT))";
+
+const utf8 = new TextEncoder();
+
+/** Many rows as one parameter. Drivers convert each string that they bind, but only copy bytes. */
+export function jsonBytes(rows: object): Uint8Array {
+  return utf8.encode(JSON.stringify(rows));
+}
+
 const HELD_ROWS = `
   SELECT records.rowid AS row, records.type, records.id, version, updated_at AS stamp,
     outbox.record IS NOT NULL AS isUnsent, iif(outbox.record IS NULL, version, base) AS base,
     records.rowid IN unconfirmed AS isUnconfirmed
-  FROM json_each(?) CROSS JOIN records ON records.type = value ->> 0 AND records.id = value ->> 1
+  FROM ${EACH_IN_BYTES} CROSS JOIN records ON records.type = value ->> 0 AND records.id = value ->> 1
   LEFT JOIN outbox ON record = records.rowid`;
+
+// Takes payloads, each under a key that lists its other columns, so that no payload is parsed twice.
+// Without a WHERE, SQLite would take the ON for a join's.
+const PUT_ROWS = `
+  INSERT INTO records (type, id, version, updated_at, sort_key, payload)
+  SELECT key ->> 0, key ->> 1, key ->> 2, key ->> 3, key ->> 4, nullif(json_quote(value), 'null')
+  FROM ${EACH_IN_BYTES} WHERE true
+  ON CONFLICT DO UPDATE SET version = excluded.version, updated_at = excluded.updated_at,
+    payload = excluded.payload, sort_key = excluded.sort_key`;
 
 /** Those of `keys` that the file holds, by `recordKey`. */
 export async function readHeldRows(
   sql: Database,
   keys: readonly RecordKey[],
 ): Promise<Map<string, HeldRow>> {
-  const listed = JSON.stringify(keys.map(({ type, id }) => [type, id]));
+  const listed = jsonBytes(keys.map(({ type, id }) => [type, id]));
   const rows = await sql.query<HeldRow>(HELD_ROWS, [listed]);
   return new Map(rows.map((row) => [recordKey(row), row]));
 }
@@ -58,25 +77,11 @@ export async function readHeldRows(
 /** Stores the copies in one statement. New records get rowids above all others. */
 export async function putRows(sql: Database, copies: readonly RecordCopy[]): Promise<void> {
   if (copies.length === 0) return;
-  const values: SqlValue[] = [];
-  for (const { type, id, version, stamp, payload } of copies) {
+  const rows = copies.map(({ type, id, version, stamp, payload }) => {
     const name = type === "person" && payload ? fullName(payload as PersonFields) : null;
-    values.push(
-      type,
-      id,
-      version,
-      stamp,
-      payload ? JSON.stringify(payload) : null,
-      name && sortKeyOf(name),
-    );
-  }
-  await sql.query(
-    `INSERT INTO records (type, id, version, updated_at, payload, sort_key)
-     VALUES ${copies.map(() => "(?, ?, ?, ?, ?, ?)").join()}
-     ON CONFLICT DO UPDATE SET version = excluded.version, updated_at = excluded.updated_at,
-       payload = excluded.payload, sort_key = excluded.sort_key`,
-    values,
-  );
+    return [JSON.stringify([type, id, version, stamp, name && sortKeyOf(name)]), payload ?? null];
+  });
+  await sql.query(PUT_ROWS, [jsonBytes(Object.fromEntries(rows))]);
 }
 
 /**

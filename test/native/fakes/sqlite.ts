@@ -46,8 +46,8 @@ export function createSqlite(os: Os, disk: Disk) {
     source = "";
     private rows: object[] = [];
 
-    async runAsync({ sqlite }: NativeDatabase, parameters: object) {
-      const values = Object.values(parameters);
+    async runAsync({ sqlite }: NativeDatabase, parameters: object, blobs: object) {
+      const values = Object.values({ ...parameters, ...blobs });
       const source = os === "ios" ? withRealNumbers(this.source, values) : this.source;
       this.rows = sqlite.all(source, values);
       return { firstRowValues: Object.values(this.rows[0] ?? {}) };
