@@ -22,7 +22,10 @@ export function beginsVcard(line: string): boolean {
 export class VcardReader {
   /** Cards that lack their first line, or their last before the next card begins. */
   brokenCards = 0;
-  private properties: Property[] | undefined;
+  /** The outermost first. Version 2.1 puts an assistant's card inside another, after "AGENT:". */
+  private readonly openCards: Property[][] = [];
+  /** Inner cards wait here, to be given after the one that holds them. */
+  private readonly endedCards: Property[][] = [];
   private unfolded = "";
   private isAttachment = false;
   private isQuotedPrintable = false;
@@ -49,23 +52,37 @@ export class VcardReader {
   /** Gives what there is of a last card that has no end. */
   finish(): Property[] | undefined {
     this.endProperty();
-    return this.properties;
+    return this.openCards[0];
   }
 
   private endProperty(): void {
     const line = this.unfolded;
     this.unfolded = "";
-    if (END.test(line)) {
-      if (this.properties) this.onCard(this.properties);
-      else this.brokenCards += 1;
-      this.properties = undefined;
-    }
-    if (beginsVcard(line)) {
-      if (this.properties) this.brokenCards += 1;
-      this.properties = [];
-    } else if (this.properties && this.properties.length < MAX_PROPERTIES) {
+    if (END.test(line)) this.endCard();
+    const properties = this.openCards.at(-1);
+    if (beginsVcard(line)) this.beginCard(properties?.at(-1));
+    else if (properties && properties.length < MAX_PROPERTIES) {
       const property = parseProperty(line);
-      if (property) this.properties.push(property);
+      if (property) properties.push(property);
     }
+  }
+
+  private beginCard(after: Property | undefined): void {
+    if (after?.name !== "AGENT" || after.value.trim()) {
+      this.brokenCards += this.openCards.splice(0).length;
+      this.giveEndedCards();
+    }
+    this.openCards.push([]);
+  }
+
+  private endCard(): void {
+    const properties = this.openCards.pop();
+    if (properties) this.endedCards.push(properties);
+    else this.brokenCards += 1;
+    if (this.openCards.length === 0) this.giveEndedCards();
+  }
+
+  private giveEndedCards(): void {
+    for (const properties of this.endedCards.splice(0).reverse()) this.onCard(properties);
   }
 }

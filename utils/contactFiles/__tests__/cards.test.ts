@@ -42,6 +42,19 @@ test.each([
   expect((await peopleIn(card("FN:Ana", ...lines))).people).toMatchObject([expected]);
 });
 
+test("a card that holds an assistant's card gives both people, each with their own number", async () => {
+  const assistant = card("FN:Ben", "TEL:+14155550133").trim();
+  const ana = card("FN:Ana", "AGENT:", assistant, "TEL:+14155550132");
+  expect(await peopleIn(ana + card("FN:Cy"))).toMatchObject({
+    people: [
+      { firstName: "Ana", phones: [{ number: "+14155550132" }] },
+      { firstName: "Ben", phones: [{ number: "+14155550133" }] },
+      { firstName: "Cy" },
+    ],
+    skipped: 0,
+  });
+});
+
 test.each([
   ["has no end", "BEGIN:VCARD\r\nFN:Ben\r\n"],
   ["has no start", "FN:Ben\r\nEND:VCARD\r\n"],
