@@ -7,12 +7,13 @@ import { TaskQueue } from "./taskQueue";
 
 // Without secure_delete, a deleted person's details would linger in the file's free pages, and
 // without temp_store in temporary files.
-// The cache is 16 MB at most, which holds a full book's indexes. Large pages spare a download or an
-// import most of its writes. A file keeps the page size that it was made with.
+// Large pages spare a download or an import most of its writes. An existing file keeps its own.
+// The cache is 16 MB at most, which holds a full book's indexes. It is counted in pages, so it is set
+// after their size.
 const CONNECTION_SETTINGS = `
   PRAGMA busy_timeout = 5000;
-  PRAGMA cache_size = -16000;
   PRAGMA page_size = 16384;
+  PRAGMA cache_size = -16000;
   PRAGMA journal_mode = WAL;
   PRAGMA secure_delete = ON;
   PRAGMA temp_store = MEMORY`;

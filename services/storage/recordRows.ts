@@ -77,9 +77,11 @@ export async function readHeldRows(
 /** Stores the copies in one statement. New records get rowids above all others. */
 export async function putRows(sql: Database, copies: readonly RecordCopy[]): Promise<void> {
   if (copies.length === 0) return;
-  const rows = copies.map(({ type, id, version, stamp, payload }) => {
+  const rows = copies.map(({ type, id, version, stamp, payload }, index) => {
     const name = type === "person" && payload ? fullName(payload as PersonFields) : null;
-    return [JSON.stringify([type, id, version, stamp, name && sortKeyOf(name)]), payload ?? null];
+    // The index keeps two copies of one record apart, so that the last one wins.
+    const key = JSON.stringify([type, id, version, stamp, name && sortKeyOf(name), index]);
+    return [key, payload ?? null];
   });
   await sql.query(PUT_ROWS, [jsonBytes(Object.fromEntries(rows))]);
 }
