@@ -9,6 +9,9 @@ import { Downloader } from "./downloader";
 import type { Outbox } from "./outbox";
 import { Uploader } from "./uploader";
 
+/** After this long, an upload starts no more batches until everything else has had its turn. */
+const UPLOAD_TURN_MS = 1000;
+
 export interface RoundParts {
   api: Api;
   records: Records;
@@ -44,11 +47,11 @@ export class Round {
   async run(): Promise<{ undelivered: unknown }> {
     const { downloader, uploader, progress } = this;
     this.failures.clear();
+    const clock = this.parts.records.clock.phone;
     downloader.startRound();
     uploader.startRound();
     await this.sendCard();
     let inboxVersion = 0;
-    let hasMoreSwaps = false;
     this.isBehind = true;
     for (let hasMore = true; hasMore;) {
       if (this.isBehind) {
@@ -56,16 +59,16 @@ export class Round {
         ({ inboxVersion, more: this.isBehind } = page);
         progress.onPage(page.more);
       }
-      this.isTurnWanted = hasMoreSwaps;
+      this.isTurnWanted = false;
       await this.sendCard();
       await this.deliver(this.parts.exchange);
+      const turnEnd = clock.elapsed() + UPLOAD_TURN_MS;
       const hasUploaded = await uploader.sendBatches({
         isUpToDate: !this.isBehind,
-        isOver: () => this.isTurnWanted,
+        isOver: () => this.isTurnWanted || clock.elapsed() >= turnEnd,
         onBatch: progress.onBatch,
       });
-      hasMoreSwaps = await this.parts.inbox.catchUp(inboxVersion);
-      hasMore = hasMoreSwaps || hasUploaded || this.isBehind;
+      hasMore = (await this.parts.inbox.catchUp(inboxVersion)) || hasUploaded || this.isBehind;
     }
     const [undelivered] = this.failures.values();
     return { undelivered };

@@ -111,9 +111,15 @@ export class Uploader {
       // A reply with no cursor calls for a pull, which could outdate the next batch.
       pushing = reply.cursor === undefined || isOver() ? undefined : this.push(next, reply.cursor);
       if (pushing) await yieldToScreen();
-      if (await this.settle(rows, reply)) {
-        hasProgressed = true;
-        await onBatch();
+      try {
+        if (await this.settle(rows, reply)) {
+          hasProgressed = true;
+          await onBatch();
+        }
+      } catch (error) {
+        // The next round must not start beside this one's last push.
+        await pushing?.catch(() => undefined);
+        throw error;
       }
       ({ rows } = next);
     }

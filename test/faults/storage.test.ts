@@ -106,6 +106,27 @@ describe("on a full disk", () => {
     expect(phone.people).toEqual(other.people);
   });
 
+  test("an upload that can't be marked as sent says so, and leaves no push under way", async () => {
+    await addCrowd(phone, 3000);
+    let fullBatches = 0;
+    let underWay = 0;
+    phone.intercept = async (_path, forward, { body }) => {
+      if (JSON.parse(body ?? "{}").changes?.length !== 500) return forward();
+      if (++fullBatches === 1) await connection.exec("PRAGMA query_only = ON");
+      underWay += 1;
+      await new Promise((resolve) => setTimeout(resolve, 50));
+      return forward().finally(() => (underWay -= 1));
+    };
+    await phone.sync();
+    expect({ fullBatches, underWay }).toEqual({ fullBatches: 2, underWay: 0 });
+    expect(syncStateOf(phone).problem).toBe(NO_SPACE);
+
+    await connection.exec("PRAGMA query_only = OFF");
+    await phone.sync();
+    expect(syncStateOf(phone)).toMatchObject({ pending: 0, problem: null });
+    expect(namesOnServer(phone.account.user.id)).toHaveLength(3001);
+  });
+
   test("a scan that can't be queued says so, and the book still opens", async () => {
     await connection.exec("PRAGMA query_only = ON");
     await expect(queueScan(phone, UNKNOWN_TOKEN)).rejects.toThrow(NO_SPACE);

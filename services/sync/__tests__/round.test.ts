@@ -7,6 +7,7 @@ import {
   holdReply,
   MAYA,
   namesOn,
+  ourError,
   pushesOf,
   queueScan,
   reply,
@@ -102,6 +103,25 @@ describe("while full batches follow one another", () => {
     expect(JSON.parse(next!.body!).changes).toMatchObject([
       { type: "share", payload: { on: false } },
     ]);
+    expect(namesOnServer(phone.account.user.id)).toHaveLength(3000);
+  });
+
+  test("a switch-off that was refused is sent again once the upload has had a second", async () => {
+    await phone.account.card.setShared("email", true);
+    await phone.sync();
+    await addCrowd(phone, 3000);
+    await phone.account.card.setShared("email", false);
+    const types: string[] = [];
+    phone.intercept = async (path, forward, { body }) => {
+      if (path !== "/sync/push") return forward();
+      const [{ type }] = JSON.parse(body!).changes;
+      types.push(type);
+      if (type === "share") return ourError("bad_request");
+      phone.device.clock.skip(1000);
+      return forward();
+    };
+    await phone.sync();
+    expect(types.join()).not.toContain("person,person");
     expect(namesOnServer(phone.account.user.id)).toHaveLength(3000);
   });
 
