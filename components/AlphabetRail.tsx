@@ -58,6 +58,7 @@ export function AlphabetRail<Item extends { sortKey: string }>({
 
   return (
     <View style={styles.edge} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
+      <View style={[styles.gutter, { backgroundColor: palette.sheet }]} />
       {isHeld && (
         <View aria-hidden style={[styles.bubble, { backgroundColor: palette.primary }]}>
           <Text variant="headline" color="onPrimary" allowFontScaling={false}>
@@ -115,6 +116,15 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: SPACE.xl,
     pointerEvents: "box-none",
+  },
+  // Hides what scrolls sideways under the letters, such as Book's chips.
+  gutter: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    right: 0,
+    width: SPACE.lg,
+    pointerEvents: "none",
   },
   rail: {
     width: SPACE.xl,
