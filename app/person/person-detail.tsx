@@ -62,7 +62,8 @@ export function PersonDetailScreen({
       <MeetingPanel person={person} onAdd={addHowMet} />
       <ContactPanel person={person} />
       {!!person.notes && (
-        <Panel padded>
+        // A keyboard needs something to focus to scroll long notes.
+        <Panel padded tabIndex={0}>
           <Text variant="caption" color="muted">
             Notes
           </Text>

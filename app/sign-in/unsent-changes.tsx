@@ -32,7 +32,8 @@ export function UnsentChangesScreen(): ReactElement {
         </>
       }
     >
-      <Panel>
+      {/* Nothing else here takes focus, which a keyboard needs to scroll the screen. */}
+      <Panel tabIndex={0}>
         {lines.map((line) => (
           <Row key={line.title} {...line} />
         ))}
