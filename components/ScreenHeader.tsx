@@ -7,6 +7,7 @@ import { useIsNarrow } from "@/hooks/useIsNarrow";
 
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
+import { useIsCramped } from "./useIsCramped";
 
 // The header does not scroll, so at the largest text sizes it would leave no room for the screen.
 const MAX_TEXT_SCALE = 1.5;
@@ -36,28 +37,38 @@ export function ScreenHeader({
   back,
   actions,
 }: ScreenHeaderProps): ReactElement {
-  const variant = useIsNarrow() && LONG_WORD.test(title) ? "heading" : "title";
+  const hasLongWord = useIsNarrow() && LONG_WORD.test(title);
+  const variant = hasLongWord ? "heading" : "title";
   const fit = { maxFontSizeMultiplier: MAX_TEXT_SCALE, style: styles.text };
+  // Between two controls there is no room for a long name, or for any in large text.
+  const isStacked = (useIsCramped() || hasLongWord) && back && !!actions;
+  const titles = (
+    <>
+      <Text role="heading" variant={variant} numberOfLines={wholeTitle ? undefined : 2} {...fit}>
+        {title}
+      </Text>
+      {!!subtitle && (
+        <Text variant="secondary" color="muted" numberOfLines={2} {...fit}>
+          {subtitle}
+        </Text>
+      )}
+    </>
+  );
   return (
     <View style={styles.header}>
-      {back && <BackButton />}
-      <View style={styles.titles}>
-        <Text role="heading" variant={variant} numberOfLines={wholeTitle ? undefined : 2} {...fit}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="secondary" color="muted" numberOfLines={2} {...fit}>
-            {subtitle}
-          </Text>
-        )}
+      <View style={styles.bar}>
+        {back && <BackButton />}
+        <View style={styles.titles}>{!isStacked && titles}</View>
+        {actions}
       </View>
-      {actions}
+      {isStacked && titles}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, padding: SPACE.lg },
+  header: { padding: SPACE.lg },
+  bar: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
   back: { marginStart: -SPACE.md, marginEnd: -SPACE.sm },
   titles: { flex: 1 },
   // Keeps a right-to-left name in line with the words beside it.

@@ -38,4 +38,5 @@ export { SyncNotice } from "./SyncNotice";
 export { Tappable } from "./Tappable";
 export { Text } from "./Text";
 export { showToast, ToastHost, useToastsAbove } from "./Toast";
+export { useIsCramped } from "./useIsCramped";
 export { useToastedAction } from "./useToastedAction";

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import { FirstSync, Icon, Notice, Panel, Row, Screen, SwapCount } from "@/components";
+import { FirstSync, Icon, Notice, Panel, Row, Screen, SwapCount, useIsCramped } from "@/components";
 import { SPACE } from "@/constants/theme";
 import { useCodes, type CodeWithCard } from "@/hooks/useCodes";
 import { useAccount, useDevice } from "@/hooks/useServices";
@@ -84,13 +84,15 @@ function useScreenKey(chosenId: string | undefined): number {
 export function MyCardScreen(): ReactElement {
   const { chosen, needsSetup } = useCodes();
   const key = useScreenKey(chosen?.id);
+  const isCramped = useIsCramped();
   useWatchForSwaps();
   if (needsSetup) return <SetupForm title="My card" />;
   return (
     <Screen
       key={key}
       title="My card"
-      subtitle="Let someone scan this with Evermet"
+      // In large text it would push the code under the tab bar.
+      subtitle={isCramped ? undefined : "Let someone scan this with Evermet"}
       actions={<SwapCount />}
     >
       {chosen?.shared ? (

@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Button, ButtonRow, Screen, useToastedAction } from "@/components";
+import { Button, ButtonRow, Screen, useIsCramped, useToastedAction } from "@/components";
 import { SPACE } from "@/constants/theme";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useAccount, useDevice } from "@/hooks/useServices";
@@ -14,7 +14,6 @@ import { CodeOffer } from "./components/CodeOffer";
 import { OccasionRow } from "./components/OccasionRow";
 import { PasteLinkDialog } from "./components/PasteLinkDialog";
 import { useCodeReader } from "./useCodeReader";
-import { useIsCramped } from "./useIsCramped";
 import { describeForeignCode } from "./wording";
 
 export function ScannerScreen(): ReactElement {

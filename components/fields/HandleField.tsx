@@ -9,6 +9,7 @@ import { handleFromLink, handleHint } from "@/utils/handles/handles";
 import { linkIn } from "@/utils/handles/webLink";
 
 import { Text } from "../Text";
+import { useIsCramped } from "../useIsCramped";
 import { FieldError } from "./FieldError";
 import { Input, KEYPADS } from "./Input";
 import { Select } from "./Select";
@@ -34,6 +35,7 @@ export function HandleField({
   error,
   ...input
 }: Props): ReactElement {
+  const isCramped = useIsCramped();
   const options = platforms.map((platform) => {
     const { name, icon } = SOCIAL_PLATFORMS[platform];
     return { value: platform, label: name, icon };
@@ -60,7 +62,7 @@ export function HandleField({
         />
         <Input
           aria-label={label}
-          placeholder="Username or link"
+          placeholder={isCramped ? "Username" : "Username or link"}
           invalid={!!error}
           value={value.text}
           onChangeText={changeText}

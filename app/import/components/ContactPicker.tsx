@@ -4,7 +4,14 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 
-import { AlphabetRail, Button, EmptyState, LongList, SearchField } from "@/components";
+import {
+  AlphabetRail,
+  Button,
+  EmptyState,
+  LongList,
+  SearchField,
+  useIsCramped,
+} from "@/components";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { useDevice } from "@/hooks/useServices";
 import type { ContactImport } from "@/services/import/contactImport";
@@ -31,6 +38,7 @@ export function ContactPicker({ visit }: { visit: ContactImport }): ReactElement
   const isReviewing = useStore(selection.store, ({ reviewed }) => !!reviewed);
   const { height, fontScale } = useWindowDimensions();
   const isTall = height / fontScale >= HEIGHT_FOR_SOURCE;
+  const isCramped = useIsCramped();
   const isTyping = useKeyboardState(({ isVisible }) => isVisible);
   const isSearching = query.trim() !== "";
 
@@ -42,6 +50,7 @@ export function ContactPicker({ visit }: { visit: ContactImport }): ReactElement
   const isWhole = !isSearching && !isReviewing && filters.length === 0;
   const header = (
     <View style={styles.header}>
+      {isCramped && <PassedOver selection={selection} />}
       {isWhole && !isTall && <SourceRow visit={visit} />}
       {isWhole && <LastImportRow visit={visit} />}
       <ListNotices visit={visit} />
@@ -73,7 +82,7 @@ export function ContactPicker({ visit }: { visit: ContactImport }): ReactElement
         onChangeText={(text) => selection.search(text)}
       />
       <SelectionBar visit={visit} />
-      <PassedOver selection={selection} />
+      {!isCramped && <PassedOver selection={selection} />}
       <View style={styles.withRail}>
         <View style={styles.list}>
           <LongList

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 
-import { ErrorNotice, FieldError, IconButton, Input } from "@/components";
+import { ErrorNotice, FieldError, IconButton, Input, useIsCramped } from "@/components";
 import { SPACE, TYPE_SCALE } from "@/constants/theme";
 import type { Action } from "@/hooks/useAction";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
@@ -24,12 +24,14 @@ interface BatchFieldProps {
 function BatchField({ name, label, control, ...input }: BatchFieldProps): ReactElement {
   const { field, fieldState } = useController({ name, control });
   const { ref, value, onChange } = field;
+  const isCramped = useIsCramped();
+  const fullLabel = `${label} (optional)`;
   return (
     <View style={styles.field}>
       <Input
         ref={ref}
-        aria-label={label}
-        placeholder={label}
+        aria-label={fullLabel}
+        placeholder={isCramped ? label : fullLabel}
         enterKeyHint="done"
         value={value}
         onChangeText={onChange}
@@ -63,7 +65,7 @@ export function ImportFooter({ selection, control, start }: Props): ReactElement
     <>
       <View style={[styles.fields, isSearching && styles.hidden]}>
         <View style={styles.line}>
-          <BatchField name="howMet" label={`${question} (optional)`} {...shared} />
+          <BatchField name="howMet" label={question} {...shared} />
           {!showsTag && (
             <IconButton
               icon="pricetag-outline"
@@ -74,12 +76,7 @@ export function ImportFooter({ selection, control, start }: Props): ReactElement
           )}
         </View>
         {showsTag && (
-          <BatchField
-            name="tags"
-            label="Tag them all (optional)"
-            autoFocus={tags.value === ""}
-            {...shared}
-          />
+          <BatchField name="tags" label="Tag them all" autoFocus={tags.value === ""} {...shared} />
         )}
       </View>
       <ErrorNotice message={start.error} />

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useStore } from "zustand";
 
-import { Menu, Panel, Row, type MenuItem } from "@/components";
+import { Menu, Panel, Row, Text, useIsCramped, type MenuItem } from "@/components";
 import { useAction } from "@/hooks/useAction";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useDevice } from "@/hooks/useServices";
@@ -11,13 +11,12 @@ import { formatCount } from "@/utils/text/count";
 import { TextAction } from "./TextAction";
 
 const ICONS = { file: "document-text-outline", addressBook: "people-outline" } as const;
-const WIDTH_FOR_ACTION_BESIDE = 280;
 
 /** Where the listed contacts come from, and the way to another source. */
 export function SourceRow({ visit }: { visit: ContactImport }): ReactElement {
   const { languageTag } = useDevice().locale;
   const isNarrow = useIsNarrow();
-  const isCramped = useIsNarrow(WIDTH_FOR_ACTION_BESIDE);
+  const isCramped = useIsCramped();
   const file = useStore(visit.list.store, ({ source }) => source?.file);
   const count = useStore(visit.list.store, ({ rows }) => rows.length);
   const hasTicks = useStore(visit.selection.store, ({ ticks }) => ticks.size > 0);
@@ -38,11 +37,14 @@ export function SourceRow({ visit }: { visit: ContactImport }): ReactElement {
     });
   }
   const about = [file?.layout, formatCount(count, "person", languageTag)].filter(Boolean);
-  const action = (
-    <TextAction
-      label={file ? "Change" : "From a file"}
-      onPress={file || hasTicks ? () => setChoosing(true) : chooseFile.run}
-    />
+  const label = file ? "Change" : "From a file";
+  const change = file || hasTicks ? (): void => setChoosing(true) : chooseFile.run;
+  const control = <TextAction label={label} onPress={change} />;
+  // A screen reader takes a row's words as one, so under them the whole row is the button.
+  const badge = (
+    <Text variant="secondaryStrong" color="primary">
+      {label}
+    </Text>
   );
 
   return (
@@ -53,7 +55,7 @@ export function SourceRow({ visit }: { visit: ContactImport }): ReactElement {
           title={file?.name ?? "Your address book"}
           subtitle={file ? about.join(" · ") : "Those you tick are synced to your account"}
           lines={file && 1}
-          {...(isCramped ? { badge: action } : { control: action })}
+          {...(isCramped ? { badge, onPress: change } : { control })}
         />
       </Panel>
       <Menu

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Badge, Button, Panel, Text } from "@/components";
+import { Badge, Button, Panel, Text, useIsCramped } from "@/components";
 import { SPACE } from "@/constants/theme";
 import { useDevice } from "@/hooks/useServices";
 import type { Person } from "@/protocol/person";
@@ -21,6 +21,8 @@ export function MeetingPanel({ person, onAdd }: Props): ReactElement {
   // The line that a scan suggests holds the date already.
   const date = metDate && !howMetSuggested && formatIsoDate(metDate, languageTag);
   const whenAndWhere = [date, metPlace].filter(Boolean).join(" · ");
+  // In large text, a headline would break long words in two.
+  const variant = useIsCramped() || howMet.length > LONGEST_HEADLINE ? "heading" : "headline";
 
   return (
     <Panel padded style={styles.panel}>
@@ -28,7 +30,7 @@ export function MeetingPanel({ person, onAdd }: Props): ReactElement {
         How you met
       </Text>
       {howMet ? (
-        <Text selectable variant={howMet.length > LONGEST_HEADLINE ? "heading" : "headline"}>
+        <Text selectable variant={variant}>
           {howMet}
         </Text>
       ) : (

@@ -2,13 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { Button, Icon, Panel, Row, useToastedAction } from "@/components";
+import { Button, Icon, Panel, Row, useIsCramped, useToastedAction } from "@/components";
 import { SPACE } from "@/constants/theme";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useAccount } from "@/hooks/useServices";
 import type { Occasion } from "@/services/exchange/exchangeState";
 
-import { useIsCramped } from "../useIsCramped";
 import { useOccasion } from "../useOccasion";
 import { useSwapDraft, type SwapDraft } from "../useSwapDraft";
 
