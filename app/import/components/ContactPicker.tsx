@@ -70,8 +70,7 @@ export function ContactPicker({ visit }: { visit: ContactImport }): ReactElement
     </EmptyState>
   );
 
-  const all =
-    filters.length > 0 ? "with the filter on" : formatCount(total, "contact", languageTag);
+  const all = filters.length > 0 ? "in this filter" : formatCount(total, "contact", languageTag);
   return (
     <>
       {isTall && !isTyping && <SourceRow visit={visit} />}

@@ -26,8 +26,8 @@ export function SelectionBar({
 
   return (
     <View style={styles.bar}>
-      <View style={styles.chips}>
-        {(ticks.size > 0 || reviewed) && (
+      {(ticks.size > 0 || reviewed) && (
+        <View style={styles.selected}>
           <Chip
             role="checkbox"
             icon={reviewed && "close"}
@@ -35,9 +35,9 @@ export function SelectionBar({
             selected={!!reviewed}
             onPress={() => selection.review(!reviewed)}
           />
-        )}
-        {!reviewed && <FilterChoice selection={selection} />}
-      </View>
+        </View>
+      )}
+      {!reviewed && <FilterChoice selection={selection} />}
       {/* Until the list is whole, "all" would quietly mean only some. */}
       {isReading ? (
         <Text variant="secondary" color="muted" style={styles.text}>
@@ -59,11 +59,10 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     alignContent: "center",
-    justifyContent: "space-between",
     minHeight: TOUCH_SIZE,
     marginVertical: -SPACE.sm,
   },
-  chips: { flexDirection: "row", flexShrink: 1, gap: SPACE.sm },
-  actions: { flexDirection: "row" },
-  text: { paddingHorizontal: SPACE.xs },
+  selected: { flexShrink: 1, marginEnd: SPACE.sm },
+  actions: { flexDirection: "row", marginStart: "auto" },
+  text: { marginStart: "auto", paddingHorizontal: SPACE.xs },
 });
