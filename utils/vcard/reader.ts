@@ -68,7 +68,8 @@ export class VcardReader {
   }
 
   private beginCard(after: Property | undefined): void {
-    if (after?.name !== "AGENT" || after.value.trim()) {
+    // Only one level deep, since open cards count towards no limit.
+    if (after?.name !== "AGENT" || after.value.trim() || this.openCards.length > 1) {
       this.brokenCards += this.openCards.splice(0).length;
       this.giveEndedCards();
     }

@@ -55,6 +55,14 @@ test("a card that holds an assistant's card gives both people, each with their o
   });
 });
 
+test("cards that open inside each other and never end are counted, and the rest are read", async () => {
+  const unended = "BEGIN:VCARD\r\nFN:Ben\r\nAGENT:\r\n".repeat(4);
+  expect(await peopleIn(unended + card("FN:Cy"))).toMatchObject({
+    people: [{ firstName: "Cy" }],
+    skipped: 4,
+  });
+});
+
 test.each([
   ["has no end", "BEGIN:VCARD\r\nFN:Ben\r\n"],
   ["has no start", "FN:Ben\r\nEND:VCARD\r\n"],
