@@ -29,9 +29,13 @@ export const LIMITS = {
 /** No text takes more bytes than this for each unit of its length. */
 export const MAX_UTF8_BYTES_PER_UNIT = 3;
 
+export function jsonBytes(value: unknown): Uint8Array {
+  return new TextEncoder().encode(JSON.stringify(value));
+}
+
 /** What a value takes up as JSON. */
 export function bytesOf(value: unknown): number {
-  return new TextEncoder().encode(JSON.stringify(value)).length;
+  return jsonBytes(value).length;
 }
 
 export const BOOK_FULL_MESSAGE = "Your book is full. It holds up to 100,000 people.";

@@ -6,6 +6,7 @@ import { UserError } from "@/utils/errors";
 import { readText, readWords } from "@/utils/forms/contactText";
 import { blankPerson, fullName } from "@/utils/people/fields";
 import { canTakeCardOf } from "@/utils/identity/compare";
+import { hasAllWordsOf } from "@/utils/people/match";
 import { withMeeting } from "@/utils/people/meeting";
 import { addToNotes } from "@/utils/people/notes";
 import { withTypedTags } from "@/utils/people/tags";
@@ -13,7 +14,7 @@ import { withTypedTags } from "@/utils/people/tags";
 import type { Book } from "../book/book";
 import { candidatesForCard } from "./candidates";
 import type { DatedMeeting } from "./exchangeState";
-import { hasAllWordsOf, type ScanAnswers } from "./pendingScans";
+import type { ScanAnswers } from "./pendingScans";
 
 const requiredHowMetSchema = howMetSchema.min(1, "Write a few words on how you met.");
 

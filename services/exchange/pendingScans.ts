@@ -1,4 +1,4 @@
-import { nameWordsOf } from "@/utils/people/match";
+import { hasAllWordsOf } from "@/utils/people/match";
 import { withTypedTags } from "@/utils/people/tags";
 
 import { isWaiting, type DatedMeeting, type PendingScan } from "./exchangeState";
@@ -14,12 +14,6 @@ export interface ScanAnswers {
 export function answersIn(scan: PendingScan): ScanAnswers {
   const { name, howMet, isSuggestion, metDate, metPlace, tags, alsoMet } = scan;
   return { name, meetings: [{ howMet, isSuggestion, metDate, metPlace, tags }, ...alsoMet] };
-}
-
-/** Whether `name` has every word of `other`, in any case and order. */
-export function hasAllWordsOf(name: string, other: string): boolean {
-  const words = nameWordsOf(name);
-  return nameWordsOf(other).every((word) => words.includes(word));
 }
 
 /** A later line takes an earlier one's place only if no typed word is lost by that. */

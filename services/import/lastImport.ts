@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
+import { jsonBytes } from "@/protocol/limits";
 import type { Database } from "@/types/storage";
 import { reversalSchema, reverse } from "@/utils/contacts/reversal";
 import { fullName } from "@/utils/people/fields";
@@ -7,7 +8,7 @@ import { inSlices, mapPaced, yieldToScreen } from "@/utils/slices";
 
 import type { PersonWrite } from "../book/book";
 import type { Account } from "../session/account";
-import { EACH_IN_BYTES, jsonBytes } from "../storage/recordRows";
+import { EACH_IN_BYTES } from "../storage/recordRows";
 import {
   forgetExpiredImport,
   forgetUndoableImport,

@@ -1,3 +1,4 @@
+import { jsonBytes } from "@/protocol/limits";
 import type { PersonFields } from "@/protocol/person";
 import { recordKey, type RecordType } from "@/protocol/recordTypes";
 import type { Version } from "@/protocol/versions";
@@ -38,15 +39,11 @@ export function isDeletedPerson({ type, payload }: LocalRecord): boolean {
 /** Follows `record` or `rowid` in a statement that takes a JSON array of rowids. */
 export const IN_LISTED = "IN (SELECT value FROM json_each(?))";
 
-/** The items of a parameter that `jsonBytes` made. Without the cast it would be read as JSONB. */
+/**
+ * The items of a parameter that `jsonBytes` made. Drivers convert each string that they bind, but
+ * only copy bytes. Without the cast, SQLite would read them as JSONB.
+ */
 export const EACH_IN_BYTES = "json_each(CAST(? AS TEXT))";
-
-const utf8 = new TextEncoder();
-
-/** Many rows as one parameter. Drivers convert each string that they bind, but only copy bytes. */
-export function jsonBytes(rows: object): Uint8Array {
-  return utf8.encode(JSON.stringify(rows));
-}
 
 const HELD_ROWS = `
   SELECT records.rowid AS row, records.type, records.id, version, updated_at AS stamp,

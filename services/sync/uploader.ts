@@ -174,7 +174,7 @@ export class Uploader {
   ): Promise<Reply> | undefined {
     if (batch.rows.length === 0) return undefined;
     const reply = this.request(batch, since);
-    // It may fail before it is awaited, or never be.
+    // It may fail before it is awaited.
     reply.catch(() => undefined);
     return reply;
   }

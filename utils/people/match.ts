@@ -31,6 +31,12 @@ export function nameWordsOf(name: string): string[] {
   return words;
 }
 
+/** Whether `name` has every word of `other`, in any case and order. */
+export function hasAllWordsOf(name: string, other: string): boolean {
+  const words = nameWordsOf(name);
+  return nameWordsOf(other).every((word) => words.includes(word));
+}
+
 /** Equal for names that differ only in case, accents, punctuation, word order or a title. */
 export function nameKeyOf(name: string): string {
   return nameWordsOf(name).sort().join(" ");

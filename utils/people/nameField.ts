@@ -1,7 +1,7 @@
 import { fold } from "../text/fold";
 import type { SingleField } from "./fieldRules";
 import { fullName, type NameFields } from "./fields";
-import { isStandInName, nameWordsOf } from "./match";
+import { hasAllWordsOf, isStandInName } from "./match";
 import { mapVersions, mergeValue } from "./versions";
 
 interface Name extends NameFields {
@@ -32,8 +32,7 @@ function completeName({ firstName, lastName }: Name, other: Name): Name | undefi
 function reconcile(kept: Name, other: Name): Name | undefined {
   if (other.isStandIn) return kept;
   if (kept.isStandIn) return other;
-  const words = nameWordsOf(fullName(kept));
-  const saysNoMore = nameWordsOf(fullName(other)).every((word) => words.includes(word));
+  const saysNoMore = hasAllWordsOf(fullName(kept), fullName(other));
   return completeName(kept, other) ?? (saysNoMore ? kept : undefined);
 }
 
