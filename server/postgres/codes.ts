@@ -17,10 +17,13 @@ interface CodeRow<Payload = Code> {
 const CODE_ROWS = `
   SELECT owner_id AS "ownerId", id, payload::json AS code FROM records WHERE type = 'code'`;
 
-/** For a query on `users`. */
+/**
+ * For a query on `users`. The inner SELECT keeps this a key lookup: told the type, the planner
+ * may read all of the card's records through their index instead.
+ */
 export const MAIN_CODE = `(
   SELECT payload::json FROM records
-  WHERE owner_id = users.id AND type = 'code' AND records.id = '${MAIN_CODE_ID}')`;
+  WHERE owner_id = users.id AND type = (SELECT 'code') AND records.id = '${MAIN_CODE_ID}')`;
 
 const WRITE_RECORDS_OF_MANY = serverWriteOf(`
   SELECT "ownerId" AS owner_id, type, id, "updatedAt" AS updated_at, payload::text

@@ -47,6 +47,17 @@ const cost = () =>
     await store.cards.findByToken(cardToken.token);
   });
 
+/** ANALYZE draws its sample at random. This one holds every record but those that are `missed`. */
+const analyzeWithout = (missed: string) =>
+  connection.query(`
+    BEGIN;
+    SET LOCAL default_statistics_target = 1000;
+    CREATE TEMPORARY TABLE missed ON COMMIT DROP AS SELECT * FROM records WHERE ${missed};
+    DELETE FROM records WHERE ${missed};
+    ANALYZE;
+    INSERT INTO records TABLE missed;
+    COMMIT`);
+
 beforeAll(async () => {
   connection = openDatabase(server.databaseUrl, { max: 1, idleTimeoutMillis: 0 });
   await connection.query("ALTER TABLE records SET (autovacuum_enabled = false)");
@@ -66,7 +77,13 @@ test("a page of a book that PostgreSQL has no statistics for reads only its own 
 test("one change and a scan read no more rows at 100,000 people than at 100", async () => {
   expect(costAt100).toBeGreaterThan(0);
   expect(await cost()).toBeLessThanOrEqual(costAt100);
-  await connection.query("ANALYZE");
+});
+
+test.each([
+  ["every record", "false"],
+  ["people alone", "type <> 'person'"],
+])("one change and a scan read no more rows with statistics on %s", async (_sample, missed) => {
+  await analyzeWithout(missed);
   for (let i = 0; i < 10; i++) expect(await cost()).toBeLessThanOrEqual(costAt100);
 });
 
