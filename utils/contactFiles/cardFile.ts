@@ -30,7 +30,9 @@ export class CardFile {
   }
 
   async finish(pace: Pace): Promise<FileContacts> {
-    const cutShort = this.reader.finish() !== undefined;
+    const [unended, ...innerCards] = this.reader.finish();
+    for (const properties of innerCards) this.addCard(properties);
+    const cutShort = unended !== undefined;
     const pacer = new Pacer(pace);
     const contacts: Contact[] = [];
     for (const { contact, uid } of this.people) {

@@ -53,7 +53,7 @@ function firstVcard(lines: string[]): Property[] {
   let first: Property[] | undefined;
   const reader = new VcardReader((properties) => (first ??= properties));
   for (const line of lines) reader.addLine(line);
-  const unended = reader.finish();
+  const [unended] = reader.finish();
   return first ?? unended ?? [];
 }
 

@@ -49,10 +49,10 @@ export class VcardReader {
     if (!this.isAttachment && this.unfolded.length < MAX_LINE_LENGTH) this.unfolded += text;
   }
 
-  /** Gives what there is of a last card that has no end. */
-  finish(): Property[] | undefined {
+  /** Gives what there is of a last card that has no end, and then the whole cards inside it. */
+  finish(): Property[][] {
     this.endProperty();
-    return this.openCards[0];
+    return [...this.openCards.slice(0, 1), ...this.endedCards];
   }
 
   private endProperty(): void {
@@ -62,6 +62,7 @@ export class VcardReader {
     const properties = this.openCards.at(-1);
     if (beginsVcard(line)) this.beginCard(properties?.at(-1));
     else if (properties && properties.length < MAX_PROPERTIES) {
+      // An inner card's END is kept too, so that its AGENT takes no second card.
       const property = parseProperty(line);
       if (property) properties.push(property);
     }

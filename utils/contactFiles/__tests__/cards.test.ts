@@ -55,6 +55,25 @@ test("a card that holds an assistant's card gives both people, each with their o
   });
 });
 
+describe("a card that has no end after its assistant's card", () => {
+  const unended = `BEGIN:VCARD\r\nFN:Ana\r\nAGENT:\r\n${card("FN:Ben")}`;
+
+  test("is counted, and every whole card is read", async () => {
+    expect(await peopleIn(card("FN:Al") + unended + card("FN:Cy") + card("FN:Di"))).toMatchObject({
+      people: ["Al", "Ben", "Cy", "Di"].map((firstName) => ({ firstName })),
+      skipped: 1,
+      cutShort: false,
+    });
+  });
+
+  test("still gives the assistant where the file stops there", async () => {
+    expect(await peopleIn(card("FN:Al") + unended)).toMatchObject({
+      people: [{ firstName: "Al" }, { firstName: "Ben" }],
+      cutShort: true,
+    });
+  });
+});
+
 test("cards that open inside each other and never end are counted, and the rest are read", async () => {
   const unended = "BEGIN:VCARD\r\nFN:Ben\r\nAGENT:\r\n".repeat(4);
   expect(await peopleIn(unended + card("FN:Cy"))).toMatchObject({

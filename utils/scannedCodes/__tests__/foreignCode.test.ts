@@ -24,6 +24,14 @@ describe("a contact's code", () => {
     });
   });
 
+  test.each([
+    ["ends", "\nEND:VCARD"],
+    ["has no end", ""],
+  ])("a vCard that holds an assistant's card and %s gives its owner", (_case, end) => {
+    const text = `BEGIN:VCARD\nFN:Ana\nAGENT:\n${vcard("FN:Ben")}${end}`;
+    expect(personIn(text)).toMatchObject({ firstName: "Ana" });
+  });
+
   test("a MECARD's birthday, address, link and note are kept", () => {
     const text =
       "mecard:N:Tom Berg;BDAY:19880412;ADR:,,,Leeds,,,;URL:https\\://x.com/tom_b;NOTE:Hi, all;;";
